@@ -1,0 +1,92 @@
+import {once} from 'node:events';
+import {mkdtemp, rm} from 'node:fs/promises';
+import {createServer} from 'node:http';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+import {getRequestListener} from '@hono/node-server';
+import {parseConfig} from '../src/config.js';
+import {createGoogleClients} from '../src/google/index.js';
+import {createLogger} from '../src/logger.js';
+import {startServer} from '../src/server.js';
+import {createTemporaryDatabase, dropDatabase} from './database.js';
+import {createDevRoutes} from './devRoutes.js';
+import {
+  FAKE_OAUTH_CLIENT,
+  buildFakeEndpoints,
+  createFakeGoogle,
+} from './fakeGoogle/index.js';
+
+const listenOnLoopback = async port => {
+  const httpServer = createServer();
+  await once(httpServer.listen(port, '127.0.0.1'), 'listening');
+  return {httpServer, url: `http://localhost:${httpServer.address().port}`};
+};
+
+/** Starts the production server with its Google clients pointed at the fake. Port 0 selects a free port. */
+export const startBackend = async ({
+  databaseUrl,
+  dataDirectory,
+  apiPort = 0,
+  googlePort = 0,
+  previewUrl,
+  accounts,
+  environment,
+  logDestination,
+  shouldRunJobs = false,
+}) => {
+  const api = await listenOnLoopback(apiPort);
+  const fake = await listenOnLoopback(googlePort);
+  const config = parseConfig({
+    DATABASE_URL: databaseUrl,
+    PUBLIC_URL: api.url,
+    SERVER_SECRET: 'development-secret-never-used-in-production',
+    GOOGLE_CLIENT_ID: FAKE_OAUTH_CLIENT.id,
+    GOOGLE_CLIENT_SECRET: FAKE_OAUTH_CLIENT.secret,
+    APP_REDIRECT_URIS: previewUrl && `ourfold://auth,${previewUrl}/auth.html`,
+    CORS_ORIGINS: previewUrl,
+    DRIVE_WRITES_PER_SECOND: 100_000,
+    LOG_LEVEL: 'warn',
+    ...environment,
+  });
+  const {app, context, stopServer} = await startServer({
+    config,
+    logger: createLogger(config.LOG_LEVEL, logDestination),
+    clients: createGoogleClients(config, buildFakeEndpoints(fake.url)),
+    httpServer: api.httpServer,
+    shouldRunJobs,
+  });
+  const google = await createFakeGoogle({dataDirectory, accounts});
+  google.app.route('/', createDevRoutes({context, dataDirectory}));
+  fake.httpServer.on('request', getRequestListener(google.app.fetch));
+
+  const stopBackend = async () => {
+    await stopServer();
+    fake.httpServer.close().closeAllConnections();
+  };
+
+  return {
+    apiUrl: api.url,
+    googleUrl: fake.url,
+    databaseUrl,
+    dataDirectory,
+    app,
+    context,
+    google,
+    stopBackend,
+  };
+};
+
+/** Like `startBackend`, on a new database and data directory that `stopBackend` removes. */
+export const startTemporaryBackend = async options => {
+  const databaseUrl = await createTemporaryDatabase();
+  const dataDirectory = await mkdtemp(path.join(tmpdir(), 'ourfold-backend-'));
+  const backend = await startBackend({...options, databaseUrl, dataDirectory});
+  return {
+    ...backend,
+    stopBackend: async () => {
+      await backend.stopBackend();
+      await dropDatabase(databaseUrl);
+      await rm(dataDirectory, {recursive: true, force: true});
+    },
+  };
+};

@@ -1,0 +1,33 @@
+import {z} from 'zod';
+
+const commaSeparatedList = z.string().transform(text =>
+  text
+    .split(',')
+    .map(item => item.trim())
+    .filter(Boolean),
+);
+
+const environmentSchema = z.object({
+  DATABASE_URL: z.url(),
+  PUBLIC_URL: z.url().transform(url => url.replace(/\/$/, '')),
+  SERVER_SECRET: z.string().min(32),
+  GOOGLE_CLIENT_ID: z.string().min(1),
+  GOOGLE_CLIENT_SECRET: z.string().min(1),
+  HOST: z.string().default('0.0.0.0'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'])
+    .default('info'),
+  APP_REDIRECT_URIS: commaSeparatedList.default(['ourfold://auth']),
+  CORS_ORIGINS: commaSeparatedList.default([]),
+  DRIVE_WRITES_PER_SECOND: z.coerce.number().int().positive().default(3),
+});
+
+/** Validates the environment and returns it with defaults applied. */
+export const parseConfig = environment => {
+  const result = environmentSchema.safeParse(environment);
+  if (!result.success) {
+    throw new Error(`Invalid environment:\n${z.prettifyError(result.error)}`);
+  }
+  return result.data;
+};

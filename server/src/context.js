@@ -1,0 +1,25 @@
+import {createOrgStorage} from './drive/orgStorage.js';
+import {createOwnerDriveProvider} from './drive/ownerDrive.js';
+import {createFileCleaner} from './drive/unreferencedFiles.js';
+import {createRateLimiter} from './http/rateLimits.js';
+import {createRecordFiles} from './modules/records/recordFiles.js';
+import {createHub} from './realtime/hub.js';
+import {createSecrets} from './secrets.js';
+
+/**
+ * Builds the object that every service function takes as its first argument.
+ * `dependencies` holds config, logger, db, pubSub and the clients of external services.
+ */
+export const createContext = async dependencies => {
+  const context = {
+    ...dependencies,
+    secrets: createSecrets(dependencies.config.SERVER_SECRET),
+  };
+  context.consumeRateLimit = createRateLimiter();
+  context.hub = await createHub(context);
+  context.getOwnerDrive = createOwnerDriveProvider(context);
+  context.orgStorage = createOrgStorage(context);
+  context.recordFiles = createRecordFiles(context);
+  context.fileCleaner = createFileCleaner(context);
+  return context;
+};

@@ -1,0 +1,120 @@
+import {and, eq, inArray, lte, sql} from 'drizzle-orm';
+import PQueue from 'p-queue';
+import {unreferencedFiles} from '../db/schema/records.js';
+import {ApiError} from '../errors.js';
+
+const UPLOAD_EXPIRY = sql`now() + interval '1 hour'`;
+const DELETION_RETRY_TIME = sql`now() + interval '5 minutes'`;
+const PAST_TIME = sql`now() - interval '1 second'`;
+const DELETION_BATCH_SIZE = 20;
+
+/** Reserves a Drive id. Its file is deleted unless `commitUpload` runs before the reservation expires. */
+export const reserveUpload = async ({db, getOwnerDrive}, ownerId) => {
+  const driveFileId = await getOwnerDrive(ownerId).generateId();
+  await db
+    .insert(unreferencedFiles)
+    .values({driveFileId, ownerId, isUpload: true, deleteAfter: UPLOAD_EXPIRY});
+  return driveFileId;
+};
+
+/** Must run in the transaction that stores the reference to `driveFileId`. */
+export const commitUpload = async (db, driveFileId) => {
+  const {rowCount} = await db
+    .delete(unreferencedFiles)
+    .where(
+      and(
+        eq(unreferencedFiles.driveFileId, driveFileId),
+        unreferencedFiles.isUpload,
+      ),
+    );
+  if (rowCount === 0) {
+    throw new ApiError(
+      503,
+      'upload_expired',
+      `Reservation of driveFileId ${driveFileId} expired`,
+      {retryAfterSec: 1},
+    );
+  }
+};
+
+/** Must run in the transaction that removes the references to `driveFileIds`. */
+export const scheduleFileDeletion = async (transaction, driveFileIds) => {
+  if (driveFileIds.length === 0) {
+    return;
+  }
+  await transaction.db.execute(sql`
+    insert into ${unreferencedFiles} (drive_file_id, owner_id, delete_after, is_upload)
+    select unnest(${sql.param(driveFileIds)}::text[]), ${transaction.org.ownerId}, ${PAST_TIME}, false
+    on conflict do nothing`);
+  transaction.afterCommit(context => context.fileCleaner.requestRun());
+};
+
+/** Deletes the Drive files listed in `unreferenced_files` whose time has passed, and no others. */
+export const createFileCleaner = ({db, getOwnerDrive, logger}) => {
+  const runQueue = new PQueue({concurrency: 1});
+  let isStopped = false;
+
+  const claimBatch = () => {
+    const dueIds = db
+      .select({id: unreferencedFiles.driveFileId})
+      .from(unreferencedFiles)
+      .where(lte(unreferencedFiles.deleteAfter, sql`now()`))
+      .limit(DELETION_BATCH_SIZE)
+      .for('update', {skipLocked: true});
+    return db
+      .update(unreferencedFiles)
+      .set({isUpload: false, deleteAfter: DELETION_RETRY_TIME})
+      .where(inArray(unreferencedFiles.driveFileId, dueIds))
+      .returning();
+  };
+
+  const deleteFile = async ({ownerId, driveFileId}) => {
+    try {
+      await getOwnerDrive(ownerId).deleteFile(driveFileId);
+    } catch (error) {
+      if (error.kind !== 'inaccessible') {
+        logger.info({err: error, driveFileId}, 'file deletion postponed');
+        return;
+      }
+    }
+    await db
+      .delete(unreferencedFiles)
+      .where(eq(unreferencedFiles.driveFileId, driveFileId));
+  };
+
+  const deleteDueFiles = () =>
+    runQueue.add(async () => {
+      while (!isStopped) {
+        const batch = await claimBatch();
+        if (batch.length === 0) {
+          return;
+        }
+        await Promise.all(batch.map(deleteFile));
+      }
+    });
+
+  const requestRun = () => {
+    if (runQueue.size === 0) {
+      deleteDueFiles().catch(error =>
+        logger.warn({err: error}, 'file cleanup failed'),
+      );
+    }
+  };
+
+  return {
+    deleteDueFiles,
+    requestRun,
+    /** Expires a reservation now. A committed upload has no row, so it is unaffected. */
+    abandonUpload: async driveFileId => {
+      await db
+        .update(unreferencedFiles)
+        .set({deleteAfter: PAST_TIME})
+        .where(eq(unreferencedFiles.driveFileId, driveFileId));
+      requestRun();
+    },
+    stop: () => {
+      isStopped = true;
+      return runQueue.onIdle();
+    },
+  };
+};

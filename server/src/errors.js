@@ -1,0 +1,36 @@
+/** An error that is safe to return to the client as `{code, message}`. */
+export class ApiError extends Error {
+  constructor(status, code, message, {retryAfterSec} = {}) {
+    super(message);
+    this.name = 'ApiError';
+    this.status = status;
+    this.code = code;
+    this.retryAfterSec = retryAfterSec;
+  }
+}
+
+export const createInvalidRequestError = message =>
+  new ApiError(400, 'invalid_request', message);
+
+export const createValidationError = zodError =>
+  createInvalidRequestError(
+    zodError.issues
+      .slice(0, 5)
+      .map(issue => `${issue.path.join('.')}: ${issue.message}`)
+      .join('; '),
+  );
+
+export const createForbiddenError = message =>
+  new ApiError(403, 'forbidden', message);
+
+export const createNotFoundError = (parameterName, value) =>
+  new ApiError(404, 'not_found', `${parameterName} ${value} was not found`);
+
+/** Logs an unexpected error and replaces it with one that reveals nothing. */
+export const toApiError = (error, logger) => {
+  if (error instanceof ApiError) {
+    return error;
+  }
+  logger.error({err: error}, 'unhandled error');
+  return new ApiError(500, 'internal_error', 'Internal server error');
+};

@@ -1,0 +1,9 @@
+import {authenticateToken} from '../modules/auth/sessions.js';
+
+export const requireSession = async (c, next) => {
+  const token = c.req.header('authorization')?.match(/^Bearer (.+)$/)?.[1];
+  const {user, session} = await authenticateToken(c.var.context.db, token);
+  c.set('user', user);
+  c.set('session', session);
+  await next();
+};

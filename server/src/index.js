@@ -1,0 +1,27 @@
+import {parseConfig} from './config.js';
+import {GOOGLE_ENDPOINTS, createGoogleClients} from './google/index.js';
+import {createLogger} from './logger.js';
+import {startServer} from './server.js';
+
+const runServer = async () => {
+  const config = parseConfig(process.env);
+  const logger = createLogger(config.LOG_LEVEL);
+  const {stopServer} = await startServer({
+    config,
+    logger,
+    clients: createGoogleClients(config, GOOGLE_ENDPOINTS),
+  });
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, async () => {
+      logger.info({signal}, 'shutting down');
+      await stopServer();
+      process.exit(0);
+    });
+  }
+  logger.info({port: config.PORT}, 'listening');
+};
+
+runServer().catch(error => {
+  console.error(`Server failed to start: ${error.message || error.code}`);
+  process.exit(1);
+});

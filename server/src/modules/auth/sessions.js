@@ -1,0 +1,68 @@
+import {and, eq, gt, ne} from 'drizzle-orm';
+import {sessions, users} from '../../db/schema/accounts.js';
+import {ApiError} from '../../errors.js';
+import {computeSha256, generateToken} from '../../secrets.js';
+
+const DAY_MS = 86_400_000;
+const IDLE_TIMEOUT_MS = 60 * DAY_MS;
+
+const computeExpiry = () => new Date(Date.now() + IDLE_TIMEOUT_MS);
+
+export const createSession = async (db, userId) => {
+  const token = generateToken();
+  await db
+    .insert(sessions)
+    .values({
+      userId,
+      tokenHash: computeSha256(token),
+      expiresAt: computeExpiry(),
+    });
+  return token;
+};
+
+/** Returns `{user, session}` and extends the session, at most once a day. */
+export const authenticateToken = async (db, token = '') => {
+  const [row] = await db
+    .select({user: users, session: sessions})
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(
+      and(
+        eq(sessions.tokenHash, computeSha256(token)),
+        gt(sessions.expiresAt, new Date()),
+      ),
+    );
+  if (!row) {
+    throw new ApiError(
+      401,
+      'unauthorized',
+      'Bearer token is missing, invalid or expired',
+    );
+  }
+  const expiresAt = computeExpiry();
+  if (expiresAt - row.session.expiresAt > DAY_MS) {
+    await db
+      .update(sessions)
+      .set({expiresAt})
+      .where(eq(sessions.id, row.session.id));
+    return {user: row.user, session: {...row.session, expiresAt}};
+  }
+  return row;
+};
+
+const deleteSessions = async ({db, hub}, userId, condition) => {
+  const rows = await db
+    .delete(sessions)
+    .where(and(eq(sessions.userId, userId), condition))
+    .returning({id: sessions.id});
+  hub.closeSessions(
+    userId,
+    rows.map(row => row.id),
+  );
+};
+
+export const endSession = (context, session) =>
+  deleteSessions(context, session.userId, eq(sessions.id, session.id));
+
+export const endOtherSessions = (context, session) =>
+  deleteSessions(context, session.userId, ne(sessions.id, session.id));

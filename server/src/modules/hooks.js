@@ -1,0 +1,16 @@
+/**
+ * Lets a module take part in another module's transaction. Each entry maps hook names to
+ * `async (transaction, details)`:
+ *
+ * - `onMemberJoined({userId})`, also when a member redeems an invite after an identity reset
+ * - `onMemberRemoved({userId})`
+ * - `onIdentityReset({userId})`
+ * - `onTeamMembersChanged({teamId})`, also when the team is deleted
+ */
+const listSubscribers = () => [];
+
+export const runHooks = async (hookName, transaction, details) => {
+  for (const subscriber of listSubscribers()) {
+    await subscriber[hookName]?.(transaction, details);
+  }
+};

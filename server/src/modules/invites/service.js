@@ -1,0 +1,115 @@
+import {and, desc, eq, gt} from 'drizzle-orm';
+import {invites} from '../../db/schema/orgs.js';
+import {ApiError, createNotFoundError} from '../../errors.js';
+import {addHistoryEntry} from '../history/entries.js';
+import {assertCurrentKey} from '../keys/grants.js';
+import {requireAdmin} from '../orgs/access.js';
+import {runOrgTransaction} from '../orgs/transaction.js';
+
+const DAY_MS = 86_400_000;
+
+const computeExpiry = expiresInDays =>
+  new Date(Date.now() + expiresInDays * DAY_MS);
+
+const matchOpenInvites = orgId =>
+  and(eq(invites.orgId, orgId), gt(invites.expiresAt, new Date()));
+
+const serializeInvite = async (secrets, invite) => ({
+  id: invite.id,
+  createdBy: invite.createdBy,
+  usesLeft: invite.usesLeft,
+  expiresAt: invite.expiresAt,
+  ...JSON.parse(await secrets.decryptText(invite.encryptedSecrets)).code,
+});
+
+export const listInvites = async ({db, secrets}, orgId, userId) => {
+  await requireAdmin(db, orgId, userId);
+  const rows = await db
+    .select()
+    .from(invites)
+    .where(matchOpenInvites(orgId))
+    .orderBy(desc(invites.createdAt));
+  return Promise.all(rows.map(row => serializeInvite(secrets, row)));
+};
+
+export const createInvite = (context, orgId, userId, request) =>
+  runOrgTransaction(context, orgId, async transaction => {
+    const {db} = transaction;
+    const {secrets} = context;
+    const {id, keyId, wrappedKeys, wrappedCode} = request;
+    await requireAdmin(db, orgId, userId);
+    await assertCurrentKey(db, {scopeId: orgId, keyId, userId});
+    const lookupHash = secrets.computeHmac(request.lookupToken);
+    const {rowCount} = await db
+      .insert(invites)
+      .values({
+        id,
+        orgId,
+        lookupHash,
+        encryptedSecrets: await secrets.encryptText(
+          JSON.stringify({wrappedKeys, code: {keyId, wrappedCode}}),
+        ),
+        createdBy: userId,
+        usesLeft: request.usesLeft,
+        expiresAt: computeExpiry(request.expiresInDays),
+      })
+      .onConflictDoNothing();
+    const [invite] = await db
+      .select()
+      .from(invites)
+      .where(
+        and(
+          eq(invites.id, id),
+          eq(invites.orgId, orgId),
+          eq(invites.lookupHash, lookupHash),
+        ),
+      );
+    if (!invite) {
+      throw new ApiError(
+        409,
+        'id_conflict',
+        `id ${id} or its lookupToken is already in use`,
+      );
+    }
+    if (rowCount > 0) {
+      await addHistoryEntry(transaction, {
+        actorId: userId,
+        action: 'invite.created',
+        targetRef: id,
+      });
+    }
+    return serializeInvite(secrets, invite);
+  });
+
+export const updateInvite = async (
+  {db, secrets},
+  {orgId, inviteId},
+  userId,
+  {usesLeft, expiresInDays},
+) => {
+  await requireAdmin(db, orgId, userId);
+  const [invite] = await db
+    .update(invites)
+    .set({usesLeft, expiresAt: expiresInDays && computeExpiry(expiresInDays)})
+    .where(and(matchOpenInvites(orgId), eq(invites.id, inviteId)))
+    .returning();
+  if (!invite) {
+    throw createNotFoundError('inviteId', inviteId);
+  }
+  return serializeInvite(secrets, invite);
+};
+
+export const revokeInvite = (context, {orgId, inviteId}, userId) =>
+  runOrgTransaction(context, orgId, async transaction => {
+    await requireAdmin(transaction.db, orgId, userId);
+    const {rowCount} = await transaction.db
+      .delete(invites)
+      .where(and(eq(invites.orgId, orgId), eq(invites.id, inviteId)));
+    if (rowCount > 0) {
+      await addHistoryEntry(transaction, {
+        actorId: userId,
+        action: 'invite.revoked',
+        targetRef: inviteId,
+      });
+    }
+  });

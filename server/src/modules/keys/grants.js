@@ -1,0 +1,79 @@
+import {and, eq, inArray, not, sql} from 'drizzle-orm';
+import {keyGrants, keys} from '../../db/schema/keys.js';
+import {ApiError} from '../../errors.js';
+
+export const listScopeKeys = (db, orgId, scopeId) =>
+  db
+    .select()
+    .from(keys)
+    .where(and(eq(keys.orgId, orgId), eq(keys.scopeId, scopeId)));
+
+export const listGrants = (db, orgId, userId) =>
+  db
+    .select({
+      keyId: keys.id,
+      scopeId: keys.scopeId,
+      isRetired: keys.isRetired,
+      wrappedKey: keyGrants.wrappedKey,
+    })
+    .from(keyGrants)
+    .innerJoin(keys, eq(keys.id, keyGrants.keyId))
+    .where(and(eq(keyGrants.userId, userId), eq(keys.orgId, orgId)))
+    .orderBy(keys.createdAt, keys.id);
+
+/** Inserts or replaces `{keyId, userId, wrappedKey}` rows. */
+export const saveGrants = (db, grants) =>
+  db
+    .insert(keyGrants)
+    .values(grants)
+    .onConflictDoUpdate({
+      target: [keyGrants.userId, keyGrants.keyId],
+      set: {wrappedKey: sql`excluded.wrapped_key`},
+    });
+
+/** Deletes the user's grants for every scope of the organisation. */
+export const deleteGrants = ({db, org}, userId) =>
+  db
+    .delete(keyGrants)
+    .where(
+      and(
+        eq(keyGrants.userId, userId),
+        inArray(
+          keyGrants.keyId,
+          db.select({id: keys.id}).from(keys).where(eq(keys.orgId, org.id)),
+        ),
+      ),
+    );
+
+export const retireKey = ({db, org}, scopeId) =>
+  db
+    .update(keys)
+    .set({isRetired: true})
+    .where(
+      and(
+        eq(keys.orgId, org.id),
+        eq(keys.scopeId, scopeId),
+        not(keys.isRetired),
+      ),
+    );
+
+/** Throws `stale_key` unless `keyId` is the scope's current key and is granted to `userId`. */
+export const assertCurrentKey = async (db, {scopeId, keyId, userId}) => {
+  const [key] = await db
+    .select({id: keys.id})
+    .from(keys)
+    .innerJoin(
+      keyGrants,
+      and(eq(keyGrants.keyId, keys.id), eq(keyGrants.userId, userId)),
+    )
+    .where(
+      and(eq(keys.id, keyId), eq(keys.scopeId, scopeId), not(keys.isRetired)),
+    );
+  if (!key) {
+    throw new ApiError(
+      409,
+      'stale_key',
+      `keyId ${keyId} is not the current key of scopeId ${scopeId}`,
+    );
+  }
+};

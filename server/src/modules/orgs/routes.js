@@ -1,0 +1,85 @@
+import {z} from '@hono/zod-openapi';
+import {
+  IdSchema,
+  OrgParamsSchema,
+  createRouter,
+  defineRoute,
+} from '../../http/contract.js';
+import {WrappedKeySchema} from '../keys/schemas.js';
+import {ProfileWriteSchema} from '../records/schemas.js';
+import {requireMember} from './access.js';
+import {NameSchema, OrgSnapshotSchema, OrgSummarySchema} from './schemas.js';
+import {createOrg} from './service.js';
+import {getSnapshot, listOrgs} from './snapshot.js';
+
+export const orgsRouter = createRouter();
+
+orgsRouter.openapi(
+  defineRoute({
+    method: 'get',
+    path: '/orgs',
+    summary: "List the user's organisations",
+    response: z.object({orgs: z.array(OrgSummarySchema)}).openapi('OrgList'),
+  }),
+  async c => c.json({orgs: await listOrgs(c.var.context, c.var.user.id)}),
+);
+
+orgsRouter.openapi(
+  defineRoute({
+    method: 'post',
+    path: '/orgs',
+    summary: "Create an organisation and its folder in the user's drive",
+    body: z
+      .object({
+        id: IdSchema,
+        name: NameSchema,
+        wrappedKey: WrappedKeySchema,
+        profile: ProfileWriteSchema,
+      })
+      .openapi('OrgCreation'),
+    response: OrgSnapshotSchema,
+  }),
+  async c => {
+    const {context, user} = c.var;
+    const request = c.req.valid('json');
+    await createOrg(context, user.id, request);
+    return c.json(await getSnapshot(context, request.id, user.id));
+  },
+);
+
+orgsRouter.openapi(
+  defineRoute({
+    method: 'get',
+    path: '/orgs/{orgId}',
+    summary: "Get the organisation's snapshot",
+    params: OrgParamsSchema,
+    response: OrgSnapshotSchema,
+  }),
+  async c =>
+    c.json(
+      await getSnapshot(
+        c.var.context,
+        c.req.valid('param').orgId,
+        c.var.user.id,
+      ),
+    ),
+);
+
+orgsRouter.openapi(
+  defineRoute({
+    method: 'post',
+    path: '/orgs/{orgId}/storage-check',
+    summary: 'Check the drive folder now',
+    params: OrgParamsSchema,
+  }),
+  async c => {
+    const {context, user} = c.var;
+    const {org} = await requireMember(
+      context.db,
+      c.req.valid('param').orgId,
+      user.id,
+    );
+    await context.orgStorage.checkFolder(org);
+    return c.body(null, 204);
+  },
+);

@@ -1,0 +1,63 @@
+import {z} from '@hono/zod-openapi';
+import {DISCONNECT_REASONS} from '../../db/schema/orgs.js';
+import {IdSchema, TimestampSchema} from '../../http/contract.js';
+import {KeyGrantSchema} from '../keys/schemas.js';
+
+export const RoleSchema = z.enum(['admin', 'member']);
+
+export const NameSchema = z
+  .string()
+  .trim()
+  .min(1)
+  .max(60)
+  .refine(name => !/\p{Cc}/u.test(name), 'must not contain control characters');
+
+export const OrgSummarySchema = z
+  .object({
+    id: IdSchema,
+    name: z.string(),
+    ownerId: IdSchema,
+    plan: z.enum(['free', 'pro']),
+    status: z.enum(['active', 'paused', 'disconnected']),
+    role: RoleSchema,
+    memberCount: z.int(),
+    createdAt: TimestampSchema,
+  })
+  .openapi('OrgSummary');
+
+const MemberSchema = z
+  .object({
+    userId: IdSchema,
+    displayName: z.string(),
+    email: z.string().nullable().describe('Null for a removed member'),
+    role: RoleSchema,
+    status: z.enum(['active', 'removed']),
+    hasKeys: z
+      .boolean()
+      .describe(
+        'False after an identity reset, until the member redeems an invite',
+      ),
+    teamIds: z.array(IdSchema),
+    joinedAt: TimestampSchema,
+  })
+  .openapi('Member');
+
+export const OrgSnapshotSchema = OrgSummarySchema.extend({
+  isPaused: z.boolean(),
+  isDriveFull: z.boolean(),
+  disconnectReason: z.enum(DISCONNECT_REASONS).nullable(),
+  driveFolderId: z
+    .string()
+    .nullable()
+    .describe('Null unless the user is the owner'),
+  historyRetentionDays: z.int(),
+  sequence: z.int(),
+  accessVersion: z
+    .int()
+    .describe('When it changes, the phone reloads its records'),
+  needsInvite: z
+    .boolean()
+    .describe("True when the user lacks one of the organisation's keys"),
+  members: z.array(MemberSchema),
+  keyGrants: z.array(KeyGrantSchema),
+}).openapi('OrgSnapshot');

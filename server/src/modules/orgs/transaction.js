@@ -1,0 +1,57 @@
+import {eq} from 'drizzle-orm';
+import {orgs} from '../../db/schema/orgs.js';
+import {createNotMemberError, listMemberIds} from './access.js';
+
+/**
+ * Runs `work(transaction)` while holding the lock on the organisation's row. `work` must not call Drive,
+ * and must query through `transaction.db` only.
+ *
+ * `transaction` is `{db, org, allocateSequences, afterCommit, notifyOrgChanged}`.
+ */
+export const runOrgTransaction = async (context, orgId, work) => {
+  const commitCallbacks = [];
+  const afterCommit = callback => commitCallbacks.push(callback);
+
+  /** Sends `org.changed` to `userIds`, or to every member. */
+  const notifyOrgChanged = userIds =>
+    afterCommit(async ({db, hub}) =>
+      hub.sendToUsers(
+        userIds ?? (await listMemberIds(db, orgId)),
+        'org.changed',
+        {orgId},
+      ),
+    );
+
+  const result = await context.db.transaction(async db => {
+    const [org] = await db
+      .select()
+      .from(orgs)
+      .where(eq(orgs.id, orgId))
+      .for('no key update');
+    if (!org) {
+      throw createNotMemberError(orgId);
+    }
+
+    /** Reserves `count` sequence numbers and returns the first. */
+    const allocateSequences = async count => {
+      org.sequence += count;
+      await db
+        .update(orgs)
+        .set({sequence: org.sequence})
+        .where(eq(orgs.id, orgId));
+      return org.sequence - count + 1;
+    };
+
+    return work({db, org, allocateSequences, afterCommit, notifyOrgChanged});
+  });
+
+  for (const callback of commitCallbacks) {
+    try {
+      await callback(context);
+    } catch (error) {
+      // The change is committed, and phones reach it through their next sync.
+      context.logger.warn({err: error, orgId}, 'afterCommit callback failed');
+    }
+  }
+  return result;
+};

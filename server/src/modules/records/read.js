@@ -1,0 +1,121 @@
+import {and, desc, eq, gt, gte, lt, lte, ne, not, sql} from 'drizzle-orm';
+import {records} from '../../db/schema/records.js';
+import {createNotFoundError} from '../../errors.js';
+import {assertConnected, requireMember} from '../orgs/access.js';
+import {serializeRecord} from './schemas.js';
+import {
+  matchReadableRecords,
+  matchReadableRecordsOfType,
+} from './visibility.js';
+
+const loadRecords = async ({recordFiles}, org, rows) => {
+  const envelopes = await recordFiles.readEnvelopes(org, rows);
+  return rows.map((row, index) => serializeRecord(row, envelopes[index]));
+};
+
+/** Returns the live descendants of the index `rows` that match `condition`, parents first. */
+export const listDescendants = async (db, rows, condition) => {
+  if (rows.length === 0) {
+    return [];
+  }
+  const parentIds = sql.param(rows.map(row => row.id));
+  // A record whose parent is a key scope is not the child of a record that reuses the scope's id.
+  const children = await db
+    .select()
+    .from(records)
+    .where(
+      and(
+        sql`${records.parentId} = any(${parentIds}::uuid[])`,
+        ne(records.parentId, records.scopeId),
+        not(records.isDeleted),
+        condition,
+      ),
+    )
+    .orderBy(records.createdSequence);
+  return [...children, ...(await listDescendants(db, children, condition))];
+};
+
+/** Returns `{org, member}` for a member who may read records now. */
+export const requireReadAccess = async ({db, orgStorage}, orgId, userId) => {
+  const access = await requireMember(db, orgId, userId);
+  orgStorage.monitorFolder(access.org);
+  assertConnected(access.org);
+  return access;
+};
+
+export const getRecord = async (context, {org, member}, recordId) => {
+  const rows = await context.db
+    .select()
+    .from(records)
+    .where(and(eq(records.id, recordId), matchReadableRecords(member)));
+  if (rows.length === 0) {
+    throw createNotFoundError('recordId', recordId);
+  }
+  const [record] = await loadRecords(context, org, rows);
+  return record;
+};
+
+/** Returns the changes after sequence `since`, tombstones included. `cursor` is the next `since`. */
+export const listChanges = async (context, {org, member}, {since, limit}) => {
+  const rows = await context.db
+    .select()
+    .from(records)
+    .where(
+      and(
+        gt(records.sequence, since),
+        lte(records.sequence, org.sequence),
+        matchReadableRecords(member),
+      ),
+    )
+    .orderBy(records.sequence)
+    .limit(limit + 1);
+  const hasMore = rows.length > limit;
+  const pageRows = rows.slice(0, limit);
+  return {
+    records: await loadRecords(context, org, pageRows),
+    cursor: hasMore ? pageRows.at(-1).sequence : org.sequence,
+    hasMore,
+  };
+};
+
+/** Returns live records of one type, newest first, followed by their descendants. `cursor` is the next `before`. */
+export const listPage = async (context, {org, member}, query) => {
+  const {
+    type,
+    id,
+    parentId,
+    authorId,
+    from,
+    to,
+    before,
+    limit,
+    includeChildren,
+  } = query;
+  const rows = await context.db
+    .select()
+    .from(records)
+    .where(
+      and(
+        matchReadableRecordsOfType(member, type),
+        not(records.isDeleted),
+        id && eq(records.id, id),
+        parentId && eq(records.parentId, parentId),
+        authorId && eq(records.authorId, authorId),
+        from && gte(records.effectiveAt, new Date(from)),
+        to && lt(records.effectiveAt, new Date(to)),
+        before === undefined ? undefined : lt(records.createdSequence, before),
+      ),
+    )
+    .orderBy(desc(records.createdSequence))
+    .limit(limit + 1);
+  const hasMore = rows.length > limit;
+  const roots = rows.slice(0, limit);
+  const descendants = includeChildren
+    ? await listDescendants(context.db, roots, matchReadableRecords(member))
+    : [];
+  return {
+    records: await loadRecords(context, org, [...roots, ...descendants]),
+    cursor: hasMore ? roots.at(-1).createdSequence : 0,
+    hasMore,
+  };
+};

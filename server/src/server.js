@@ -1,0 +1,59 @@
+import {once} from 'node:events';
+import {createServer} from 'node:http';
+import {getRequestListener} from '@hono/node-server';
+import {createApp} from './app.js';
+import {createContext} from './context.js';
+import {connectDatabase, migrateDatabase} from './db/connection.js';
+import {startJobs} from './jobs/index.js';
+import {attachGateway} from './realtime/gateway.js';
+import {createLocalPubSub} from './realtime/pubSub.js';
+
+const SHUTDOWN_TIMEOUT_MS = 15_000;
+// Long enough to receive a 100 MiB upload over a mobile network.
+const REQUEST_TIMEOUT_MS = 30 * 60_000;
+
+/**
+ * Migrates the database, then serves REST and WebSocket. `clients` are the external services.
+ * A supplied `httpServer` may already be listening.
+ */
+export const startServer = async ({
+  config,
+  logger,
+  clients,
+  httpServer = createServer(),
+  shouldRunJobs = true,
+}) => {
+  const db = connectDatabase(config.DATABASE_URL, logger);
+  await migrateDatabase(db);
+  const pubSub = createLocalPubSub();
+  const context = await createContext({config, logger, db, pubSub, ...clients});
+  const jobRunner = shouldRunJobs ? await startJobs(context) : null;
+
+  const app = createApp(context);
+  httpServer.requestTimeout = REQUEST_TIMEOUT_MS;
+  httpServer.on('request', getRequestListener(app.fetch));
+  const gateway = attachGateway(context, httpServer);
+  if (!httpServer.listening) {
+    await once(httpServer.listen(config.PORT, config.HOST), 'listening');
+  }
+
+  /** Refuses new connections, lets requests in progress finish, then releases every resource. */
+  const stopServer = async () => {
+    const closed = once(httpServer.close(), 'close');
+    gateway.close();
+    const idleTimer = setInterval(() => httpServer.closeIdleConnections(), 50);
+    const forceTimer = setTimeout(
+      () => httpServer.closeAllConnections(),
+      SHUTDOWN_TIMEOUT_MS,
+    );
+    await closed;
+    clearInterval(idleTimer);
+    clearTimeout(forceTimer);
+    await jobRunner?.stop();
+    await context.fileCleaner.stop();
+    await pubSub.close();
+    await db.$client.end();
+  };
+
+  return {app, context, stopServer};
+};
