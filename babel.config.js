@@ -1,0 +1,5 @@
+module.exports = {
+  presets: [
+    ['babel-preset-expo', {unstable_transformProfile: 'hermes-stable'}],
+  ],
+};

@@ -1,0 +1,3 @@
+import {runExpo} from './index.mjs';
+
+await runExpo(process.argv.slice(2));

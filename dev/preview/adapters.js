@@ -1,0 +1,56 @@
+import {scryptAsync} from '@noble/hashes/scrypt.js';
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {appState} from '../../src/adapters/appState';
+import {clipboard} from '../../src/adapters/clipboard';
+import {imageProcessor} from '../../src/adapters/imageProcessor';
+import {links} from '../../src/adapters/links';
+import {locale} from '../../src/adapters/locale';
+import {authBrowser} from './authBrowser';
+import {createBrowserFiles} from './files';
+import {mediaPicker} from './mediaPicker';
+
+const CONNECTION_EVENTS = ['online', 'offline'];
+
+const network = {
+  subscribe: listener => {
+    const reportState = () => listener(navigator.onLine);
+    CONNECTION_EVENTS.forEach(type =>
+      window.addEventListener(type, reportState),
+    );
+    reportState();
+    return () =>
+      CONNECTION_EVENTS.forEach(type =>
+        window.removeEventListener(type, reportState),
+      );
+  },
+};
+
+const sharing = {
+  shareText: clipboard.setText,
+  shareFile: async (uri, {name}) =>
+    Object.assign(document.createElement('a'), {
+      href: uri,
+      download: name,
+    }).click(),
+};
+
+/** Each `deviceName` has its own storage, keychain and files. */
+export const createBrowserAdapters = deviceName => ({
+  appState,
+  authBrowser,
+  clipboard,
+  files: createBrowserFiles(`ourfold-${deviceName}`),
+  haptics: {playFeedback: () => {}},
+  imageProcessor,
+  keychain: createAsyncStorage(`ourfold-${deviceName}-keychain`),
+  links,
+  locale,
+  mediaPicker,
+  network,
+  scrypt: (password, salt, dkLen, {N, r, p}) =>
+    scryptAsync(password, salt, {N, r, p, dkLen}),
+  sharing,
+  splashScreen: {hide: () => {}},
+  storage: createAsyncStorage(`ourfold-${deviceName}`),
+  WebSocket,
+});

@@ -1,0 +1,48 @@
+import {signInTestLogin} from '../node/testLoginClient';
+import TEST_LOGINS from '../testLogins.json';
+import {seedFeed} from './feed';
+
+/** Each step receives every member's organisation client, keyed by the local part of their email address. */
+const SEED_STEPS = [seedFeed];
+
+const getLoginName = account => account.email.split('@')[0];
+
+const joinDemoOrg = async (account, code) => {
+  const {orgList} = await signInTestLogin(account);
+  return [
+    getLoginName(account),
+    await orgList.joinOrg(await orgList.resolveInvite(code)),
+  ];
+};
+
+const seedDemo = async () => {
+  const [ownerAccount, ...memberAccounts] = TEST_LOGINS.filter(account =>
+    account.email.endsWith('@northlight.example'),
+  );
+  const owner = await signInTestLogin(ownerAccount);
+  if (owner.orgList.store.getState().orgs.length > 0) {
+    return;
+  }
+  const ownerOrg = await owner.orgList.createOrg({name: 'Northlight Studio'});
+  const {code} = await ownerOrg.invites.createInvite();
+  const memberEntries = await Promise.all(
+    memberAccounts.map(account => joinDemoOrg(account, code)),
+  );
+  const orgsByLogin = Object.fromEntries([
+    [getLoginName(ownerAccount), ownerOrg],
+    ...memberEntries,
+  ]);
+  for (const runStep of SEED_STEPS) {
+    await Promise.all(Object.values(orgsByLogin).map(org => org.synchronize()));
+    await runStep(orgsByLogin);
+  }
+  console.log('Seeded the demo organisation.');
+};
+
+seedDemo().then(
+  () => process.exit(0),
+  error => {
+    console.error(error);
+    process.exit(1);
+  },
+);

@@ -1,0 +1,6 @@
+import {createFakeRecoveryKeyBackup} from './recoveryKeyBackup.fake';
+
+/** The stand-ins that a debug build and the preview share. */
+export const createStandIns = ({googleUrl}) => ({
+  recoveryKeyBackup: createFakeRecoveryKeyBackup(googleUrl),
+});

@@ -1,0 +1,22 @@
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@?expo',
+  '@gorhom',
+  '@shopify/flash-list',
+  'standard-navigation',
+  'hpke',
+  'uuid',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver',
+  roots: ['<rootDir>/src'],
+  testMatch: ['**/__tests__/*.test.js'],
+  testTimeout: 60_000,
+  transformIgnorePatterns: [
+    `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+  ],
+};

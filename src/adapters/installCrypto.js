@@ -1,0 +1,4 @@
+import {install} from 'react-native-quick-crypto';
+
+// Provides the global `crypto`. Entry points import this module first.
+install();

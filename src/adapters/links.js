@@ -1,0 +1,13 @@
+import {Linking} from 'react-native';
+
+export const links = {
+  openUrl: url => Linking.openURL(url),
+  /** Calls `listener(url)` for the link that launched the app and for every later one. */
+  subscribe: listener => {
+    Linking.getInitialURL().then(url => url && listener(url));
+    const subscription = Linking.addEventListener('url', ({url}) =>
+      listener(url),
+    );
+    return () => subscription.remove();
+  },
+};

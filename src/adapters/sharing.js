@@ -1,0 +1,8 @@
+import {shareAsync} from 'expo-sharing';
+import {Share} from 'react-native';
+
+export const sharing = {
+  shareText: message => Share.share({message}),
+  shareFile: (uri, {name, mimeType}) =>
+    shareAsync(uri, {dialogTitle: name, mimeType}),
+};

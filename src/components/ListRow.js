@@ -1,0 +1,87 @@
+import {StyleSheet, View} from 'react-native';
+import {SPACING} from '../constants/theme';
+import Icon from './Icon';
+import IconCircle from './IconCircle';
+import Text from './Text';
+import Touchable from './Touchable';
+
+/** `leading` replaces the icon circle. `value` and `trailing` precede the chevron. */
+const ListRow = ({
+  icon,
+  tone,
+  leading,
+  title,
+  subtitle,
+  value,
+  trailing,
+  isDestructive = false,
+  onPress,
+  hasChevron = Boolean(onPress) && !isDestructive,
+  style,
+  ...props
+}) => {
+  const content = (
+    <>
+      {leading ??
+        (icon && (
+          <IconCircle icon={icon} tone={isDestructive ? 'error' : tone} />
+        ))}
+      <View style={styles.titles}>
+        <Text
+          variant="titleSmall"
+          color={isDestructive ? 'error' : 'onSurface'}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="bodySmall" color="onSurfaceVariant">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {value !== undefined && (
+        <Text variant="bodySmall" color="onSurfaceVariant" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+      {hasChevron && (
+        <Icon
+          name="chevron-right"
+          size={20}
+          color="onSurfaceVariant"
+          style={styles.chevron}
+        />
+      )}
+    </>
+  );
+
+  return onPress ? (
+    <Touchable
+      feedback="opacity"
+      onPress={() => onPress()}
+      style={[styles.row, style]}
+      {...props}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={[styles.row, style]} {...props}>
+      {content}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 54,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: 14,
+    paddingVertical: 9,
+  },
+  titles: {flex: 1, paddingVertical: 3},
+  value: {maxWidth: '45%', textAlign: 'right'},
+  chevron: {marginLeft: -6, marginRight: -2},
+});
+
+export default ListRow;

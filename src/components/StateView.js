@@ -1,0 +1,57 @@
+import {ScrollView, StyleSheet, View, useWindowDimensions} from 'react-native';
+import {GUTTER, SPACING} from '../constants/theme';
+import Illustration from './Illustration';
+import Text from './Text';
+
+const MAX_ILLUSTRATION_HEIGHT = 240;
+
+/** An empty or error state. `children` are its buttons. Inside a list or a scrolling screen, pass `isInline`. */
+const StateView = ({illustration, title, body, isInline = false, children}) => {
+  const {height} = useWindowDimensions();
+  const content = (
+    <View style={styles.content}>
+      <Illustration
+        name={illustration}
+        height={Math.min(MAX_ILLUSTRATION_HEIGHT, height * 0.27)}
+      />
+      <Text
+        role="heading"
+        variant="headlineSmall"
+        isCentered
+        style={styles.title}>
+        {title}
+      </Text>
+      {Boolean(body) && (
+        <Text color="onSurfaceVariant" isCentered style={styles.body}>
+          {body}
+        </Text>
+      )}
+      {children && <View style={styles.actions}>{children}</View>}
+    </View>
+  );
+  return isInline ? (
+    content
+  ) : (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.scrollContent}>
+      {content}
+    </ScrollView>
+  );
+};
+
+const styles = StyleSheet.create({
+  scrollContent: {flexGrow: 1},
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    padding: GUTTER,
+  },
+  title: {maxWidth: 300, marginTop: SPACING.sm},
+  body: {maxWidth: 330},
+  actions: {minWidth: 240, gap: SPACING.md, marginTop: SPACING.lg},
+});
+
+export default StateView;

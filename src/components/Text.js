@@ -1,0 +1,40 @@
+import {Text as NativeText, StyleSheet} from 'react-native';
+import {useTheme} from 'react-native-paper';
+import {TYPOGRAPHY} from '../constants/theme';
+
+const MAX_FONT_SCALE = 2;
+const MAX_HEADLINE_FONT_SCALE = 1.4;
+
+/** `color` is a theme role, such as `onSurfaceVariant`, or a colour from the theme. */
+const Text = ({
+  variant = 'bodyMedium',
+  color = 'onSurface',
+  isCentered = false,
+  style,
+  ...props
+}) => {
+  const {colors} = useTheme();
+  const isHeadline =
+    TYPOGRAPHY[variant].fontSize >= TYPOGRAPHY.titleLarge.fontSize;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={
+        isHeadline ? MAX_HEADLINE_FONT_SCALE : MAX_FONT_SCALE
+      }
+      style={[
+        styles[variant],
+        {color: colors[color] ?? color},
+        isCentered && styles.centered,
+        style,
+      ]}
+      {...props}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  ...TYPOGRAPHY,
+  centered: {textAlign: 'center'},
+});
+
+export default Text;

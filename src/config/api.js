@@ -1,0 +1,2 @@
+/** Inlined by the bundler from the build's environment. */
+export const API_URL = process.env.EXPO_PUBLIC_API_URL;

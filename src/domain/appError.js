@@ -1,0 +1,10 @@
+/** An expected failure. Screens translate `code`; `message` is for developers. */
+export class AppError extends Error {
+  constructor(code, message, {status, retryAfterSec} = {}) {
+    super(message);
+    this.name = 'AppError';
+    this.code = code;
+    this.status = status;
+    this.retryAfterSec = retryAfterSec;
+  }
+}

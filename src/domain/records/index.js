@@ -1,0 +1,42 @@
+import {v5 as createUuidV5} from 'uuid';
+import {z} from 'zod';
+import {AppError} from '../appError';
+import {FEED_RECORD_TYPES} from './feed';
+import {listMediaFiles} from './media';
+import {ORG_RECORD_TYPES} from './org';
+
+/**
+ * Each type has a zod `schema` for its plaintext, and optionally:
+ *
+ * - `listMedia(data)`: the media items that the record holds
+ * - `uniqueBy`: the routing fields from which its id is derived, as in the server's policy
+ * - `hasScopeParent`: `parentId` names the key scope instead of a record
+ * - `realtimeEvent`: the WebSocket event that carries its writes while the socket is open
+ */
+export const RECORD_TYPES = {
+  ...FEED_RECORD_TYPES,
+  ...ORG_RECORD_TYPES,
+};
+
+export const deriveRecordId = (orgId, record) =>
+  createUuidV5(
+    [
+      record.type,
+      ...RECORD_TYPES[record.type].uniqueBy.map(field => record[field]),
+    ].join(':'),
+    orgId,
+  );
+
+export const parseRecordData = (type, data) => {
+  const result = RECORD_TYPES[type].schema.safeParse(data);
+  if (!result.success) {
+    throw new AppError(
+      'invalid_request',
+      `Invalid ${type} data: ${z.prettifyError(result.error)}`,
+    );
+  }
+  return result.data;
+};
+
+export const listRecordFiles = ({type, data}) =>
+  data ? listMediaFiles(RECORD_TYPES[type].listMedia?.(data) ?? []) : [];

@@ -1,0 +1,39 @@
+import i18next from 'i18next';
+import {DateTime} from 'luxon';
+
+/** `time` is an ISO string or milliseconds since the epoch. */
+const toDateTime = time => DateTime.fromJSDate(new Date(time));
+
+export const formatTime = time =>
+  toDateTime(time).toLocaleString(DateTime.TIME_SIMPLE);
+
+export const formatDate = time => {
+  const dateTime = toDateTime(time);
+  return dateTime.toFormat(
+    dateTime.hasSame(DateTime.now(), 'year') ? 'ccc d LLLL' : 'd LLLL yyyy',
+  );
+};
+
+export const formatRelativeTime = (time, nowMs) => {
+  const dateTime = toDateTime(time);
+  const now = toDateTime(nowMs);
+  const minuteCount = Math.floor(now.diff(dateTime).as('minutes'));
+  if (minuteCount < 1) {
+    return i18next.t('common.time.justNow');
+  }
+  if (minuteCount < 60) {
+    return i18next.t('common.time.minutesAgo', {count: minuteCount});
+  }
+  if (dateTime.hasSame(now, 'day')) {
+    return i18next.t('common.time.hoursAgo', {
+      count: Math.floor(minuteCount / 60),
+    });
+  }
+  return dateTime.hasSame(now.minus({days: 1}), 'day')
+    ? i18next.t('common.time.yesterday')
+    : formatDate(time);
+};
+
+/** Returns the sentence that the user sees for an error `code`. */
+export const formatError = code =>
+  i18next.t([`errors.${code}`, 'errors.unknown']);

@@ -1,0 +1,58 @@
+import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import {createStackNavigator} from '@react-navigation/stack';
+import {useTheme} from 'react-native-paper';
+import {useReducedMotion} from 'react-native-reanimated';
+import {useStore} from 'zustand';
+import OverlayProvider from '../components/overlays/OverlayProvider';
+import {useClient} from '../hooks/useClient';
+import {OrgContext} from '../hooks/useOrg';
+import {SCREENS_BY_STAGE} from './screens';
+import {useAppStage} from './useAppStage';
+import {useInviteLinks} from './useInviteLinks';
+
+const Stack = createStackNavigator();
+
+const RootNavigator = ({stackOptions}) => {
+  const theme = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const activeOrg = useStore(
+    useClient().orgList.store,
+    state => state.activeOrg,
+  );
+  const stage = useAppStage(activeOrg);
+  const navigationRef = useNavigationContainerRef();
+  const openPendingInvite = useInviteLinks(navigationRef);
+
+  // The key discards the navigation state, so no screen outlives the stage or organisation that it needs.
+  return (
+    <OrgContext value={activeOrg}>
+      <BottomSheetModalProvider key={`${stage}:${activeOrg?.instanceId}`}>
+        <OverlayProvider>
+          <NavigationContainer
+            ref={navigationRef}
+            theme={theme.navigation}
+            onReady={openPendingInvite}>
+            <Stack.Navigator
+              screenOptions={{
+                headerShown: false,
+                ...(isMotionReduced && {animation: 'fade'}),
+                ...stackOptions,
+              }}>
+              {Object.entries(SCREENS_BY_STAGE[stage]).map(
+                ([name, screenProps]) => (
+                  <Stack.Screen key={name} name={name} {...screenProps} />
+                ),
+              )}
+            </Stack.Navigator>
+          </NavigationContainer>
+        </OverlayProvider>
+      </BottomSheetModalProvider>
+    </OrgContext>
+  );
+};
+
+export default RootNavigator;

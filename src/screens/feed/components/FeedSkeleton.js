@@ -1,0 +1,37 @@
+import {StyleSheet, View} from 'react-native';
+import Skeleton, {SkeletonBlock} from '../../../components/Skeleton';
+import {GUTTER, RADII, SPACING} from '../../../constants/theme';
+
+const PostSkeleton = ({hasMedia = false}) => (
+  <View style={styles.post}>
+    <View style={styles.header}>
+      <SkeletonBlock width={40} height={40} />
+      <View style={styles.lines}>
+        <SkeletonBlock width={124} />
+        <SkeletonBlock width={84} height={10} />
+      </View>
+    </View>
+    <View style={styles.lines}>
+      <SkeletonBlock width="95%" />
+      <SkeletonBlock width="60%" />
+    </View>
+    {hasMedia && <SkeletonBlock height={228} radius={RADII.card} />}
+  </View>
+);
+
+const FeedSkeleton = () => (
+  <Skeleton style={styles.skeleton}>
+    <PostSkeleton hasMedia />
+    <PostSkeleton />
+    <PostSkeleton hasMedia />
+  </Skeleton>
+);
+
+const styles = StyleSheet.create({
+  skeleton: {flex: 1, overflow: 'hidden'},
+  post: {gap: SPACING.lg, padding: GUTTER},
+  header: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+  lines: {gap: SPACING.sm},
+});
+
+export default FeedSkeleton;

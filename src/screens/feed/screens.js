@@ -1,0 +1,5 @@
+import ComposerScreen from './ComposerScreen';
+
+export const FEED_SCREENS = {
+  Composer: {component: ComposerScreen},
+};

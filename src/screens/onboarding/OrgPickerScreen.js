@@ -1,0 +1,130 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
+import Button from '../../components/Button';
+import ErrorState from '../../components/ErrorState';
+import PageTitle from '../../components/PageTitle';
+import Screen from '../../components/Screen';
+import Skeleton, {SkeletonBlock} from '../../components/Skeleton';
+import StateView from '../../components/StateView';
+import Text from '../../components/Text';
+import {RADII} from '../../constants/theme';
+import {getFirstName} from '../../domain/names';
+import {canCreateOrg} from '../../domain/orgLimits';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useClient, useUser} from '../../hooks/useClient';
+import {useOverlays} from '../../hooks/useOverlays';
+import {runInBackground} from '../../services/concurrency';
+import OrgList from './components/OrgList';
+import OrgPickerHeader from './components/OrgPickerHeader';
+
+const getDayPeriod = () => {
+  const hour = new Date().getHours();
+  if (hour < 12) {
+    return 'morning';
+  }
+  return hour < 18 ? 'afternoon' : 'evening';
+};
+
+const OrgPickerScreen = ({navigation}) => {
+  const {t} = useTranslation();
+  const {orgList} = useClient();
+  const {confirmAction} = useOverlays();
+  const user = useUser();
+  const {orgs, errorCode, activeOrg} = useStore(orgList.store);
+
+  useFocusEffect(
+    useCallback(() => runInBackground(orgList.refreshOrgs()), [orgList]),
+  );
+
+  const [refreshOrgs, isRefreshing] = useAsyncAction(orgList.refreshOrgs);
+  const [openOrg] = useAsyncAction(orgId =>
+    orgId === activeOrg?.orgId ? navigation.popToTop() : orgList.openOrg(orgId),
+  );
+  const [startCreation] = useAsyncAction(() =>
+    canCreateOrg(orgs ?? [], user.id)
+      ? navigation.navigate('CreateOrg')
+      : confirmAction({
+          title: t('onboarding.picker.limitTitle'),
+          body: t('errors.org_limit_reached'),
+          confirmLabel: t('onboarding.picker.limitAction'),
+          cancelLabel: null,
+        }),
+  );
+
+  const renderOrgs = () => {
+    if (orgs?.length > 0) {
+      return (
+        <OrgList
+          orgs={orgs}
+          activeOrgId={activeOrg?.orgId}
+          onSelect={openOrg}
+        />
+      );
+    }
+    if (orgs) {
+      return (
+        <StateView
+          isInline
+          illustration="empty-chats"
+          title={t('onboarding.picker.emptyTitle')}
+          body={t('onboarding.picker.emptyBody')}
+        />
+      );
+    }
+    if (errorCode) {
+      return (
+        <ErrorState
+          isInline
+          errorCode={errorCode}
+          isRetrying={isRefreshing}
+          onRetry={refreshOrgs}
+        />
+      );
+    }
+    return (
+      <Skeleton>
+        <SkeletonBlock height={255} radius={RADII.hero} />
+      </Skeleton>
+    );
+  };
+
+  return (
+    <Screen
+      isScrollable
+      header={<OrgPickerHeader />}
+      footer={
+        <>
+          <Button
+            icon="ticket-confirmation-outline"
+            label={t('onboarding.picker.join')}
+            onPress={() => navigation.navigate('JoinOrg')}
+          />
+          <Button
+            variant="outlined"
+            icon="plus"
+            label={t('onboarding.picker.create')}
+            onPress={startCreation}
+          />
+          <Text variant="bodySmall" color="onSurfaceVariant" isCentered>
+            {t('onboarding.picker.limits')}
+          </Text>
+        </>
+      }>
+      <PageTitle
+        title={t(`onboarding.picker.${getDayPeriod()}`, {
+          name: getFirstName(user.displayName),
+        })}
+        subtitle={t(
+          orgs?.length === 0
+            ? 'onboarding.picker.firstPrompt'
+            : 'onboarding.picker.prompt',
+        )}
+      />
+      {renderOrgs()}
+    </Screen>
+  );
+};
+
+export default OrgPickerScreen;

@@ -1,0 +1,107 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {ThemeProvider} from 'react-native-paper';
+import {useStore} from 'zustand';
+import Button from '../../components/Button';
+import Checkbox from '../../components/Checkbox';
+import FeatureRow from '../../components/FeatureRow';
+import GradientFill from '../../components/GradientFill';
+import Illustration from '../../components/Illustration';
+import Notice from '../../components/Notice';
+import Screen from '../../components/Screen';
+import Text from '../../components/Text';
+import {BRAND_COLORS, DARK_THEME, SPACING} from '../../constants/theme';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useClient} from '../../hooks/useClient';
+import {useOverlays} from '../../hooks/useOverlays';
+import WelcomeArtwork from './components/WelcomeArtwork';
+
+const FEATURES = [
+  {name: 'private', icon: 'lock-outline', tone: 'primary'},
+  {name: 'drive', icon: 'folder-outline', tone: 'indigo'},
+  {name: 'together', icon: 'party-popper', tone: 'teal'},
+];
+
+/** Dark in both themes, like its artwork. */
+const WelcomeScreen = () => {
+  const {t} = useTranslation();
+  const {session} = useClient();
+  const {showError} = useOverlays();
+  const hasExpired = useStore(session.store, state => state.hasExpired);
+  const [ageConfirmed, setAgeConfirmed] = useState(false);
+  const [signIn, isSigningIn] = useAsyncAction(
+    () => session.signIn({ageConfirmed}),
+    {
+      onError: error => error.code !== 'access_denied' && showError(error),
+    },
+  );
+
+  return (
+    <ThemeProvider theme={DARK_THEME}>
+      <Screen
+        isScrollable
+        edges={['bottom']}
+        background={<GradientFill colors={BRAND_COLORS.welcomeGradient} />}
+        contentStyle={styles.content}
+        footer={
+          <View style={styles.footer}>
+            <Checkbox
+              label={t('onboarding.welcome.ageConfirmation')}
+              isChecked={ageConfirmed}
+              onChange={setAgeConfirmed}
+            />
+            <Button
+              variant="white"
+              leading={<Illustration name="google" width={22} height={22} />}
+              label={t('onboarding.welcome.signIn')}
+              isDisabled={!ageConfirmed}
+              isLoading={isSigningIn}
+              onPress={signIn}
+            />
+          </View>
+        }>
+        <WelcomeArtwork />
+        <View style={styles.titles}>
+          <Text variant="titleLarge" color="primary">
+            {t('common.appName')}
+          </Text>
+          <Text role="heading" variant="displaySmall">
+            {t('onboarding.welcome.headline')}
+          </Text>
+        </View>
+        {hasExpired ? (
+          <Notice
+            title={t('onboarding.welcome.expired')}
+            body={t('onboarding.welcome.expiredBody')}
+          />
+        ) : (
+          <View style={styles.features}>
+            {FEATURES.map(({name, icon, tone}) => (
+              <FeatureRow
+                key={name}
+                icon={icon}
+                tone={tone}
+                title={t(`onboarding.welcome.${name}.title`)}
+                body={t(`onboarding.welcome.${name}.body`)}
+              />
+            ))}
+          </View>
+        )}
+      </Screen>
+    </ThemeProvider>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xl,
+    paddingBottom: 0,
+  },
+  titles: {gap: SPACING.xs},
+  features: {gap: SPACING.md},
+  footer: {gap: SPACING.sm, paddingHorizontal: SPACING.sm},
+});
+
+export default WelcomeScreen;

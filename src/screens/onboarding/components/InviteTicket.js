@@ -1,0 +1,149 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import Svg, {Line} from 'react-native-svg';
+import FoldedCorner from '../../../components/FoldedCorner';
+import IconButton from '../../../components/IconButton';
+import Illustration from '../../../components/Illustration';
+import OrgAvatar from '../../../components/OrgAvatar';
+import Text from '../../../components/Text';
+import {BRAND_COLORS, RADII, SPACING} from '../../../constants/theme';
+import {buildInviteLink, formatInviteCode} from '../../../domain/inviteCode';
+import {useCopyText} from '../../../hooks/useCopyText';
+import {useThemedStyles} from '../../../hooks/useThemedStyles';
+
+const NOTCH_SIZE = 24;
+
+const InviteTicket = ({orgName, code}) => {
+  const {t} = useTranslation();
+  const styles = useThemedStyles(createStyles);
+  const copyText = useCopyText();
+
+  return (
+    <View style={styles.ticket}>
+      <View style={styles.header}>
+        <OrgAvatar name={orgName} />
+        <View style={styles.fill}>
+          <Text variant="bodySmall" color="onPrimaryFixed">
+            {t('onboarding.invite.invitedTo')}
+          </Text>
+          <Text variant="titleMedium" color="onPrimaryFixed" numberOfLines={2}>
+            {orgName}
+          </Text>
+        </View>
+      </View>
+      <View
+        accessible
+        role="img"
+        aria-label={t('onboarding.invite.qrCode')}
+        style={styles.qrCode}>
+        <QRCode
+          value={buildInviteLink(code)}
+          size={188}
+          ecl="H"
+          color={BRAND_COLORS.navy}
+          backgroundColor={BRAND_COLORS.white}
+        />
+        <Illustration
+          name="logo-light"
+          width={46}
+          height={46}
+          style={styles.logo}
+        />
+      </View>
+      <View style={styles.perforation}>
+        <View style={styles.notch} />
+        <Svg height={2} style={styles.fill}>
+          <Line
+            x1="0"
+            y1="1"
+            x2="100%"
+            y2="1"
+            stroke={BRAND_COLORS.navy}
+            strokeOpacity={0.4}
+            strokeWidth={1.5}
+            strokeDasharray="6 6"
+          />
+        </Svg>
+        <View style={styles.notch} />
+      </View>
+      <View style={styles.footer}>
+        <View style={styles.fill}>
+          <Text variant="bodySmall" color="onPrimaryFixed">
+            {t('onboarding.join.code')}
+          </Text>
+          <Text
+            selectable
+            testID="invite-code"
+            variant="headlineMedium"
+            color="onPrimaryFixed"
+            style={styles.code}>
+            {formatInviteCode(code)}
+          </Text>
+        </View>
+        <IconButton
+          tone="overlay"
+          size={48}
+          icon="content-copy"
+          label={t('onboarding.invite.copyCode')}
+          onPress={() => copyText(formatInviteCode(code))}
+        />
+      </View>
+      <FoldedCorner size={56} />
+    </View>
+  );
+};
+
+const createStyles = ({colors}) =>
+  StyleSheet.create({
+    ticket: {
+      paddingVertical: SPACING.lg,
+      borderRadius: RADII.hero,
+      backgroundColor: colors.primaryFixed,
+    },
+    fill: {flex: 1},
+    header: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.md,
+      paddingLeft: SPACING.lg,
+      paddingRight: 60,
+    },
+    qrCode: {
+      alignSelf: 'center',
+      alignItems: 'center',
+      justifyContent: 'center',
+      marginTop: SPACING.lg,
+      padding: 18,
+      borderRadius: RADII.card,
+      backgroundColor: BRAND_COLORS.white,
+    },
+    logo: {
+      position: 'absolute',
+      padding: 2,
+      borderRadius: RADII.checkbox,
+      backgroundColor: BRAND_COLORS.white,
+    },
+    perforation: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.md,
+      marginHorizontal: -NOTCH_SIZE / 2,
+      marginTop: SPACING.sm,
+    },
+    notch: {
+      width: NOTCH_SIZE,
+      height: NOTCH_SIZE,
+      borderRadius: RADII.pill,
+      backgroundColor: colors.background,
+    },
+    footer: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingLeft: SPACING.xl,
+      paddingRight: SPACING.lg,
+    },
+    code: {letterSpacing: 2.5},
+  });
+
+export default InviteTicket;

@@ -1,0 +1,50 @@
+import {useTranslation} from 'react-i18next';
+import ListGroup from '../../../components/ListGroup';
+import ListRow from '../../../components/ListRow';
+import OrgAvatar from '../../../components/OrgAvatar';
+import Touchable from '../../../components/Touchable';
+import OrgCard from './OrgCard';
+import OrgStatusTag from './OrgStatusTag';
+
+/** The open organisation, or else the first, is the large card. */
+const OrgList = ({orgs, activeOrgId, onSelect}) => {
+  const {t} = useTranslation();
+  const featuredOrg = orgs.find(org => org.id === activeOrgId) ?? orgs[0];
+  const otherOrgs = orgs.filter(org => org !== featuredOrg);
+
+  const describeOrg = ({role, memberCount}) =>
+    [
+      role === 'admin' && t('common.roles.admin'),
+      t('common.memberCount', {count: memberCount}),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+
+  return (
+    <>
+      <Touchable onPress={() => onSelect(featuredOrg.id)}>
+        <OrgCard
+          name={featuredOrg.name}
+          subtitle={describeOrg(featuredOrg)}
+          trailing={<OrgStatusTag status={featuredOrg.status} />}
+        />
+      </Touchable>
+      {otherOrgs.length > 0 && (
+        <ListGroup dividerInset={70}>
+          {otherOrgs.map(org => (
+            <ListRow
+              key={org.id}
+              leading={<OrgAvatar name={org.name} size={44} />}
+              title={org.name}
+              subtitle={describeOrg(org)}
+              trailing={<OrgStatusTag status={org.status} />}
+              onPress={() => onSelect(org.id)}
+            />
+          ))}
+        </ListGroup>
+      )}
+    </>
+  );
+};
+
+export default OrgList;

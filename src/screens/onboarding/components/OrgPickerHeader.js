@@ -1,0 +1,45 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import Avatar from '../../../components/Avatar';
+import Illustration from '../../../components/Illustration';
+import Text from '../../../components/Text';
+import Touchable from '../../../components/Touchable';
+import {GUTTER, SPACING} from '../../../constants/theme';
+import {useUser} from '../../../hooks/useClient';
+
+const OrgPickerHeader = () => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const user = useUser();
+
+  return (
+    <View style={styles.header}>
+      <Illustration name="logo" width={34} height={34} />
+      <Text variant="titleLarge" style={styles.appName}>
+        {t('common.appName')}
+      </Text>
+      <Touchable
+        aria-label={t('onboarding.picker.account')}
+        onPress={() => navigation.navigate('Account')}
+        style={styles.accountButton}>
+        <Avatar userId={user.id} name={user.displayName} size={36} />
+      </Touchable>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingLeft: GUTTER,
+    paddingRight: SPACING.md,
+  },
+  appName: {flex: 1},
+  accountButton: {padding: SPACING.xs},
+});
+
+export default OrgPickerHeader;

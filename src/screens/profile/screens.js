@@ -1,0 +1,6 @@
+import ProfileScreen from './ProfileScreen';
+
+/** Screens that need a signed-in user but no open organisation. */
+export const ACCOUNT_SCREENS = {
+  Account: {component: ProfileScreen},
+};

@@ -1,0 +1,37 @@
+import {getResponseBody} from './httpClient';
+
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+export const createAccountApi = httpClient => ({
+  /** @type {(request: Schemas['AuthFlowRequest']) => Promise<Schemas['AuthFlow']>} */
+  startSignIn: request =>
+    httpClient.post('/auth/flows', request).then(getResponseBody),
+
+  /** @returns {Promise<Schemas['Session']>} */
+  createSession: request =>
+    httpClient.post('/auth/session', request).then(getResponseBody),
+
+  deleteSession: token =>
+    httpClient.delete('/session', {
+      headers: {Authorization: `Bearer ${token}`},
+    }),
+
+  /** @returns {Promise<Schemas['User']>} */
+  getUser: () => httpClient.get('/me').then(getResponseBody),
+
+  /** @type {(request: Schemas['AuthFlowRequest']) => Promise<Schemas['AuthFlow']>} */
+  startDriveConsent: request =>
+    httpClient.post('/me/drive/flows', request).then(getResponseBody),
+
+  /** @returns {Promise<Schemas['User']>} */
+  saveDriveGrant: request =>
+    httpClient.put('/me/drive', request).then(getResponseBody),
+
+  /** @type {(identity: Schemas['Identity']) => Promise<Schemas['User']>} */
+  createIdentity: identity =>
+    httpClient.put('/me/identity', identity).then(getResponseBody),
+
+  /** @type {(identity: Schemas['Identity']) => Promise<Schemas['User']>} */
+  resetIdentity: identity =>
+    httpClient.post('/me/identity/reset', identity).then(getResponseBody),
+});

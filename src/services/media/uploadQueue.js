@@ -1,0 +1,80 @@
+import {MAX_MEDIA_BYTES} from '../../constants/limits';
+import {AppError} from '../../domain/appError';
+import {encodeBase64} from '../crypto/encoding';
+import {encryptFile, getEncryptedLength} from '../crypto/mediaCipher';
+import {KEY_BYTES, generateId, generateRandomBytes} from '../crypto/primitives';
+
+export const getUploadDirectory = (files, userId, orgId) =>
+  `${files.documentDirectory}/uploads/${userId}/${orgId}`;
+
+/** Encrypted files awaiting upload. They are in the documents directory, which the system never clears. */
+export const createUploadQueue = ({api, files, userId, orgId}) => {
+  const directory = getUploadDirectory(files, userId, orgId);
+  const uploadedRefs = new Set();
+  const getPath = file => `${directory}/${file.ref}`;
+
+  const markNotUploaded = mediaFiles =>
+    mediaFiles.forEach(file => uploadedRefs.delete(file.ref));
+
+  const listPendingFiles = async mediaFiles => {
+    const candidates = mediaFiles.filter(file => !uploadedRefs.has(file.ref));
+    const isQueued = await Promise.all(
+      candidates.map(file => files.exists(getPath(file))),
+    );
+    return candidates.filter((file, index) => isQueued[index]);
+  };
+
+  return {
+    getPath,
+    markNotUploaded,
+
+    /** Encrypts the file at `sourcePath` under a new key and returns its descriptor. */
+    addFile: async (sourcePath, mimeType) => {
+      const byteLength = await files.getSize(sourcePath);
+      if (byteLength > MAX_MEDIA_BYTES) {
+        throw new AppError(
+          'media_too_large',
+          `File must be at most ${MAX_MEDIA_BYTES} bytes, received ${byteLength}`,
+        );
+      }
+      const file = {
+        ref: generateId(),
+        key: encodeBase64(generateRandomBytes(KEY_BYTES)),
+        byteLength,
+        mimeType,
+      };
+      await files.makeDirectory(directory);
+      await encryptFile({files, file, sourcePath, targetPath: getPath(file)});
+      return file;
+    },
+
+    uploadFiles: async (mediaFiles, onProgress) => {
+      const pendingFiles = await listPendingFiles(mediaFiles);
+      const totalBytes = pendingFiles.reduce(
+        (sum, file) => sum + file.byteLength,
+        0,
+      );
+      let sentBytes = 0;
+      for (const file of pendingFiles) {
+        const params = {
+          orgId,
+          mediaRef: file.ref,
+          byteLength: getEncryptedLength(file),
+        };
+        await api.uploadMedia(
+          params,
+          await files.toFormPart(getPath(file)),
+          ({loaded}) =>
+            onProgress(Math.min(1, (sentBytes + loaded) / totalBytes)),
+        );
+        uploadedRefs.add(file.ref);
+        sentBytes += file.byteLength;
+      }
+    },
+
+    removeFiles: async mediaFiles => {
+      markNotUploaded(mediaFiles);
+      await Promise.all(mediaFiles.map(file => files.remove(getPath(file))));
+    },
+  };
+};

@@ -1,0 +1,152 @@
+import {MAX_CACHED_RECORD_COUNT} from '../../constants/limits';
+import {coalesceCalls} from '../concurrency';
+import {decryptRecord} from './decryptRecord';
+import {getQueryKey} from './recordQuery';
+
+const CHANGES_PAGE_SIZE = 250;
+// A phone that is further behind starts again from the newest records.
+const MAX_CATCH_UP_PAGE_COUNT = 8;
+
+/**
+ * Keeps the cache consistent with the server. A query's pages are fetched once; the change feed then
+ * keeps them current. `onApply(changes, source)` receives `{record, previous}` items.
+ */
+export const createRecordSync = ({
+  api,
+  orgId,
+  cache,
+  keyring,
+  getSnapshot,
+  refreshSnapshot,
+  onApply,
+  onReset,
+}) => {
+  const pageRequests = new Map();
+  // Incremented by a reset, which invalidates the responses in flight.
+  let generation = 0;
+  let hasCheckedCacheSize = false;
+
+  const isNewer = record => {
+    const cached = cache.getRecord(record.id);
+    return (
+      !cached ||
+      record.version > cached.version ||
+      (record.version === cached.version && Boolean(cached.unreadableReason))
+    );
+  };
+
+  const decryptNewRecords = apiRecords =>
+    Promise.all(
+      apiRecords
+        .filter(isNewer)
+        .map(record => decryptRecord({keyring, orgId}, record)),
+    );
+
+  const storeRecords = (records, source) => {
+    const changes = records
+      .filter(isNewer)
+      .map(record => ({record, previous: cache.getRecord(record.id)}));
+    changes.forEach(({record}) => cache.putRecord(record));
+    onApply(changes, source);
+    return cache.saveChanges();
+  };
+
+  const resetCache = () => {
+    const {sequence, accessVersion} = getSnapshot();
+    generation += 1;
+    const cleared = cache.clear();
+    cache.updateProgress({cursor: sequence, accessVersion});
+    onReset();
+    return Promise.all([cleared, cache.saveChanges()]);
+  };
+
+  /** The cursor must predate every cached page, or changes between the two would be missed. */
+  const initializeCursor = async () => {
+    if (!getSnapshot()) {
+      await refreshSnapshot();
+    }
+    if (cache.getProgress().cursor === null) {
+      const {sequence, accessVersion} = getSnapshot();
+      cache.updateProgress({cursor: sequence, accessVersion});
+    }
+  };
+
+  const pullChanges = coalesceCalls(async () => {
+    await initializeCursor();
+    // The size is checked once per launch, so that a long scroll is never interrupted.
+    const isOversized =
+      !hasCheckedCacheSize &&
+      cache.countStoredRecords() > MAX_CACHED_RECORD_COUNT;
+    hasCheckedCacheSize = true;
+    if (
+      isOversized ||
+      cache.getProgress().accessVersion !== getSnapshot().accessVersion
+    ) {
+      await resetCache();
+    }
+    for (let pageCount = 1; ; pageCount++) {
+      const page = await api.listRecords(orgId, {
+        since: cache.getProgress().cursor,
+        limit: CHANGES_PAGE_SIZE,
+      });
+      const records = await decryptNewRecords(page.records);
+      cache.updateProgress({cursor: page.cursor});
+      await storeRecords(records, 'changes');
+      if (!page.hasMore) {
+        return;
+      }
+      if (pageCount === MAX_CATCH_UP_PAGE_COUNT) {
+        await refreshSnapshot();
+        await resetCache();
+      }
+    }
+  });
+
+  const getQueryProgress = query =>
+    cache.getProgress().queries[getQueryKey(query)];
+
+  const fetchPage = async query => {
+    await initializeCursor();
+    const requestGeneration = generation;
+    const page = await api.listRecords(orgId, {
+      ...query,
+      before: getQueryProgress(query)?.cursor,
+    });
+    const records = await decryptNewRecords(page.records);
+    if (requestGeneration !== generation) {
+      return fetchPage(query);
+    }
+    const queryProgress = {cursor: page.cursor, hasMore: page.hasMore};
+    cache.updateProgress({
+      queries: {
+        ...cache.getProgress().queries,
+        [getQueryKey(query)]: queryProgress,
+      },
+    });
+    return storeRecords(records, 'page');
+  };
+
+  /** Fetches the query's next page, if it has one. Concurrent calls share a request. */
+  const loadNextPage = async query => {
+    const queryKey = getQueryKey(query);
+    if (
+      !pageRequests.has(queryKey) &&
+      getQueryProgress(query)?.hasMore !== false
+    ) {
+      pageRequests.set(
+        queryKey,
+        fetchPage(query).finally(() => pageRequests.delete(queryKey)),
+      );
+    }
+    await pageRequests.get(queryKey);
+  };
+
+  return {
+    pullChanges,
+    getQueryProgress,
+    loadNextPage,
+    /** Applies records from a push or an acknowledgement. The cursor does not advance. */
+    applyRecords: async (apiRecords, source) =>
+      storeRecords(await decryptNewRecords(apiRecords), source),
+  };
+};

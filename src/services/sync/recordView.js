@@ -1,0 +1,40 @@
+/** Uncommitted records sort after every committed one. */
+export const UNCOMMITTED_SEQUENCE = 2 ** 50;
+
+/**
+ * Overlays a record's outbox `entries` on its `committed` version. Returns what screens show,
+ * with `syncState` of `synced`, `pending` or `failed`, or null when the record is not visible.
+ */
+export const buildRecordView = (committed, entries) => {
+  const liveRecord = committed?.isDeleted ? undefined : committed;
+  if (entries.length === 0) {
+    return liveRecord ? {...liveRecord, syncState: 'synced'} : null;
+  }
+
+  const [firstEntry] = entries;
+  const lastEntry = entries.at(-1);
+  const syncFields = {
+    syncState: firstEntry.errorCode ? 'failed' : 'pending',
+    errorCode: firstEntry.errorCode,
+  };
+  if (!lastEntry.data) {
+    return liveRecord && firstEntry.errorCode
+      ? {...liveRecord, ...syncFields, isDeletionFailed: true}
+      : null;
+  }
+  return {
+    createdSequence: UNCOMMITTED_SEQUENCE + firstEntry.position,
+    createdAt: firstEntry.queuedAt,
+    ...liveRecord,
+    ...syncFields,
+    id: lastEntry.id,
+    type: lastEntry.type,
+    parentId: lastEntry.parentId,
+    scopeId: lastEntry.scopeId,
+    authorId: lastEntry.authorId,
+    effectiveAt: lastEntry.effectiveAt,
+    version: lastEntry.expectedVersion + 1,
+    updatedAt: lastEntry.queuedAt,
+    data: lastEntry.data,
+  };
+};

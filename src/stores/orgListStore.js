@@ -1,0 +1,174 @@
+import {createStore} from 'zustand/vanilla';
+import {normalizeName} from '../domain/names';
+import {
+  buildInviteRedemption,
+  buildOrgCreation,
+  resolveInvite,
+} from '../services/auth/enrollment';
+import {coalesceCalls, createSerialQueue} from '../services/concurrency';
+import {generateId} from '../services/crypto/primitives';
+import {getUploadDirectory} from '../services/media/uploadQueue';
+import {openOrgClient} from './org/orgClient';
+
+/** The user's organisations, and the client of the one that is open. `orgs` is null until it has loaded. */
+export const createOrgListStore = client => {
+  const {api, adapters, storage} = client;
+  const store = createStore(() => ({
+    orgs: null,
+    errorCode: null,
+    activeOrg: null,
+  }));
+  const enqueueSwitch = createSerialQueue();
+  let userCache;
+
+  const getUser = () => client.session.store.getState().user;
+  const getUserStorage = () => storage.getNamespace(`local/${getUser().id}`);
+
+  const closeActiveOrg = () => {
+    store.getState().activeOrg?.close();
+    store.setState({activeOrg: null});
+  };
+
+  const switchOrg = orgId =>
+    enqueueSwitch(async () => {
+      store.getState().activeOrg?.close();
+      try {
+        const activeOrg = await openOrgClient(client, orgId);
+        store.setState({activeOrg});
+        await userCache.setItem('active-org-id', orgId);
+        return activeOrg;
+      } catch (error) {
+        closeActiveOrg();
+        throw error;
+      }
+    });
+
+  /** Deletes everything that this phone holds of an organisation that the user no longer belongs to. */
+  const wipeOrg = orgId =>
+    enqueueSwitch(async () => {
+      if (store.getState().activeOrg?.orgId === orgId) {
+        closeActiveOrg();
+      }
+      await Promise.all([
+        userCache.getNamespace(orgId).clear(),
+        getUserStorage().getNamespace(orgId).clear(),
+        adapters.files.remove(
+          getUploadDirectory(adapters.files, getUser().id, orgId),
+        ),
+        client.mediaCache.clear(),
+      ]);
+    });
+
+  const applyOrgs = async orgs => {
+    const orgIds = orgs.map(org => org.id);
+    // Stored outside the cache, so that a removal while signed out still wipes the outbox.
+    const knownOrgIds = (await getUserStorage().getItem('org-ids')) ?? [];
+    await Promise.all(
+      knownOrgIds.filter(orgId => !orgIds.includes(orgId)).map(wipeOrg),
+    );
+    await Promise.all([
+      getUserStorage().setItem('org-ids', orgIds),
+      userCache.setItem('orgs', orgs),
+    ]);
+  };
+
+  const refreshOrgs = coalesceCalls(async () => {
+    const {token} = client.session.store.getState();
+    const isSameSession = () =>
+      token && token === client.session.store.getState().token;
+    try {
+      const {orgs} = await api.listOrgs();
+      if (isSameSession()) {
+        store.setState({orgs, errorCode: null});
+        await applyOrgs(orgs);
+      }
+    } catch (error) {
+      if (isSameSession()) {
+        store.setState({errorCode: error.code});
+      }
+      throw error;
+    }
+  });
+
+  const submitOrgCreation = async (orgId, name) => {
+    const identity = await client.identity.ensureIdentity();
+    await api.createOrg(
+      await buildOrgCreation({
+        orgId,
+        name: normalizeName(name),
+        user: getUser(),
+        identity,
+      }),
+    );
+  };
+
+  return {
+    store,
+    refreshOrgs,
+    closeActiveOrg,
+
+    openOrg: async orgId => {
+      const {activeOrg} = store.getState();
+      return activeOrg?.orgId === orgId ? activeOrg : switchOrg(orgId);
+    },
+
+    loadFromCache: async () => {
+      userCache = storage.getNamespace(`cache/${getUser().id}`);
+      const orgs = await userCache.getItem('orgs');
+      const activeOrgId = await userCache.getItem('active-org-id');
+      store.setState({orgs});
+      if (
+        client.identity.store.getState().status === 'ready' &&
+        orgs?.some(org => org.id === activeOrgId)
+      ) {
+        await switchOrg(activeOrgId);
+      }
+    },
+
+    clear: () =>
+      enqueueSwitch(() => {
+        closeActiveOrg();
+        userCache.close();
+        store.setState(store.getInitialState());
+        return storage.getNamespace('cache').clear();
+      }),
+
+    /** Passing the same `orgId` again makes a retry idempotent. */
+    createOrg: async ({name, orgId = generateId()}) => {
+      const hadDriveAccess = getUser().hasDriveAccess;
+      if (!hadDriveAccess) {
+        await client.session.connectDrive();
+      }
+      try {
+        await submitOrgCreation(orgId, name);
+      } catch (error) {
+        if (error.code !== 'drive_access_required' || !hadDriveAccess) {
+          throw error;
+        }
+        // The stored grant was revoked at Google.
+        await client.session.connectDrive();
+        await submitOrgCreation(orgId, name);
+      }
+      await refreshOrgs();
+      return switchOrg(orgId);
+    },
+
+    resolveInvite: code => resolveInvite({api, scrypt: adapters.scrypt}, code),
+
+    /** `invite` is the result of `resolveInvite`. A member who already holds every key does not consume it. */
+    joinOrg: async invite => {
+      await refreshOrgs();
+      const isMember = store
+        .getState()
+        .orgs.some(org => org.id === invite.orgId);
+      if (!isMember || (await api.getSnapshot(invite.orgId)).needsInvite) {
+        const identity = await client.identity.ensureIdentity();
+        await api.redeemInvite(
+          await buildInviteRedemption({invite, user: getUser(), identity}),
+        );
+        await refreshOrgs();
+      }
+      return switchOrg(invite.orgId);
+    },
+  };
+};
