@@ -10,7 +10,10 @@ const FoldedCorner = ({size = 44, flapColor = BRAND_COLORS.cream}) => {
     <View aria-hidden style={styles.corner}>
       <Svg width={size} height={size} viewBox="0 0 40 40">
         <Path d="M0 0H40V40Z" fill={colors.background} />
-        <Path d="M1 1L39 39H16A15 15 0 0 1 1 24Z" fill={flapColor} />
+        <Path
+          d="M1 1L39 39H16A15 15 0 0 1 1 24Z"
+          fill={colors[flapColor] ?? flapColor}
+        />
       </Svg>
     </View>
   );

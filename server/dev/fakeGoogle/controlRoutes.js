@@ -26,12 +26,10 @@ export const createControlRoutes = ({fileStore, faults, grants}) => {
 
   app.get('/accounts/:email/folders', c =>
     c.json(
-      fileStore
-        .listFolders(c.req.param('email'))
-        .map(folder => ({
-          ...folder,
-          fileIds: fileStore.listFiles(folder.id).map(file => file.id),
-        })),
+      fileStore.listFolders(c.req.param('email')).map(folder => ({
+        ...folder,
+        fileIds: fileStore.listFiles(folder.id).map(file => file.id),
+      })),
     ),
   );
 

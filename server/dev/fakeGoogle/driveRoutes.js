@@ -33,7 +33,7 @@ const getOperation = request => {
   if (request.method === 'GET') {
     return request.query('alt') === 'media' ? 'download' : 'read';
   }
-  return request.method === 'DELETE' ? 'delete' : 'write';
+  return {DELETE: 'delete', POST: 'write', PUT: 'chunk'}[request.method];
 };
 
 const generateFileId = () => randomBytes(24).toString('base64url');

@@ -9,7 +9,7 @@ const createDefaults = () => ({
   failures: [],
   /** A promise that every write waits for. */
   writeBarrier: null,
-  callCounts: {read: 0, download: 0, write: 0, delete: 0},
+  callCounts: {read: 0, download: 0, write: 0, chunk: 0, delete: 0},
   writeTimesMs: [],
 });
 

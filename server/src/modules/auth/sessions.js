@@ -10,13 +10,11 @@ const computeExpiry = () => new Date(Date.now() + IDLE_TIMEOUT_MS);
 
 export const createSession = async (db, userId) => {
   const token = generateToken();
-  await db
-    .insert(sessions)
-    .values({
-      userId,
-      tokenHash: computeSha256(token),
-      expiresAt: computeExpiry(),
-    });
+  await db.insert(sessions).values({
+    userId,
+    tokenHash: computeSha256(token),
+    expiresAt: computeExpiry(),
+  });
   return token;
 };
 

@@ -89,7 +89,7 @@ const InviteTicket = ({orgName, code}) => {
           onPress={() => copyText(formatInviteCode(code))}
         />
       </View>
-      <FoldedCorner size={56} />
+      <FoldedCorner size={56} flapColor="primaryFixedFlap" />
     </View>
   );
 };

@@ -26,7 +26,7 @@ const ProfileCover = ({member, hasBackButton = false}) => {
         name="cover-aurora"
         width="auto"
         height={COVER_HEIGHT + insets.top}
-        preserveAspectRatio="none"
+        preserveAspectRatio="xMidYMin slice"
         style={styles.cover}
       />
       {hasBackButton && (

@@ -1,0 +1,42 @@
+import {spawn} from 'node:child_process';
+import {once} from 'node:events';
+import {text} from 'node:stream/consumers';
+import {expect, it, onTestFinished} from 'vitest';
+import {setUpServer} from './support/testServer.js';
+
+const {backend, sendRequest} = setUpServer();
+
+const spawnServer = overrides => {
+  const env = {
+    DATABASE_URL: backend.databaseUrl,
+    PUBLIC_URL: 'http://localhost',
+    SERVER_SECRET: 's'.repeat(32),
+    GOOGLE_CLIENT_ID: 'id',
+    GOOGLE_CLIENT_SECRET: 'secret',
+    HOST: '127.0.0.1',
+    PORT: '0',
+    ...overrides,
+  };
+  const child = spawn(process.execPath, ['src/index.js'], {env});
+  onTestFinished(() => child.kill('SIGKILL'));
+  return child;
+};
+
+it('names an invalid environment variable', async () => {
+  expect(await text(spawnServer({SERVER_SECRET: 'short'}).stderr)).toContain(
+    'SERVER_SECRET',
+  );
+});
+
+it('exits with code 0 on SIGTERM', async () => {
+  const child = spawnServer();
+  await once(child.stdout, 'data');
+
+  child.kill('SIGTERM');
+
+  expect(await once(child, 'exit')).toEqual([0, null]);
+});
+
+it('reports its health', async () => {
+  expect((await sendRequest('GET', '/health')).body).toEqual({status: 'ok'});
+});
