@@ -6,6 +6,7 @@ import {imageProcessor} from '../../src/adapters/imageProcessor';
 import {links} from '../../src/adapters/links';
 import {locale} from '../../src/adapters/locale';
 import {authBrowser} from './authBrowser';
+import DateTimePicker from './DateTimePicker';
 import {createBrowserFiles} from './files';
 import {mediaPicker} from './mediaPicker';
 
@@ -39,6 +40,7 @@ export const createBrowserAdapters = deviceName => ({
   appState,
   authBrowser,
   clipboard,
+  DateTimePicker,
   files: createBrowserFiles(`ourfold-${deviceName}`),
   haptics: {playFeedback: () => {}},
   imageProcessor,

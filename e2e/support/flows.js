@@ -51,3 +51,10 @@ export const chooseFiles = async (page, buttonName, fileNames) => {
     ),
   );
 };
+
+/** Sets the `DateTimeField` named `label` to `value`, which is yyyy-MM-dd or HH:mm. */
+export const pickDateTime = async (page, label, value) => {
+  await page.getByRole('button', {name: `${label}, `}).click();
+  await page.getByLabel('Picker value').fill(value);
+  await getButton(page, 'OK').click();
+};

@@ -2,6 +2,7 @@ import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {appState} from './appState';
 import {authBrowser} from './authBrowser';
 import {clipboard} from './clipboard';
+import DateTimePicker from './DateTimePicker';
 import {files} from './files';
 import {haptics} from './haptics';
 import {imageProcessor} from './imageProcessor';
@@ -18,6 +19,7 @@ export const createNativeAdapters = apiUrl => ({
   appState,
   authBrowser,
   clipboard,
+  DateTimePicker,
   files,
   haptics,
   imageProcessor,

@@ -34,6 +34,16 @@
         scrollbar-width: none;
         text-rendering: geometricPrecision;
       }
+      dialog {
+        border: 0;
+        border-radius: 18px;
+        padding: 20px;
+      }
+      dialog * {
+        font: 16px system-ui;
+        margin: 4px;
+        padding: 6px 10px;
+      }
     </style>
   </head>
   <body>

@@ -1,0 +1,38 @@
+import {StyleSheet, View} from 'react-native';
+import {SPACING} from '../constants/theme';
+import Button from './Button';
+import Text from './Text';
+
+/** `children` follow the title. `detail` is text at the far end, and `action` is `{label, icon?, onPress}`. */
+const SectionHeader = ({title, detail, action, style, children}) => (
+  <View style={[styles.header, style]}>
+    <View style={styles.titles}>
+      <Text role="heading" variant="titleMedium" style={styles.title}>
+        {title}
+      </Text>
+      {children}
+    </View>
+    {Boolean(detail) && (
+      <Text variant="bodySmall" color="onSurfaceVariant">
+        {detail}
+      </Text>
+    )}
+    {action && (
+      <Button isCompact variant="text" {...action} style={styles.action} />
+    )}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  header: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  titles: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+  title: {flexShrink: 1},
+  action: {marginVertical: -SPACING.sm, paddingRight: 0},
+});
+
+export default SectionHeader;
