@@ -1,9 +1,21 @@
 import {signInTestLogin} from '../node/testLoginClient';
 import TEST_LOGINS from '../testLogins.json';
+import {seedAdmin} from './admin';
+import {seedChat} from './chat';
+import {seedEvents} from './events';
 import {seedFeed} from './feed';
+import {seedGames} from './games';
+import {seedWork} from './work';
 
 /** Each step receives every member's organisation client, keyed by the local part of their email address. */
-const SEED_STEPS = [seedFeed];
+const SEED_STEPS = [
+  seedAdmin,
+  seedEvents,
+  seedGames,
+  seedWork,
+  seedFeed,
+  seedChat,
+];
 
 const getLoginName = account => account.email.split('@')[0];
 

@@ -2,6 +2,7 @@ import {createOrgStorage} from './drive/orgStorage.js';
 import {createOwnerDriveProvider} from './drive/ownerDrive.js';
 import {createFileCleaner} from './drive/unreferencedFiles.js';
 import {createRateLimiter} from './http/rateLimits.js';
+import {MODULES} from './modules/index.js';
 import {createRecordFiles} from './modules/records/recordFiles.js';
 import {createHub} from './realtime/hub.js';
 import {createSecrets} from './secrets.js';
@@ -21,5 +22,8 @@ export const createContext = async dependencies => {
   context.orgStorage = createOrgStorage(context);
   context.recordFiles = createRecordFiles(context);
   context.fileCleaner = createFileCleaner(context);
+  for (const module of MODULES) {
+    Object.assign(context, await module.createServices?.(context));
+  }
   return context;
 };

@@ -1,10 +1,11 @@
+import {getRequestListener} from '@hono/node-server';
 import {once} from 'node:events';
 import {createServer} from 'node:http';
-import {getRequestListener} from '@hono/node-server';
 import {createApp} from './app.js';
 import {createContext} from './context.js';
 import {connectDatabase, migrateDatabase} from './db/connection.js';
 import {startJobs} from './jobs/index.js';
+import {MODULES} from './modules/index.js';
 import {attachGateway} from './realtime/gateway.js';
 import {createLocalPubSub} from './realtime/pubSub.js';
 
@@ -50,6 +51,7 @@ export const startServer = async ({
     clearInterval(idleTimer);
     clearTimeout(forceTimer);
     await jobRunner?.stop();
+    await Promise.all(MODULES.map(module => module.stopServices?.(context)));
     await context.fileCleaner.stop();
     await pubSub.close();
     await db.$client.end();

@@ -10,3 +10,7 @@ export const MAX_DECRYPTED_MEDIA_BYTES = 300 * MIB;
 export const MAX_CACHED_RECORD_COUNT = 20_000;
 export const FREE_OWNED_ORG_LIMIT = 1;
 export const PRO_OWNED_ORG_LIMIT = 10;
+export const FREE_UPCOMING_EVENT_LIMIT = 3;
+export const FREE_ACTIVITY_LIMIT = 5;
+export const MAX_COMMENT_LENGTH = 1000;
+export const MAX_MESSAGE_LENGTH = 4000;

@@ -1,5 +1,6 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useSnapshot} from '../hooks/useOrg';
+import JoinGameBanner from '../screens/games/components/JoinGameBanner';
 import InviteNeededScreen from '../screens/orgStatus/InviteNeededScreen';
 import StorageUnavailableScreen from '../screens/orgStatus/StorageUnavailableScreen';
 import TabBar from './TabBar';
@@ -7,7 +8,12 @@ import {TABS} from './tabs';
 
 const Tab = createBottomTabNavigator();
 
-const renderTabBar = props => <TabBar {...props} />;
+const renderTabBar = props => (
+  <>
+    <JoinGameBanner />
+    <TabBar {...props} />
+  </>
+);
 
 /** The tabs, or the reason why the organisation cannot be opened. */
 const OrgHome = () => {

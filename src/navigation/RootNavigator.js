@@ -10,6 +10,7 @@ import {useStore} from 'zustand';
 import OverlayProvider from '../components/overlays/OverlayProvider';
 import {useClient} from '../hooks/useClient';
 import {OrgContext} from '../hooks/useOrg';
+import NotificationBanner from '../screens/notifications/components/NotificationBanner';
 import {SCREENS_BY_STAGE} from './screens';
 import {useAppStage} from './useAppStage';
 import {useInviteLinks} from './useInviteLinks';
@@ -48,6 +49,9 @@ const RootNavigator = ({stackOptions}) => {
                 ),
               )}
             </Stack.Navigator>
+            {stage === 'inOrg' && (
+              <NotificationBanner navigationRef={navigationRef} />
+            )}
           </NavigationContainer>
         </OverlayProvider>
       </BottomSheetModalProvider>

@@ -1,4 +1,12 @@
+import {ACTIVITIES_SCREENS} from '../screens/activities/screens';
+import {ADMIN_SCREENS} from '../screens/admin/screens';
+import {BILLING_SCREENS} from '../screens/billing/screens';
+import {CHAT_SCREENS} from '../screens/chat/screens';
+import {EVENTS_SCREENS} from '../screens/events/screens';
 import {FEED_SCREENS} from '../screens/feed/screens';
+import {GAMES_SCREENS} from '../screens/games/screens';
+import {MEDIA_SCREENS} from '../screens/media/screens';
+import {NOTIFICATIONS_SCREENS} from '../screens/notifications/screens';
 import CreateOrgScreen from '../screens/onboarding/CreateOrgScreen';
 import InviteScreen from '../screens/onboarding/InviteScreen';
 import JoinOrgScreen from '../screens/onboarding/JoinOrgScreen';
@@ -7,7 +15,12 @@ import RecoveryKeyScreen from '../screens/onboarding/RecoveryKeyScreen';
 import RestoreScreen from '../screens/onboarding/RestoreScreen';
 import WelcomeScreen from '../screens/onboarding/WelcomeScreen';
 import OrgLoadingScreen from '../screens/orgStatus/OrgLoadingScreen';
-import {ACCOUNT_SCREENS} from '../screens/profile/screens';
+import {
+  ACCOUNT_SCREENS,
+  LEGAL_SCREENS,
+  PROFILE_SCREENS,
+} from '../screens/profile/screens';
+import {WORK_SCREENS} from '../screens/work/screens';
 import OrgHome from './OrgHome';
 
 const SIGNED_IN_SCREENS = {
@@ -16,11 +29,12 @@ const SIGNED_IN_SCREENS = {
   JoinOrg: {component: JoinOrgScreen, getId: ({params}) => params?.code},
   RecoveryKey: {component: RecoveryKeyScreen},
   ...ACCOUNT_SCREENS,
+  ...LEGAL_SCREENS,
 };
 
 /** Route name to `Stack.Screen` props, per stage. A stage starts on its first screen. */
 export const SCREENS_BY_STAGE = {
-  signedOut: {Welcome: {component: WelcomeScreen}},
+  signedOut: {Welcome: {component: WelcomeScreen}, ...LEGAL_SCREENS},
   locked: {Restore: {component: RestoreScreen}},
   choosingOrg: SIGNED_IN_SCREENS,
   savingRecoveryKey: {
@@ -34,6 +48,16 @@ export const SCREENS_BY_STAGE = {
     Home: {component: OrgHome},
     Invite: {component: InviteScreen},
     ...SIGNED_IN_SCREENS,
+    ...ACTIVITIES_SCREENS,
+    ...ADMIN_SCREENS,
+    ...BILLING_SCREENS,
+    ...CHAT_SCREENS,
+    ...EVENTS_SCREENS,
+    ...GAMES_SCREENS,
+    ...MEDIA_SCREENS,
+    ...NOTIFICATIONS_SCREENS,
+    ...WORK_SCREENS,
     ...FEED_SCREENS,
+    ...PROFILE_SCREENS,
   },
 };

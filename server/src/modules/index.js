@@ -1,6 +1,10 @@
 import {cleanupJobs} from '../jobs/cleanup.js';
 import {coreEvents} from '../realtime/events.js';
+import {adminModule} from './admin/index.js';
 import {authRouter} from './auth/routes.js';
+import {billingModule} from './billing/index.js';
+import {chatModule} from './chat/index.js';
+import {gamesModule} from './games/index.js';
 import {healthRouter} from './health/routes.js';
 import {invitesRouter} from './invites/routes.js';
 import {keysRouter} from './keys/routes.js';
@@ -9,19 +13,40 @@ import {mediaRouter} from './media/routes.js';
 import {orgsRouter} from './orgs/routes.js';
 import {recordsRouter} from './records/routes.js';
 
-export const ROUTERS = [
-  authRouter,
-  healthRouter,
-  invitesRouter,
-  keysRouter,
-  meRouter,
-  mediaRouter,
-  orgsRouter,
-  recordsRouter,
+const coreModule = {
+  routers: [
+    authRouter,
+    healthRouter,
+    invitesRouter,
+    keysRouter,
+    meRouter,
+    mediaRouter,
+    orgsRouter,
+    recordsRouter,
+  ],
+  events: coreEvents,
+  jobs: cleanupJobs,
+};
+
+/**
+ * A module has any of:
+ *
+ * - `routers`
+ * - `events`: WebSocket events, whose shape `realtime/events.js` describes
+ * - `jobs`: `{name, schedule, run(context)}`, with `schedule` as a UTC cron expression
+ * - `createServices(context)`: resolves to per-instance state, which is added to the context
+ * - `stopServices(context)`
+ */
+export const MODULES = [
+  coreModule,
+  adminModule,
+  billingModule,
+  chatModule,
+  gamesModule,
 ];
 
-/** WebSocket events; `realtime/events.js` describes the shape. */
-export const EVENTS = [...coreEvents];
+const collectParts = name => MODULES.flatMap(module => module[name] ?? []);
 
-/** Scheduled jobs: `{name, schedule, run(context)}`, with `schedule` as a UTC cron expression. */
-export const JOBS = [...cleanupJobs];
+export const ROUTERS = collectParts('routers');
+export const EVENTS = collectParts('events');
+export const JOBS = collectParts('jobs');

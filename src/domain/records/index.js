@@ -1,9 +1,13 @@
 import {v5 as createUuidV5} from 'uuid';
 import {z} from 'zod';
 import {AppError} from '../appError';
+import {CHAT_RECORD_TYPES} from './chat';
+import {EVENTS_RECORD_TYPES} from './events';
 import {FEED_RECORD_TYPES} from './feed';
+import {GAMES_RECORD_TYPES} from './games';
 import {listMediaFiles} from './media';
 import {ORG_RECORD_TYPES} from './org';
+import {WORK_RECORD_TYPES} from './work';
 
 /**
  * Each type has a zod `schema` for its plaintext, and optionally:
@@ -15,6 +19,10 @@ import {ORG_RECORD_TYPES} from './org';
  */
 export const RECORD_TYPES = {
   ...FEED_RECORD_TYPES,
+  ...CHAT_RECORD_TYPES,
+  ...EVENTS_RECORD_TYPES,
+  ...GAMES_RECORD_TYPES,
+  ...WORK_RECORD_TYPES,
   ...ORG_RECORD_TYPES,
 };
 

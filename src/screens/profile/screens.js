@@ -4,3 +4,8 @@ import ProfileScreen from './ProfileScreen';
 export const ACCOUNT_SCREENS = {
   Account: {component: ProfileScreen},
 };
+
+/** Also reachable before sign-in. */
+export const LEGAL_SCREENS = {};
+
+export const PROFILE_SCREENS = {};

@@ -1,10 +1,18 @@
 import {createAccountApi} from './accountApi';
+import {createAdminApi} from './adminApi';
+import {createBillingApi} from './billingApi';
+import {createChatApi} from './chatApi';
+import {createGamesApi} from './gamesApi';
 import {createInvitesApi} from './invitesApi';
 import {createOrgsApi} from './orgsApi';
 import {createRecordsApi} from './recordsApi';
 
 export const createApi = httpClient => ({
   ...createAccountApi(httpClient),
+  ...createAdminApi(httpClient),
+  ...createBillingApi(httpClient),
+  ...createChatApi(httpClient),
+  ...createGamesApi(httpClient),
   ...createInvitesApi(httpClient),
   ...createOrgsApi(httpClient),
   ...createRecordsApi(httpClient),

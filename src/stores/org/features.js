@@ -1,3 +1,12 @@
+import {createAdminStore} from '../admin/adminStore';
+import {createBillingStore} from '../billing/billingStore';
+import {createChatStore} from '../chat/chatStore';
+import {createEventStore} from '../events/eventStore';
+import {createFeedStore} from '../feed/feedStore';
+import {createGameStore} from '../games/gameStore';
+import {createNotificationStore} from '../notifications/notificationStore';
+import {createReportStore} from '../reports/reportStore';
+import {createWorkStore} from '../work/workStore';
 import {createDraftStore} from './draftStore';
 import {createInviteStore} from './inviteStore';
 import {createMediaActions} from './mediaActions';
@@ -12,4 +21,13 @@ export const ORG_FEATURES = {
   media: createMediaActions,
   drafts: createDraftStore,
   invites: createInviteStore,
+  feed: createFeedStore,
+  admin: createAdminStore,
+  billing: createBillingStore,
+  chat: createChatStore,
+  reports: createReportStore,
+  events: createEventStore,
+  games: createGameStore,
+  work: createWorkStore,
+  notifications: createNotificationStore,
 };

@@ -1,5 +1,9 @@
+import {CHAT_POLICIES} from './chat.js';
+import {EVENTS_POLICIES} from './events.js';
 import {FEED_POLICIES} from './feed.js';
+import {GAMES_POLICIES} from './games.js';
 import {ORG_POLICIES} from './org.js';
+import {WORK_POLICIES} from './work.js';
 
 /**
  * @typedef {object} Write
@@ -33,5 +37,9 @@ import {ORG_POLICIES} from './org.js';
 /** @type {Record<string, RecordPolicy>} */
 export const RECORD_POLICIES = {
   ...FEED_POLICIES,
+  ...CHAT_POLICIES,
+  ...EVENTS_POLICIES,
+  ...GAMES_POLICIES,
+  ...WORK_POLICIES,
   ...ORG_POLICIES,
 };

@@ -1,0 +1,3 @@
+const AccountActions = () => null;
+
+export default AccountActions;

@@ -1,0 +1,1 @@
+export const WORK_HISTORY_ACTIONS = {};

@@ -1,0 +1,3 @@
+const HouseAd = () => null;
+
+export default HouseAd;

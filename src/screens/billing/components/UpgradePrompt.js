@@ -1,0 +1,3 @@
+const UpgradePrompt = () => null;
+
+export default UpgradePrompt;

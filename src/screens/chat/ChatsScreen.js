@@ -1,0 +1,3 @@
+const ChatsScreen = () => null;
+
+export default ChatsScreen;

@@ -1,0 +1,3 @@
+const EventsScreen = () => null;
+
+export default EventsScreen;

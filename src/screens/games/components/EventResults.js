@@ -1,0 +1,3 @@
+const EventResults = () => null;
+
+export default EventResults;

@@ -1,0 +1,3 @@
+const JoinGameBanner = () => null;
+
+export default JoinGameBanner;

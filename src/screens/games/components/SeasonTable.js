@@ -1,0 +1,3 @@
+const SeasonTable = () => null;
+
+export default SeasonTable;

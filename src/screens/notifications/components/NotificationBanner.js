@@ -1,0 +1,3 @@
+const NotificationBanner = () => null;
+
+export default NotificationBanner;

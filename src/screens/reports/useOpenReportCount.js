@@ -1,0 +1,1 @@
+export const useOpenReportCount = () => 0;

@@ -1,0 +1,3 @@
+const WorkScreen = () => null;
+
+export default WorkScreen;

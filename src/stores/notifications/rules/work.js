@@ -1,0 +1,1 @@
+export const WORK_NOTIFICATION_RULES = [];
