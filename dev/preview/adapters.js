@@ -8,6 +8,8 @@ import {locale} from '../../src/adapters/locale';
 import {authBrowser} from './authBrowser';
 import DateTimePicker from './DateTimePicker';
 import {createBrowserFiles} from './files';
+import {gameAdapters} from './gameAdapters';
+import {videoAdapters} from './videoAdapters';
 import {mediaPicker} from './mediaPicker';
 
 const CONNECTION_EVENTS = ['online', 'offline'];
@@ -55,4 +57,6 @@ export const createBrowserAdapters = deviceName => ({
   splashScreen: {hide: () => {}},
   storage: createAsyncStorage(`ourfold-${deviceName}`),
   WebSocket,
+  ...videoAdapters,
+  ...gameAdapters,
 });

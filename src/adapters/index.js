@@ -9,6 +9,8 @@ import {imageProcessor} from './imageProcessor';
 import {keychain, recoveryKeyBackup} from './keychain';
 import {links} from './links';
 import {locale} from './locale';
+import {gameAdapters} from './gameAdapters';
+import {videoAdapters} from './videoAdapters';
 import {mediaPicker} from './mediaPicker';
 import {createNetwork} from './network';
 import {deriveScryptKey} from './scrypt';
@@ -34,4 +36,6 @@ export const createNativeAdapters = apiUrl => ({
   splashScreen,
   storage: createAsyncStorage('ourfold'),
   WebSocket,
+  ...videoAdapters,
+  ...gameAdapters,
 });
