@@ -2,5 +2,9 @@ import './src/adapters/installCrypto';
 import {createNativeAdapters} from './src/adapters';
 import {API_URL} from './src/config/api';
 import {registerApp} from './src/registerApp';
+import HouseAd from './src/screens/billing/components/HouseAd';
 
-registerApp({apiUrl: API_URL, adapters: createNativeAdapters(API_URL)});
+registerApp({
+  apiUrl: API_URL,
+  adapters: {...createNativeAdapters(API_URL), AdSlot: HouseAd},
+});
