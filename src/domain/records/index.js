@@ -1,6 +1,7 @@
 import {v5 as createUuidV5} from 'uuid';
 import {z} from 'zod';
 import {AppError} from '../appError';
+import {ACTIVITIES_RECORD_TYPES} from './activities';
 import {CHAT_RECORD_TYPES} from './chat';
 import {EVENTS_RECORD_TYPES} from './events';
 import {FEED_RECORD_TYPES} from './feed';
@@ -21,6 +22,7 @@ export const RECORD_TYPES = {
   ...FEED_RECORD_TYPES,
   ...CHAT_RECORD_TYPES,
   ...EVENTS_RECORD_TYPES,
+  ...ACTIVITIES_RECORD_TYPES,
   ...GAMES_RECORD_TYPES,
   ...WORK_RECORD_TYPES,
   ...ORG_RECORD_TYPES,
