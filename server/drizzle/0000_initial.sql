@@ -38,6 +38,39 @@ CREATE TABLE "cancelled_events" (
 	"event_id" uuid PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "game_answers" (
+	"game_id" uuid NOT NULL,
+	"question_index" integer NOT NULL,
+	"user_id" uuid NOT NULL,
+	"content_hash" text NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "game_answers_game_id_question_index_user_id_pk" PRIMARY KEY("game_id","question_index","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "game_players" (
+	"game_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"player_index" integer NOT NULL,
+	"has_left" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "game_players_game_id_user_id_pk" PRIMARY KEY("game_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "games" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"event_id" uuid NOT NULL,
+	"activity_id" uuid NOT NULL,
+	"host_id" uuid NOT NULL,
+	"phase" text DEFAULT 'lobby' NOT NULL,
+	"question_index" integer DEFAULT 0 NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"deadline_at" timestamp (3) with time zone,
+	"result_id" uuid,
+	"host_seen_at" timestamp (3) with time zone NOT NULL,
+	"ended_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "key_grants" (
 	"key_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -155,6 +188,10 @@ CREATE TABLE "unreferenced_files" (
 ALTER TABLE "auth_flows" ADD CONSTRAINT "auth_flows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cancelled_events" ADD CONSTRAINT "cancelled_events_event_id_records_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "game_answers" ADD CONSTRAINT "game_answers_game_id_games_id_fk" FOREIGN KEY ("game_id") REFERENCES "public"."games"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "game_players" ADD CONSTRAINT "game_players_game_id_games_id_fk" FOREIGN KEY ("game_id") REFERENCES "public"."games"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "games" ADD CONSTRAINT "games_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "games" ADD CONSTRAINT "games_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "key_grants" ADD CONSTRAINT "key_grants_key_id_keys_id_fk" FOREIGN KEY ("key_id") REFERENCES "public"."keys"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "key_grants" ADD CONSTRAINT "key_grants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "keys" ADD CONSTRAINT "keys_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -171,6 +208,10 @@ ALTER TABLE "record_mutations" ADD CONSTRAINT "record_mutations_record_id_record
 ALTER TABLE "records" ADD CONSTRAINT "records_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "unreferenced_files" ADD CONSTRAINT "unreferenced_files_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "games_running_activity_index" ON "games" USING btree ("activity_id") WHERE ended_at is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "games_running_host_index" ON "games" USING btree ("org_id","host_id") WHERE ended_at is null;--> statement-breakpoint
+CREATE INDEX "games_host_id_index" ON "games" USING btree ("host_id");--> statement-breakpoint
+CREATE INDEX "games_ended_at_index" ON "games" USING btree ("ended_at");--> statement-breakpoint
 CREATE INDEX "key_grants_key_id_index" ON "key_grants" USING btree ("key_id");--> statement-breakpoint
 CREATE INDEX "keys_org_id_index" ON "keys" USING btree ("org_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "keys_current_scope_index" ON "keys" USING btree ("org_id","scope_id") WHERE not is_retired;--> statement-breakpoint
