@@ -1,1 +1,9 @@
-export const adminModule = {};
+import {historyJobs} from '../history/retention.js';
+import {historyRouter} from '../history/routes.js';
+import {membersRouter} from '../members/routes.js';
+import {adminRouter} from './routes.js';
+
+export const adminModule = {
+  routers: [adminRouter, historyRouter, membersRouter],
+  jobs: [...historyJobs],
+};

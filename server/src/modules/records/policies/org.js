@@ -1,3 +1,4 @@
+import {clearTeamMembers} from '../../members/teams.js';
 import {
   denyAll,
   isAdmin,
@@ -21,5 +22,7 @@ export const ORG_POLICIES = {
     canUpdate: isAdmin,
     canDelete: isAdmin,
     isLogged: true,
+    onDelete: (transaction, {record}) =>
+      clearTeamMembers(transaction, record.id),
   },
 };
