@@ -16,11 +16,11 @@ export const createContext = async dependencies => {
     ...dependencies,
     secrets: createSecrets(dependencies.config.SERVER_SECRET),
   };
-  context.consumeRateLimit = createRateLimiter();
+  context.consumeRateLimit = createRateLimiter(context);
   context.hub = await createHub(context);
   context.getOwnerDrive = createOwnerDriveProvider(context);
   context.orgStorage = createOrgStorage(context);
-  context.recordFiles = createRecordFiles(context);
+  context.recordFiles = await createRecordFiles(context);
   context.fileCleaner = createFileCleaner(context);
   for (const module of MODULES) {
     Object.assign(context, await module.createServices?.(context));

@@ -2,6 +2,8 @@ import {and, eq, inArray, lte, sql} from 'drizzle-orm';
 import PQueue from 'p-queue';
 import {unreferencedFiles} from '../db/schema/records.js';
 import {ApiError} from '../errors.js';
+import {computeSha256} from '../secrets.js';
+
 
 const UPLOAD_EXPIRY = sql`now() + interval '1 hour'`;
 const DELETION_RETRY_TIME = sql`now() + interval '5 minutes'`;
@@ -15,6 +17,13 @@ export const reserveUpload = async ({db, getOwnerDrive}, ownerId) => {
     .insert(unreferencedFiles)
     .values({driveFileId, ownerId, isUpload: true, deleteAfter: UPLOAD_EXPIRY});
   return driveFileId;
+};
+
+/** Writes an uncommitted file to the organisation's folder and returns its index columns. Throws `DriveError`. */
+export const uploadContent = async (context, org, content, priority) => {
+  const driveFileId = await reserveUpload(context, org.ownerId);
+  await context.getOwnerDrive(org.ownerId).createFile({fileId: driveFileId, folderId: org.driveFolderId, content, priority});
+  return {driveFileId, contentHash: computeSha256(content), byteLength: content.length};
 };
 
 /** Must run in the transaction that stores the reference to `driveFileId`. */
@@ -38,13 +47,13 @@ export const commitUpload = async (db, driveFileId) => {
 };
 
 /** Must run in the transaction that removes the references to `driveFileIds`. */
-export const scheduleFileDeletion = async (transaction, driveFileIds) => {
+export const scheduleFileDeletion = async (transaction, driveFileIds, delaySec = 0) => {
   if (driveFileIds.length === 0) {
     return;
   }
   await transaction.db.execute(sql`
     insert into ${unreferencedFiles} (drive_file_id, owner_id, delete_after, is_upload)
-    select unnest(${sql.param(driveFileIds)}::text[]), ${transaction.org.ownerId}, ${PAST_TIME}, false
+    select unnest(${sql.param(driveFileIds)}::text[]), ${transaction.org.ownerId}, ${PAST_TIME} + make_interval(secs => ${delaySec}), false
     on conflict do nothing`);
   transaction.afterCommit(context => context.fileCleaner.requestRun());
 };
@@ -104,8 +113,8 @@ export const createFileCleaner = ({db, getOwnerDrive, logger}) => {
   return {
     deleteDueFiles,
     requestRun,
-    /** Expires a reservation now. A committed upload has no row, so it is unaffected. */
-    abandonUpload: async driveFileId => {
+    /** Brings an unreferenced file's deletion forward. A committed upload has no row, so it is unaffected. */
+    deleteNow: async driveFileId => {
       await db
         .update(unreferencedFiles)
         .set({deleteAfter: PAST_TIME})

@@ -1,6 +1,7 @@
 import {cleanupJobs} from '../jobs/cleanup.js';
 import {coreEvents} from '../realtime/events.js';
 import {adminModule} from './admin/index.js';
+import {archiveJob} from './archives/job.js';
 import {authRouter} from './auth/routes.js';
 import {billingModule} from './billing/index.js';
 import {chatModule} from './chat/index.js';
@@ -12,6 +13,7 @@ import {meRouter} from './me/routes.js';
 import {mediaRouter} from './media/routes.js';
 import {orgsRouter} from './orgs/routes.js';
 import {recordsRouter} from './records/routes.js';
+
 
 const coreModule = {
   routers: [
@@ -25,7 +27,7 @@ const coreModule = {
     recordsRouter,
   ],
   events: coreEvents,
-  jobs: cleanupJobs,
+  jobs: [...cleanupJobs, archiveJob],
 };
 
 /**

@@ -3,6 +3,7 @@ import {and, eq, getTableColumns, sql} from 'drizzle-orm';
 import {recordMutations, records} from '../../db/schema/records.js';
 import {scheduleFileDeletion} from '../../drive/unreferencedFiles.js';
 import {createForbiddenError, createNotFoundError} from '../../errors.js';
+import {invalidateArchives} from '../archives/invalidation.js';
 import {addHistoryEntry} from '../history/entries.js';
 import {deleteMediaOfRecords} from '../media/attachments.js';
 import {requireMember} from '../orgs/access.js';
@@ -10,6 +11,7 @@ import {runOrgTransaction} from '../orgs/transaction.js';
 import {assertWritable, isMutationApplied} from './authorization.js';
 import {getRecord, listDescendants} from './read.js';
 import {getPolicy, matchReadableRecords, publishRecord} from './visibility.js';
+
 
 /** Turns the index `rows` and their descendants into tombstones, and deletes their files and media. */
 export const tombstoneRecords = async (
@@ -48,6 +50,7 @@ export const tombstoneRecords = async (
     transaction,
     [...rowsById.values()].map(row => row.driveFileId),
   );
+  await invalidateArchives(transaction, [...rowsById.values()]);
   await deleteMediaOfRecords(transaction, ids);
   tombstones
     .filter(row => !rowsById.has(row.parentId))

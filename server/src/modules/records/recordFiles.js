@@ -1,81 +1,96 @@
 import {LRUCache} from 'lru-cache';
-import {reserveUpload} from '../../drive/unreferencedFiles.js';
+import {uploadContent} from '../../drive/unreferencedFiles.js';
 import {computeSha256} from '../../secrets.js';
+import {decodeArchive} from '../archives/format.js';
+import {discardArchive} from '../archives/invalidation.js';
+import {listArchivesOf} from '../archives/lookup.js';
 
 const CACHE_MAX_BYTES = 64 * 1024 * 1024;
 
-const buildCacheKey = (orgId, driveFileId) => `${orgId}:${driveFileId}`;
+// Keyed by content hash, so that a cache hit is also a verified one.
+const buildCacheKey = (orgId, contentHash) => `${orgId}:${contentHash}`;
 
 /** Reads and writes the drive files of records, through a bounded in-memory cache of ciphertext. */
-export const createRecordFiles = context => {
-  const {getOwnerDrive, orgStorage, logger} = context;
+export const createRecordFiles = async context => {
+  const {db, orgStorage, logger, pubSub} = context;
+  const cache = new LRUCache({maxSize: CACHE_MAX_BYTES, sizeCalculation: envelope => envelope.ciphertext.length});
+  const downloadsByFileId = new Map();
 
-  /** Resolves to undefined when the file is missing or does not match `contentHash`. */
-  const downloadEnvelope = async (org, row) => {
+  /** Resolves to null when the file is missing or does not match its `contentHash`. */
+  const downloadContent = async (org, {driveFileId, byteLength, contentHash}) => {
     try {
       // One byte more than expected is requested, so that appended data fails the hash check.
-      const content = await orgStorage.callDrive(org, drive =>
-        drive.downloadFile(row.driveFileId, {start: 0, end: row.byteLength}),
-      );
-      if (computeSha256(content) === row.contentHash) {
-        return JSON.parse(content);
+      const content = await orgStorage.callDrive(org, drive => drive.downloadFile(driveFileId, {start: 0, end: byteLength}));
+      if (computeSha256(content) === contentHash) {
+        return content;
       }
     } catch (error) {
       if (error.code !== 'file_missing') {
         throw error;
       }
     }
-    logger.warn(
-      {orgId: org.id, recordId: row.id},
-      'record file is missing or altered',
-    );
-    return undefined;
+    logger.warn({orgId: org.id, driveFileId}, 'drive file is missing or altered');
+    return null;
   };
 
-  const cache = new LRUCache({
-    maxSize: CACHE_MAX_BYTES,
-    sizeCalculation: envelope => envelope.ciphertext.length,
-    ignoreFetchAbort: true,
-    fetchMethod: (key, staleValue, {context: {org, row}}) =>
-      downloadEnvelope(org, row),
-  });
+  /**
+   * Caches the envelopes of an archive, or of a record file, which is an archive of one line.
+   * Resolves to false for a damaged file. Concurrent calls share one download.
+   */
+  const cacheFile = (org, file) => {
+    const cacheContent = content => {
+      for (const line of content ? decodeArchive(content) : []) {
+        cache.set(buildCacheKey(org.id, computeSha256(line)), JSON.parse(line));
+      }
+      return content !== null;
+    };
+    if (!downloadsByFileId.has(file.driveFileId)) {
+      const download = downloadContent(org, file).then(cacheContent).finally(() => downloadsByFileId.delete(file.driveFileId));
+      downloadsByFileId.set(file.driveFileId, download);
+    }
+    return downloadsByFileId.get(file.driveFileId);
+  };
 
-  const readEnvelope = async (org, row) =>
-    row.isDeleted
-      ? null
-      : ((await cache.fetch(buildCacheKey(org.id, row.driveFileId), {
-          context: {org, row},
-        })) ?? null);
+  const cacheArchive = async (org, archive) => {
+    if (!(await cacheFile(org, archive))) {
+      await discardArchive(context, archive);
+    }
+  };
+
+  /** Returns one envelope per row: null for a tombstone or a damaged file. */
+  const readEnvelopes = async (org, rows) => {
+    const getEnvelope = row => cache.get(buildCacheKey(org.id, row.contentHash)) ?? null;
+    const isUncached = row => !row.isDeleted && !getEnvelope(row);
+    const uncachedRows = rows.filter(isUncached);
+    if (uncachedRows.length > 0) {
+      await Promise.all((await listArchivesOf(db, org.id, uncachedRows)).map(archive => cacheArchive(org, archive)));
+    }
+    return Promise.all(
+      rows.map(async row => {
+        if (isUncached(row)) {
+          await cacheFile(org, row);
+        }
+        return getEnvelope(row);
+      }),
+    );
+  };
 
   /** Writes an uncommitted file and returns its index columns. Throws `DriveError`. */
   const uploadFile = async (org, envelope, priority) => {
-    const content = Buffer.from(JSON.stringify(envelope));
-    const driveFileId = await reserveUpload(context, org.ownerId);
-    await getOwnerDrive(org.ownerId).createFile({
-      fileId: driveFileId,
-      folderId: org.driveFolderId,
-      content,
-      priority,
-    });
-    cache.set(buildCacheKey(org.id, driveFileId), envelope);
-    return {
-      driveFileId,
-      contentHash: computeSha256(content),
-      byteLength: content.length,
-    };
+    const file = await uploadContent(context, org, Buffer.from(JSON.stringify(envelope)), priority);
+    cache.set(buildCacheKey(org.id, file.contentHash), envelope);
+    return file;
   };
+
+  await pubSub.subscribe('evicted_orgs', orgId => [...cache.keys()].filter(key => key.startsWith(orgId)).forEach(key => cache.delete(key)));
 
   return {
     uploadFile,
+    readEnvelopes,
+    cacheArchive,
     /** Like `uploadFile`, for an organisation that exists. Throws `ApiError`. */
-    writeFile: (org, envelope, priority) =>
-      orgStorage.writeToDrive(org, () => uploadFile(org, envelope, priority)),
-    /** Returns one envelope per row: null for a tombstone or a damaged file. */
-    readEnvelopes: (org, rows) =>
-      Promise.all(rows.map(row => readEnvelope(org, row))),
-    evictOrg: orgId =>
-      [...cache.keys()]
-        .filter(key => key.startsWith(orgId))
-        .forEach(key => cache.delete(key)),
+    writeFile: (org, envelope, priority) => orgStorage.writeToDrive(org, () => uploadFile(org, envelope, priority)),
+    /** Drops the organisation's ciphertext from every instance's memory. */
+    evictOrg: orgId => pubSub.publish('evicted_orgs', orgId),
   };
 };

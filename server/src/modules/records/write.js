@@ -5,6 +5,7 @@ import {
   scheduleFileDeletion,
 } from '../../drive/unreferencedFiles.js';
 import {ApiError} from '../../errors.js';
+import {invalidateArchives} from '../archives/invalidation.js';
 import {addHistoryEntry} from '../history/entries.js';
 import {attachMedia, detachOtherMedia} from '../media/attachments.js';
 import {runOrgTransaction} from '../orgs/transaction.js';
@@ -12,6 +13,7 @@ import {authorizeWrite, deriveRecordId} from './authorization.js';
 import {getRecord} from './read.js';
 import {serializeRecord} from './schemas.js';
 import {getPolicy, publishRecord} from './visibility.js';
+
 
 /** Expands a `ProfileWrite` into the input of a record write. */
 export const toProfileInput = (orgId, userId, profile) => {
@@ -90,6 +92,7 @@ export const commitWrite = async (transaction, userId, input, file) => {
   const row = await saveIndexRow(transaction, write, input, file);
   await attachMedia(transaction, row.id, input.mediaRefs);
   if (write.existing) {
+    await invalidateArchives(transaction, [write.existing]);
     await detachOtherMedia(transaction, row.id, input.mediaRefs);
     await scheduleFileDeletion(transaction, [write.existing.driveFileId]);
   }
@@ -133,7 +136,7 @@ export const writeRecord = async (
     );
   } finally {
     if (!row) {
-      await context.fileCleaner.abandonUpload(file.driveFileId);
+      await context.fileCleaner.deleteNow(file.driveFileId);
     }
   }
   return row

@@ -1,0 +1,16 @@
+import {integer, pgTable, primaryKey, text} from 'drizzle-orm/pg-core';
+import {defineOrgReference} from './orgs.js';
+
+/** One drive file that repeats the record files of a closed range of sequence numbers. */
+export const archives = pgTable(
+  'archives',
+  {
+    orgId: defineOrgReference(),
+    rangeIndex: integer().notNull(),
+    // Null when the range has no record to archive.
+    driveFileId: text(),
+    contentHash: text(),
+    byteLength: integer().notNull(),
+  },
+  table => [primaryKey({columns: [table.orgId, table.rangeIndex]})],
+);
