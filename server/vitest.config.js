@@ -4,6 +4,7 @@ export default defineConfig({
   test: {
     include: ['test/**/*.test.js'],
     testTimeout: 60_000,
-    hookTimeout: 120_000, expect: {poll: {timeout: 20_000, interval: 20}},
+    hookTimeout: 120_000,
+    expect: {poll: {timeout: 20_000, interval: 20}},
   },
 });

@@ -45,6 +45,7 @@ export const startBackend = async ({
     APP_REDIRECT_URIS: previewUrl && `ourfold://auth,${previewUrl}/auth.html`,
     CORS_ORIGINS: previewUrl,
     DRIVE_WRITES_PER_SECOND: 100_000,
+    ANONYMOUS_REQUESTS_PER_MINUTE: 1_000_000,
     LOG_LEVEL: 'warn',
     ...environment,
   });

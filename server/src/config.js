@@ -13,6 +13,14 @@ const environmentSchema = z.object({
   SERVER_SECRET: z.string().min(32),
   GOOGLE_CLIENT_ID: z.string().min(1),
   GOOGLE_CLIENT_SECRET: z.string().min(1),
+  REDIS_URL: z.url().optional(),
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(1),
+  REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(3000),
+  ANONYMOUS_REQUESTS_PER_MINUTE: z.coerce
+    .number()
+    .int()
+    .positive()
+    .default(1200),
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   LOG_LEVEL: z

@@ -13,6 +13,15 @@ const SHUTDOWN_TIMEOUT_MS = 15_000;
 // Long enough to receive a 100 MiB upload over a mobile network.
 const REQUEST_TIMEOUT_MS = 30 * 60_000;
 
+const connectPubSub = async (config, logger) => {
+  if (!config.REDIS_URL) {
+    return createLocalPubSub();
+  }
+  // Imported here, so that a single instance does not hold the Redis client in memory.
+  const {createRedisPubSub} = await import('./realtime/redisPubSub.js');
+  return createRedisPubSub(config.REDIS_URL, logger);
+};
+
 /**
  * Migrates the database, then serves REST and WebSocket. `clients` are the external services.
  * A supplied `httpServer` may already be listening.
@@ -26,7 +35,7 @@ export const startServer = async ({
 }) => {
   const db = connectDatabase(config.DATABASE_URL, logger);
   await migrateDatabase(db);
-  const pubSub = createLocalPubSub();
+  const pubSub = await connectPubSub(config, logger);
   const context = await createContext({config, logger, db, pubSub, ...clients});
   const jobRunner = shouldRunJobs ? await startJobs(context) : null;
 

@@ -5,7 +5,12 @@ import {archives} from '../src/db/schema/archives.js';
 import {SEQUENCES_PER_ARCHIVE} from '../src/modules/archives/format.js';
 import {buildArchives} from '../src/modules/archives/job.js';
 import {buildUpdate} from './support/factories.js';
-import {createRecord, deleteRecord, listRecords, putRecord} from './support/requests.js';
+import {
+  createRecord,
+  deleteRecord,
+  listRecords,
+  putRecord,
+} from './support/requests.js';
 import {setUpServer} from './support/testServer.js';
 
 const {backend, createOrgFixture, updateOrgRow} = setUpServer();
@@ -15,14 +20,24 @@ const createClosedRange = async () => {
   const fixture = await createOrgFixture();
   const {org, owner, member} = fixture;
   const {fileStore, faults} = backend.google;
-  const posts = [await createRecord(org, member), await createRecord(org, member), await createRecord(org, member)];
+  const posts = [
+    await createRecord(org, member),
+    await createRecord(org, member),
+    await createRecord(org, member),
+  ];
   await updateOrgRow(org, {sequence: SEQUENCES_PER_ARCHIVE});
 
   return {
     ...fixture,
     posts,
-    readDriveFiles: () => fileStore.listFiles(org.driveFolderId).map(file => readFileSync(fileStore.getFilePath(file), 'utf8')),
-    readEnvelopes: async () => (await listRecords(member, org, {type: 'post'})).body.records.map(record => record.envelope).reverse(),
+    readDriveFiles: () =>
+      fileStore
+        .listFiles(org.driveFolderId)
+        .map(file => readFileSync(fileStore.getFilePath(file), 'utf8')),
+    readEnvelopes: async () =>
+      (await listRecords(member, org, {type: 'post'})).body.records
+        .map(record => record.envelope)
+        .reverse(),
     countColdDownloads: async action => {
       const {callCounts} = faults.getSwitches(owner.email);
       const initialCount = callCounts.download;
@@ -40,10 +55,15 @@ const createArchivedRange = async () => {
 };
 
 it('serves concurrent cold reads of a range with one download', async () => {
-  const {owner, readEnvelopes, countColdDownloads} = await createArchivedRange();
+  const {owner, readEnvelopes, countColdDownloads} =
+    await createArchivedRange();
   backend.google.faults.setSwitches(owner.email, {latencyMs: 1000});
 
-  expect(await countColdDownloads(() => Promise.all([readEnvelopes(), readEnvelopes()]))).toBe(1);
+  expect(
+    await countColdDownloads(() =>
+      Promise.all([readEnvelopes(), readEnvelopes()]),
+    ),
+  ).toBe(1);
 });
 
 it('holds the content of the record files and nothing else', async () => {
@@ -52,30 +72,45 @@ it('holds the content of the record files and nothing else', async () => {
 
   await buildArchives(backend.context);
 
-  expect(readDriveFiles().filter(content => !recordFiles.includes(content))).toEqual([[...recordFiles].sort().join('\n')]);
+  expect(
+    readDriveFiles().filter(content => !recordFiles.includes(content)),
+  ).toEqual([[...recordFiles].sort().join('\n')]);
 });
 
 it.each([
   ['an edit', (member, post) => putRecord(member, buildUpdate(post))],
   ['a deletion', (member, post) => deleteRecord(member, post)],
-])('leaves no copy of the earlier ciphertext in the drive after %s', async (label, changePost) => {
-  const {member, posts, readDriveFiles} = await createArchivedRange();
+])(
+  'leaves no copy of the earlier ciphertext in the drive after %s',
+  async (label, changePost) => {
+    const {member, posts, readDriveFiles} = await createArchivedRange();
 
-  await changePost(member, posts[0]);
+    await changePost(member, posts[0]);
 
-  await expect.poll(() => readDriveFiles().join()).not.toContain(posts[0].envelope.ciphertext);
-});
+    await expect
+      .poll(() => readDriveFiles().join())
+      .not.toContain(posts[0].envelope.ciphertext);
+  },
+);
 
 it('is rebuilt after a deletion at the cost of one download', async () => {
-  const {member, posts, readDriveFiles, countColdDownloads} = await createArchivedRange();
+  const {member, posts, readDriveFiles, countColdDownloads} =
+    await createArchivedRange();
 
   const downloadCount = await countColdDownloads(async () => {
     await deleteRecord(member, posts[0]);
-    await expect.poll(() => readDriveFiles().join()).not.toContain(posts[0].envelope.ciphertext);
+    await expect
+      .poll(() => readDriveFiles().join())
+      .not.toContain(posts[0].envelope.ciphertext);
     await buildArchives(backend.context);
   });
 
-  expect({downloadCount, copyCount: readDriveFiles().filter(content => content.includes(posts[1].envelope.ciphertext)).length}).toEqual({downloadCount: 1, copyCount: 2});
+  expect({
+    downloadCount,
+    copyCount: readDriveFiles().filter(content =>
+      content.includes(posts[1].envelope.ciphertext),
+    ).length,
+  }).toEqual({downloadCount: 1, copyCount: 2});
 });
 
 it('is abandoned when a record is deleted while it is being written', async () => {
@@ -85,20 +120,30 @@ it('is abandoned when a record is deleted while it is being written', async () =
   let releaseWrites;
   switches.writeBarrier = new Promise(resolve => (releaseWrites = resolve));
   const build = buildArchives(backend.context);
-  await expect.poll(() => switches.callCounts.write).toBe(initialWriteCount + 1);
+  await expect
+    .poll(() => switches.callCounts.write)
+    .toBe(initialWriteCount + 1);
 
   await deleteRecord(member, posts[0]);
   releaseWrites();
   await build;
 
-  expect(await backend.context.db.$count(archives, eq(archives.orgId, org.id))).toBe(0);
+  expect(
+    await backend.context.db.$count(archives, eq(archives.orgId, org.id)),
+  ).toBe(0);
 });
 
 it('falls back to the record files when it was altered', async () => {
   const {org, posts, readEnvelopes} = await createArchivedRange();
   const {context, google} = backend;
-  const [{driveFileId}] = await context.db.select().from(archives).where(eq(archives.orgId, org.id));
-  writeFileSync(google.fileStore.getFilePath(google.fileStore.findItem(driveFileId)), 'altered');
+  const [{driveFileId}] = await context.db
+    .select()
+    .from(archives)
+    .where(eq(archives.orgId, org.id));
+  writeFileSync(
+    google.fileStore.getFilePath(google.fileStore.findItem(driveFileId)),
+    'altered',
+  );
   context.recordFiles.evictOrg(org.id);
 
   expect(await readEnvelopes()).toEqual(posts.map(post => post.envelope));

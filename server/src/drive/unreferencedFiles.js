@@ -4,7 +4,6 @@ import {unreferencedFiles} from '../db/schema/records.js';
 import {ApiError} from '../errors.js';
 import {computeSha256} from '../secrets.js';
 
-
 const UPLOAD_EXPIRY = sql`now() + interval '1 hour'`;
 const DELETION_RETRY_TIME = sql`now() + interval '5 minutes'`;
 const PAST_TIME = sql`now() - interval '1 second'`;
@@ -22,8 +21,19 @@ export const reserveUpload = async ({db, getOwnerDrive}, ownerId) => {
 /** Writes an uncommitted file to the organisation's folder and returns its index columns. Throws `DriveError`. */
 export const uploadContent = async (context, org, content, priority) => {
   const driveFileId = await reserveUpload(context, org.ownerId);
-  await context.getOwnerDrive(org.ownerId).createFile({fileId: driveFileId, folderId: org.driveFolderId, content, priority});
-  return {driveFileId, contentHash: computeSha256(content), byteLength: content.length};
+  await context
+    .getOwnerDrive(org.ownerId)
+    .createFile({
+      fileId: driveFileId,
+      folderId: org.driveFolderId,
+      content,
+      priority,
+    });
+  return {
+    driveFileId,
+    contentHash: computeSha256(content),
+    byteLength: content.length,
+  };
 };
 
 /** Must run in the transaction that stores the reference to `driveFileId`. */
@@ -47,7 +57,11 @@ export const commitUpload = async (db, driveFileId) => {
 };
 
 /** Must run in the transaction that removes the references to `driveFileIds`. */
-export const scheduleFileDeletion = async (transaction, driveFileIds, delaySec = 0) => {
+export const scheduleFileDeletion = async (
+  transaction,
+  driveFileIds,
+  delaySec = 0,
+) => {
   if (driveFileIds.length === 0) {
     return;
   }

@@ -1,5 +1,6 @@
 import {OpenAPIHono, createRoute, z} from '@hono/zod-openapi';
 import {createValidationError} from '../errors.js';
+import {limitAnonymousRequests} from './rateLimits.js';
 import {requireSession} from './requireSession.js';
 
 // Ids are compared as strings and bound into ciphertext, so only one spelling is valid.
@@ -41,7 +42,10 @@ export const defineRoute = ({
   createRoute({
     ...route,
     security: isPublic ? [] : [{bearerAuth: []}],
-    middleware: isPublic ? middleware : [requireSession, ...middleware],
+    middleware: [
+      isPublic ? limitAnonymousRequests : requireSession,
+      ...middleware,
+    ],
     request: {
       params,
       query,

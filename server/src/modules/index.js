@@ -14,7 +14,6 @@ import {mediaRouter} from './media/routes.js';
 import {orgsRouter} from './orgs/routes.js';
 import {recordsRouter} from './records/routes.js';
 
-
 const coreModule = {
   routers: [
     authRouter,

@@ -62,6 +62,7 @@ export const attachGateway = (context, httpServer) => {
     try {
       const frame = validateValue(FrameSchema, parseJson(data));
       requestId = frame.requestId;
+      await context.consumeRateLimit('request', userId);
       const event = eventsByType.get(frame.type);
       if (!event) {
         throw createNotFoundError('type', frame.type);

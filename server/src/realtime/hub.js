@@ -28,6 +28,13 @@ export const createHub = async ({pubSub}) => {
       .forEach(({socket}) => socket.close(CLOSE_CODE_SESSION_ENDED));
   });
 
+  // Frames may have been lost, and a phone catches up when it reconnects.
+  await pubSub.subscribe('interrupted', () =>
+    [...connectionsByUserId.values()]
+      .flat()
+      .forEach(({socket}) => socket.terminate()),
+  );
+
   return {
     addConnection: connection => {
       connectionsByUserId.set(connection.userId, [

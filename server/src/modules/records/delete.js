@@ -12,7 +12,6 @@ import {assertWritable, isMutationApplied} from './authorization.js';
 import {getRecord, listDescendants} from './read.js';
 import {getPolicy, matchReadableRecords, publishRecord} from './visibility.js';
 
-
 /** Turns the index `rows` and their descendants into tombstones, and deletes their files and media. */
 export const tombstoneRecords = async (
   transaction,

@@ -13,14 +13,22 @@ const buildCacheKey = (orgId, contentHash) => `${orgId}:${contentHash}`;
 /** Reads and writes the drive files of records, through a bounded in-memory cache of ciphertext. */
 export const createRecordFiles = async context => {
   const {db, orgStorage, logger, pubSub} = context;
-  const cache = new LRUCache({maxSize: CACHE_MAX_BYTES, sizeCalculation: envelope => envelope.ciphertext.length});
+  const cache = new LRUCache({
+    maxSize: CACHE_MAX_BYTES,
+    sizeCalculation: envelope => envelope.ciphertext.length,
+  });
   const downloadsByFileId = new Map();
 
   /** Resolves to null when the file is missing or does not match its `contentHash`. */
-  const downloadContent = async (org, {driveFileId, byteLength, contentHash}) => {
+  const downloadContent = async (
+    org,
+    {driveFileId, byteLength, contentHash},
+  ) => {
     try {
       // One byte more than expected is requested, so that appended data fails the hash check.
-      const content = await orgStorage.callDrive(org, drive => drive.downloadFile(driveFileId, {start: 0, end: byteLength}));
+      const content = await orgStorage.callDrive(org, drive =>
+        drive.downloadFile(driveFileId, {start: 0, end: byteLength}),
+      );
       if (computeSha256(content) === contentHash) {
         return content;
       }
@@ -29,7 +37,10 @@ export const createRecordFiles = async context => {
         throw error;
       }
     }
-    logger.warn({orgId: org.id, driveFileId}, 'drive file is missing or altered');
+    logger.warn(
+      {orgId: org.id, driveFileId},
+      'drive file is missing or altered',
+    );
     return null;
   };
 
@@ -45,7 +56,9 @@ export const createRecordFiles = async context => {
       return content !== null;
     };
     if (!downloadsByFileId.has(file.driveFileId)) {
-      const download = downloadContent(org, file).then(cacheContent).finally(() => downloadsByFileId.delete(file.driveFileId));
+      const download = downloadContent(org, file)
+        .then(cacheContent)
+        .finally(() => downloadsByFileId.delete(file.driveFileId));
       downloadsByFileId.set(file.driveFileId, download);
     }
     return downloadsByFileId.get(file.driveFileId);
@@ -59,11 +72,16 @@ export const createRecordFiles = async context => {
 
   /** Returns one envelope per row: null for a tombstone or a damaged file. */
   const readEnvelopes = async (org, rows) => {
-    const getEnvelope = row => cache.get(buildCacheKey(org.id, row.contentHash)) ?? null;
+    const getEnvelope = row =>
+      cache.get(buildCacheKey(org.id, row.contentHash)) ?? null;
     const isUncached = row => !row.isDeleted && !getEnvelope(row);
     const uncachedRows = rows.filter(isUncached);
     if (uncachedRows.length > 0) {
-      await Promise.all((await listArchivesOf(db, org.id, uncachedRows)).map(archive => cacheArchive(org, archive)));
+      await Promise.all(
+        (await listArchivesOf(db, org.id, uncachedRows)).map(archive =>
+          cacheArchive(org, archive),
+        ),
+      );
     }
     return Promise.all(
       rows.map(async row => {
@@ -77,19 +95,29 @@ export const createRecordFiles = async context => {
 
   /** Writes an uncommitted file and returns its index columns. Throws `DriveError`. */
   const uploadFile = async (org, envelope, priority) => {
-    const file = await uploadContent(context, org, Buffer.from(JSON.stringify(envelope)), priority);
+    const file = await uploadContent(
+      context,
+      org,
+      Buffer.from(JSON.stringify(envelope)),
+      priority,
+    );
     cache.set(buildCacheKey(org.id, file.contentHash), envelope);
     return file;
   };
 
-  await pubSub.subscribe('evicted_orgs', orgId => [...cache.keys()].filter(key => key.startsWith(orgId)).forEach(key => cache.delete(key)));
+  await pubSub.subscribe('evicted_orgs', orgId =>
+    [...cache.keys()]
+      .filter(key => key.startsWith(orgId))
+      .forEach(key => cache.delete(key)),
+  );
 
   return {
     uploadFile,
     readEnvelopes,
     cacheArchive,
     /** Like `uploadFile`, for an organisation that exists. Throws `ApiError`. */
-    writeFile: (org, envelope, priority) => orgStorage.writeToDrive(org, () => uploadFile(org, envelope, priority)),
+    writeFile: (org, envelope, priority) =>
+      orgStorage.writeToDrive(org, () => uploadFile(org, envelope, priority)),
     /** Drops the organisation's ciphertext from every instance's memory. */
     evictOrg: orgId => pubSub.publish('evicted_orgs', orgId),
   };

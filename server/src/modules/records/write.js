@@ -14,7 +14,6 @@ import {getRecord} from './read.js';
 import {serializeRecord} from './schemas.js';
 import {getPolicy, publishRecord} from './visibility.js';
 
-
 /** Expands a `ProfileWrite` into the input of a record write. */
 export const toProfileInput = (orgId, userId, profile) => {
   const routing = {
