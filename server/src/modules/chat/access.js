@@ -1,0 +1,95 @@
+import {and, eq, sql} from 'drizzle-orm';
+import {memberBlocks, participants} from '../../db/schema/chat.js';
+import {keyGrants} from '../../db/schema/keys.js';
+import {memberships} from '../../db/schema/orgs.js';
+import {ApiError, createNotFoundError} from '../../errors.js';
+
+/** Join condition between `memberships` and `participantTable`, which is `participants` or an alias of it. */
+export const matchActiveMembership = participantTable =>
+  and(
+    eq(memberships.orgId, participantTable.orgId),
+    eq(memberships.userId, participantTable.userId),
+    eq(memberships.status, 'active'),
+  );
+
+export const matchParticipant = ({orgId, conversationId, userId}) =>
+  and(
+    eq(participants.conversationId, conversationId),
+    eq(participants.userId, userId),
+    eq(participants.orgId, orgId),
+  );
+
+/**
+ * SQL condition on `participants`: the conversation belongs to a team, or its peer holds the
+ * organisation's keys and neither member blocks the other.
+ */
+export const matchReachablePeer = () => sql`(
+  ${participants.peerId} is null or (
+    exists (
+      select from ${keyGrants}
+      where ${keyGrants.userId} = ${participants.peerId} and ${keyGrants.keyId} = ${participants.orgId}
+    ) and not exists (
+      select from ${memberBlocks}
+      where ${memberBlocks.orgId} = ${participants.orgId}
+        and (${memberBlocks.blockerId}, ${memberBlocks.blockedId}) in (
+          (${participants.userId}, ${participants.peerId}),
+          (${participants.peerId}, ${participants.userId})
+        )
+    )
+  )
+)`;
+
+/** `address` is `{orgId, conversationId, userId}`. Returns the row of an active member, or undefined. */
+export const findParticipant = async (db, address) => {
+  const [row] = await db
+    .select({participant: participants})
+    .from(participants)
+    .innerJoin(memberships, matchActiveMembership(participants))
+    .where(matchParticipant(address));
+  return row?.participant;
+};
+
+/** Other members' conversations and unknown ids give the same error, so that ids cannot be probed. */
+export const requireParticipant = async (db, address) => {
+  const participant = await findParticipant(db, address);
+  if (!participant) {
+    throw createNotFoundError('conversationId', address.conversationId);
+  }
+  return participant;
+};
+
+export const listParticipantIds = async (db, orgId, conversationId) => {
+  const rows = await db
+    .select({userId: participants.userId})
+    .from(participants)
+    .innerJoin(memberships, matchActiveMembership(participants))
+    .where(
+      and(
+        eq(participants.conversationId, conversationId),
+        eq(participants.orgId, orgId),
+      ),
+    );
+  return rows.map(row => row.userId);
+};
+
+export const isPeerReachable = async (db, address) =>
+  (await db.$count(
+    participants,
+    and(matchParticipant(address), matchReachablePeer()),
+  )) > 0;
+
+/** A `validateWrite` rule. The error does not tell a block from a member who left or lost their keys. */
+export const assertPeerReachable = async ({db, org, member, record}) => {
+  const address = {
+    orgId: org.id,
+    conversationId: record.scopeId,
+    userId: member.userId,
+  };
+  if (record.scopeId !== org.id && !(await isPeerReachable(db, address))) {
+    throw new ApiError(
+      403,
+      'recipient_unavailable',
+      `conversationId ${record.scopeId} has no reachable recipient`,
+    );
+  }
+};
