@@ -7,6 +7,7 @@ import {AUTH_REDIRECT_URI} from '../../src/config/links';
 import {EMPTY_RECOVERY_KEY_BACKUP} from '../recoveryKeyBackup.fake';
 import {createNodeFiles} from './files';
 import {createMemoryStorage} from './memoryStorage';
+import {createVideoProcessor} from './videoProcessor';
 
 /** Submits the fake Google's form. `account.decision` answers its consent page. */
 const createAuthBrowser = account => ({
@@ -60,5 +61,6 @@ export const createNodeAdapters = ({account, directory}) => ({
   recoveryKeyBackup: EMPTY_RECOVERY_KEY_BACKUP,
   scrypt: promisify(scrypt),
   storage: createMemoryStorage(),
+  videoProcessor: createVideoProcessor(directory),
   WebSocket,
 });

@@ -39,8 +39,15 @@ export const createBrowserFiles = databaseName => {
       await del(sourcePath, store);
     },
     remove: async root => {
+      if (isUrl(root)) {
+        URL.revokeObjectURL(root);
+        return;
+      }
       const paths = await listPaths(root);
-      paths.forEach(path => urisByPath.delete(path));
+      for (const path of paths) {
+        URL.revokeObjectURL(urisByPath.get(path));
+        urisByPath.delete(path);
+      }
       await delMany(paths, store);
     },
     listFiles: async directory => {

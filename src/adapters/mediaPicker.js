@@ -2,6 +2,11 @@ import {Linking, Platform} from 'react-native';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {PERMISSIONS, RESULTS, request} from 'react-native-permissions';
 import {AppError} from '../domain/appError';
+import {generateId} from '../services/crypto/primitives';
+import {files} from './files';
+
+const PICKED_DIRECTORY = `${files.cacheDirectory}/picked`;
+const ANDROID_COPY_PREFIX = '/rn_image_picker_lib_temp_';
 
 // The picker reports no error for a denied iOS camera. Android's camera intent needs no permission.
 const assertCameraPermission = async () => {
@@ -16,8 +21,31 @@ const assertCameraPermission = async () => {
   }
 };
 
+/** Renames the picker's copy, because iOS keeps a video's own name, whose URI and path can differ. */
+const importAsset = async ({uri, type}) => {
+  const path = `${PICKED_DIRECTORY}/${generateId()}.${uri.split('.').at(-1)}`;
+  await files.makeDirectory(PICKED_DIRECTORY);
+  await files.moveFile(decodeURIComponent(uri), path);
+  return {
+    kind: type?.startsWith('video/') ? 'video' : 'photo',
+    uri: await files.toUri(path),
+    isTemporary: true,
+  };
+};
+
+// On Android the picker copies each video twice and returns only the second copy.
+const removeDuplicateCopies = async () => {
+  const entries = await files.listFiles(files.cacheDirectory);
+  await Promise.all(
+    entries
+      .filter(entry => entry.path.includes(ANDROID_COPY_PREFIX))
+      .map(entry => files.remove(entry.path)),
+  );
+};
+
 export const mediaPicker = {
-  pickMedia: async ({source, limit}) => {
+  /** `mediaType` is `photo`, `video` or, for the library only, `mixed`. */
+  pickMedia: async ({source, limit, mediaType}) => {
     if (source === 'camera') {
       await assertCameraPermission();
     }
@@ -27,7 +55,7 @@ export const mediaPicker = {
       assets = [],
       errorCode,
       errorMessage,
-    } = await launchPicker({mediaType: 'photo', selectionLimit: limit});
+    } = await launchPicker({mediaType, selectionLimit: limit});
     if (errorCode) {
       const codeByPickerCode = {
         permission: `${source}_permission_denied`,
@@ -38,7 +66,9 @@ export const mediaPicker = {
         `Picker failed with errorCode ${errorCode}: ${errorMessage}`,
       );
     }
-    return assets.map(asset => ({uri: asset.uri}));
+    const importedAssets = await Promise.all(assets.map(importAsset));
+    await removeDuplicateCopies();
+    return importedAssets;
   },
   openSettings: () => Linking.openSettings(),
 };

@@ -1,1 +1,4 @@
-export const videoAdapters = {};
+import VideoPlayer from './VideoPlayer';
+import {videoProcessor} from './videoProcessor';
+
+export const videoAdapters = {VideoPlayer, videoProcessor};

@@ -26,7 +26,7 @@ const MediaImage = ({
       aria-label={
         errorCode
           ? t('common.media.unavailable')
-          : label || t('common.media.photo')
+          : label || t(`media.${item.kind}`)
       }
       style={[styles.frame, style]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>

@@ -1,30 +1,18 @@
 import {MAX_PHOTO_EDGE_PX} from '../../constants/limits';
-import {AppError} from '../../domain/appError';
 import {encodeBase64} from '../crypto/encoding';
+import {consumeTemporaryFile} from './temporaryFiles';
 
 const FULL_SIZE = {maxEdgePx: MAX_PHOTO_EDGE_PX, quality: 0.8};
 const THUMBNAIL_SIZE = {maxEdgePx: 800, quality: 0.7};
 const PLACEHOLDER_SIZE = {maxEdgePx: 12, quality: 0.5};
 
 /** Re-encodes the image as an upright JPEG without metadata, passes it to `consumeImage`, then deletes it. */
-const processImage = async (
-  {files, imageProcessor},
-  uri,
-  size,
-  consumeImage,
-) => {
-  const image = await imageProcessor.resizeImage(uri, size).catch(error => {
-    throw new AppError(
-      'media_unsupported',
-      `Image could not be decoded: ${error?.message}`,
-    );
-  });
-  try {
-    return await consumeImage(image);
-  } finally {
-    await files.remove(image.uri);
-  }
-};
+const processImage = ({files, imageProcessor}, uri, size, consumeImage) =>
+  consumeTemporaryFile(
+    files,
+    imageProcessor.resizeImage(uri, size),
+    consumeImage,
+  );
 
 /** Returns the `thumbnail` and `placeholder` of a media item, from the image at `uri`. */
 export const preparePreviews = async (dependencies, uri) => {

@@ -28,8 +28,16 @@ export const createUploadQueue = ({api, files, userId, orgId}) => {
     getPath,
     markNotUploaded,
 
-    /** Encrypts the file at `sourcePath` under a new key and returns its descriptor. */
-    addFile: async (sourcePath, mimeType) => {
+    listQueuedFiles: async () =>
+      (await files.listFiles(directory)).map(entry => ({
+        ref: entry.path.split('/').at(-1),
+      })),
+
+    /**
+     * Encrypts the file at `sourcePath` under a new key and returns its descriptor.
+     * `editChunk(chunk, offset)` may change each plaintext chunk in place.
+     */
+    addFile: async (sourcePath, mimeType, editChunk) => {
       const byteLength = await files.getSize(sourcePath);
       if (byteLength > MAX_MEDIA_BYTES) {
         throw new AppError(
@@ -44,7 +52,17 @@ export const createUploadQueue = ({api, files, userId, orgId}) => {
         mimeType,
       };
       await files.makeDirectory(directory);
-      await encryptFile({files, file, sourcePath, targetPath: getPath(file)});
+      const readRange = async (path, offset, length) => {
+        const chunk = await files.readRange(path, offset, length);
+        editChunk?.(chunk, offset);
+        return chunk;
+      };
+      await encryptFile({
+        files: {...files, readRange},
+        file,
+        sourcePath,
+        targetPath: getPath(file),
+      });
       return file;
     },
 

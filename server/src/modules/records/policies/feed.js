@@ -1,10 +1,56 @@
-import {isAuthor, isAuthorOrAdmin, matchAllMembers} from './rules.js';
+import {sql} from 'drizzle-orm';
+import {records} from '../../../db/schema/records.js';
+import {matchConversationReaders} from './chat.js';
+import {
+  denyAll,
+  isAdmin,
+  isAuthor,
+  isAuthorAndAdmin,
+  isAuthorOrAdmin,
+  matchAllMembers,
+  matchAuthorOrAdmin,
+} from './rules.js';
+
+const MODERATED_CONTENT = {
+  readers: matchAllMembers,
+  canCreate: isAuthor,
+  canUpdate: isAuthor,
+  canDelete: isAuthorOrAdmin,
+};
+
+const ONE_PER_MEMBER_AND_PARENT = {
+  canCreate: isAuthor,
+  canUpdate: isAuthor,
+  canDelete: isAuthor,
+  uniqueBy: ['parentId', 'authorId'],
+  isLastWriteWins: true,
+};
 
 export const FEED_POLICIES = {
-  post: {
+  post: MODERATED_CONTENT,
+  comment: {...MODERATED_CONTENT, parentTypes: ['post']},
+  reaction: {
+    ...ONE_PER_MEMBER_AND_PARENT,
+    parentTypes: ['post', 'comment', 'message'],
+    readers: viewer =>
+      sql`(${records.scopeId} = ${records.orgId} or ${matchConversationReaders(viewer)})`,
+  },
+  poll_vote: {
+    ...ONE_PER_MEMBER_AND_PARENT,
+    parentTypes: ['post'],
     readers: matchAllMembers,
-    canCreate: isAuthor,
-    canUpdate: isAuthor,
-    canDelete: isAuthorOrAdmin,
+  },
+  announcement: {
+    parentTypes: ['post'],
+    readers: matchAllMembers,
+    canCreate: isAuthorAndAdmin,
+    canUpdate: denyAll,
+    canDelete: isAdmin,
+    isLogged: true,
+  },
+  acknowledgement: {
+    ...ONE_PER_MEMBER_AND_PARENT,
+    parentTypes: ['announcement'],
+    readers: matchAuthorOrAdmin,
   },
 };
