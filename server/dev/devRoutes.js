@@ -24,10 +24,10 @@ export const createDevRoutes = ({context, dataDirectory}) => {
 
   // Gives seeded records an earlier server timestamp.
   app.put('/records/:id/created-at', async c => {
-    const createdAt = new Date((await c.req.json()).createdAt);
+    const {createdAt, updatedAt = createdAt} = await c.req.json();
     await context.db
       .update(records)
-      .set({createdAt, updatedAt: createdAt})
+      .set({createdAt: new Date(createdAt), updatedAt: new Date(updatedAt)})
       .where(eq(records.id, c.req.param('id')));
     return c.body(null, 204);
   });
