@@ -6,7 +6,7 @@ import {useRecordSelector, useRecords} from './useRecords';
 
 /**
  * Loads the first page of `query` (every page with `loadsAllPages`), with each record's descendants, and keeps
- * it current. `query` is `{type, id?, parentId?, authorId?, from?, to?, limit?, includeChildren?}`; keep `from`
+ * it current. `query` is `{type, id?, parentId?, authorId?, from?, to?, limit?, includeChildren?, isChildless?}`; keep `from`
  * and `to` stable, because each distinct query is fetched and remembered. `records` is oldest first.
  */
 export const useRecordQuery = (queryFields, {loadsAllPages = false} = {}) => {

@@ -7,7 +7,11 @@ export const getQueryKey = ({
   from,
   to,
   includeChildren = true,
-}) => [type, id, parentId, authorId, from, to, includeChildren].join('|');
+  isChildless,
+}) =>
+  [type, id, parentId, authorId, from, to, includeChildren, isChildless].join(
+    '|',
+  );
 
 /** A record older than the loaded pages is excluded, because it would appear after a gap. */
 export const matchesQuery = (record, {id, authorId, from, to}, progress) =>

@@ -78,6 +78,9 @@ export const listChanges = async (context, {org, member}, {since, limit}) => {
   };
 };
 
+const matchChildlessRecords = () =>
+  sql`not exists (select from ${records} child where child.parent_id = ${records.id} and not child.is_deleted)`;
+
 /** Returns live records of one type, newest first, followed by their descendants. `cursor` is the next `before`. */
 export const listPage = async (context, {org, member}, query) => {
   const {
@@ -90,6 +93,7 @@ export const listPage = async (context, {org, member}, query) => {
     before,
     limit,
     includeChildren,
+    isChildless,
   } = query;
   const rows = await context.db
     .select()
@@ -103,6 +107,7 @@ export const listPage = async (context, {org, member}, query) => {
         authorId && eq(records.authorId, authorId),
         from && gte(records.effectiveAt, new Date(from)),
         to && lt(records.effectiveAt, new Date(to)),
+        isChildless && matchChildlessRecords(),
         before === undefined ? undefined : lt(records.createdSequence, before),
       ),
     )

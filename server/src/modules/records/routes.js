@@ -33,6 +33,10 @@ const RecordQuerySchema = z.object({
     'Exclusive upper bound of `effectiveAt`',
   ),
   before: SequenceSchema.optional(),
+  isChildless: z
+    .literal('true')
+    .optional()
+    .describe('Return only records without children'),
   includeChildren: z
     .enum(['true', 'false'])
     .default('true')
