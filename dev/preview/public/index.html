@@ -49,5 +49,5 @@
   <body>
     <div id="root"></div>
     <script src="/dev/preview/main.bundle?platform=web&dev=true"></script>
-  </body>
+    <!-- The body's optional end tag is omitted: Expo CLI would insert the release entry's script before it. -->
 </html>
