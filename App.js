@@ -6,6 +6,7 @@ import AppThemeProvider from './src/components/AppThemeProvider';
 import {ClientContext} from './src/hooks/useClient';
 import RootNavigator from './src/navigation/RootNavigator';
 import StartupGate from './src/navigation/StartupGate';
+import ErrorBoundary from './src/screens/appStatus/ErrorBoundary';
 
 /** `stackOptions` overrides the stack's default screen options. */
 const App = ({client, stackOptions}) => (
@@ -14,9 +15,11 @@ const App = ({client, stackOptions}) => (
       <KeyboardProvider>
         <ClientContext value={client}>
           <AppThemeProvider>
-            <StartupGate>
-              <RootNavigator stackOptions={stackOptions} />
-            </StartupGate>
+            <ErrorBoundary>
+              <StartupGate>
+                <RootNavigator stackOptions={stackOptions} />
+              </StartupGate>
+            </ErrorBoundary>
           </AppThemeProvider>
         </ClientContext>
       </KeyboardProvider>

@@ -23,6 +23,12 @@ const environmentSchema = z.object({
     .default(1200),
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  MIN_APP_VERSION: z
+    .string()
+    .regex(/^\d+\.\d+\.\d+$/)
+    .default('1.0.0'),
+  APP_STORE_URL: z.url().default('itms-apps://apps.apple.com'),
+  PLAY_STORE_URL: z.url().default('market://details?id=app.ourfold'),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info'),

@@ -1,17 +1,16 @@
 import {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {SafeAreaView} from 'react-native-safe-area-context';
 import Button from '../components/Button';
-import StateView from '../components/StateView';
 import {useClient} from '../hooks/useClient';
-import {useThemedStyles} from '../hooks/useThemedStyles';
+import BlockingScreen from '../screens/appStatus/BlockingScreen';
+import OutdatedAppScreen from '../screens/appStatus/OutdatedAppScreen';
+import {useRequiredUpdate} from './useRequiredUpdate';
 
 /** Keeps the splash screen up until the session has been read from the phone. */
 const StartupGate = ({children}) => {
   const {t} = useTranslation();
   const client = useClient();
-  const styles = useThemedStyles(createStyles);
+  const requiredUpdate = useRequiredUpdate();
   const [status, setStatus] = useState('starting');
 
   const startClient = useCallback(async () => {
@@ -30,28 +29,24 @@ const StartupGate = ({children}) => {
     return client.stop;
   }, [client, startClient]);
 
-  if (status === 'started') {
-    return children;
+  if (requiredUpdate) {
+    return <OutdatedAppScreen requirements={requiredUpdate} />;
   }
-  return (
-    <SafeAreaView style={styles.screen}>
-      {status === 'failed' && (
-        <StateView
-          illustration="recovery-key"
-          title={t('common.startFailed.title')}
-          body={t('common.startFailed.body')}>
-          <Button
-            icon="refresh"
-            label={t('common.tryAgain')}
-            onPress={startClient}
-          />
-        </StateView>
-      )}
-    </SafeAreaView>
-  );
+  if (status === 'failed') {
+    return (
+      <BlockingScreen
+        illustration="recovery-key"
+        title={t('common.startFailed.title')}
+        body={t('common.startFailed.body')}>
+        <Button
+          icon="refresh"
+          label={t('common.tryAgain')}
+          onPress={startClient}
+        />
+      </BlockingScreen>
+    );
+  }
+  return status === 'started' && children;
 };
-
-const createStyles = ({colors}) =>
-  StyleSheet.create({screen: {flex: 1, backgroundColor: colors.background}});
 
 export default StartupGate;

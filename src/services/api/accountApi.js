@@ -3,6 +3,10 @@ import {getResponseBody} from './httpClient';
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 export const createAccountApi = httpClient => ({
+  /** @returns {Promise<Schemas['AppRequirements']>} */
+  getAppRequirements: () =>
+    httpClient.get('/app-requirements').then(getResponseBody),
+
   /** @type {(request: Schemas['AuthFlowRequest']) => Promise<Schemas['AuthFlow']>} */
   startSignIn: request =>
     httpClient.post('/auth/flows', request).then(getResponseBody),
