@@ -1,14 +1,15 @@
 import {z} from '@hono/zod-openapi';
 import {
-  IdSchema,
   OrgParamsSchema,
   createRouter,
   defineRoute,
 } from '../../http/contract.js';
-import {WrappedKeySchema} from '../keys/schemas.js';
-import {ProfileWriteSchema} from '../records/schemas.js';
 import {requireMember} from './access.js';
-import {NameSchema, OrgSnapshotSchema, OrgSummarySchema} from './schemas.js';
+import {
+  OrgCreationSchema,
+  OrgSnapshotSchema,
+  OrgSummarySchema,
+} from './schemas.js';
 import {createOrg} from './service.js';
 import {getSnapshot, listOrgs} from './snapshot.js';
 
@@ -29,20 +30,13 @@ orgsRouter.openapi(
     method: 'post',
     path: '/orgs',
     summary: "Create an organisation and its folder in the user's drive",
-    body: z
-      .object({
-        id: IdSchema,
-        name: NameSchema,
-        wrappedKey: WrappedKeySchema,
-        profile: ProfileWriteSchema,
-      })
-      .openapi('OrgCreation'),
+    body: OrgCreationSchema,
     response: OrgSnapshotSchema,
   }),
   async c => {
     const {context, user} = c.var;
     const request = c.req.valid('json');
-    await createOrg(context, user.id, request);
+    await createOrg(context, user, request);
     return c.json(await getSnapshot(context, request.id, user.id));
   },
 );

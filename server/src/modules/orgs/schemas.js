@@ -1,7 +1,8 @@
 import {z} from '@hono/zod-openapi';
 import {DISCONNECT_REASONS} from '../../db/schema/orgs.js';
 import {IdSchema, TimestampSchema} from '../../http/contract.js';
-import {KeyGrantSchema} from '../keys/schemas.js';
+import {KeyGrantSchema, WrappedKeySchema} from '../keys/schemas.js';
+import {ProfileWriteSchema} from '../records/schemas.js';
 
 export const RoleSchema = z.enum(['admin', 'member']);
 
@@ -11,6 +12,15 @@ export const NameSchema = z
   .min(1)
   .max(60)
   .refine(name => !/\p{Cc}/u.test(name), 'must not contain control characters');
+
+export const OrgCreationSchema = z
+  .object({
+    id: IdSchema,
+    name: NameSchema,
+    wrappedKey: WrappedKeySchema,
+    profile: ProfileWriteSchema,
+  })
+  .openapi('OrgCreation');
 
 export const OrgSummarySchema = z
   .object({

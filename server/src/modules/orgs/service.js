@@ -51,13 +51,9 @@ const createDriveFiles = async (context, ownerId, {id, name, profile}) => {
   }
 };
 
-/** Idempotent on `request.id`, which is also the id of the organisation's first key. */
-export const createOrg = async (context, userId, request) => {
+/** Creates the folder, then the rows. `beforeInsert(db)` runs in their transaction, under the lock on the user's row. */
+export const insertOrg = async (context, userId, request, beforeInsert) => {
   const {id, name, wrappedKey, profile} = request;
-  if (await findMember(context.db, id, userId)) {
-    return;
-  }
-  await assertCanOwnAnotherOrg(context.db, userId);
   const {driveFolderId, profileFile} = await createDriveFiles(
     context,
     userId,
@@ -74,7 +70,7 @@ export const createOrg = async (context, userId, request) => {
     if (await findMember(db, id, userId)) {
       return;
     }
-    await assertCanOwnAnotherOrg(db, userId);
+    await beforeInsert(db);
     const orgInsert = await db
       .insert(orgs)
       .values({id, name, ownerId: userId, driveFolderId})
@@ -102,4 +98,22 @@ export const createOrg = async (context, userId, request) => {
       });
     });
   });
+};
+
+/** Idempotent on `request.id`, which is also the id of the organisation's first key. */
+export const createOrg = async (context, user, request) => {
+  if (await findMember(context.db, request.id, user.id)) {
+    return;
+  }
+  if (user.deletionRequestedAt) {
+    throw new ApiError(
+      409,
+      'account_deletion_pending',
+      `userId ${user.id} has requested account deletion`,
+    );
+  }
+  await assertCanOwnAnotherOrg(context.db, user.id);
+  await insertOrg(context, user.id, request, db =>
+    assertCanOwnAnotherOrg(db, user.id),
+  );
 };
