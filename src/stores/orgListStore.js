@@ -10,13 +10,20 @@ import {generateId} from '../services/crypto/primitives';
 import {getUploadDirectory} from '../services/media/uploadQueue';
 import {openOrgClient} from './org/orgClient';
 
-/** The user's organisations, and the client of the one that is open. `orgs` is null until it has loaded. */
+const findRemovedOrg = (previousOrgs, orgs) =>
+  previousOrgs?.find(({id}) => !orgs.some(org => org.id === id));
+
+/**
+ * The user's organisations, and the client of the one that is open. `orgs` is null until it has loaded.
+ * `removedOrgName` names the last one that left the list, until another is opened.
+ */
 export const createOrgListStore = client => {
   const {api, adapters, storage} = client;
   const store = createStore(() => ({
     orgs: null,
     errorCode: null,
     activeOrg: null,
+    removedOrgName: null,
   }));
   const enqueueSwitch = createSerialQueue();
   let userCache;
@@ -34,7 +41,7 @@ export const createOrgListStore = client => {
       store.getState().activeOrg?.close();
       try {
         const activeOrg = await openOrgClient(client, orgId);
-        store.setState({activeOrg});
+        store.setState({activeOrg, removedOrgName: null});
         await userCache.setItem('active-org-id', orgId);
         return activeOrg;
       } catch (error) {
@@ -79,7 +86,12 @@ export const createOrgListStore = client => {
     try {
       const {orgs} = await api.listOrgs();
       if (isSameSession()) {
-        store.setState({orgs, errorCode: null});
+        store.setState(state => ({
+          orgs,
+          errorCode: null,
+          removedOrgName:
+            findRemovedOrg(state.orgs, orgs)?.name ?? state.removedOrgName,
+        }));
         await applyOrgs(orgs);
       }
     } catch (error) {
@@ -90,22 +102,24 @@ export const createOrgListStore = client => {
     }
   });
 
-  const submitOrgCreation = async (orgId, name) => {
+  const submitOrgCreation = async ({orgId, name, replacedOrgId}) => {
     const identity = await client.identity.ensureIdentity();
-    await api.createOrg(
-      await buildOrgCreation({
-        orgId,
-        name: normalizeName(name),
-        user: getUser(),
-        identity,
-      }),
-    );
+    const request = await buildOrgCreation({
+      orgId,
+      name: normalizeName(name),
+      user: getUser(),
+      identity,
+    });
+    await (replacedOrgId
+      ? api.recreateOrg(replacedOrgId, request)
+      : api.createOrg(request));
   };
 
   return {
     store,
     refreshOrgs,
     closeActiveOrg,
+    clearRemovedOrgName: () => store.setState({removedOrgName: null}),
 
     openOrg: async orgId => {
       const {activeOrg} = store.getState();
@@ -133,24 +147,39 @@ export const createOrgListStore = client => {
         return storage.getNamespace('cache').clear();
       }),
 
-    /** Passing the same `orgId` again makes a retry idempotent. */
-    createOrg: async ({name, orgId = generateId()}) => {
+    /** Passing the same `orgId` again makes a retry idempotent. The organisation `replacedOrgId` is deleted. */
+    createOrg: async ({name, orgId = generateId(), replacedOrgId}) => {
       const hadDriveAccess = getUser().hasDriveAccess;
       if (!hadDriveAccess) {
         await client.session.connectDrive();
       }
       try {
-        await submitOrgCreation(orgId, name);
+        await submitOrgCreation({orgId, name, replacedOrgId});
       } catch (error) {
         if (error.code !== 'drive_access_required' || !hadDriveAccess) {
           throw error;
         }
         // The stored grant was revoked at Google.
         await client.session.connectDrive();
-        await submitOrgCreation(orgId, name);
+        await submitOrgCreation({orgId, name, replacedOrgId});
       }
       await refreshOrgs();
       return switchOrg(orgId);
+    },
+
+    deleteOrg: async orgId => {
+      await api.deleteOrg(orgId);
+      await refreshOrgs();
+    },
+
+    leaveOrg: async orgId => {
+      await api.removeMember(orgId, getUser().id);
+      await refreshOrgs();
+    },
+
+    loadOwnedOrgs: async () => {
+      const {orgs} = await api.listOrgs();
+      return orgs.filter(org => org.ownerId === getUser().id);
     },
 
     resolveInvite: code => resolveInvite({api, scrypt: adapters.scrypt}, code),

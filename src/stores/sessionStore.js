@@ -100,5 +100,13 @@ export const createSessionStore = client => {
       });
       await setUser(await api.saveDriveGrant(authorization));
     },
+
+    revokeDriveAccess: async () => setUser(await api.revokeDriveGrant()),
+    endOtherSessions: api.deleteOtherSessions,
+
+    /** `confirmedOrgIds` are the owned organisations that the user agreed to delete with the account. */
+    requestDeletion: async confirmedOrgIds =>
+      setUser(await api.requestDeletion(confirmedOrgIds)),
+    cancelDeletion: async () => setUser(await api.cancelDeletion()),
   };
 };

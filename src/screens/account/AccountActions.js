@@ -1,3 +1,77 @@
-const AccountActions = () => null;
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
+import ListGroup from '../../components/ListGroup';
+import {useClient, useUser} from '../../hooks/useClient';
+import {useOrg} from '../../hooks/useOrg';
+import {useSignOut} from '../../hooks/useSignOut';
+import CommandRow from './components/CommandRow';
+import DeletionNotice from './components/DeletionNotice';
+import {
+  useEndOtherSessions,
+  useRequestDeletion,
+  useRevokeDriveAccess,
+} from './useAccountCommands';
+import {useLeaveOrg} from './useOrgCommands';
+
+/** The last group of Profile. It needs a signed-in user, but no open organisation. */
+const AccountActions = () => {
+  const {t} = useTranslation();
+  const user = useUser();
+  const orgId = useOrg()?.orgId;
+  const summary = useStore(useClient().orgList.store, state =>
+    state.orgs?.find(org => org.id === orgId),
+  );
+  const signOut = useSignOut();
+  const [endOtherSessions, isEndingSessions] = useEndOtherSessions();
+  const [leaveOrg, isLeaving] = useLeaveOrg(summary);
+  const [revokeDriveAccess, isRevoking] = useRevokeDriveAccess();
+  const [requestDeletion, isRequesting] = useRequestDeletion();
+
+  return (
+    <>
+      <ListGroup>
+        <CommandRow
+          icon="logout"
+          title={t('profile.signOut')}
+          onPress={signOut}
+        />
+        <CommandRow
+          icon="cellphone-remove"
+          title={t('account.otherPhones.action')}
+          isRunning={isEndingSessions}
+          onPress={endOtherSessions}
+        />
+        {summary && (
+          <CommandRow
+            isDestructive
+            icon="door-open"
+            title={t('account.leave.action')}
+            isRunning={isLeaving}
+            onPress={leaveOrg}
+          />
+        )}
+        {user.hasDriveAccess && (
+          <CommandRow
+            isDestructive
+            icon="folder-remove-outline"
+            title={t('account.revoke.action')}
+            isRunning={isRevoking}
+            onPress={revokeDriveAccess}
+          />
+        )}
+        {!user.deletionRequestedAt && (
+          <CommandRow
+            isDestructive
+            icon="trash-can-outline"
+            title={t('account.deletion.action')}
+            isRunning={isRequesting}
+            onPress={requestDeletion}
+          />
+        )}
+      </ListGroup>
+      <DeletionNotice />
+    </>
+  );
+};
 
 export default AccountActions;

@@ -38,4 +38,16 @@ export const createAccountApi = httpClient => ({
   /** @type {(identity: Schemas['Identity']) => Promise<Schemas['User']>} */
   resetIdentity: identity =>
     httpClient.post('/me/identity/reset', identity).then(getResponseBody),
+
+  deleteOtherSessions: () => httpClient.delete('/me/other-sessions'),
+
+  /** @returns {Promise<Schemas['User']>} */
+  revokeDriveGrant: () => httpClient.delete('/me/drive').then(getResponseBody),
+
+  /** @returns {Promise<Schemas['User']>} */
+  requestDeletion: confirmedOrgIds =>
+    httpClient.post('/me/deletion', {confirmedOrgIds}).then(getResponseBody),
+
+  /** @returns {Promise<Schemas['User']>} */
+  cancelDeletion: () => httpClient.delete('/me/deletion').then(getResponseBody),
 });

@@ -18,4 +18,14 @@ export const createAdminApi = httpClient => ({
   /** @returns {Promise<Schemas['HistoryPage']>} */
   listHistory: (orgId, params) =>
     httpClient.get(`/orgs/${orgId}/history`, {params}).then(getResponseBody),
+
+  /** @returns {Promise<Schemas['StorageUsage']>} */
+  getStorageUsage: orgId =>
+    httpClient.get(`/orgs/${orgId}/storage-usage`).then(getResponseBody),
+
+  deleteOrg: orgId => httpClient.delete(`/orgs/${orgId}`),
+
+  /** @param {Schemas['OrgCreation']} request */
+  recreateOrg: (orgId, request) =>
+    httpClient.post(`/orgs/${orgId}/replacement`, request),
 });

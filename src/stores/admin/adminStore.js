@@ -1,5 +1,8 @@
+import {createHistoryPager} from './historyPager';
+
 /** An admin's actions. They need a connection, and resolve once the snapshot shows the change. */
-export const createAdminStore = ({client, orgId, snapshot}) => {
+export const createAdminStore = org => {
+  const {client, orgId, snapshot} = org;
   const {api} = client;
 
   const applyChange = async request => {
@@ -15,5 +18,8 @@ export const createAdminStore = ({client, orgId, snapshot}) => {
     /** The team's record must be committed. */
     setTeamMembers: (teamId, userIds) =>
       applyChange(api.setTeamMembers(orgId, teamId, userIds)),
+    getStorageUsage: () => api.getStorageUsage(orgId),
+    /** `filters` has any of `from`, `to`, `userId` and `actions`. */
+    createHistoryPager: filters => createHistoryPager(org, filters),
   };
 };

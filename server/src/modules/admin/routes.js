@@ -4,8 +4,10 @@ import {
   createRouter,
   defineRoute,
 } from '../../http/contract.js';
-import {NameSchema} from '../orgs/schemas.js';
+import {NameSchema, OrgCreationSchema} from '../orgs/schemas.js';
+import {deleteOrg, recreateOrg} from './orgDeletion.js';
 import {updateSettings} from './settings.js';
+import {getStorageUsage} from './storageUsage.js';
 
 const SettingsSchema = z
   .strictObject({
@@ -19,6 +21,8 @@ const SettingsSchema = z
   })
   .partial()
   .openapi('OrgSettingsUpdate');
+
+const FileUsageSchema = z.object({fileCount: z.int(), byteCount: z.int()});
 
 export const adminRouter = createRouter();
 
@@ -36,4 +40,53 @@ adminRouter.openapi(
     await updateSettings(context, orgId, user.id, c.req.valid('json'));
     return c.body(null, 204);
   },
+);
+
+adminRouter.openapi(
+  defineRoute({
+    method: 'delete',
+    path: '/orgs/{orgId}',
+    summary: 'Delete the organisation and its drive folder. Owner only',
+    params: OrgParamsSchema,
+  }),
+  async c => {
+    await deleteOrg(c.var.context, c.req.valid('param').orgId, c.var.user.id);
+    return c.body(null, 204);
+  },
+);
+
+adminRouter.openapi(
+  defineRoute({
+    method: 'post',
+    path: '/orgs/{orgId}/replacement',
+    summary: 'Delete the organisation and create an empty one. Owner only',
+    params: OrgParamsSchema,
+    body: OrgCreationSchema,
+  }),
+  async c => {
+    const {context, user} = c.var;
+    const {orgId} = c.req.valid('param');
+    await recreateOrg(context, orgId, user.id, c.req.valid('json'));
+    return c.body(null, 204);
+  },
+);
+
+adminRouter.openapi(
+  defineRoute({
+    method: 'get',
+    path: '/orgs/{orgId}/storage-usage',
+    summary: "Get the size of the organisation's drive files",
+    params: OrgParamsSchema,
+    response: z
+      .object({records: FileUsageSchema, media: FileUsageSchema})
+      .openapi('StorageUsage'),
+  }),
+  async c =>
+    c.json(
+      await getStorageUsage(
+        c.var.context,
+        c.req.valid('param').orgId,
+        c.var.user.id,
+      ),
+    ),
 );

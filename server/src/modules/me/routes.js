@@ -1,4 +1,8 @@
-import {createRouter, defineRoute} from '../../http/contract.js';
+import {z} from '@hono/zod-openapi';
+import {IdSchema, createRouter, defineRoute} from '../../http/contract.js';
+import {endOtherSessions} from '../auth/sessions.js';
+import {cancelDeletion, requestDeletion} from './deletionRequest.js';
+import {revokeDriveAccess} from './driveAccess.js';
 import {IdentitySchema, UserSchema, serializeUser} from './schemas.js';
 import {createIdentity, resetIdentity} from './service.js';
 
@@ -45,4 +49,60 @@ meRouter.openapi(
         await resetIdentity(c.var.context, c.var, c.req.valid('json')),
       ),
     ),
+);
+
+meRouter.openapi(
+  defineRoute({
+    method: 'delete',
+    path: '/me/other-sessions',
+    summary: 'End every session but this one',
+  }),
+  async c => {
+    await endOtherSessions(c.var.context, c.var.session);
+    return c.body(null, 204);
+  },
+);
+
+meRouter.openapi(
+  defineRoute({
+    method: 'delete',
+    path: '/me/drive',
+    summary: "Revoke drive access, which disconnects the user's organisations",
+    response: UserSchema,
+  }),
+  async c =>
+    c.json(serializeUser(await revokeDriveAccess(c.var.context, c.var.user))),
+);
+
+meRouter.openapi(
+  defineRoute({
+    method: 'post',
+    path: '/me/deletion',
+    summary: 'Schedule the deletion of the account and its organisations',
+    body: z.object({
+      confirmedOrgIds: z
+        .array(IdSchema)
+        .default([])
+        .describe('Must include every organisation that the user owns'),
+    }),
+    response: UserSchema,
+  }),
+  async c => {
+    const {context, user} = c.var;
+    const {confirmedOrgIds} = c.req.valid('json');
+    return c.json(
+      serializeUser(await requestDeletion(context, user.id, confirmedOrgIds)),
+    );
+  },
+);
+
+meRouter.openapi(
+  defineRoute({
+    method: 'delete',
+    path: '/me/deletion',
+    summary: 'Cancel the deletion of the account',
+    response: UserSchema,
+  }),
+  async c =>
+    c.json(serializeUser(await cancelDeletion(c.var.context, c.var.user.id))),
 );
