@@ -1,5 +1,10 @@
 /** Each loader returns a pack's files by asset id, and runs on first use. */
-const SOURCE_LOADERS = {};
+const SOURCE_LOADERS = {
+  flag: () => require('./flag'),
+  logo: () => require('./logo'),
+  place: () => require('./place'),
+  song: () => require('./song'),
+};
 
 /**
  * Returns `{kind: 'image' | 'audio', source}` for an id of the form `<template>-<hash>`, or undefined when this
