@@ -128,17 +128,16 @@ export const createRecordSync = ({
 
   /** Fetches the query's next page, if it has one. Concurrent calls share a request. */
   const loadNextPage = async query => {
-    const queryKey = getQueryKey(query);
-    if (
-      !pageRequests.has(queryKey) &&
-      getQueryProgress(query)?.hasMore !== false
-    ) {
+    const progress = getQueryProgress(query);
+    // The cursor is part of the key, because a screen asks for the next page while the last is still being stored.
+    const pageKey = `${getQueryKey(query)}|${progress?.cursor}`;
+    if (!pageRequests.has(pageKey) && progress?.hasMore !== false) {
       pageRequests.set(
-        queryKey,
-        fetchPage(query).finally(() => pageRequests.delete(queryKey)),
+        pageKey,
+        fetchPage(query).finally(() => pageRequests.delete(pageKey)),
       );
     }
-    await pageRequests.get(queryKey);
+    await pageRequests.get(pageKey);
   };
 
   return {
