@@ -7,11 +7,12 @@ import {
 import {requireMember} from './access.js';
 import {
   OrgCreationSchema,
+  OrgListEntrySchema,
   OrgSnapshotSchema,
-  OrgSummarySchema,
 } from './schemas.js';
 import {createOrg} from './service.js';
-import {getSnapshot, listOrgs} from './snapshot.js';
+import {getSnapshot} from './snapshot.js';
+import {listOrgsWithNewCounts, saveVisit} from './visits.js';
 
 export const orgsRouter = createRouter();
 
@@ -20,9 +21,10 @@ orgsRouter.openapi(
     method: 'get',
     path: '/orgs',
     summary: "List the user's organisations",
-    response: z.object({orgs: z.array(OrgSummarySchema)}).openapi('OrgList'),
+    response: z.object({orgs: z.array(OrgListEntrySchema)}).openapi('OrgList'),
   }),
-  async c => c.json({orgs: await listOrgs(c.var.context, c.var.user.id)}),
+  async c =>
+    c.json({orgs: await listOrgsWithNewCounts(c.var.context, c.var.user.id)}),
 );
 
 orgsRouter.openapi(
@@ -74,6 +76,19 @@ orgsRouter.openapi(
       user.id,
     );
     await context.orgStorage.checkFolder(org);
+    return c.body(null, 204);
+  },
+);
+
+orgsRouter.openapi(
+  defineRoute({
+    method: 'post',
+    path: '/orgs/{orgId}/visits',
+    summary: "Reset the user's count of new records",
+    params: OrgParamsSchema,
+  }),
+  async c => {
+    await saveVisit(c.var.context, c.req.valid('param').orgId, c.var.user.id);
     return c.body(null, 204);
   },
 );

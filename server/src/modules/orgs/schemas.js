@@ -35,6 +35,15 @@ export const OrgSummarySchema = z
   })
   .openapi('OrgSummary');
 
+export const OrgListEntrySchema = OrgSummarySchema.extend({
+  visitedSequence: z
+    .int()
+    .describe("The organisation's sequence at the user's last visit"),
+  newRecordCount: z
+    .int()
+    .describe('Posts, messages and events since that visit, up to 100'),
+}).openapi('OrgListEntry');
+
 const MemberSchema = z
   .object({
     userId: IdSchema,

@@ -1,0 +1,70 @@
+import {and, eq, gt, inArray, ne, not, sql} from 'drizzle-orm';
+import {records} from '../../db/schema/records.js';
+import {visits} from '../../db/schema/visits.js';
+import {deriveRecordId} from '../records/authorization.js';
+import {matchReadableRecords} from '../records/visibility.js';
+import {requireMember} from './access.js';
+import {listOrgs} from './snapshot.js';
+
+const COUNTED_RECORD_TYPES = ['post', 'message', 'event'];
+const MAX_NEW_RECORD_COUNT = 100;
+
+export const saveVisit = async ({db}, orgId, userId) => {
+  const {org} = await requireMember(db, orgId, userId);
+  await db
+    .insert(visits)
+    .values({orgId, userId, sequence: org.sequence})
+    .onConflictDoUpdate({
+      target: [visits.orgId, visits.userId],
+      set: {sequence: sql`greatest(${visits.sequence}, ${org.sequence})`},
+    });
+};
+
+/** Before the first visit it is the sequence of the member's profile, which is committed when they join. */
+const getVisitedSequence = async (db, {orgId, userId}) => {
+  const profileId = deriveRecordId(orgId, {
+    type: 'member_profile',
+    authorId: userId,
+  });
+  const [row] = await db
+    .select({visited: visits.sequence, joined: records.createdSequence})
+    .from(records)
+    .leftJoin(visits, and(eq(visits.orgId, orgId), eq(visits.userId, userId)))
+    .where(eq(records.id, profileId));
+  return row?.visited ?? row?.joined ?? 0;
+};
+
+const countNewRecords = async (db, member, visitedSequence) => {
+  const rows = await db
+    .select({id: records.id})
+    .from(records)
+    .where(
+      and(
+        inArray(records.type, COUNTED_RECORD_TYPES),
+        gt(records.createdSequence, visitedSequence),
+        ne(records.authorId, member.userId),
+        not(records.isDeleted),
+        matchReadableRecords(member),
+      ),
+    )
+    .limit(MAX_NEW_RECORD_COUNT);
+  return rows.length;
+};
+
+export const listOrgsWithNewCounts = async (context, userId) => {
+  const entries = [];
+  for (const org of await listOrgs(context, userId)) {
+    const member = {orgId: org.id, userId, role: org.role};
+    const visitedSequence = await getVisitedSequence(context.db, member);
+    entries.push({
+      ...org,
+      visitedSequence,
+      newRecordCount: await countNewRecords(
+        context.db,
+        member,
+        visitedSequence,
+      ),
+    });
+  }
+  return entries;
+};
