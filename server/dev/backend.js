@@ -15,6 +15,7 @@ import {
   buildFakeEndpoints,
   createFakeGoogle,
 } from './fakeGoogle/index.js';
+import {FAKE_STORE_CLIENTS} from './fakeStoreClients.js';
 
 const listenOnLoopback = async port => {
   const httpServer = createServer();
@@ -32,6 +33,7 @@ export const startBackend = async ({
   accounts,
   environment,
   logDestination,
+  storeClients = FAKE_STORE_CLIENTS,
   shouldRunJobs = false,
 }) => {
   const api = await listenOnLoopback(apiPort);
@@ -52,7 +54,10 @@ export const startBackend = async ({
   const {app, context, stopServer} = await startServer({
     config,
     logger: createLogger(config.LOG_LEVEL, logDestination),
-    clients: createGoogleClients(config, buildFakeEndpoints(fake.url)),
+    clients: {
+      ...createGoogleClients(config, buildFakeEndpoints(fake.url)),
+      storeClients,
+    },
     httpServer: api.httpServer,
     shouldRunJobs,
   });

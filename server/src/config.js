@@ -1,3 +1,4 @@
+import {createPrivateKey} from 'node:crypto';
 import {z} from 'zod';
 
 const commaSeparatedList = z.string().transform(text =>
@@ -6,6 +7,33 @@ const commaSeparatedList = z.string().transform(text =>
     .map(item => item.trim())
     .filter(Boolean),
 );
+
+// Line breaks may be written as \n, as in a service account's JSON file.
+const privateKey = z.string().transform((pem, context) => {
+  try {
+    return createPrivateKey(pem.replaceAll('\\n', '\n'));
+  } catch {
+    context.addIssue({code: 'custom', message: 'must be a PEM private key'});
+    return z.NEVER;
+  }
+});
+
+const STORE_CREDENTIAL_GROUPS = [
+  ['APP_STORE_ISSUER_ID', 'APP_STORE_KEY_ID', 'APP_STORE_PRIVATE_KEY'],
+  ['PLAY_CLIENT_EMAIL', 'PLAY_PRIVATE_KEY'],
+];
+
+const checkStoreCredentials = (config, context) => {
+  for (const names of STORE_CREDENTIAL_GROUPS) {
+    const setCount = names.filter(name => config[name]).length;
+    if (setCount > 0 && setCount < names.length) {
+      context.addIssue({
+        code: 'custom',
+        message: `${names.join(', ')} must be set together`,
+      });
+    }
+  }
+};
 
 const environmentSchema = z.object({
   DATABASE_URL: z.url(),
@@ -35,11 +63,22 @@ const environmentSchema = z.object({
   APP_REDIRECT_URIS: commaSeparatedList.default(['ourfold://auth']),
   CORS_ORIGINS: commaSeparatedList.default([]),
   DRIVE_WRITES_PER_SECOND: z.coerce.number().int().positive().default(3),
+  APP_ID: z.string().min(1).default('app.ourfold'),
+  APP_STORE_ENVIRONMENTS: commaSeparatedList
+    .pipe(z.array(z.enum(['Production', 'Sandbox'])))
+    .default(['Production']),
+  APP_STORE_ISSUER_ID: z.string().optional(),
+  APP_STORE_KEY_ID: z.string().optional(),
+  APP_STORE_PRIVATE_KEY: privateKey.optional(),
+  PLAY_CLIENT_EMAIL: z.email().optional(),
+  PLAY_PRIVATE_KEY: privateKey.optional(),
 });
 
 /** Validates the environment and returns it with defaults applied. */
 export const parseConfig = environment => {
-  const result = environmentSchema.safeParse(environment);
+  const result = environmentSchema
+    .superRefine(checkStoreCredentials)
+    .safeParse(environment);
   if (!result.success) {
     throw new Error(`Invalid environment:\n${z.prettifyError(result.error)}`);
   }

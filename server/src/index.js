@@ -1,6 +1,10 @@
 import {parseConfig} from './config.js';
 import {GOOGLE_ENDPOINTS, createGoogleClients} from './google/index.js';
 import {createLogger} from './logger.js';
+import {
+  PRODUCTION_STORES,
+  createStoreClients,
+} from './modules/billing/stores/index.js';
 import {startServer} from './server.js';
 
 const runServer = async () => {
@@ -9,7 +13,10 @@ const runServer = async () => {
   const {stopServer} = await startServer({
     config,
     logger,
-    clients: createGoogleClients(config, GOOGLE_ENDPOINTS),
+    clients: {
+      ...createGoogleClients(config, GOOGLE_ENDPOINTS),
+      storeClients: createStoreClients(config, PRODUCTION_STORES),
+    },
   });
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, async () => {

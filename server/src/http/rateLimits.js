@@ -29,6 +29,10 @@ export const createRateLimiter = ({config, pubSub}) => {
       points: config.ANONYMOUS_REQUESTS_PER_MINUTE,
       duration: 60,
     }),
+    receiptVerification: createSharedLimiter(
+      {keyPrefix: 'ourfold:receipt', points: 30, duration: 15 * 60},
+      pubSub.redisClient,
+    ),
     inviteAttempt: createSharedLimiter(
       {keyPrefix: 'ourfold:invite', points: 20, duration: 15 * 60},
       pubSub.redisClient,

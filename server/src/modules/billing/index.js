@@ -1,1 +1,4 @@
-export const billingModule = {};
+import {billingJobs} from './jobs.js';
+import {billingRouter} from './routes.js';
+
+export const billingModule = {routers: [billingRouter], jobs: billingJobs};
