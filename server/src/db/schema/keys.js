@@ -8,7 +8,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import {defineCreatedAt} from '../columns.js';
+import {defineCreatedAt, defineTimestamp} from '../columns.js';
 import {defineUserReference} from './accounts.js';
 import {defineOrgReference} from './orgs.js';
 
@@ -20,6 +20,8 @@ export const keys = pgTable(
     orgId: defineOrgReference(),
     scopeId: uuid().notNull(),
     isRetired: boolean().notNull().default(false),
+    // From this time the key counts as retired. It is never sent to a member.
+    expiresAt: defineTimestamp(),
     createdAt: defineCreatedAt(),
   },
   table => [

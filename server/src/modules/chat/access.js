@@ -58,7 +58,8 @@ export const requireParticipant = async (db, address) => {
   return participant;
 };
 
-export const listParticipantIds = async (db, orgId, conversationId) => {
+/** Returns the participants who are active members and match the optional `condition`. */
+export const listParticipantIds = async (db, orgId, conversationId, condition) => {
   const rows = await db
     .select({userId: participants.userId})
     .from(participants)
@@ -67,6 +68,7 @@ export const listParticipantIds = async (db, orgId, conversationId) => {
       and(
         eq(participants.conversationId, conversationId),
         eq(participants.orgId, orgId),
+        condition,
       ),
     );
   return rows.map(row => row.userId);
@@ -78,7 +80,15 @@ export const isPeerReachable = async (db, address) =>
     and(matchParticipant(address), matchReachablePeer()),
   )) > 0;
 
-/** A `validateWrite` rule. The error does not tell a block from a member who left or lost their keys. */
+/** The error does not distinguish a block from a member who left or lost their keys. */
+export const createUnavailableError = (parameterName, value) =>
+  new ApiError(
+    403,
+    'recipient_unavailable',
+    `${parameterName} ${value} cannot receive messages`,
+  );
+
+/** A `validateWrite` rule for the record types that can be in a conversation. */
 export const assertPeerReachable = async ({db, org, member, record}) => {
   const address = {
     orgId: org.id,
@@ -86,10 +96,6 @@ export const assertPeerReachable = async ({db, org, member, record}) => {
     userId: member.userId,
   };
   if (record.scopeId !== org.id && !(await isPeerReachable(db, address))) {
-    throw new ApiError(
-      403,
-      'recipient_unavailable',
-      `conversationId ${record.scopeId} has no reachable recipient`,
-    );
+    throw createUnavailableError('conversationId', record.scopeId);
   }
 };

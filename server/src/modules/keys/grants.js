@@ -2,6 +2,10 @@ import {and, eq, inArray, not, sql} from 'drizzle-orm';
 import {keyGrants, keys} from '../../db/schema/keys.js';
 import {ApiError} from '../../errors.js';
 
+/** SQL condition on `keys`: neither retired nor expired. */
+export const matchCurrentKeys = () =>
+  sql`(not ${keys.isRetired} and coalesce(${keys.expiresAt} > now(), true))`;
+
 export const listScopeKeys = (db, orgId, scopeId) =>
   db
     .select()
@@ -13,7 +17,7 @@ export const listGrants = (db, orgId, userId) =>
     .select({
       keyId: keys.id,
       scopeId: keys.scopeId,
-      isRetired: keys.isRetired,
+      isRetired: not(matchCurrentKeys()),
       wrappedKey: keyGrants.wrappedKey,
     })
     .from(keyGrants)
@@ -45,7 +49,22 @@ export const deleteGrants = ({db, org}, userId) =>
       ),
     );
 
-export const retireKey = ({db, org}, scopeId) =>
+export const deleteScopeGrants = ({db, org}, scopeId, userIds) =>
+  db.delete(keyGrants).where(
+    and(
+      inArray(keyGrants.userId, userIds),
+      inArray(
+        keyGrants.keyId,
+        db
+          .select({id: keys.id})
+          .from(keys)
+          .where(and(eq(keys.orgId, org.id), eq(keys.scopeId, scopeId))),
+      ),
+    ),
+  );
+
+/** Retires the scope's key, if it matches the optional `condition`. */
+export const retireKey = ({db, org}, scopeId, condition) =>
   db
     .update(keys)
     .set({isRetired: true})
@@ -54,6 +73,7 @@ export const retireKey = ({db, org}, scopeId) =>
         eq(keys.orgId, org.id),
         eq(keys.scopeId, scopeId),
         not(keys.isRetired),
+        condition,
       ),
     );
 
@@ -67,7 +87,7 @@ export const assertCurrentKey = async (db, {scopeId, keyId, userId}) => {
       and(eq(keyGrants.keyId, keys.id), eq(keyGrants.userId, userId)),
     )
     .where(
-      and(eq(keys.id, keyId), eq(keys.scopeId, scopeId), not(keys.isRetired)),
+      and(eq(keys.id, keyId), eq(keys.scopeId, scopeId), matchCurrentKeys()),
     );
   if (!key) {
     throw new ApiError(

@@ -6,17 +6,14 @@ import {
   defineRoute,
 } from '../../http/contract.js';
 import {MAX_MEMBER_COUNT} from '../../limits.js';
-import {WrappedKeySchema} from './schemas.js';
+import {MemberGrantsSchema} from './schemas.js';
 import {createKey, getKeyHolders} from './service.js';
 
 const KeyCreationSchema = z
   .object({
     keyId: IdSchema,
     scopeId: IdSchema,
-    grants: z
-      .array(z.object({userId: IdSchema, wrappedKey: WrappedKeySchema}))
-      .min(1)
-      .max(MAX_MEMBER_COUNT),
+    grants: MemberGrantsSchema,
     skippedUserIds: z
       .array(IdSchema)
       .max(MAX_MEMBER_COUNT)

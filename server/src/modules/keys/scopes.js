@@ -1,18 +1,22 @@
+import {listParticipantIds} from '../chat/access.js';
 import {listMemberIds} from '../orgs/access.js';
 
-const findOrgKeyHolders = (db, orgId, scopeId) =>
-  scopeId === orgId ? listMemberIds(db, orgId) : null;
+const MEAN_CONVERSATION_KEY_LIFETIME_MS = 30 * 24 * 60 * 60_000;
 
-/** One function per kind of scope: `(db, orgId, scopeId)` resolves to user ids, or to null for another kind. */
-const KEY_HOLDER_FINDERS = [findOrgKeyHolders];
+/** Returns the ids of the members who may hold the next key of the organisation or of a conversation. */
+export const listKeyHolders = (db, orgId, scopeId) =>
+  scopeId === orgId
+    ? listMemberIds(db, orgId)
+    : listParticipantIds(db, orgId, scopeId);
 
-/** Returns the ids of the members who may hold the scope's next key. */
-export const listKeyHolders = async (db, orgId, scopeId) => {
-  for (const findKeyHolders of KEY_HOLDER_FINDERS) {
-    const userIds = await findKeyHolders(db, orgId, scopeId);
-    if (userIds) {
-      return userIds;
-    }
-  }
-  return [];
-};
+/**
+ * A conversation's key expires at a time that no member is told. The distribution is exponential, hence
+ * memoryless, so a retirement by a report looks like an expiry whatever the key's age.
+ */
+export const generateKeyExpiry = (orgId, scopeId) =>
+  scopeId === orgId
+    ? null
+    : new Date(
+        Date.now() -
+          MEAN_CONVERSATION_KEY_LIFETIME_MS * Math.log(1 - Math.random()),
+      );

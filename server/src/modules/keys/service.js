@@ -1,4 +1,4 @@
-import {and, eq} from 'drizzle-orm';
+import {and, eq, not} from 'drizzle-orm';
 import {keyGrants, keys} from '../../db/schema/keys.js';
 import {
   ApiError,
@@ -7,8 +7,8 @@ import {
 } from '../../errors.js';
 import {requireMember} from '../orgs/access.js';
 import {runOrgTransaction} from '../orgs/transaction.js';
-import {saveGrants} from './grants.js';
-import {listKeyHolders} from './scopes.js';
+import {matchCurrentKeys, retireKey, saveGrants} from './grants.js';
+import {generateKeyExpiry, listKeyHolders} from './scopes.js';
 
 export const hasSameIds = (actualIds, expectedIds) =>
   [...actualIds].sort().join() === [...expectedIds].sort().join();
@@ -23,7 +23,8 @@ export const createKey = (
   userId,
   {keyId, scopeId, grants, skippedUserIds},
 ) =>
-  runOrgTransaction(context, orgId, async ({db, notifyOrgChanged}) => {
+  runOrgTransaction(context, orgId, async transaction => {
+    const {db, notifyOrgChanged} = transaction;
     await requireMember(db, orgId, userId);
     const holderIds = await listKeyHolders(db, orgId, scopeId);
     const hasFirstKey =
@@ -47,9 +48,11 @@ export const createKey = (
         `grants and skippedUserIds must list the ${holderIds.length} members of scopeId ${scopeId}`,
       );
     }
+    await retireKey(transaction, scopeId, not(matchCurrentKeys()));
+    const expiresAt = generateKeyExpiry(orgId, scopeId);
     const {rowCount} = await db
       .insert(keys)
-      .values({id: keyId, orgId, scopeId})
+      .values({id: keyId, orgId, scopeId, expiresAt})
       .onConflictDoNothing();
     if (rowCount === 0) {
       throw new ApiError(

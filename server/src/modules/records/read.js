@@ -8,7 +8,7 @@ import {
   matchReadableRecordsOfType,
 } from './visibility.js';
 
-const loadRecords = async ({recordFiles}, org, rows) => {
+export const loadRecords = async ({recordFiles}, org, rows) => {
   const envelopes = await recordFiles.readEnvelopes(org, rows);
   return rows.map((row, index) => serializeRecord(row, envelopes[index]));
 };
