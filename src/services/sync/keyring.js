@@ -25,6 +25,7 @@ export const createKeyring = ({
 }) => {
   const keysByWrappedKey = new Map();
   const requestedKeyIds = new Set();
+  const keyCreationHooks = [];
   const enqueueRotation = createSerialQueue();
 
   const findGrant = keyId => getGrants().find(grant => grant.keyId === keyId);
@@ -100,6 +101,7 @@ export const createKeyring = ({
   };
 
   const createNextKey = async scopeId => {
+    await Promise.all(keyCreationHooks.map(runHook => runHook(scopeId)));
     const {userIds} = await api.getKeyHolders(orgId, scopeId);
     const key = {keyId: generateId(), scopeId};
     const wrapped = await wrapKeyForMembers(
@@ -140,6 +142,8 @@ export const createKeyring = ({
   return {
     getKey,
     wrapKeyForMembers,
+    /** `hook(scopeId)` is awaited before this phone creates a key, so that it can create the scope. */
+    onBeforeKeyCreation: hook => keyCreationHooks.push(hook),
     getCurrentKey: async scopeId =>
       (await findCurrentKey(scopeId)) ??
       enqueueRotation(() => rotateKey(scopeId)),

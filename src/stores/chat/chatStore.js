@@ -1,1 +1,53 @@
-export const createChatStore = () => ({});
+import {createConversationStore} from './conversationStore';
+import {createMessageActions} from './messageActions';
+import {createPublicKeyStore} from './publicKeyStore';
+import {createRelayStore} from './relayStore';
+import {createTypingStore} from './typingStore';
+
+export const createChatStore = org => {
+  const {client, orgId} = org;
+  const {api} = client;
+  const conversations = createConversationStore(org);
+  const publicKeys = createPublicKeyStore(org);
+  const relay = createRelayStore(org);
+  const {store, getConversation, refreshConversations} = conversations;
+
+  const findPeerId = conversationId =>
+    Object.entries(store.getState().conversationIdsByPeerId).find(
+      ([, id]) => id === conversationId,
+    )?.[0];
+
+  // A direct conversation is created when its first message leaves the outbox and needs a key.
+  org.keyring.onBeforeKeyCreation(async scopeId => {
+    const peerId = !getConversation(scopeId) && findPeerId(scopeId);
+    if (peerId) {
+      await api.createDirectConversation(orgId, peerId);
+    }
+  });
+
+  return {
+    ...conversations,
+    ...createMessageActions(org, relay),
+    relay,
+    publicKeys,
+    typing: createTypingStore(org),
+    findPeerId,
+    /** The id is known for every member, also offline and before the conversation exists. */
+    getDirectConversationId: peerId =>
+      store.getState().conversationIdsByPeerId[peerId],
+    getTeamConversationId: teamId =>
+      Object.values(store.getState().conversationsById).find(
+        conversation => conversation.teamId === teamId,
+      )?.id,
+    setMuted: (conversationId, isMuted) =>
+      api
+        .setConversationMuted(orgId, conversationId, isMuted)
+        .then(refreshConversations),
+    blockMember: peerId =>
+      api.blockMember(orgId, peerId).then(refreshConversations),
+    unblockMember: peerId =>
+      api.unblockMember(orgId, peerId).then(refreshConversations),
+    load: () => Promise.all([conversations.load(), publicKeys.load()]),
+    synchronize: refreshConversations,
+  };
+};

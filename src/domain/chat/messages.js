@@ -1,0 +1,64 @@
+import {z} from 'zod';
+
+const EDIT_WINDOW_MS = 15 * 60_000;
+// In UTF-16 code units: about four plain emoji.
+const MAX_LARGE_EMOJI_LENGTH = 8;
+
+// The emoji pattern also matches the bases of keycap sequences: digits, # and *.
+const largeEmojiSchema = z.emoji().regex(/^[^\d#*]+$/);
+
+/** Returns `sending`, `sent`, `delivered`, `read` or `failed` for one of the user's own messages. */
+export const getDeliveryStatus = (message, conversation) => {
+  if (message.syncState !== 'synced') {
+    return message.syncState === 'failed' ? 'failed' : 'sending';
+  }
+  if (message.createdSequence <= conversation.peerReadSequence) {
+    return 'read';
+  }
+  return message.createdSequence <= conversation.peerDeliveredSequence
+    ? 'delivered'
+    : 'sent';
+};
+
+export const isCommitted = message => message.sequence !== undefined;
+
+/** Whether the user may edit or delete `message`. The window starts when the server commits it. */
+export const canModifyMessage = (message, userId, nowMs) =>
+  message.authorId === userId &&
+  (!isCommitted(message) ||
+    nowMs - Date.parse(message.createdAt) <= EDIT_WINDOW_MS);
+
+export const isEmojiOnly = body =>
+  body.length <= MAX_LARGE_EMOJI_LENGTH &&
+  largeEmojiSchema.safeParse(body).success;
+
+/** Returns `{emoji, userIds}` groups, the most used first. */
+export const groupMessageReactions = reactions => {
+  const userIdsByEmoji = new Map();
+  for (const {authorId, data} of reactions) {
+    const userIds = userIdsByEmoji.get(data.emoji) ?? [];
+    userIds.push(authorId);
+    userIdsByEmoji.set(data.emoji, userIds);
+  }
+  return [...userIdsByEmoji]
+    .map(([emoji, userIds]) => ({emoji, userIds}))
+    .sort((first, second) => second.userIds.length - first.userIds.length);
+};
+
+/**
+ * Adds `relayedMessages` to `messages`; both are oldest first. Relayed messages have no sequence yet, so they
+ * follow the committed ones and the user's own messages that were queued before they arrived.
+ */
+export const mergeRelayedMessages = (messages, relayedMessages) => {
+  if (relayedMessages.length === 0) {
+    return messages;
+  }
+  const isLater = message =>
+    !isCommitted(message) && message.createdAt > relayedMessages[0].createdAt;
+  const ids = new Set(messages.map(message => message.id));
+  return [
+    ...messages.filter(message => !isLater(message)),
+    ...relayedMessages.filter(message => !ids.has(message.id)),
+    ...messages.filter(isLater),
+  ];
+};
