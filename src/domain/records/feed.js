@@ -49,6 +49,7 @@ export const FEED_RECORD_TYPES = {
   comment: {schema: commentSchema},
   reaction: {
     schema: z.object({emoji: z.emoji().max(MAX_EMOJI_LENGTH)}),
+    realtimeEvent: 'reaction.add',
     uniqueBy: ONE_PER_MEMBER_AND_PARENT,
   },
   poll_vote: {
