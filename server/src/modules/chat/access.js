@@ -88,14 +88,14 @@ export const createUnavailableError = (parameterName, value) =>
     `${parameterName} ${value} cannot receive messages`,
   );
 
-/** A `validateWrite` rule for the record types that can be in a conversation. */
+/** A write rule for a message or a reaction to one. */
 export const assertPeerReachable = async ({db, org, member, record}) => {
   const address = {
     orgId: org.id,
     conversationId: record.scopeId,
     userId: member.userId,
   };
-  if (record.scopeId !== org.id && !(await isPeerReachable(db, address))) {
+  if (!(await isPeerReachable(db, address))) {
     throw createUnavailableError('conversationId', record.scopeId);
   }
 };

@@ -53,5 +53,6 @@ export const CHAT_POLICIES = {
     canUpdate: isParticipatingAuthor,
     canDelete: write => isAuthor(write) && isWithinEditWindow(write.existing),
     validateWrite: validateMessageWrite,
+    validateChildWrite: assertPeerReachable,
   },
 };
