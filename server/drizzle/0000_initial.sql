@@ -131,6 +131,7 @@ CREATE TABLE "keys" (
 	"org_id" uuid NOT NULL,
 	"scope_id" uuid NOT NULL,
 	"is_retired" boolean DEFAULT false NOT NULL,
+	"expires_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
@@ -233,6 +234,23 @@ CREATE TABLE "unreferenced_files" (
 	"is_upload" boolean NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"subject_type" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"team_id" uuid,
+	"reporter_id" uuid NOT NULL,
+	"reported_user_id" uuid NOT NULL,
+	"reviewer_id" uuid,
+	"status" text DEFAULT 'open' NOT NULL,
+	"start_sequence" bigint DEFAULT 0 NOT NULL,
+	"sequence" bigint NOT NULL,
+	"shared_keys" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"closed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "visits" (
 	"org_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -272,6 +290,7 @@ ALTER TABLE "media" ADD CONSTRAINT "media_org_id_orgs_id_fk" FOREIGN KEY ("org_i
 ALTER TABLE "record_mutations" ADD CONSTRAINT "record_mutations_record_id_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "unreferenced_files" ADD CONSTRAINT "unreferenced_files_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -296,4 +315,7 @@ CREATE INDEX "records_org_id_type_created_sequence_index" ON "records" USING btr
 CREATE INDEX "records_org_id_type_effective_at_index" ON "records" USING btree ("org_id","type","effective_at");--> statement-breakpoint
 CREATE INDEX "records_parent_id_created_sequence_index" ON "records" USING btree ("parent_id","created_sequence");--> statement-breakpoint
 CREATE INDEX "records_author_id_index" ON "records" USING btree ("author_id");--> statement-breakpoint
-CREATE INDEX "unreferenced_files_delete_after_index" ON "unreferenced_files" USING btree ("delete_after");
+CREATE INDEX "unreferenced_files_delete_after_index" ON "unreferenced_files" USING btree ("delete_after");--> statement-breakpoint
+CREATE INDEX "reports_org_id_status_sequence_index" ON "reports" USING btree ("org_id","status","sequence");--> statement-breakpoint
+CREATE INDEX "reports_reporter_id_sequence_index" ON "reports" USING btree ("reporter_id","sequence");--> statement-breakpoint
+CREATE INDEX "reports_subject_id_index" ON "reports" USING btree ("subject_id");

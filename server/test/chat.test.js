@@ -37,7 +37,10 @@ describe('the conversation list', () => {
 
     expect(
       Object.fromEntries(
-        list.conversations.map(({id, unreadSequences}) => [id, unreadSequences]),
+        list.conversations.map(({id, unreadSequences}) => [
+          id,
+          unreadSequences,
+        ]),
       ),
     ).toEqual({
       [conversation.id]: [second.sequence, first.sequence],
@@ -75,8 +78,14 @@ it("answers an admin the same for others' conversation as for an unknown id", as
       listRecords(owner, org, {type: 'message', parentId: id}),
       owner.sendRequest('GET', `${path}/scopes/${id}/key-holders`),
       owner.sendRequest('POST', `${path}/keys`, buildKeyCreation(id, [owner])),
-      owner.sendRequest('PATCH', `${path}/conversations/${id}`, {isMuted: true}),
-      owner.sendRequest('POST', `${path}/reports`, buildReport(fixture, report)),
+      owner.sendRequest('PATCH', `${path}/conversations/${id}`, {
+        isMuted: true,
+      }),
+      owner.sendRequest(
+        'POST',
+        `${path}/reports`,
+        buildReport(fixture, report),
+      ),
       sendFrame('conversation.typing', address),
       sendFrame('message.read', {...address, sequence: 1}),
     ]);
@@ -139,13 +148,16 @@ describe('a block', () => {
     return {...fixture, message, path};
   };
 
-  it.each(['sender', 'recipient'])('refuses a message by the %s', async role => {
-    const {conversation, [role]: user} = await createBlock();
+  it.each(['sender', 'recipient'])(
+    'refuses a message by the %s',
+    async role => {
+      const {conversation, [role]: user} = await createBlock();
 
-    const response = await putRecord(user, buildMessage(conversation, user));
+      const response = await putRecord(user, buildMessage(conversation, user));
 
-    expect(response.body.code).toBe('recipient_unavailable');
-  });
+      expect(response.body.code).toBe('recipient_unavailable');
+    },
+  );
 
   it('refuses a reaction', async () => {
     const {conversation, sender, message} = await createBlock();
@@ -173,7 +185,10 @@ describe('a block', () => {
 
     await recipient.sendRequest('DELETE', path);
 
-    const response = await putRecord(sender, buildMessage(conversation, sender));
+    const response = await putRecord(
+      sender,
+      buildMessage(conversation, sender),
+    );
     expect(response.status).toBe(200);
   });
 });
@@ -201,7 +216,10 @@ describe("a deleted team's messages", () => {
     await deleteOrphanedConversations(backend.context);
 
     const {db} = backend.context;
-    const [row] = await db.select().from(records).where(eq(records.id, message.id));
+    const [row] = await db
+      .select()
+      .from(records)
+      .where(eq(records.id, message.id));
     return row.isDeleted;
   };
 

@@ -189,7 +189,11 @@ describe('reviewing', () => {
 
 describe('notes', () => {
   const putNote = async ({org, report}, author) => {
-    const routing = {type: 'report_note', parentId: report.id, keyId: report.id};
+    const routing = {
+      type: 'report_note',
+      parentId: report.id,
+      keyId: report.id,
+    };
     return (await putRecord(author, buildRecord(org, author, routing))).status;
   };
 

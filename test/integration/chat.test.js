@@ -36,7 +36,9 @@ const holdDriveWrites = owner => {
   const setSwitches = switches =>
     backend.google.faults.setSwitches(owner.account.email, switches);
   let resolveBarrier;
-  setSwitches({writeBarrier: new Promise(resolve => (resolveBarrier = resolve))});
+  setSwitches({
+    writeBarrier: new Promise(resolve => (resolveBarrier = resolve)),
+  });
   onTestFinished(() => resolveBarrier());
   return switches => {
     setSwitches(switches);

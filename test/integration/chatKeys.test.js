@@ -26,7 +26,9 @@ it('opens a message sent while signed out, after recovery on a new phone', async
   await commitMessage(ada, conversationId, 'hi');
   const newPhone = await createPhone({account: ben.account});
 
-  await newPhone.client.identity.restoreIdentity(formatRecoveryKey(recoveryKey));
+  await newPhone.client.identity.restoreIdentity(
+    formatRecoveryKey(recoveryKey),
+  );
   await newPhone.client.orgList.openOrg(ada.org.orgId);
 
   expect(await loadMessageBodies(newPhone, conversationId)).toEqual(['hi']);
@@ -88,7 +90,8 @@ describe("a team's conversation", () => {
   };
 
   it('shows a new member the messages from when they joined', async () => {
-    const {ada, ben, cy, teamId, conversationId} = await createTeamWithMessage();
+    const {ada, ben, cy, teamId, conversationId} =
+      await createTeamWithMessage();
 
     await setTeamPhones(ada, teamId, [ada, ben, cy]);
     await commitMessage(ben, conversationId, 'after');

@@ -80,7 +80,9 @@ describe('the transcript', () => {
       const {items} = await admin.org.reports.fetchTranscriptPage(report);
       const {reasonNote} = await loadReport(admin, 'reviewer');
       expect(items).toMatchObject([{data: null, isChangedAfterReport: true}]);
-      expect(reasonNote.data.excerptsByRecordId).toEqual({[message.id]: 'rude'});
+      expect(reasonNote.data.excerptsByRecordId).toEqual({
+        [message.id]: 'rude',
+      });
     },
   );
 

@@ -65,7 +65,11 @@ export const waitForOutbox = ({org}) =>
   );
 
 /** Resolves to the report once its note is committed. `subject` defaults to the two members' conversation. */
-export const commitReport = async (reporter, reported, {subject, body} = {}) => {
+export const commitReport = async (
+  reporter,
+  reported,
+  {subject, body} = {},
+) => {
   const report = await reporter.org.reports.submitReport({
     subject: {
       reportedUserId: reported.userId,

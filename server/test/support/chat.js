@@ -25,7 +25,12 @@ export const createChatFixture = async ({createOrgFixture, addMember}) => {
 };
 
 export const buildMessage = ({org, id, keyId}, author, overrides) =>
-  buildRecord(org, author, {type: 'message', parentId: id, keyId, ...overrides});
+  buildRecord(org, author, {
+    type: 'message',
+    parentId: id,
+    keyId,
+    ...overrides,
+  });
 
 /** Commits a message. Resolves to its write, with the committed `sequence`. */
 export const createMessage = async (conversation, author) => {

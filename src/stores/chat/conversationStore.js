@@ -28,7 +28,9 @@ export const createConversationStore = org => {
     const {conversationsById} = store.getState();
     if (conversationsById[id]) {
       const updated = applyUpdate(conversationsById[id]);
-      store.setState({conversationsById: {...conversationsById, [id]: updated}});
+      store.setState({
+        conversationsById: {...conversationsById, [id]: updated},
+      });
       runInBackground(saveConversations());
     }
   };

@@ -5,7 +5,11 @@ import {decryptRecord} from '../../services/sync/decryptRecord';
 const openSharedKeyring = async (org, report, sharedKeys) => {
   const reportKey = await org.keyring.getKey(report.id);
   try {
-    return await unwrapSharedKeys(reportKey.aesKey, report.subjectId, sharedKeys);
+    return await unwrapSharedKeys(
+      reportKey.aesKey,
+      report.subjectId,
+      sharedKeys,
+    );
   } catch {
     throw new AppError(
       'transcript_unreadable',

@@ -59,7 +59,12 @@ export const requireParticipant = async (db, address) => {
 };
 
 /** Returns the participants who are active members and match the optional `condition`. */
-export const listParticipantIds = async (db, orgId, conversationId, condition) => {
+export const listParticipantIds = async (
+  db,
+  orgId,
+  conversationId,
+  condition,
+) => {
   const rows = await db
     .select({userId: participants.userId})
     .from(participants)

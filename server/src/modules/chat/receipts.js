@@ -41,7 +41,9 @@ export const advanceSequence = async (db, address, columnName, sequence) => {
   }
   await db
     .update(participants)
-    .set({[columnName]: sql`greatest(${participants[columnName]}, ${sequence})`})
+    .set({
+      [columnName]: sql`greatest(${participants[columnName]}, ${sequence})`,
+    })
     .where(matchParticipant(address));
   return listAffectedAuthorIds(db, address, participant[columnName], sequence);
 };

@@ -164,6 +164,9 @@ export const authorizeWrite = async (db, orgId, userId, input) => {
   }
   assertExpectedVersion(policy, input, row);
   await policy.validateWrite?.(write);
+  if (parent) {
+    await getPolicy(parent.type).validateChildWrite?.(write);
+  }
   await assertCurrentKey(db, {
     scopeId: record.scopeId,
     keyId: input.keyId,

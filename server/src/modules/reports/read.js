@@ -117,7 +117,12 @@ const listReportedMessages = (db, report, {before = report.sequence, limit}) =>
 export const getTranscript = async (context, params, userId, query) => {
   const {db} = context;
   const {org, member} = await requireReadAccess(context, params.orgId, userId);
-  const report = await requireReport(db, member, params.reportId, matchReviewer);
+  const report = await requireReport(
+    db,
+    member,
+    params.reportId,
+    matchReviewer,
+  );
   assertNotClosed(report);
   if (report.subjectType !== 'conversation') {
     throw createInvalidRequestError(

@@ -30,6 +30,7 @@ import {WORK_POLICIES} from './work.js';
  * @property {boolean} [isLogged] Every change enters the history. A deletion by another member always does.
  * @property {number} [writePriority] A `WRITE_PRIORITY` value.
  * @property {(write: Write) => Promise<void>} [validateWrite] Throws when a quota or another rule forbids a create or update.
+ * @property {(write: Write) => Promise<void>} [validateChildWrite] Like `validateWrite`, for a child of a record of this type.
  * @property {(transaction: object, write: Write & {row: object}) => Promise<void>} [onWrite] Runs in the committing transaction.
  * @property {(transaction: object, write: Write) => Promise<void>} [onDelete] Runs in the deleting transaction.
  */
