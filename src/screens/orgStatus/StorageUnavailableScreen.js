@@ -1,90 +1,39 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import Button from '../../components/Button';
 import ListGroup from '../../components/ListGroup';
-import ListRow from '../../components/ListRow';
-import MemberAvatar from '../../components/MemberAvatar';
 import Notice from '../../components/Notice';
-import OrgHeader from '../../components/OrgHeader';
 import Screen from '../../components/Screen';
 import StateView from '../../components/StateView';
-import {useAsyncAction} from '../../hooks/useAsyncAction';
-import {useAdapters} from '../../hooks/useClient';
 import {useMember} from '../../hooks/useMembers';
 import {useOrg, useSnapshot} from '../../hooks/useOrg';
-import {useOverlays} from '../../hooks/useOverlays';
 import {useRecordSelector} from '../../hooks/useRecords';
+import ContactRow from './components/ContactRow';
+import OrgStatusHeader from './components/OrgStatusHeader';
+import StorageActions from './components/StorageActions';
 
+/** The owner sees the cause. Everyone else is pointed to the owner. */
 const StorageUnavailableScreen = () => {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const {links} = useAdapters();
-  const {showSnackbar} = useOverlays();
-  const org = useOrg();
-  const snapshot = useSnapshot();
-  const owner = useMember(snapshot.ownerId);
-  const unsentCount = useRecordSelector(
-    records => records.listOutboxEntries().length,
-  );
-
-  const [emailOwner] = useAsyncAction(() =>
-    links.openUrl(`mailto:${owner.email}`),
-  );
-  const [checkStorage, isChecking] = useAsyncAction(async () => {
-    await org.snapshot.checkStorage();
-    if (org.snapshot.getSnapshot().status === 'disconnected') {
-      showSnackbar(t('onboarding.storage.stillUnavailable'));
-    }
-  });
+  const {userId} = useOrg();
+  const {name, ownerId, disconnectReason} = useSnapshot();
+  const owner = useMember(ownerId);
+  const unsentCount = useRecordSelector(records => records.listOutboxEntries().length);
+  const isOwner = ownerId === userId;
 
   return (
-    <Screen
-      isScrollable
-      header={<OrgHeader summary={snapshot} />}
-      footer={
-        <>
-          <Button
-            icon="refresh"
-            label={t('common.tryAgain')}
-            isLoading={isChecking}
-            onPress={checkStorage}
-          />
-          <Button
-            variant="text"
-            label={t('common.org.switch')}
-            onPress={() => navigation.navigate('OrgPicker')}
-          />
-        </>
-      }>
+    <Screen isScrollable header={<OrgStatusHeader />} footer={<StorageActions />}>
       <StateView
         isInline
         illustration="storage-unavailable"
-        title={t('errors.org_disconnected')}
-        body={t('onboarding.storage.body', {name: snapshot.name})}
+        title={t(isOwner ? `admin.storage.${disconnectReason}.title` : 'errors.org_disconnected')}
+        body={t(isOwner ? `admin.storage.${disconnectReason}.body` : 'onboarding.storage.body', {name})}
       />
-      {owner.userId !== org.userId && (
+      {!isOwner && (
         <ListGroup>
-          <ListRow
-            leading={<MemberAvatar userId={owner.userId} />}
-            title={owner.name}
-            subtitle={t('onboarding.storage.owner')}
-            trailing={
-              <Button
-                isCompact
-                variant="secondary"
-                icon="email-outline"
-                label={t('onboarding.storage.email')}
-                onPress={emailOwner}
-              />
-            }
-          />
+          <ContactRow member={owner} subtitle={t('onboarding.storage.owner')} />
         </ListGroup>
       )}
       {unsentCount > 0 && (
-        <Notice
-          icon="clock-outline"
-          body={t('onboarding.storage.unsent', {count: unsentCount})}
-        />
+        <Notice icon="clock-outline" body={t('onboarding.storage.unsent', {count: unsentCount})} />
       )}
     </Screen>
   );

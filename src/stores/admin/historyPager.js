@@ -16,6 +16,7 @@ export const createHistoryPager = ({client, orgId, cacheStorage}, filters) => {
   }));
   const enqueueLoad = createSerialQueue();
   const isCacheable = Object.values(filters).every(value => !value);
+  let failedLoad;
 
   const runLoad = loadPage =>
     enqueueLoad(async () => {
@@ -23,6 +24,7 @@ export const createHistoryPager = ({client, orgId, cacheStorage}, filters) => {
       try {
         await loadPage();
       } catch (error) {
+        failedLoad = loadPage;
         store.setState({errorCode: error.code ?? 'unknown'});
       }
       store.setState({isLoading: false});
@@ -50,20 +52,14 @@ export const createHistoryPager = ({client, orgId, cacheStorage}, filters) => {
     }
   };
 
-  let lastLoad = loadFirstPage;
-  const startLoad = loadPage => {
-    lastLoad = loadPage;
-    return runLoad(loadPage);
-  };
-
   return {
     store,
-    refreshEntries: () => startLoad(loadFirstPage),
+    refreshEntries: () => runLoad(loadFirstPage),
     /** Loads the next page, or repeats the load that failed. */
     loadMore: async () => {
       const {isLoading, errorCode, hasMore} = store.getState();
       if (!isLoading && (errorCode || hasMore)) {
-        await startLoad(errorCode ? lastLoad : loadNextPage);
+        await runLoad(errorCode ? failedLoad : loadNextPage);
       }
     },
   };

@@ -22,8 +22,6 @@ const SettingsSchema = z
   .partial()
   .openapi('OrgSettingsUpdate');
 
-const FileUsageSchema = z.object({fileCount: z.int(), byteCount: z.int()});
-
 export const adminRouter = createRouter();
 
 adminRouter.openapi(
@@ -78,7 +76,7 @@ adminRouter.openapi(
     summary: "Get the size of the organisation's drive files",
     params: OrgParamsSchema,
     response: z
-      .object({records: FileUsageSchema, media: FileUsageSchema})
+      .object({recordBytes: z.int(), mediaBytes: z.int()})
       .openapi('StorageUsage'),
   }),
   async c =>

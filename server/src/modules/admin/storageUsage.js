@@ -1,23 +1,20 @@
-import {and, count, eq, isNotNull, sql} from 'drizzle-orm';
+import {eq, sql} from 'drizzle-orm';
+import {archives} from '../../db/schema/archives.js';
 import {media, records} from '../../db/schema/records.js';
 import {requireAdmin} from '../orgs/access.js';
-
-const measureFiles = async (db, table, orgId) => {
-  const [usage] = await db
-    .select({
-      fileCount: count(),
-      byteCount: sql`coalesce(sum(${table.byteLength}), 0)`.mapWith(Number),
-    })
-    .from(table)
-    .where(and(eq(table.orgId, orgId), isNotNull(table.driveFileId)));
-  return usage;
-};
 
 /** Summed from the index, because Drive reports no size for a folder. */
 export const getStorageUsage = async ({db}, orgId, userId) => {
   await requireAdmin(db, orgId, userId);
+  const sumFileSizes = async table => {
+    const [{byteCount}] = await db
+      .select({byteCount: sql`coalesce(sum(${table.byteLength}), 0)`.mapWith(Number)})
+      .from(table)
+      .where(eq(table.orgId, orgId));
+    return byteCount;
+  };
   return {
-    records: await measureFiles(db, records, orgId),
-    media: await measureFiles(db, media, orgId),
+    recordBytes: (await sumFileSizes(records)) + (await sumFileSizes(archives)),
+    mediaBytes: await sumFileSizes(media),
   };
 };

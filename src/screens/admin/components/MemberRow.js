@@ -1,0 +1,14 @@
+import ListRow from '../../../components/ListRow';
+import MemberAvatar from '../../../components/MemberAvatar';
+
+const MemberRow = ({member, avatarSize = 40, ...rowProps}) => (
+  <ListRow
+    leading={<MemberAvatar userId={member.userId} size={avatarSize} />}
+    title={member.name}
+    subtitle={member.teamNames.join(' · ') || member.email}
+    hasChevron={false}
+    {...rowProps}
+  />
+);
+
+export default MemberRow;

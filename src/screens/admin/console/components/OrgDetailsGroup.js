@@ -1,0 +1,42 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import ListGroup from '../../../../components/ListGroup';
+import ListRow from '../../../../components/ListRow';
+import {useOrg, useSnapshot} from '../../../../hooks/useOrg';
+import CommandRow from '../../../account/components/CommandRow';
+import {useDeleteOrg} from '../../../account/useOrgCommands';
+
+const OrgDetailsGroup = () => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {userId} = useOrg();
+  const isOwner = useSnapshot(snapshot => snapshot.ownerId === userId);
+  const [deleteOrg, isDeleting] = useDeleteOrg();
+
+  return (
+    <ListGroup title={t('admin.console.organisation')}>
+      <ListRow
+        icon="pencil-outline"
+        title={t('admin.rename.title')}
+        onPress={() => navigation.navigate('RenameOrg')}
+      />
+      <ListRow
+        icon="folder-outline"
+        title={t('admin.drive.title')}
+        subtitle={t('admin.drive.subtitle')}
+        onPress={() => navigation.navigate('Drive')}
+      />
+      {isOwner && (
+        <CommandRow
+          isDestructive
+          icon="trash-can-outline"
+          title={t('account.deleteOrg.action')}
+          isRunning={isDeleting}
+          onPress={deleteOrg}
+        />
+      )}
+    </ListGroup>
+  );
+};
+
+export default OrgDetailsGroup;

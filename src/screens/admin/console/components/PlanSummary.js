@@ -1,0 +1,65 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import Button from '../../../../components/Button';
+import Text from '../../../../components/Text';
+import {FREE_UPCOMING_EVENT_LIMIT} from '../../../../constants/limits';
+import {RADII, SPACING} from '../../../../constants/theme';
+import {useSnapshot} from '../../../../hooks/useOrg';
+import {useRecords} from '../../../../hooks/useRecords';
+import {useServerTime} from '../../../../hooks/useServerTime';
+import {useThemedStyles} from '../../../../hooks/useThemedStyles';
+
+const PlanSummary = () => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const styles = useThemedStyles(createStyles);
+  const plan = useSnapshot(snapshot => snapshot.plan);
+  const nowMs = useServerTime();
+  const eventCount = useRecords('event').filter(({data}) => !data.isCancelled && Date.parse(data.endsAt) > nowMs).length;
+  const isFree = plan === 'free';
+
+  return (
+    <View style={styles.summary}>
+      <View style={styles.usage}>
+        <Text variant="bodySmall" color="onSecondaryContainer">
+          <Text variant="labelMedium">{t(`admin.plan.${plan}.name`)}</Text>
+          {' · '}
+          {t(`admin.plan.${plan}.usage`, {eventCount, limit: FREE_UPCOMING_EVENT_LIMIT})}
+        </Text>
+        {isFree && (
+          <View style={styles.meter}>
+            {Array.from({length: FREE_UPCOMING_EVENT_LIMIT}, (_, index) => (
+              <View
+                key={index}
+                style={[styles.segment, index < eventCount && styles.usedSegment]}
+              />
+            ))}
+          </View>
+        )}
+      </View>
+      <Button
+        isCompact
+        variant={isFree ? 'primary' : 'outlined'}
+        label={t(`admin.plan.${plan}.action`)}
+        onPress={() => navigation.navigate('Upgrade')}
+      />
+    </View>
+  );
+};
+
+const createStyles = ({colors}) =>
+  StyleSheet.create({
+    summary: {flexDirection: 'row', alignItems: 'center', gap: SPACING.lg},
+    usage: {flex: 1, gap: 6},
+    meter: {flexDirection: 'row', gap: SPACING.xs},
+    segment: {
+      flex: 1,
+      height: 6,
+      borderRadius: RADII.pill,
+      backgroundColor: colors.background,
+    },
+    usedSegment: {backgroundColor: colors.primaryFixed},
+  });
+
+export default PlanSummary;

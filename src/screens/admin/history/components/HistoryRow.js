@@ -1,0 +1,86 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import IconCircle from '../../../../components/IconCircle';
+import Text from '../../../../components/Text';
+import Touchable from '../../../../components/Touchable';
+import {RADII, SPACING} from '../../../../constants/theme';
+import {useMemberNames} from '../../../../hooks/useMembers';
+import {useOrg} from '../../../../hooks/useOrg';
+import {useThemedStyles} from '../../../../hooks/useThemedStyles';
+import {formatTime} from '../../../../i18n/formatters';
+
+const HistoryRow = ({entry, action, record, hasConnector}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const styles = useThemedStyles(createStyles);
+  const org = useOrg();
+  const getMemberName = useMemberNames();
+  const {text, detail, change, route} = action.describeEntry({entry, record, org, t, getMemberName});
+  const actorName = entry.actorId === org.userId ? t('common.you') : getMemberName(entry.actorId);
+
+  const content = (
+    <>
+      <View style={styles.timeline}>
+        <IconCircle icon={action.icon} tone={action.tone} />
+        {hasConnector && <View style={styles.connector} />}
+      </View>
+      <View style={styles.description}>
+        <Text>
+          {entry.actorId && <Text variant="titleSmall">{actorName} </Text>}
+          {text}
+        </Text>
+        {Boolean(detail) && (
+          <Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={3}>
+            {detail}
+          </Text>
+        )}
+        {change && (
+          <Text
+            variant="bodySmall"
+            color="onSurfaceVariant"
+            aria-label={t('admin.history.change', change)}>
+            <Text variant="bodySmall" color="onSurfaceVariant" style={styles.previousValue}>
+              {change.previousValue}
+            </Text>
+            {' → '}
+            <Text variant="labelMedium">{change.value}</Text>
+          </Text>
+        )}
+      </View>
+      <Text variant="bodySmall" color="onSurfaceVariant">
+        {formatTime(entry.at)}
+      </Text>
+    </>
+  );
+
+  return route ? (
+    <Touchable
+      feedback="opacity"
+      onPress={() => navigation.navigate(route.name, route.params)}
+      style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible style={styles.row}>
+      {content}
+    </View>
+  );
+};
+
+const createStyles = ({colors}) =>
+  StyleSheet.create({
+    row: {minHeight: 62, flexDirection: 'row', gap: SPACING.md},
+    timeline: {alignItems: 'center'},
+    connector: {
+      flex: 1,
+      width: 2,
+      marginVertical: SPACING.xs,
+      borderRadius: RADII.pill,
+      backgroundColor: colors.outlineVariant,
+    },
+    description: {flex: 1, marginTop: -2, paddingBottom: SPACING.lg},
+    previousValue: {textDecorationLine: 'line-through'},
+  });
+
+export default HistoryRow;

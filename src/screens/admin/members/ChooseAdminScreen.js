@@ -1,0 +1,44 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import Screen from '../../../components/Screen';
+import {useMembers} from '../../../hooks/useMembers';
+import {useOrg} from '../../../hooks/useOrg';
+import {useConfirmedAction} from '../../account/useConfirmedAction';
+import AdminHeader from '../components/AdminHeader';
+import MemberRow from '../components/MemberRow';
+import SearchableMemberList from '../components/SearchableMemberList';
+
+/** An admin who holds no key promotes a member who does, and who can then create an invite. */
+const ChooseAdminScreen = ({navigation}) => {
+  const {t} = useTranslation();
+  const {admin} = useOrg();
+  const members = useMembers();
+  const candidates = useMemo(
+    () => members.filter(member => member.role === 'member' && member.hasKeys),
+    [members],
+  );
+
+  const [promoteMember] = useConfirmedAction(({userId, name}) => ({
+    title: t('admin.members.promote.title', {name}),
+    body: t('admin.chooseAdmin.confirmBody'),
+    confirmLabel: t('admin.members.promote.confirm'),
+    isDestructive: false,
+    onConfirm: async () => {
+      await admin.setRole(userId, 'admin');
+      navigation.goBack();
+    },
+  }));
+
+  return (
+    <Screen header={<AdminHeader title={t('admin.chooseAdmin.title')} />}>
+      <SearchableMemberList
+        members={candidates}
+        renderRow={member => (
+          <MemberRow hasChevron member={member} onPress={() => promoteMember(member)} />
+        )}
+      />
+    </Screen>
+  );
+};
+
+export default ChooseAdminScreen;

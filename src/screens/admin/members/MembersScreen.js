@@ -1,0 +1,69 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import Icon from '../../../components/Icon';
+import IconButton from '../../../components/IconButton';
+import Screen from '../../../components/Screen';
+import Tag from '../../../components/Tag';
+import {useMembers} from '../../../hooks/useMembers';
+import {useOrg, useSnapshot} from '../../../hooks/useOrg';
+import AdminHeader from '../components/AdminHeader';
+import MemberRow from '../components/MemberRow';
+import SearchableMemberList from '../components/SearchableMemberList';
+import {useFocusRequest} from '../useFocusRequest';
+import MembersListHeader from './components/MembersListHeader';
+import {useMemberMenu} from './useMemberMenu';
+
+const listAdminsFirst = members => [
+  ...members.filter(member => member.role === 'admin'),
+  ...members.filter(member => member.role !== 'admin'),
+];
+
+const MembersScreen = ({navigation}) => {
+  const {t} = useTranslation();
+  const {invites} = useOrg();
+  const ownerId = useSnapshot(snapshot => snapshot.ownerId);
+  const members = useMembers();
+  const sortedMembers = useMemo(() => listAdminsFirst(members), [members]);
+  const invitesRequest = useFocusRequest(invites.refreshInvites);
+  const openMemberMenu = useMemberMenu({onInvitesRevoked: invitesRequest.repeatRequest});
+
+  const renderRow = member => (
+    <MemberRow
+      member={member}
+      {...(!member.hasKeys && {subtitle: t('admin.members.needsInvite')})}
+      trailing={
+        <>
+          {member.role === 'admin' && (
+            <Tag
+              tone="primary"
+              label={t(member.userId === ownerId ? 'admin.members.owner' : 'common.roles.admin')}
+            />
+          )}
+          <Icon name="dots-vertical" size={20} color="onSurfaceVariant" />
+        </>
+      }
+      onPress={() => openMemberMenu(member)}
+    />
+  );
+
+  return (
+    <Screen
+      header={
+        <AdminHeader title={t('admin.members.title')}>
+          <IconButton
+            icon="account-plus-outline"
+            label={t('onboarding.invite.open')}
+            onPress={() => navigation.navigate('Invite')}
+          />
+        </AdminHeader>
+      }>
+      <SearchableMemberList
+        members={sortedMembers}
+        header={<MembersListHeader invitesRequest={invitesRequest} memberCount={members.length} />}
+        renderRow={renderRow}
+      />
+    </Screen>
+  );
+};
+
+export default MembersScreen;

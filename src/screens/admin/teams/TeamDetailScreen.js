@@ -1,0 +1,106 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import Button from '../../../components/Button';
+import FailedWriteNotice from '../../../components/FailedWriteNotice';
+import IconButton from '../../../components/IconButton';
+import Notice from '../../../components/Notice';
+import Screen from '../../../components/Screen';
+import TeamAvatar from '../../../components/TeamAvatar';
+import Text from '../../../components/Text';
+import {SPACING} from '../../../constants/theme';
+import {useMembers} from '../../../hooks/useMembers';
+import {useOrg} from '../../../hooks/useOrg';
+import {useRecord} from '../../../hooks/useRecords';
+import {useConfirmedAction} from '../../account/useConfirmedAction';
+import AdminHeader from '../components/AdminHeader';
+import GroupedList from '../components/GroupedList';
+import MemberRow from '../components/MemberRow';
+import DeletedTeamState from './components/DeletedTeamState';
+import TeamSyncTag from './components/TeamSyncTag';
+
+const TeamDetailScreen = ({navigation, route}) => {
+  const {t} = useTranslation();
+  const {teamId} = route.params;
+  const {records} = useOrg();
+  const record = useRecord(teamId);
+  const members = useMembers().filter(member => member.teamIds.includes(teamId));
+
+  const [deleteTeam] = useConfirmedAction(() => ({
+    title: t('admin.teams.deleteTitle', {name: record.data.name}),
+    body: t('admin.teams.deleteBody'),
+    confirmLabel: t('admin.teams.delete'),
+    onConfirm: async () => {
+      await records.deleteRecord(teamId);
+      navigation.goBack();
+    },
+  }));
+
+  if (!record) {
+    return <DeletedTeamState />;
+  }
+
+  const listHeader = (
+    <View style={styles.header}>
+      <View style={styles.summary}>
+        <TeamAvatar team={{...record.data, id: teamId}} size={80} />
+        <Text role="heading" variant="headlineSmall" isCentered style={styles.name}>
+          {record.data.name}
+        </Text>
+        <Text color="onSurfaceVariant">{t('common.memberCount', {count: members.length})}</Text>
+        {record.syncState === 'pending' && <TeamSyncTag syncState="pending" />}
+      </View>
+      {record.syncState === 'failed' && <FailedWriteNotice record={record} />}
+    </View>
+  );
+
+  return (
+    <Screen
+      header={
+        <AdminHeader>
+          <IconButton
+            icon="pencil-outline"
+            label={t('admin.teams.edit')}
+            onPress={() => navigation.navigate('TeamForm', {teamId})}
+          />
+          <IconButton icon="trash-can-outline" label={t('admin.teams.delete')} onPress={deleteTeam} />
+        </AdminHeader>
+      }
+      footer={
+        <Button
+          icon="account-multiple-plus-outline"
+          label={t('admin.teams.chooseMembers')}
+          isDisabled={record.syncState !== 'synced'}
+          onPress={() => navigation.navigate('TeamMembers', {teamId})}
+        />
+      }>
+      <GroupedList
+        data={members}
+        keyExtractor={member => member.userId}
+        renderRow={member => (
+          <MemberRow
+            hasChevron
+            member={member}
+            subtitle={member.email}
+            onPress={() => navigation.navigate('MemberProfile', {userId: member.userId})}
+          />
+        )}
+        ListHeaderComponent={listHeader}
+        ListEmptyComponent={
+          <Notice
+            icon="account-group-outline"
+            title={t('admin.teams.noMembersTitle')}
+            body={t('admin.teams.noMembersBody')}
+          />
+        }
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: {gap: SPACING.lg, marginBottom: SPACING.xl},
+  summary: {alignItems: 'center', gap: SPACING.xs},
+  name: {marginTop: SPACING.sm},
+});
+
+export default TeamDetailScreen;

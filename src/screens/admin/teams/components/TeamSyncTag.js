@@ -1,0 +1,15 @@
+import {useTranslation} from 'react-i18next';
+import Tag from '../../../../components/Tag';
+
+const TAG_PROPS_BY_SYNC_STATE = {
+  pending: {tone: 'warning', icon: 'clock-outline'},
+  failed: {tone: 'error', icon: 'alert-circle-outline'},
+};
+
+const TeamSyncTag = ({syncState}) => {
+  const {t} = useTranslation();
+
+  return <Tag {...TAG_PROPS_BY_SYNC_STATE[syncState]} label={t(`common.sync.${syncState}`)} />;
+};
+
+export default TeamSyncTag;

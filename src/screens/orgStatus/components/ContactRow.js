@@ -1,0 +1,30 @@
+import {useTranslation} from 'react-i18next';
+import Button from '../../../components/Button';
+import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useAdapters} from '../../../hooks/useClient';
+import MemberRow from '../../admin/components/MemberRow';
+
+/** A member who can help, with a button that opens an email to them. */
+const ContactRow = ({member, subtitle}) => {
+  const {t} = useTranslation();
+  const {links} = useAdapters();
+  const [composeEmail] = useAsyncAction(() => links.openUrl(`mailto:${member.email}`));
+
+  return (
+    <MemberRow
+      member={member}
+      subtitle={subtitle}
+      trailing={
+        <Button
+          isCompact
+          variant="secondary"
+          icon="email-outline"
+          label={t('onboarding.storage.email')}
+          onPress={composeEmail}
+        />
+      }
+    />
+  );
+};
+
+export default ContactRow;
