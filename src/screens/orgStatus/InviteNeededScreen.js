@@ -30,7 +30,9 @@ const InviteNeededScreen = () => {
   const {userId} = useOrg();
   const {name, role, ownerId} = useSnapshot();
   const [recreateOrg, isRecreating] = useRecreateOrg();
-  const keyHolders = useMembers().filter(member => member.hasKeys && member.userId !== userId);
+  const keyHolders = useMembers().filter(
+    member => member.hasKeys && member.userId !== userId,
+  );
   const admins = keyHolders.filter(member => member.role === 'admin');
   const remedy = selectRemedy({role, isOwner: ownerId === userId, keyHolders});
 
@@ -43,7 +45,10 @@ const InviteNeededScreen = () => {
     invite: {
       bodyKey: 'onboarding.inviteNeeded.body',
       primaryProps: join,
-      secondaryProps: {label: t('common.org.switch'), onPress: () => navigation.navigate('OrgPicker')},
+      secondaryProps: {
+        label: t('common.org.switch'),
+        onPress: () => navigation.navigate('OrgPicker'),
+      },
     },
     promote: {
       bodyKey: 'admin.chooseAdmin.promoteBody',
@@ -79,13 +84,21 @@ const InviteNeededScreen = () => {
       <StateView
         isInline
         illustration="recovery-key"
-        title={t(remedy === 'recreate' ? 'admin.chooseAdmin.recreateTitle' : 'onboarding.inviteNeeded.title')}
+        title={t(
+          remedy === 'recreate'
+            ? 'admin.chooseAdmin.recreateTitle'
+            : 'onboarding.inviteNeeded.title',
+        )}
         body={t(bodyKey, {name})}
       />
       {admins.length > 0 && (
         <ListGroup>
           {admins.slice(0, MAX_CONTACT_COUNT).map(admin => (
-            <ContactRow key={admin.userId} member={admin} subtitle={t('common.roles.admin')} />
+            <ContactRow
+              key={admin.userId}
+              member={admin}
+              subtitle={t('common.roles.admin')}
+            />
           ))}
         </ListGroup>
       )}

@@ -16,16 +16,30 @@ const StorageUnavailableScreen = () => {
   const {userId} = useOrg();
   const {name, ownerId, disconnectReason} = useSnapshot();
   const owner = useMember(ownerId);
-  const unsentCount = useRecordSelector(records => records.listOutboxEntries().length);
+  const unsentCount = useRecordSelector(
+    records => records.listOutboxEntries().length,
+  );
   const isOwner = ownerId === userId;
 
   return (
-    <Screen isScrollable header={<OrgStatusHeader />} footer={<StorageActions />}>
+    <Screen
+      isScrollable
+      header={<OrgStatusHeader />}
+      footer={<StorageActions />}>
       <StateView
         isInline
         illustration="storage-unavailable"
-        title={t(isOwner ? `admin.storage.${disconnectReason}.title` : 'errors.org_disconnected')}
-        body={t(isOwner ? `admin.storage.${disconnectReason}.body` : 'onboarding.storage.body', {name})}
+        title={t(
+          isOwner
+            ? `admin.storage.${disconnectReason}.title`
+            : 'errors.org_disconnected',
+        )}
+        body={t(
+          isOwner
+            ? `admin.storage.${disconnectReason}.body`
+            : 'onboarding.storage.body',
+          {name},
+        )}
       />
       {!isOwner && (
         <ListGroup>
@@ -33,7 +47,10 @@ const StorageUnavailableScreen = () => {
         </ListGroup>
       )}
       {unsentCount > 0 && (
-        <Notice icon="clock-outline" body={t('onboarding.storage.unsent', {count: unsentCount})} />
+        <Notice
+          icon="clock-outline"
+          body={t('onboarding.storage.unsent', {count: unsentCount})}
+        />
       )}
     </Screen>
   );

@@ -8,7 +8,9 @@ export const getStorageUsage = async ({db}, orgId, userId) => {
   await requireAdmin(db, orgId, userId);
   const sumFileSizes = async table => {
     const [{byteCount}] = await db
-      .select({byteCount: sql`coalesce(sum(${table.byteLength}), 0)`.mapWith(Number)})
+      .select({
+        byteCount: sql`coalesce(sum(${table.byteLength}), 0)`.mapWith(Number),
+      })
       .from(table)
       .where(eq(table.orgId, orgId));
     return byteCount;

@@ -54,7 +54,11 @@ const createStyles = ({colors}) =>
       borderBottomLeftRadius: RADII.card,
       borderBottomRightRadius: RADII.card,
     },
-    divider: {height: 1, marginLeft: 66, backgroundColor: colors.outlineVariant},
+    divider: {
+      height: 1,
+      marginLeft: 66,
+      backgroundColor: colors.outlineVariant,
+    },
   });
 
 export default GroupedList;

@@ -22,7 +22,9 @@ const AdminConsoleScreen = ({navigation}) => {
   const openReportCount = useOpenReportCount();
 
   return (
-    <Screen isScrollable header={<AdminHeader title={t('admin.console.title')} />}>
+    <Screen
+      isScrollable
+      header={<AdminHeader title={t('admin.console.title')} />}>
       <HeroCard leading={<OrgAvatar name={name} size={48} />} title={name}>
         <PlanSummary />
       </HeroCard>
@@ -55,7 +57,10 @@ const AdminConsoleScreen = ({navigation}) => {
           title={t('admin.console.reports')}
           trailing={
             openReportCount > 0 && (
-              <Tag tone="brand" label={t('admin.console.openReports', {count: openReportCount})} />
+              <Tag
+                tone="brand"
+                label={t('admin.console.openReports', {count: openReportCount})}
+              />
             )
           }
           onPress={() => navigation.navigate('Reports')}

@@ -45,7 +45,13 @@ const RenameOrgScreen = ({navigation}) => {
     <Screen
       isScrollable
       header={<AdminHeader title={t('admin.rename.title')} />}
-      footer={<Button label={t('common.save')} isLoading={isSaving} onPress={saveName} />}>
+      footer={
+        <Button
+          label={t('common.save')}
+          isLoading={isSaving}
+          onPress={saveName}
+        />
+      }>
       <TextField
         label={t('onboarding.create.name')}
         hint={t('admin.rename.hint')}

@@ -26,7 +26,9 @@ const DriveScreen = ({navigation}) => {
   const isOwner = ownerId === userId;
 
   return (
-    <Screen isScrollable header={<AdminHeader title={t('admin.drive.title')} />}>
+    <Screen
+      isScrollable
+      header={<AdminHeader title={t('admin.drive.title')} />}>
       <StorageUsageCard />
       {disconnectReason && (
         <Notice tone="error" title={t('admin.drive.unreachable')}>
@@ -39,7 +41,11 @@ const DriveScreen = ({navigation}) => {
         </Notice>
       )}
       <ListGroup title={t('admin.drive.folder')}>
-        <MemberRow member={owner} avatarSize={36} subtitle={t('onboarding.storage.owner')} />
+        <MemberRow
+          member={owner}
+          avatarSize={36}
+          subtitle={t('onboarding.storage.owner')}
+        />
         {isOwner && (
           <ListRow
             role="link"
@@ -59,16 +65,32 @@ const DriveScreen = ({navigation}) => {
         )}
       </ListGroup>
       <View style={styles.facts}>
-        <FeatureRow tone="info" icon="lock-outline" title={t('admin.drive.encrypted')} />
-        <FeatureRow tone="info" icon="folder-move-outline" title={t('admin.drive.movable')} />
-        <FeatureRow tone="warning" icon="alert-outline" title={t('admin.drive.deletionWarning')} />
+        <FeatureRow
+          tone="info"
+          icon="lock-outline"
+          title={t('admin.drive.encrypted')}
+        />
+        <FeatureRow
+          tone="info"
+          icon="folder-move-outline"
+          title={t('admin.drive.movable')}
+        />
+        <FeatureRow
+          tone="warning"
+          icon="alert-outline"
+          title={t('admin.drive.deletionWarning')}
+        />
       </View>
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
-  facts: {gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm},
+  facts: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
 });
 
 export default DriveScreen;

@@ -12,19 +12,31 @@ const HistoryPersonScreen = ({navigation}) => {
   const {t} = useTranslation();
   const {members, membersById} = useStore(useOrg().members.store);
   const allMembers = useMemo(
-    () => [...members, ...Object.values(membersById).filter(({status}) => status === 'removed')],
+    () => [
+      ...members,
+      ...Object.values(membersById).filter(({status}) => status === 'removed'),
+    ],
     [members, membersById],
   );
 
   return (
-    <Screen header={<AdminHeader isModal title={t('admin.history.searchPeople')} />}>
+    <Screen
+      header={<AdminHeader isModal title={t('admin.history.searchPeople')} />}>
       <SearchableMemberList
         members={allMembers}
         renderRow={member => (
           <MemberRow
             member={member}
-            {...(member.status === 'removed' && {subtitle: t('common.formerMember')})}
-            onPress={() => navigation.popTo('History', {userId: member.userId}, {merge: true})}
+            {...(member.status === 'removed' && {
+              subtitle: t('common.formerMember'),
+            })}
+            onPress={() =>
+              navigation.popTo(
+                'History',
+                {userId: member.userId},
+                {merge: true},
+              )
+            }
           />
         )}
       />

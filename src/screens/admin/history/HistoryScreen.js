@@ -18,7 +18,11 @@ import HistorySkeleton from './components/HistorySkeleton';
 import RetentionBar from './components/RetentionBar';
 import {useHistoryEntries} from './useHistoryEntries';
 
-const NO_FILTERS = {dateRange: undefined, userId: undefined, category: undefined};
+const NO_FILTERS = {
+  dateRange: undefined,
+  userId: undefined,
+  category: undefined,
+};
 
 const renderItem = ({item}) => <HistoryItem {...item} />;
 
@@ -27,7 +31,10 @@ const HistoryScreen = ({navigation, route}) => {
   const {t} = useTranslation();
   const filters = route.params ?? NO_FILTERS;
   const history = useHistoryEntries(filters);
-  const items = useMemo(() => markDayBoundaries(history.entries ?? []), [history.entries]);
+  const items = useMemo(
+    () => markDayBoundaries(history.entries ?? []),
+    [history.entries],
+  );
   const [refreshEntries, isRefreshing] = useAsyncAction(history.refreshEntries);
 
   const renderContent = () => {
@@ -47,7 +54,9 @@ const HistoryScreen = ({navigation, route}) => {
       );
     }
     if (history.errorCode) {
-      return <ErrorState errorCode={history.errorCode} onRetry={refreshEntries} />;
+      return (
+        <ErrorState errorCode={history.errorCode} onRetry={refreshEntries} />
+      );
     }
     if (!history.entries) {
       return <HistorySkeleton />;

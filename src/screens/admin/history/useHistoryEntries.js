@@ -6,7 +6,9 @@ import {useOrg, useSnapshot} from '../../../hooks/useOrg';
 import {HISTORY_ACTIONS} from './actions';
 
 const listActionNames = category =>
-  Object.keys(HISTORY_ACTIONS).filter(name => HISTORY_ACTIONS[name].category === category);
+  Object.keys(HISTORY_ACTIONS).filter(
+    name => HISTORY_ACTIONS[name].category === category,
+  );
 
 /** Returns the state and functions of a history pager for the filters. */
 export const useHistoryEntries = ({dateRange, userId, category}) => {

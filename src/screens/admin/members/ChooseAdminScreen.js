@@ -34,7 +34,11 @@ const ChooseAdminScreen = ({navigation}) => {
       <SearchableMemberList
         members={candidates}
         renderRow={member => (
-          <MemberRow hasChevron member={member} onPress={() => promoteMember(member)} />
+          <MemberRow
+            hasChevron
+            member={member}
+            onPress={() => promoteMember(member)}
+          />
         )}
       />
     </Screen>

@@ -25,7 +25,9 @@ const MembersScreen = ({navigation}) => {
   const members = useMembers();
   const sortedMembers = useMemo(() => listAdminsFirst(members), [members]);
   const invitesRequest = useFocusRequest(invites.refreshInvites);
-  const openMemberMenu = useMemberMenu({onInvitesRevoked: invitesRequest.repeatRequest});
+  const openMemberMenu = useMemberMenu({
+    onInvitesRevoked: invitesRequest.repeatRequest,
+  });
 
   const renderRow = member => (
     <MemberRow
@@ -36,7 +38,11 @@ const MembersScreen = ({navigation}) => {
           {member.role === 'admin' && (
             <Tag
               tone="primary"
-              label={t(member.userId === ownerId ? 'admin.members.owner' : 'common.roles.admin')}
+              label={t(
+                member.userId === ownerId
+                  ? 'admin.members.owner'
+                  : 'common.roles.admin',
+              )}
             />
           )}
           <Icon name="dots-vertical" size={20} color="onSurfaceVariant" />
@@ -59,7 +65,12 @@ const MembersScreen = ({navigation}) => {
       }>
       <SearchableMemberList
         members={sortedMembers}
-        header={<MembersListHeader invitesRequest={invitesRequest} memberCount={members.length} />}
+        header={
+          <MembersListHeader
+            invitesRequest={invitesRequest}
+            memberCount={members.length}
+          />
+        }
         renderRow={renderRow}
       />
     </Screen>

@@ -18,7 +18,12 @@ export const useMemberMenu = ({onInvitesRevoked}) => {
       isDestructive: false,
       applyCommand: userId => org.admin.setRole(userId, 'admin'),
     },
-    demote: {icon: 'shield-off-outline', isDestructive: false, applyCommand: userId => org.admin.setRole(userId, 'member').then(onInvitesRevoked)},
+    demote: {
+      icon: 'shield-off-outline',
+      isDestructive: false,
+      applyCommand: userId =>
+        org.admin.setRole(userId, 'member').then(onInvitesRevoked),
+    },
     stepDown: {
       icon: 'shield-off-outline',
       isDestructive: true,
@@ -27,7 +32,8 @@ export const useMemberMenu = ({onInvitesRevoked}) => {
     remove: {
       icon: 'account-remove-outline',
       isDestructive: true,
-      applyCommand: userId => org.admin.removeMember(userId).then(onInvitesRevoked),
+      applyCommand: userId =>
+        org.admin.removeMember(userId).then(onInvitesRevoked),
     },
   };
 
@@ -53,12 +59,14 @@ export const useMemberMenu = ({onInvitesRevoked}) => {
   return member =>
     showActionSheet({
       title: member.name,
-      subtitle: member.userId === ownerId ? t('admin.members.ownerRule') : member.email,
+      subtitle:
+        member.userId === ownerId ? t('admin.members.ownerRule') : member.email,
       actions: [
         {
           icon: 'account-outline',
           label: t('admin.members.viewProfile'),
-          onPress: () => navigation.navigate('MemberProfile', {userId: member.userId}),
+          onPress: () =>
+            navigation.navigate('MemberProfile', {userId: member.userId}),
         },
         ...listCommandNames(member).map(commandName => ({
           icon: commands[commandName].icon,

@@ -23,7 +23,9 @@ const TeamDetailScreen = ({navigation, route}) => {
   const {teamId} = route.params;
   const {records} = useOrg();
   const record = useRecord(teamId);
-  const members = useMembers().filter(member => member.teamIds.includes(teamId));
+  const members = useMembers().filter(member =>
+    member.teamIds.includes(teamId),
+  );
 
   const [deleteTeam] = useConfirmedAction(() => ({
     title: t('admin.teams.deleteTitle', {name: record.data.name}),
@@ -43,10 +45,16 @@ const TeamDetailScreen = ({navigation, route}) => {
     <View style={styles.header}>
       <View style={styles.summary}>
         <TeamAvatar team={{...record.data, id: teamId}} size={80} />
-        <Text role="heading" variant="headlineSmall" isCentered style={styles.name}>
+        <Text
+          role="heading"
+          variant="headlineSmall"
+          isCentered
+          style={styles.name}>
           {record.data.name}
         </Text>
-        <Text color="onSurfaceVariant">{t('common.memberCount', {count: members.length})}</Text>
+        <Text color="onSurfaceVariant">
+          {t('common.memberCount', {count: members.length})}
+        </Text>
         {record.syncState === 'pending' && <TeamSyncTag syncState="pending" />}
       </View>
       {record.syncState === 'failed' && <FailedWriteNotice record={record} />}
@@ -62,7 +70,11 @@ const TeamDetailScreen = ({navigation, route}) => {
             label={t('admin.teams.edit')}
             onPress={() => navigation.navigate('TeamForm', {teamId})}
           />
-          <IconButton icon="trash-can-outline" label={t('admin.teams.delete')} onPress={deleteTeam} />
+          <IconButton
+            icon="trash-can-outline"
+            label={t('admin.teams.delete')}
+            onPress={deleteTeam}
+          />
         </AdminHeader>
       }
       footer={
@@ -81,7 +93,9 @@ const TeamDetailScreen = ({navigation, route}) => {
             hasChevron
             member={member}
             subtitle={member.email}
-            onPress={() => navigation.navigate('MemberProfile', {userId: member.userId})}
+            onPress={() =>
+              navigation.navigate('MemberProfile', {userId: member.userId})
+            }
           />
         )}
         ListHeaderComponent={listHeader}

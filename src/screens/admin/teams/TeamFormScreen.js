@@ -50,7 +50,8 @@ const TeamFormScreen = ({navigation, route}) => {
     const savedId = await records.saveRecord({
       type: 'team',
       id: teamId,
-      expectedVersion: openedRecord?.syncState === 'synced' ? openedRecord.version : undefined,
+      expectedVersion:
+        openedRecord?.syncState === 'synced' ? openedRecord.version : undefined,
       data: {...form, name: normalizeName(form.name)},
     });
     markSaved();
@@ -60,7 +61,12 @@ const TeamFormScreen = ({navigation, route}) => {
   return (
     <Screen
       isScrollable
-      header={<AdminHeader isModal title={t(teamId ? 'admin.teams.edit' : 'admin.teams.new')} />}
+      header={
+        <AdminHeader
+          isModal
+          title={t(teamId ? 'admin.teams.edit' : 'admin.teams.new')}
+        />
+      }
       footer={
         <Button
           label={t(teamId ? 'common.save' : 'admin.teams.create')}

@@ -23,18 +23,25 @@ const TeamMembersScreen = ({navigation, route}) => {
   const [choicesByUserId, setChoicesByUserId] = useState({});
 
   const isInTeam = member => member.teamIds.includes(teamId);
-  const isSelected = member => choicesByUserId[member.userId] ?? isInTeam(member);
+  const isSelected = member =>
+    choicesByUserId[member.userId] ?? isInTeam(member);
   const selectedIds = members.filter(isSelected).map(member => member.userId);
   const isEveryoneSelected = selectedIds.length === members.length;
   const markSaved = useDiscardGuard(
-    Boolean(record) && members.some(member => isSelected(member) !== isInTeam(member)),
+    Boolean(record) &&
+      members.some(member => isSelected(member) !== isInTeam(member)),
   );
 
   const toggleMember = member =>
-    setChoicesByUserId({...choicesByUserId, [member.userId]: !isSelected(member)});
+    setChoicesByUserId({
+      ...choicesByUserId,
+      [member.userId]: !isSelected(member),
+    });
   const toggleEveryone = () =>
     setChoicesByUserId(
-      Object.fromEntries(members.map(member => [member.userId, !isEveryoneSelected])),
+      Object.fromEntries(
+        members.map(member => [member.userId, !isEveryoneSelected]),
+      ),
     );
 
   const [saveMembers, isSaving] = useAsyncAction(async () => {
@@ -52,16 +59,28 @@ const TeamMembersScreen = ({navigation, route}) => {
         <AdminHeader
           isModal
           title={record.data.name}
-          subtitle={t('admin.teams.selectedCount', {count: selectedIds.length})}>
+          subtitle={t('admin.teams.selectedCount', {
+            count: selectedIds.length,
+          })}>
           <Button
             isCompact
             variant="secondary"
-            label={t(isEveryoneSelected ? 'admin.teams.selectNone' : 'admin.teams.selectAll')}
+            label={t(
+              isEveryoneSelected
+                ? 'admin.teams.selectNone'
+                : 'admin.teams.selectAll',
+            )}
             onPress={toggleEveryone}
           />
         </AdminHeader>
       }
-      footer={<Button label={t('common.save')} isLoading={isSaving} onPress={saveMembers} />}>
+      footer={
+        <Button
+          label={t('common.save')}
+          isLoading={isSaving}
+          onPress={saveMembers}
+        />
+      }>
       <SearchableMemberList
         members={members}
         renderRow={member => (

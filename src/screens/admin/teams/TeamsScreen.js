@@ -14,11 +14,20 @@ import TeamRow from './components/TeamRow';
 const TeamsScreen = ({navigation}) => {
   const {t} = useTranslation();
   const teams = useTeams();
-  const query = useRecordQuery({type: 'team', includeChildren: false}, {loadsAllPages: true});
+  const query = useRecordQuery(
+    {type: 'team', includeChildren: false},
+    {loadsAllPages: true},
+  );
 
   const renderEmptyList = () => {
     if (query.errorCode) {
-      return <ErrorState isInline errorCode={query.errorCode} onRetry={query.loadMore} />;
+      return (
+        <ErrorState
+          isInline
+          errorCode={query.errorCode}
+          onRetry={query.loadMore}
+        />
+      );
     }
     return query.isLoading ? (
       <Skeleton>
@@ -48,7 +57,10 @@ const TeamsScreen = ({navigation}) => {
         data={teams}
         keyExtractor={team => team.id}
         renderRow={team => (
-          <TeamRow team={team} onPress={() => navigation.navigate('TeamDetail', {teamId: team.id})} />
+          <TeamRow
+            team={team}
+            onPress={() => navigation.navigate('TeamDetail', {teamId: team.id})}
+          />
         )}
         ListEmptyComponent={renderEmptyList()}
       />

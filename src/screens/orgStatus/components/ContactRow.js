@@ -8,7 +8,9 @@ import MemberRow from '../../admin/components/MemberRow';
 const ContactRow = ({member, subtitle}) => {
   const {t} = useTranslation();
   const {links} = useAdapters();
-  const [composeEmail] = useAsyncAction(() => links.openUrl(`mailto:${member.email}`));
+  const [composeEmail] = useAsyncAction(() =>
+    links.openUrl(`mailto:${member.email}`),
+  );
 
   return (
     <MemberRow

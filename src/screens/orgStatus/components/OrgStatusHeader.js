@@ -18,8 +18,16 @@ const OrgStatusHeader = () => {
 
   const exitAction =
     snapshot.ownerId === userId
-      ? {icon: 'trash-can-outline', label: t('account.deleteOrg.action'), onPress: deleteOrg}
-      : {icon: 'door-open', label: t('account.leave.action'), onPress: leaveOrg};
+      ? {
+          icon: 'trash-can-outline',
+          label: t('account.deleteOrg.action'),
+          onPress: deleteOrg,
+        }
+      : {
+          icon: 'door-open',
+          label: t('account.leave.action'),
+          onPress: leaveOrg,
+        };
 
   const openMenu = () =>
     showActionSheet({
@@ -35,7 +43,11 @@ const OrgStatusHeader = () => {
 
   return (
     <OrgHeader summary={snapshot}>
-      <IconButton icon="dots-vertical" label={t('common.moreOptions')} onPress={openMenu} />
+      <IconButton
+        icon="dots-vertical"
+        label={t('common.moreOptions')}
+        onPress={openMenu}
+      />
     </OrgHeader>
   );
 };

@@ -19,7 +19,9 @@ const StorageActions = () => {
   const isOwner = ownerId === org.userId;
 
   const [recreateOrg, isRecreating] = useRecreateOrg();
-  const [openTrash] = useAsyncAction(() => adapters.links.openUrl(DRIVE_TRASH_URL));
+  const [openTrash] = useAsyncAction(() =>
+    adapters.links.openUrl(DRIVE_TRASH_URL),
+  );
   const [reconnectStorage, isReconnecting] = useAsyncAction(async () => {
     if (isOwner && disconnectReason === 'access_revoked') {
       await session.connectDrive();
@@ -36,13 +38,24 @@ const StorageActions = () => {
     isLoading: isReconnecting,
     onPress: reconnectStorage,
   };
-  const reconnect = {...retry, icon: 'google-drive', label: t('admin.storage.reconnect')};
-  const switchOrg = {label: t('common.org.switch'), onPress: () => navigation.navigate('OrgPicker')};
+  const reconnect = {
+    ...retry,
+    icon: 'google-drive',
+    label: t('admin.storage.reconnect'),
+  };
+  const switchOrg = {
+    label: t('common.org.switch'),
+    onPress: () => navigation.navigate('OrgPicker'),
+  };
   const ownerButtonsByReason = {
     access_revoked: [reconnect, switchOrg],
     folder_trashed: [
       reconnect,
-      {icon: 'open-in-new', label: t('admin.storage.openTrash'), onPress: openTrash},
+      {
+        icon: 'open-in-new',
+        label: t('admin.storage.openTrash'),
+        onPress: openTrash,
+      },
     ],
     folder_missing: [
       {

@@ -21,7 +21,9 @@ const OrgRulesGroup = () => {
     isDestructive: false,
     onConfirm: () => admin.updateSettings({isPaused: true}),
   }));
-  const [resumeOrg] = useAsyncAction(() => admin.updateSettings({isPaused: false}));
+  const [resumeOrg] = useAsyncAction(() =>
+    admin.updateSettings({isPaused: false}),
+  );
 
   return (
     <ListGroup title={t('admin.console.settings')}>

@@ -16,7 +16,9 @@ const PlanSummary = () => {
   const styles = useThemedStyles(createStyles);
   const plan = useSnapshot(snapshot => snapshot.plan);
   const nowMs = useServerTime();
-  const eventCount = useRecords('event').filter(({data}) => !data.isCancelled && Date.parse(data.endsAt) > nowMs).length;
+  const eventCount = useRecords('event').filter(
+    ({data}) => !data.isCancelled && Date.parse(data.endsAt) > nowMs,
+  ).length;
   const isFree = plan === 'free';
 
   return (
@@ -25,14 +27,20 @@ const PlanSummary = () => {
         <Text variant="bodySmall" color="onSecondaryContainer">
           <Text variant="labelMedium">{t(`admin.plan.${plan}.name`)}</Text>
           {' · '}
-          {t(`admin.plan.${plan}.usage`, {eventCount, limit: FREE_UPCOMING_EVENT_LIMIT})}
+          {t(`admin.plan.${plan}.usage`, {
+            eventCount,
+            limit: FREE_UPCOMING_EVENT_LIMIT,
+          })}
         </Text>
         {isFree && (
           <View style={styles.meter}>
             {Array.from({length: FREE_UPCOMING_EVENT_LIMIT}, (_, index) => (
               <View
                 key={index}
-                style={[styles.segment, index < eventCount && styles.usedSegment]}
+                style={[
+                  styles.segment,
+                  index < eventCount && styles.usedSegment,
+                ]}
               />
             ))}
           </View>

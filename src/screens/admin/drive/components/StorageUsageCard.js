@@ -19,7 +19,11 @@ const StorageUsageCard = () => {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
   const {admin} = useOrg();
-  const {response: usage, errorCode, repeatRequest} = useFocusRequest(admin.getStorageUsage);
+  const {
+    response: usage,
+    errorCode,
+    repeatRequest,
+  } = useFocusRequest(admin.getStorageUsage);
 
   if (!usage) {
     return errorCode ? (
@@ -28,7 +32,12 @@ const StorageUsageCard = () => {
         title={t('admin.drive.usageFailed')}
         body={formatError(errorCode)}
         style={styles.placeholder}>
-        <Button isCompact variant="danger" label={t('common.tryAgain')} onPress={repeatRequest} />
+        <Button
+          isCompact
+          variant="danger"
+          label={t('common.tryAgain')}
+          onPress={repeatRequest}
+        />
       </Notice>
     ) : (
       <Skeleton style={styles.placeholder}>
@@ -48,14 +57,21 @@ const StorageUsageCard = () => {
           {FILE_KINDS.filter(kind => bytesByKind[kind] > 0).map(kind => (
             <View
               key={kind}
-              style={[styles.mark, styles[kind], {flexGrow: bytesByKind[kind] / totalByteCount}]}
+              style={[
+                styles.mark,
+                styles[kind],
+                {flexGrow: bytesByKind[kind] / totalByteCount},
+              ]}
             />
           ))}
         </View>
         {FILE_KINDS.map(kind => (
           <View key={kind} style={styles.legendRow}>
             <View style={[styles.mark, styles[kind]]} />
-            <Text variant="bodySmall" color="onSecondaryContainer" style={styles.legendLabel}>
+            <Text
+              variant="bodySmall"
+              color="onSecondaryContainer"
+              style={styles.legendLabel}>
               {t(`admin.drive.kinds.${kind}`)}
             </Text>
             <Text variant="labelMedium">{formatBytes(bytesByKind[kind])}</Text>

@@ -29,7 +29,9 @@ const UNKNOWN_ACTION = {
   tone: 'neutral',
   describeEntry: ({entry, t, getMemberName}) => ({
     text: entry.action.endsWith('.deleted')
-      ? t('admin.history.unknownDeletion', {name: getMemberName(entry.details.authorId)})
+      ? t('admin.history.unknownDeletion', {
+          name: getMemberName(entry.details.authorId),
+        })
       : t('admin.history.unknownChange'),
   }),
 };

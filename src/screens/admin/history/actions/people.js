@@ -8,7 +8,9 @@ const formatSentence = ({entry, org, t, getMemberName}, userId, values) =>
     ...values,
   });
 
-const describeTarget = input => ({text: formatSentence(input, input.entry.targetRef)});
+const describeTarget = input => ({
+  text: formatSentence(input, input.entry.targetRef),
+});
 
 const describeJoin = input => {
   const {entry, org, t, getMemberName} = input;
@@ -38,16 +40,24 @@ const describeDemotion = input => {
 const findTeam = ({entry, org}) =>
   org.members.store.getState().teams.find(team => team.id === entry.targetRef);
 
-const getTeamRoute = team => team && {name: 'TeamDetail', params: {teamId: team.id}};
+const getTeamRoute = team =>
+  team && {name: 'TeamDetail', params: {teamId: team.id}};
 
 const describeTeam = input => {
   const team = findTeam(input);
-  return {text: formatSentence(input), detail: team?.name, route: getTeamRoute(team)};
+  return {
+    text: formatSentence(input),
+    detail: team?.name,
+    route: getTeamRoute(team),
+  };
 };
 
 const formatMemberNames = ({t, getMemberName}, userIds) =>
   t('admin.history.names', {
-    names: userIds.slice(0, MAX_NAMED_MEMBER_COUNT).map(getMemberName).join(', '),
+    names: userIds
+      .slice(0, MAX_NAMED_MEMBER_COUNT)
+      .map(getMemberName)
+      .join(', '),
     count: Math.max(0, userIds.length - MAX_NAMED_MEMBER_COUNT),
   });
 
@@ -59,14 +69,21 @@ const describeTeamMembers = input => {
   const route = getTeamRoute(team);
   if (userIds.length > 1) {
     return {
-      text: formatSentence(input, null, {...values, context: 'group', memberCount: userIds.length}),
+      text: formatSentence(input, null, {
+        ...values,
+        context: 'group',
+        memberCount: userIds.length,
+      }),
       detail: formatMemberNames(input, userIds),
       route,
     };
   }
   const isActor = userIds[0] === entry.actorId;
   return {
-    text: formatSentence(input, userIds[0], {...values, ...(isActor && {context: 'self'})}),
+    text: formatSentence(input, userIds[0], {
+      ...values,
+      ...(isActor && {context: 'self'}),
+    }),
     route,
   };
 };
@@ -83,14 +100,30 @@ export const PEOPLE_HISTORY_ACTIONS = {
   'invite.revoked': defineAction('ticket-outline', 'red'),
   'member.joined': defineAction('account-plus-outline', 'blue', describeJoin),
   'member.rejoined': defineAction('account-key-outline', 'blue', describeJoin),
-  'member.promoted': defineAction('shield-account-outline', 'purple', describePromotion),
-  'member.demoted': defineAction('shield-off-outline', 'purple', describeDemotion),
+  'member.promoted': defineAction(
+    'shield-account-outline',
+    'purple',
+    describePromotion,
+  ),
+  'member.demoted': defineAction(
+    'shield-off-outline',
+    'purple',
+    describeDemotion,
+  ),
   'member.left': defineAction('door-open', 'red'),
   'member.removed': defineAction('account-remove-outline', 'red'),
   'member.account_deleted': defineAction('account-off-outline', 'red'),
   'team.created': defineAction('account-group-outline', 'lime', describeTeam),
   'team.updated': defineAction('pencil-outline', 'lime', describeTeam),
   'team.deleted': defineAction('trash-can-outline', 'red', describeTeam),
-  'team.members_added': defineAction('account-multiple-plus-outline', 'lime', describeTeamMembers),
-  'team.members_removed': defineAction('account-multiple-minus-outline', 'lime', describeTeamMembers),
+  'team.members_added': defineAction(
+    'account-multiple-plus-outline',
+    'lime',
+    describeTeamMembers,
+  ),
+  'team.members_removed': defineAction(
+    'account-multiple-minus-outline',
+    'lime',
+    describeTeamMembers,
+  ),
 };

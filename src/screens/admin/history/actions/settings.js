@@ -1,24 +1,36 @@
-const describeAction = ({entry, t}) => ({text: t(`admin.history.actions.${entry.action}`)});
+const describeAction = ({entry, t}) => ({
+  text: t(`admin.history.actions.${entry.action}`),
+});
 
-const describeRename = input => ({...describeAction(input), change: input.entry.details});
+const describeRename = input => ({
+  ...describeAction(input),
+  change: input.entry.details,
+});
 
 const describeRetention = input => {
   const {previousValue, value} = input.entry.details;
   const formatDays = count => input.t('admin.retention.days', {count});
   return {
     ...describeAction(input),
-    change: {previousValue: formatDays(previousValue), value: formatDays(value)},
+    change: {
+      previousValue: formatDays(previousValue),
+      value: formatDays(value),
+    },
   };
 };
 
 const describeDisconnection = input => ({
   ...describeAction(input),
-  detail: input.t(`admin.history.disconnectReasons.${input.entry.details.disconnectReason}`),
+  detail: input.t(
+    `admin.history.disconnectReasons.${input.entry.details.disconnectReason}`,
+  ),
 });
 
 // A renewal or an expiry comes from the store, and has no actor.
 const describePlan = ({entry, t}) => ({
-  text: t(`admin.history.actions.${entry.action}`, {context: entry.actorId ? 'actor' : undefined}),
+  text: t(`admin.history.actions.${entry.action}`, {
+    context: entry.actorId ? 'actor' : undefined,
+  }),
 });
 
 const defineAction = (icon, tone, describeEntry = describeAction) => ({
@@ -31,11 +43,23 @@ const defineAction = (icon, tone, describeEntry = describeAction) => ({
 export const SETTINGS_HISTORY_ACTIONS = {
   'org.created': defineAction('party-popper', 'primary'),
   'org.renamed': defineAction('pencil-outline', 'yellow', describeRename),
-  'org.retention_changed': defineAction('cog-outline', 'yellow', describeRetention),
+  'org.retention_changed': defineAction(
+    'cog-outline',
+    'yellow',
+    describeRetention,
+  ),
   'org.paused': defineAction('pause-circle-outline', 'yellow'),
   'org.resumed': defineAction('play-circle-outline', 'teal'),
-  'org.disconnected': defineAction('cloud-off-outline', 'red', describeDisconnection),
+  'org.disconnected': defineAction(
+    'cloud-off-outline',
+    'red',
+    describeDisconnection,
+  ),
   'org.reconnected': defineAction('cloud-check-outline', 'teal'),
-  'plan.upgraded': defineAction('star-four-points-outline', 'primary', describePlan),
+  'plan.upgraded': defineAction(
+    'star-four-points-outline',
+    'primary',
+    describePlan,
+  ),
   'plan.expired': defineAction('star-off-outline', 'yellow', describePlan),
 };

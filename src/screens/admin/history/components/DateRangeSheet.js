@@ -12,14 +12,17 @@ const INITIAL_DAY_COUNT = 7;
 const DateRangeSheet = ({isVisible, onSubmit, onDismiss}) => {
   const {t} = useTranslation();
   const {getServerTimeMs} = useClient();
-  const [range, setRange] = useState(() => buildRecentDateRange(INITIAL_DAY_COUNT, getServerTimeMs()));
+  const [range, setRange] = useState(() =>
+    buildRecentDateRange(INITIAL_DAY_COUNT, getServerTimeMs()),
+  );
   const isReversed = range.lastDate < range.firstDate;
 
   const getFieldProps = name => ({
     mode: 'date',
     label: t(`admin.history.${name}`),
     value: DateTime.fromISO(range[name]).toJSDate(),
-    onChange: date => setRange({...range, [name]: DateTime.fromJSDate(date).toISODate()}),
+    onChange: date =>
+      setRange({...range, [name]: DateTime.fromJSDate(date).toISODate()}),
   });
 
   const submitRange = () => {
@@ -28,13 +31,20 @@ const DateRangeSheet = ({isVisible, onSubmit, onDismiss}) => {
   };
 
   return (
-    <Sheet isVisible={isVisible} title={t('admin.history.chooseDates')} onDismiss={onDismiss}>
+    <Sheet
+      isVisible={isVisible}
+      title={t('admin.history.chooseDates')}
+      onDismiss={onDismiss}>
       <DateTimeField {...getFieldProps('firstDate')} />
       <DateTimeField
         {...getFieldProps('lastDate')}
         error={isReversed && t('admin.history.reversedDates')}
       />
-      <Button label={t('admin.history.showChanges')} isDisabled={isReversed} onPress={submitRange} />
+      <Button
+        label={t('admin.history.showChanges')}
+        isDisabled={isReversed}
+        onPress={submitRange}
+      />
     </Sheet>
   );
 };

@@ -40,7 +40,12 @@ const FilterChip = ({placeholder, value, onOpen, onClear}) => {
       onPress={onClear}
     />
   ) : (
-    <Chip label={placeholder} aria-label={placeholder} trailingIcon="chevron-down" onPress={onOpen} />
+    <Chip
+      label={placeholder}
+      aria-label={placeholder}
+      trailingIcon="chevron-down"
+      onPress={onOpen}
+    />
   );
 };
 
@@ -52,7 +57,8 @@ const HistoryFilters = ({filters: {dateRange, userId, category}, onChange}) => {
   const getMemberName = useMemberNames();
   const [isChoosingDates, setIsChoosingDates] = useState(false);
 
-  const setDateRange = (range, label) => onChange({dateRange: {...range, label}});
+  const setDateRange = (range, label) =>
+    onChange({dateRange: {...range, label}});
 
   const openDateMenu = () =>
     showActionSheet({
@@ -63,7 +69,11 @@ const HistoryFilters = ({filters: {dateRange, userId, category}, onChange}) => {
           return {
             icon: 'calendar-blank-outline',
             label,
-            onPress: () => setDateRange(buildRecentDateRange(count, getServerTimeMs()), label),
+            onPress: () =>
+              setDateRange(
+                buildRecentDateRange(count, getServerTimeMs()),
+                label,
+              ),
           };
         }),
         {
@@ -121,7 +131,11 @@ const HistoryFilters = ({filters: {dateRange, userId, category}, onChange}) => {
 
 const styles = StyleSheet.create({
   scroller: {flexGrow: 0, flexShrink: 0},
-  chips: {gap: SPACING.sm, paddingHorizontal: GUTTER, paddingVertical: SPACING.sm},
+  chips: {
+    gap: SPACING.sm,
+    paddingHorizontal: GUTTER,
+    paddingVertical: SPACING.sm,
+  },
 });
 
 export default HistoryFilters;

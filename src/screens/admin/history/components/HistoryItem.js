@@ -17,7 +17,9 @@ const formatDay = (t, time) => {
   if (day.hasSame(now, 'day')) {
     return t('common.time.today');
   }
-  return day.hasSame(now.minus({days: 1}), 'day') ? t('common.time.yesterday') : formatDate(time);
+  return day.hasSame(now.minus({days: 1}), 'day')
+    ? t('common.time.yesterday')
+    : formatDate(time);
 };
 
 const RecordHistoryRow = props => {
@@ -37,11 +39,14 @@ const RecordHistoryRow = props => {
 const HistoryItem = ({entry, isFirstOfDay, isLastOfDay}) => {
   const {t} = useTranslation();
   const action = getHistoryAction(entry.action);
-  const Row = action.recordType && entry.targetRef ? RecordHistoryRow : HistoryRow;
+  const Row =
+    action.recordType && entry.targetRef ? RecordHistoryRow : HistoryRow;
 
   return (
     <>
-      {isFirstOfDay && <SectionHeader title={formatDay(t, entry.at)} style={styles.heading} />}
+      {isFirstOfDay && (
+        <SectionHeader title={formatDay(t, entry.at)} style={styles.heading} />
+      )}
       <Row entry={entry} action={action} hasConnector={!isLastOfDay} />
     </>
   );

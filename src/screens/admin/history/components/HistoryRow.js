@@ -16,8 +16,17 @@ const HistoryRow = ({entry, action, record, hasConnector}) => {
   const styles = useThemedStyles(createStyles);
   const org = useOrg();
   const getMemberName = useMemberNames();
-  const {text, detail, change, route} = action.describeEntry({entry, record, org, t, getMemberName});
-  const actorName = entry.actorId === org.userId ? t('common.you') : getMemberName(entry.actorId);
+  const {text, detail, change, route} = action.describeEntry({
+    entry,
+    record,
+    org,
+    t,
+    getMemberName,
+  });
+  const actorName =
+    entry.actorId === org.userId
+      ? t('common.you')
+      : getMemberName(entry.actorId);
 
   const content = (
     <>
@@ -40,7 +49,10 @@ const HistoryRow = ({entry, action, record, hasConnector}) => {
             variant="bodySmall"
             color="onSurfaceVariant"
             aria-label={t('admin.history.change', change)}>
-            <Text variant="bodySmall" color="onSurfaceVariant" style={styles.previousValue}>
+            <Text
+              variant="bodySmall"
+              color="onSurfaceVariant"
+              style={styles.previousValue}>
               {change.previousValue}
             </Text>
             {' → '}

@@ -20,7 +20,12 @@ const RetentionBar = () => {
       <Text variant="bodySmall" color="onSurfaceVariant" style={styles.label}>
         {t('admin.retention.summary', {count})}
       </Text>
-      <Button isCompact variant="text" label={t('admin.retention.change')} onPress={openRetentionPicker} />
+      <Button
+        isCompact
+        variant="text"
+        label={t('admin.retention.change')}
+        onPress={openRetentionPicker}
+      />
     </View>
   );
 };

@@ -19,7 +19,8 @@ const MembersListHeader = ({invitesRequest, memberCount}) => {
   const {invites} = useOrg();
   const {response: openInvites, errorCode, repeatRequest} = invitesRequest;
 
-  const openInvite = invite => navigation.navigate('Invite', {inviteId: invite.id});
+  const openInvite = invite =>
+    navigation.navigate('Invite', {inviteId: invite.id});
   const [createInvite, isCreating] = useAsyncAction(async () =>
     openInvite(await invites.createInvite()),
   );
@@ -63,7 +64,11 @@ const MembersListHeader = ({invitesRequest, memberCount}) => {
           onPress={createInvite}
         />
       </ListGroup>
-      <Text role="heading" variant="labelMedium" color="onSurfaceVariant" style={styles.heading}>
+      <Text
+        role="heading"
+        variant="labelMedium"
+        color="onSurfaceVariant"
+        style={styles.heading}>
         {t('common.memberCount', {count: memberCount})}
       </Text>
     </>
@@ -78,7 +83,11 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingHorizontal: 14,
   },
-  heading: {marginTop: SPACING.lg, marginBottom: SPACING.sm, marginLeft: SPACING.xs},
+  heading: {
+    marginTop: SPACING.lg,
+    marginBottom: SPACING.sm,
+    marginLeft: SPACING.xs,
+  },
 });
 
 export default MembersListHeader;

@@ -22,7 +22,9 @@ const OptionGrid = ({label, options, value, onChange}) => (
           aria-checked={option.value === value}
           onPress={() => onChange(option.value)}
           style={[styles.option, {backgroundColor: option.backgroundColor}]}>
-          {option.icon && <Icon name={option.icon} size={24} color={option.iconColor} />}
+          {option.icon && (
+            <Icon name={option.icon} size={24} color={option.iconColor} />
+          )}
         </Touchable>
       ))}
     </View>

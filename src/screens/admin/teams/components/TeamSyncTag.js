@@ -9,7 +9,12 @@ const TAG_PROPS_BY_SYNC_STATE = {
 const TeamSyncTag = ({syncState}) => {
   const {t} = useTranslation();
 
-  return <Tag {...TAG_PROPS_BY_SYNC_STATE[syncState]} label={t(`common.sync.${syncState}`)} />;
+  return (
+    <Tag
+      {...TAG_PROPS_BY_SYNC_STATE[syncState]}
+      label={t(`common.sync.${syncState}`)}
+    />
+  );
 };
 
 export default TeamSyncTag;

@@ -1,0 +1,210 @@
+import {randomBytes} from 'node:crypto';
+import {eq, sql} from 'drizzle-orm';
+import {describe, expect, it} from 'vitest';
+import {users} from '../src/db/schema/accounts.js';
+import {deleteDueAccounts} from '../src/modules/me/deletionJob.js';
+import {removeMember, requestDeletion} from './support/adminRequests.js';
+import {buildOrgCreation, buildRecord} from './support/factories.js';
+import {
+  createRecord,
+  getSnapshot,
+  listRecords,
+  putRecord,
+  uploadMedia,
+} from './support/requests.js';
+import {assertSuccess, setUpServer} from './support/testServer.js';
+
+const {backend, createOrgFixture, createUser, grantDriveAccess} = setUpServer();
+
+const getUser = user => user.sendRequest('GET', '/me');
+
+const findUserRow = async user =>
+  (
+    await backend.context.db.select().from(users).where(eq(users.id, user.id))
+  )[0];
+
+const readRefreshToken = async user =>
+  backend.context.secrets.decryptText(
+    (await findUserRow(user)).encryptedRefreshToken,
+  );
+
+/** Requests deletion and backdates the request by `dayCount` days. */
+const requestAgedDeletion = async (user, {dayCount = 7, orgs} = {}) => {
+  assertSuccess(await requestDeletion(user, orgs));
+  await backend.context.db
+    .update(users)
+    .set({
+      deletionRequestedAt: sql`now() - make_interval(days => ${dayCount}, secs => 1)`,
+    })
+    .where(eq(users.id, user.id));
+};
+
+const deleteAccount = async (user, options) => {
+  await requestAgedDeletion(user, options);
+  await deleteDueAccounts(backend.context);
+};
+
+it('ends every session but the current one', async () => {
+  const firstPhone = await createUser();
+  const secondPhone = await createUser(firstPhone.email);
+
+  await secondPhone.sendRequest('DELETE', '/me/other-sessions');
+
+  expect((await getUser(firstPhone)).status).toBe(401);
+  expect((await getUser(secondPhone)).status).toBe(200);
+});
+
+describe('revoking drive access', () => {
+  it('revokes the grant at Google', async () => {
+    const {owner} = await createOrgFixture();
+    const refreshToken = await readRefreshToken(owner);
+
+    const response = await owner.sendRequest('DELETE', '/me/drive');
+
+    expect(response.body.hasDriveAccess).toBe(false);
+    expect(backend.google.grants.verifyToken(refreshToken)).toBeNull();
+  });
+
+  it("disconnects the user's organisation until the next grant", async () => {
+    const {org, owner, member} = await createOrgFixture();
+
+    await owner.sendRequest('DELETE', '/me/drive');
+    expect((await getSnapshot(member, org)).disconnectReason).toBe(
+      'access_revoked',
+    );
+
+    await grantDriveAccess(owner);
+    expect((await getSnapshot(member, org)).status).toBe('active');
+  });
+});
+
+describe('a deletion request', () => {
+  it('is not carried out before 7 days', async () => {
+    const user = await createUser();
+
+    await deleteAccount(user, {dayCount: 6});
+
+    expect((await getUser(user)).status).toBe(200);
+  });
+
+  it('can be cancelled before it is due', async () => {
+    const user = await createUser();
+    await requestAgedDeletion(user, {dayCount: 6});
+
+    expect(
+      (await user.sendRequest('DELETE', '/me/deletion')).body
+        .deletionRequestedAt,
+    ).toBeNull();
+  });
+
+  it('cannot be cancelled once it is due', async () => {
+    const user = await createUser();
+    await requestAgedDeletion(user);
+
+    expect((await user.sendRequest('DELETE', '/me/deletion')).body.code).toBe(
+      'account_deletion_started',
+    );
+  });
+
+  it('keeps its date when it is repeated', async () => {
+    const user = await createUser();
+    await requestAgedDeletion(user, {dayCount: 3});
+    const {deletionRequestedAt} = (await getUser(user)).body;
+
+    expect((await requestDeletion(user)).body).toMatchObject({
+      deletionRequestedAt,
+    });
+  });
+
+  it('is accepted from a member of a paused organisation', async () => {
+    const {member} = await createOrgFixture({isPaused: true});
+
+    expect((await requestDeletion(member)).status).toBe(200);
+  });
+
+  it('prevents the creation of an organisation', async () => {
+    const user = await createUser();
+    await requestDeletion(user);
+
+    expect(
+      (await user.sendRequest('POST', '/orgs', buildOrgCreation())).body.code,
+    ).toBe('account_deletion_pending');
+  });
+});
+
+describe('the deletion job', () => {
+  it('deletes the account and ends its sessions', async () => {
+    const {member} = await createOrgFixture();
+
+    await deleteAccount(member);
+
+    expect(await findUserRow(member)).toBeUndefined();
+    expect((await getUser(member)).status).toBe(401);
+  });
+
+  it("deletes the drive files of the member's profile, posts and media", async () => {
+    const {org, member} = await createOrgFixture();
+    const {mediaRef} = assertSuccess(
+      await uploadMedia(member, org, randomBytes(100)),
+    );
+    await createRecord(org, member, {mediaRefs: [mediaRef]});
+    await uploadMedia(member, org, randomBytes(100));
+
+    await deleteAccount(member);
+    await backend.context.fileCleaner.deleteDueFiles();
+
+    // The owner's profile remains.
+    expect(backend.google.fileStore.listFiles(org.driveFolderId)).toHaveLength(
+      1,
+    );
+  });
+
+  it('deletes posts in an organisation that the member has left', async () => {
+    const {org, owner, member} = await createOrgFixture();
+    await createRecord(org, member);
+    await removeMember(member, org, member);
+
+    await deleteAccount(member);
+
+    expect(
+      (await listRecords(owner, org, {type: 'post'})).body.records,
+    ).toEqual([]);
+  });
+
+  it('retires the key that the member held', async () => {
+    const {org, owner, member} = await createOrgFixture();
+
+    await deleteAccount(member);
+
+    expect((await putRecord(owner, buildRecord(org, owner))).body.code).toBe(
+      'stale_key',
+    );
+  });
+
+  it("deletes an owner's organisation and folder, then revokes the grant", async () => {
+    const {org, owner, member} = await createOrgFixture();
+    const refreshToken = await readRefreshToken(owner);
+
+    await deleteAccount(owner, {orgs: [org]});
+
+    expect((await member.sendRequest('GET', '/orgs')).body.orgs).toEqual([]);
+    expect(backend.google.fileStore.listFolders(owner.email)).toEqual([]);
+    expect(backend.google.grants.verifyToken(refreshToken)).toBeNull();
+  });
+
+  it('keeps the grant until a later run has deleted the folder', async () => {
+    const {org, owner} = await createOrgFixture();
+    backend.google.faults.setSwitches(owner.email, {
+      failures: Array(4).fill({status: 503, operation: 'delete'}),
+    });
+    await deleteAccount(owner, {orgs: [org]});
+    expect(
+      backend.google.grants.verifyToken(await readRefreshToken(owner)),
+    ).not.toBeNull();
+
+    await deleteDueAccounts(backend.context);
+
+    expect(backend.google.fileStore.listFolders(owner.email)).toEqual([]);
+    expect(await findUserRow(owner)).toBeUndefined();
+  });
+});
