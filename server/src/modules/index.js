@@ -5,6 +5,7 @@ import {archiveJob} from './archives/job.js';
 import {authRouter} from './auth/routes.js';
 import {billingModule} from './billing/index.js';
 import {chatModule} from './chat/index.js';
+import {eventsModule} from './events/index.js';
 import {gamesModule} from './games/index.js';
 import {healthRouter} from './health/routes.js';
 import {invitesRouter} from './invites/routes.js';
@@ -43,6 +44,7 @@ export const MODULES = [
   adminModule,
   billingModule,
   chatModule,
+  eventsModule,
   gamesModule,
 ];
 

@@ -2,6 +2,7 @@ import {createAccountApi} from './accountApi';
 import {createAdminApi} from './adminApi';
 import {createBillingApi} from './billingApi';
 import {createChatApi} from './chatApi';
+import {createEventsApi} from './eventsApi';
 import {createGamesApi} from './gamesApi';
 import {createInvitesApi} from './invitesApi';
 import {createOrgsApi} from './orgsApi';
@@ -12,6 +13,7 @@ export const createApi = httpClient => ({
   ...createAdminApi(httpClient),
   ...createBillingApi(httpClient),
   ...createChatApi(httpClient),
+  ...createEventsApi(httpClient),
   ...createGamesApi(httpClient),
   ...createInvitesApi(httpClient),
   ...createOrgsApi(httpClient),

@@ -1,0 +1,262 @@
+import {readFile} from 'node:fs/promises';
+import {
+  commitActivities,
+  commitEvent,
+  commitGalleryPhotos,
+} from '../test/support/eventActions';
+import {
+  addGalleryFiles,
+  dragActivity,
+  getEventButton,
+  openEvent,
+  selectMenuAction,
+} from './support/eventFlows';
+import {expect, test} from './support/fixtures';
+import {confirmDialog, getButton, openTab, pickDateTime} from './support/flows';
+
+const startEventForm = async (page, title) => {
+  await getButton(page, 'New event').click();
+  await page.getByLabel('Event name').fill(title);
+};
+
+const listActivityTitles = async page =>
+  (await page.getByRole('listitem').allInnerTexts()).map(
+    text => text.split('\n')[0],
+  );
+
+test('a fourth upcoming event on the free plan meets the Upgrade prompt', async ({
+  createOrgPhones,
+  openAs,
+}) => {
+  const [owner] = await createOrgPhones('Ada Quill');
+  await commitEvent(owner, 'Picnic');
+  await commitEvent(owner, 'Quiz night');
+  const page = await openAs(owner.account);
+  await openTab(page, 'Events');
+  await startEventForm(page, 'Bowling');
+
+  await commitEvent(owner, 'Fun run');
+
+  await expect(getButton(page, /^Upgrade/)).toBeVisible();
+  await expect(getButton(page, 'Create event')).toBeHidden();
+  await expect(page.getByLabel('Event name')).toHaveValue('Bowling');
+
+  await getButton(page, 'Close').click();
+  await confirmDialog(page, 'Discard');
+
+  await expect(page.getByText('3 of 3 on Free')).toBeVisible();
+  await expect(getButton(page, /^Upgrade/)).toBeVisible();
+  await expect(getButton(page, 'New event')).toBeHidden();
+});
+
+test('a member at the limit is told to ask an admin, until an event is cancelled', async ({
+  createOrgPhones,
+  openAs,
+}) => {
+  const [, member] = await createOrgPhones('Ada Quill', 'Ben Marsh');
+  for (const title of ['Picnic', 'Quiz night', 'Fun run']) {
+    await commitEvent(member, title);
+  }
+  const page = await openAs(member.account);
+  await openTab(page, 'Events');
+  await expect(page.getByTestId('upgrade-prompt')).toContainText(
+    /ask an admin/i,
+  );
+
+  await getEventButton(page, 'Picnic').click();
+  await selectMenuAction(page, 'Cancel event');
+  await confirmDialog(page, 'Cancel event');
+  await getButton(page, 'Back').click();
+
+  await expect(page.getByText('Cancelled', {exact: true})).toBeVisible();
+  await expect(getButton(page, 'New event')).toBeVisible();
+});
+
+test('a member creates, edits, exports and deletes an event', async ({
+  createOrgPhones,
+  openAs,
+}) => {
+  const [owner, member] = await createOrgPhones('Ada Quill', 'Ben Marsh');
+  const listLocations = () =>
+    owner.org.records.listRecords('event').map(event => event.data.location);
+  const page = await openAs(member.account);
+  await openTab(page, 'Events');
+
+  await startEventForm(page, '  ');
+  await getButton(page, 'Create event').click();
+  await expect(page.getByText('Give your event a name.')).toBeVisible();
+
+  await page.getByLabel('Event name').fill('Pizza, games; swim 🎉');
+  await pickDateTime(page, 'Start date', '2036-06-20');
+  await pickDateTime(page, 'End time', '22:30');
+  await getButton(page, 'Create event').click();
+  await expect(
+    page.getByText('Friday 20 June 2036, 18:00–22:30'),
+  ).toBeVisible();
+
+  await selectMenuAction(page, 'Edit event');
+  await page.getByLabel('Place').fill('The Boathouse');
+  await getButton(page, 'Save changes').click();
+  await expect.poll(listLocations).toEqual(['The Boathouse']);
+
+  const download = page.waitForEvent('download');
+  await getButton(page, 'Add to calendar').click();
+  const calendarText = await readFile(await (await download).path(), 'utf8');
+  expect(calendarText.split('\r\n')).toEqual(
+    expect.arrayContaining([
+      'DTSTART:20360620T170000Z',
+      'DTEND:20360620T213000Z',
+      'SUMMARY:Pizza\\, games\\; swim 🎉',
+      'LOCATION:The Boathouse',
+    ]),
+  );
+
+  await selectMenuAction(page, 'Delete event');
+  await confirmDialog(page, 'Delete event');
+  await expect(page.getByText('Nothing planned yet')).toBeVisible();
+  await expect.poll(listLocations).toEqual([]);
+});
+
+test('an event that started five minutes ago is at the top, marked as on now', async ({
+  createOrgPhones,
+  openAs,
+}) => {
+  const [owner] = await createOrgPhones('Ada Quill');
+  await commitEvent(owner, 'Later party');
+  await commitEvent(owner, 'Current party', {startsIn: {minutes: -5}});
+  await commitEvent(owner, 'Earlier party', {startsIn: {days: -40}});
+  const page = await openAs(owner.account);
+
+  await openTab(page, 'Events');
+
+  await expect(getEventButton(page, /^\w+ party$/)).toHaveText([
+    /On now.*Current party/,
+    /Later party/,
+    /Earlier party/,
+  ]);
+});
+
+test('a member replies, changes the reply and finds it in the guest list', async ({
+  createOrgPhones,
+  openAs,
+}) => {
+  const [owner, member] = await createOrgPhones('Ada Quill', 'Ben Marsh');
+  await commitEvent(owner, 'Picnic');
+  await commitEvent(owner, 'Quiz night', {startsIn: {days: 9}});
+  const page = await openAs(member.account);
+  await openTab(page, 'Events');
+
+  await getButton(page, 'RSVP to Quiz night').click();
+  await getButton(page.getByRole('dialog'), 'Going').click();
+  await getEventButton(page, 'Quiz night').click();
+  await expect(page.getByRole('radio', {name: 'Going · 2'})).toBeChecked();
+
+  await page.getByRole('radio', {name: 'Maybe · 0'}).click();
+  await getButton(page, 'Guest list').click();
+  await page.getByRole('radio', {name: 'Maybe · 1', checked: false}).click();
+  await expect(getButton(page, 'Ben Marsh')).toBeVisible();
+});
+
+test('the organiser reorders activities by dragging and from the menu', async ({
+  createOrgPhones,
+  openAs,
+}) => {
+  const [owner] = await createOrgPhones('Ada Quill');
+  const event = await commitEvent(owner, 'Picnic');
+  await commitActivities(owner, event, ['Flags', 'Songs', 'Films']);
+  const page = await openAs(owner.account);
+  await openEvent(page, 'Picnic');
+
+  await dragActivity(page, 'Flags', 60);
+  await page.mouse.up();
+  await expect
+    .poll(() => listActivityTitles(page))
+    .toEqual(['Songs', 'Flags', 'Films']);
+
+  await getButton(page, 'Move Films').press('Enter');
+  await getButton(page, 'Move up').click();
+  await expect
+    .poll(() => {
+      const {getRecord} = owner.org.records;
+      return getRecord(event.id).data.activityIds.map(
+        id => getRecord(id).data.title,
+      );
+    })
+    .toEqual(['Songs', 'Films', 'Flags']);
+});
+
+test('the Upgrade prompt replaces Add at five activities', async ({
+  createOrgPhones,
+  openAs,
+}) => {
+  const [owner] = await createOrgPhones('Ada Quill');
+  const event = await commitEvent(owner, 'Picnic');
+  await commitActivities(owner, event, ['One', 'Two', 'Three', 'Four']);
+  const page = await openAs(owner.account);
+  await openEvent(page, 'Picnic');
+  await getButton(page, 'Add an activity').waitFor();
+
+  await commitActivities(owner, event, ['Five']);
+
+  await expect(page.getByTestId('upgrade-prompt')).toBeVisible();
+  await expect(getButton(page, 'Add an activity')).toBeHidden();
+});
+
+test('a member adds photos offline, and can delete only their own', async ({
+  createOrgPhones,
+  openAs,
+}) => {
+  const [owner, member] = await createOrgPhones('Ada Quill', 'Ben Marsh');
+  const countItems = () => owner.org.records.listRecords('gallery_item').length;
+  await commitGalleryPhotos(owner, await commitEvent(owner, 'Picnic'), 1);
+  const page = await openAs(member.account);
+  await openEvent(page, 'Picnic');
+  await getButton(page, 'Open gallery').click();
+  await getButton(page, 'Photo by Ada Quill').waitFor();
+
+  await page.context().setOffline(true);
+  await addGalleryFiles(page, 'Add', [
+    'outdoors-puffin.jpg',
+    'pets-two-dogs.jpg',
+  ]);
+  await expect(
+    page.getByText('2 to add when you’re back online'),
+  ).toBeVisible();
+  await page.context().setOffline(false);
+  await expect.poll(countItems).toBe(3);
+
+  await getButton(page, 'Photo by Ben Marsh').last().click();
+  await selectMenuAction(page, 'Delete');
+  await confirmDialog(page, 'Delete');
+  await expect.poll(countItems).toBe(2);
+
+  await page.getByRole('heading', {name: 'Ada Quill'}).waitFor();
+  await getButton(page, 'More options').click();
+  await expect(page.getByRole('dialog').getByRole('button')).toHaveText([
+    /Report/,
+  ]);
+});
+
+test('the Events tab counts a past gallery without downloading it', async ({
+  createOrgPhones,
+  openAs,
+}) => {
+  const [owner] = await createOrgPhones('Ada Quill');
+  const event = await commitEvent(owner, 'Retreat', {startsIn: {days: -3}});
+  await commitGalleryPhotos(owner, event, 4);
+  const page = await openAs(owner.account);
+  const requestedLimits = [];
+  page.on('request', request => {
+    const {searchParams} = new URL(request.url());
+    if (searchParams.get('type') === 'gallery_item') {
+      requestedLimits.push(searchParams.get('limit'));
+    }
+  });
+
+  await openTab(page, 'Events');
+
+  await expect(getEventButton(page, 'Retreat')).toContainText(
+    '4 photos and videos',
+  );
+  expect(requestedLimits).toEqual(['1']);
+});

@@ -1,0 +1,3 @@
+import {eventsRouter} from './routes.js';
+
+export const eventsModule = {routers: [eventsRouter]};

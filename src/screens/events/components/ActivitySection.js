@@ -1,0 +1,94 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import PagingFooter from '../../../components/PagingFooter';
+import SectionHeader from '../../../components/SectionHeader';
+import Text from '../../../components/Text';
+import {FREE_ACTIVITY_LIMIT} from '../../../constants/limits';
+import {RADII, SPACING} from '../../../constants/theme';
+import {sortActivities} from '../../../domain/events/activityOrder';
+import {useCanWrite, useSnapshot} from '../../../hooks/useOrg';
+import {useRecordQuery} from '../../../hooks/useRecordQuery';
+import UpgradePrompt from '../../billing/components/UpgradePrompt';
+import ActivityList from './ActivityList';
+import {TEMPLATE_ICON_SIZE} from './ActivityRow';
+import EmptySection from './EmptySection';
+import {RowsSkeleton} from './EventSkeletons';
+
+const ActivitySection = ({event}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const isLimited = useSnapshot(snapshot => snapshot.plan === 'free');
+  const isEditable = useCanWrite() && !event.data.isCancelled;
+  const query = useRecordQuery(
+    {type: 'activity', parentId: event.id, includeChildren: false},
+    {loadsAllPages: true},
+  );
+  const activities = useMemo(
+    () => sortActivities(query.records, event.data.activityIds),
+    [event.data.activityIds, query.records],
+  );
+  const usedCount = activities.filter(
+    activity => activity.errorCode !== 'activity_limit_reached',
+  ).length;
+  const isAtLimit = isLimited && usedCount >= FREE_ACTIVITY_LIMIT;
+  const openBuilder = () =>
+    navigation.navigate('ActivityBuilder', {eventId: event.id});
+
+  const renderEmptyState = () => {
+    if (query.isLoading) {
+      return <RowsSkeleton size={TEMPLATE_ICON_SIZE} radius={RADII.control} />;
+    }
+    return query.errorCode ? (
+      <PagingFooter query={query} />
+    ) : (
+      <EmptySection
+        icon="gamepad-variant-outline"
+        tone="purple"
+        title={t('events.activities.emptyTitle')}
+        subtitle={isEditable && t('events.activities.emptyBody')}
+        onPress={isEditable ? openBuilder : undefined}
+      />
+    );
+  };
+
+  return (
+    <View style={styles.section}>
+      <SectionHeader
+        title={t('events.activities.title')}
+        action={
+          isEditable &&
+          !isAtLimit && {
+            icon: 'plus',
+            label: t('events.activities.add'),
+            'aria-label': t('events.activities.addLabel'),
+            onPress: openBuilder,
+          }
+        }>
+        {isLimited && usedCount > 0 && (
+          <Text variant="bodySmall" color="onSurfaceVariant">
+            {t('events.activities.quota', {
+              count: usedCount,
+              limit: FREE_ACTIVITY_LIMIT,
+            })}
+          </Text>
+        )}
+      </SectionHeader>
+      {activities.length > 0 ? (
+        <ActivityList
+          event={event}
+          activities={activities}
+          canHost={isEditable}
+        />
+      ) : (
+        renderEmptyState()
+      )}
+      {isEditable && isAtLimit && <UpgradePrompt limit="activities" />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({section: {gap: SPACING.md}});
+
+export default ActivitySection;

@@ -1,0 +1,44 @@
+import {useTranslation} from 'react-i18next';
+import Tag from '../../../components/Tag';
+
+const TAG_BY_STATUS = {
+  failed: {
+    labelKey: 'common.sync.failed',
+    icon: 'alert-circle-outline',
+    tone: 'error',
+  },
+  pending: {
+    labelKey: 'common.sync.pending',
+    icon: 'clock-outline',
+    tone: 'warning',
+  },
+  cancelled: {labelKey: 'events.cancelled', tone: 'error'},
+  yes: {labelKey: 'events.rsvp.yes', icon: 'check', tone: 'success'},
+  maybe: {labelKey: 'events.rsvp.maybe', tone: 'info'},
+  no: {labelKey: 'events.rsvp.no', tone: 'neutral'},
+};
+
+/** The most urgent of an unsent write, a cancellation and the user's response, or undefined. */
+export const getEventStatus = (event, ownRsvp) =>
+  ['failed', 'pending'].find(
+    syncState =>
+      event.syncState === syncState || ownRsvp?.syncState === syncState,
+  ) ?? (event.data.isCancelled ? 'cancelled' : ownRsvp?.data.response);
+
+/** Renders nothing for a `status` that has no tag, such as `synced`. */
+const EventStatusTag = ({status, style}) => {
+  const {t} = useTranslation();
+  const tag = TAG_BY_STATUS[status];
+  return (
+    tag && (
+      <Tag
+        label={t(tag.labelKey)}
+        icon={tag.icon}
+        tone={tag.tone}
+        style={style}
+      />
+    )
+  );
+};
+
+export default EventStatusTag;

@@ -1,0 +1,53 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import IconButton from '../../../components/IconButton';
+import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useOrg} from '../../../hooks/useOrg';
+import {useOverlays} from '../../../hooks/useOverlays';
+import {useCanManage} from '../hooks/useCanManage';
+
+const GalleryItemMenu = ({item}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {records, userId} = useOrg();
+  const {confirmAction, showActionSheet} = useOverlays();
+  const canDelete = useCanManage(item);
+
+  const [deleteItem] = useAsyncAction(async () => {
+    const isConfirmed = await confirmAction({
+      title: t(`events.gallery.deleteTitle.${item.data.media.kind}`),
+      body: t('events.gallery.deleteBody'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await records.deleteRecord(item.id);
+    }
+  });
+
+  const actions = [
+    item.authorId !== userId && {
+      icon: 'flag-outline',
+      label: t('events.gallery.report'),
+      onPress: () => navigation.navigate('ReportContent', {recordId: item.id}),
+    },
+    canDelete && {
+      icon: 'trash-can-outline',
+      label: t('common.delete'),
+      isDestructive: true,
+      onPress: deleteItem,
+    },
+  ];
+
+  return (
+    actions.some(Boolean) && (
+      <IconButton
+        icon="dots-horizontal"
+        label={t('common.moreOptions')}
+        onPress={() => showActionSheet({actions})}
+      />
+    )
+  );
+};
+
+export default GalleryItemMenu;
