@@ -4,6 +4,8 @@ import sharp from 'sharp';
 import WebSocket from 'ws';
 import {createStore} from 'zustand/vanilla';
 import {AUTH_REDIRECT_URI} from '../../src/config/links';
+import {createFakeBilling} from '../../test/billing.fake';
+import {createFakePushGateway} from '../push.fake';
 import {EMPTY_RECOVERY_KEY_BACKUP} from '../recoveryKeyBackup.fake';
 import {createNodeFiles} from './files';
 import {createMemoryStorage} from './memoryStorage';
@@ -54,10 +56,12 @@ const createDeviceSignal = () => {
 export const createNodeAdapters = ({account, directory}) => ({
   appState: createDeviceSignal(),
   authBrowser: createAuthBrowser(account),
+  billing: createFakeBilling(),
   files: createNodeFiles(directory),
   imageProcessor: createImageProcessor(directory),
   keychain: createMemoryStorage(),
   network: createDeviceSignal(),
+  pushGateway: createFakePushGateway(),
   recoveryKeyBackup: EMPTY_RECOVERY_KEY_BACKUP,
   scrypt: promisify(scrypt),
   storage: createMemoryStorage(),

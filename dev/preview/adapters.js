@@ -39,6 +39,7 @@ const sharing = {
 
 /** Each `deviceName` has its own storage, keychain and files. */
 export const createBrowserAdapters = deviceName => ({
+  appearance: {setAppearance: () => {}},
   appState,
   authBrowser,
   clipboard,

@@ -2,6 +2,7 @@ import {loadAsync} from 'expo-font';
 import {TextInput} from 'react-native';
 import {FONT_FAMILIES} from '../../src/constants/theme';
 import {registerApp} from '../../src/registerApp';
+import HouseAd from '../../src/screens/billing/components/HouseAd';
 import {EMPTY_RECOVERY_KEY_BACKUP} from '../recoveryKeyBackup.fake';
 import {createStandIns} from '../standIns';
 import {API_URL, GOOGLE_URL} from '../urls';
@@ -27,6 +28,7 @@ const adapters = {
   ...(query.get('keyBackup') === 'off' && {
     recoveryKeyBackup: EMPTY_RECOVERY_KEY_BACKUP,
   }),
+  ...(query.get('ads') === 'house' && {AdSlot: HouseAd}),
 };
 
 loadAsync(FONTS).then(() =>

@@ -1,6 +1,8 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {appearance} from './appearance';
 import {appState} from './appState';
 import {authBrowser} from './authBrowser';
+import {billing} from './billing';
 import {clipboard} from './clipboard';
 import DateTimePicker from './DateTimePicker';
 import {files} from './files';
@@ -13,13 +15,16 @@ import {gameAdapters} from './gameAdapters';
 import {videoAdapters} from './videoAdapters';
 import {mediaPicker} from './mediaPicker';
 import {createNetwork} from './network';
+import {pushGateway} from './pushGateway';
 import {deriveScryptKey} from './scrypt';
 import {sharing} from './sharing';
 import {splashScreen} from './splashScreen';
 
 export const createNativeAdapters = apiUrl => ({
+  appearance,
   appState,
   authBrowser,
+  billing,
   clipboard,
   DateTimePicker,
   files,
@@ -30,6 +35,7 @@ export const createNativeAdapters = apiUrl => ({
   locale,
   mediaPicker,
   network: createNetwork(apiUrl),
+  pushGateway,
   recoveryKeyBackup,
   scrypt: deriveScryptKey,
   sharing,

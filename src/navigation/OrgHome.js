@@ -5,6 +5,7 @@ import InviteNeededScreen from '../screens/orgStatus/InviteNeededScreen';
 import StorageUnavailableScreen from '../screens/orgStatus/StorageUnavailableScreen';
 import TabBar from './TabBar';
 import {TABS} from './tabs';
+import {useVisitReporting} from './useVisitReporting';
 
 const Tab = createBottomTabNavigator();
 
@@ -21,6 +22,7 @@ const OrgHome = () => {
     snapshot => snapshot.status === 'disconnected',
   );
   const needsInvite = useSnapshot(snapshot => snapshot.needsInvite);
+  useVisitReporting();
 
   if (isDisconnected) {
     return <StorageUnavailableScreen />;

@@ -6,9 +6,12 @@ import {createMediaCache} from '../services/media/mediaCache';
 import {createHeartbeat} from '../services/realtime/heartbeat';
 import {createRealtimeConnection} from '../services/realtime/realtimeConnection';
 import {createEncryptedStorage} from '../services/storage/encryptedStorage';
+import {createBillingStore} from './billing/billingStore';
 import {createConnectionStore} from './connectionStore';
 import {createIdentityStore} from './identityStore';
+import {subscribeToPushGateway} from './notifications/pushSubscription';
 import {createOrgListStore} from './orgListStore';
+import {createPreferenceStore} from './preferenceStore';
 import {createSessionStore} from './sessionStore';
 
 /** Everything below the screens. It runs wherever `adapters` do: on a phone, in the preview and in Node. */
@@ -41,6 +44,8 @@ export const createClient = ({apiUrl, adapters}) => {
   client.session = createSessionStore(client);
   client.identity = createIdentityStore(client);
   client.orgList = createOrgListStore(client);
+  client.preferences = createPreferenceStore(client);
+  client.billing = createBillingStore(client);
 
   realtime.subscribe('open', () => {
     runInBackground(client.session.refreshUser());
@@ -56,15 +61,20 @@ export const createClient = ({apiUrl, adapters}) => {
     }
   });
 
-  let stopObservingDevice;
-  client.start = () => {
-    stopObservingDevice ??= client.connection.observeDevice();
+  let subscriptions;
+  client.start = async () => {
+    subscriptions ??= [
+      client.connection.observeDevice(),
+      client.billing.observePurchases(),
+      subscribeToPushGateway(client),
+    ];
     runInBackground(client.fileExport.clearExports());
-    return client.session.restoreSession();
+    await client.preferences.load();
+    await client.session.restoreSession();
   };
   client.stop = () => {
-    stopObservingDevice?.();
-    stopObservingDevice = undefined;
+    subscriptions?.forEach(unsubscribe => unsubscribe());
+    subscriptions = undefined;
     client.orgList.closeActiveOrg();
     realtime.stop();
   };

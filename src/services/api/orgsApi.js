@@ -12,6 +12,8 @@ export const createOrgsApi = httpClient => ({
   /** @returns {Promise<Schemas['OrgSnapshot']>} */
   getSnapshot: orgId => httpClient.get(`/orgs/${orgId}`).then(getResponseBody),
 
+  saveVisit: orgId => httpClient.post(`/orgs/${orgId}/visits`),
+
   checkStorage: orgId => httpClient.post(`/orgs/${orgId}/storage-check`),
 
   /** @returns {Promise<Schemas['KeyHolders']>} */

@@ -1,5 +1,4 @@
 import {createAdminStore} from '../admin/adminStore';
-import {createBillingStore} from '../billing/billingStore';
 import {createChatStore} from '../chat/chatStore';
 import {createEventStore} from '../events/eventStore';
 import {createFeedStore} from '../feed/feedStore';
@@ -23,7 +22,6 @@ export const ORG_FEATURES = {
   invites: createInviteStore,
   feed: createFeedStore,
   admin: createAdminStore,
-  billing: createBillingStore,
   chat: createChatStore,
   reports: createReportStore,
   events: createEventStore,
