@@ -1,6 +1,5 @@
 import {ACTIVITIES_SCREENS} from '../screens/activities/screens';
 import {ADMIN_SCREENS} from '../screens/admin/screens';
-import {BILLING_SCREENS} from '../screens/billing/screens';
 import {CHAT_SCREENS} from '../screens/chat/screens';
 import {EVENTS_SCREENS} from '../screens/events/screens';
 import {FEED_SCREENS} from '../screens/feed/screens';
@@ -50,7 +49,6 @@ export const SCREENS_BY_STAGE = {
     ...SIGNED_IN_SCREENS,
     ...ACTIVITIES_SCREENS,
     ...ADMIN_SCREENS,
-    ...BILLING_SCREENS,
     ...CHAT_SCREENS,
     ...EVENTS_SCREENS,
     ...GAMES_SCREENS,

@@ -1,1 +1,3 @@
-export const NOTIFICATIONS_SCREENS = {};
+import InboxScreen from './InboxScreen';
+
+export const NOTIFICATIONS_SCREENS = {Inbox: {component: InboxScreen}};

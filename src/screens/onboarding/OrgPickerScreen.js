@@ -1,5 +1,5 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useCallback} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import Button from '../../components/Button';
@@ -14,8 +14,8 @@ import {getFirstName} from '../../domain/names';
 import {canCreateOrg} from '../../domain/orgLimits';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useClient, useUser} from '../../hooks/useClient';
-import {useOverlays} from '../../hooks/useOverlays';
 import {runInBackground} from '../../services/concurrency';
+import OrgLimitSheet from './components/OrgLimitSheet';
 import OrgList from './components/OrgList';
 import OrgPickerHeader from './components/OrgPickerHeader';
 
@@ -30,9 +30,9 @@ const getDayPeriod = () => {
 const OrgPickerScreen = ({navigation}) => {
   const {t} = useTranslation();
   const {orgList} = useClient();
-  const {confirmAction} = useOverlays();
   const user = useUser();
   const {orgs, errorCode, activeOrg} = useStore(orgList.store);
+  const [isLimitVisible, setIsLimitVisible] = useState(false);
 
   useFocusEffect(
     useCallback(() => runInBackground(orgList.refreshOrgs()), [orgList]),
@@ -42,16 +42,10 @@ const OrgPickerScreen = ({navigation}) => {
   const [openOrg] = useAsyncAction(orgId =>
     orgId === activeOrg?.orgId ? navigation.popToTop() : orgList.openOrg(orgId),
   );
-  const [startCreation] = useAsyncAction(() =>
+  const startCreation = () =>
     canCreateOrg(orgs ?? [], user.id)
       ? navigation.navigate('CreateOrg')
-      : confirmAction({
-          title: t('onboarding.picker.limitTitle'),
-          body: t('errors.org_limit_reached'),
-          confirmLabel: t('onboarding.picker.limitAction'),
-          cancelLabel: null,
-        }),
-  );
+      : setIsLimitVisible(true);
 
   const renderOrgs = () => {
     if (orgs?.length > 0) {
@@ -123,6 +117,11 @@ const OrgPickerScreen = ({navigation}) => {
         )}
       />
       {renderOrgs()}
+      <OrgLimitSheet
+        orgs={orgs ?? []}
+        isVisible={isLimitVisible}
+        onDismiss={() => setIsLimitVisible(false)}
+      />
     </Screen>
   );
 };

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {ThemeProvider} from 'react-native-paper';
 import {useStore} from 'zustand';
 import Button from '../../components/Button';
@@ -15,7 +15,11 @@ import {BRAND_COLORS, DARK_THEME, SPACING} from '../../constants/theme';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useClient} from '../../hooks/useClient';
 import {useOverlays} from '../../hooks/useOverlays';
+import SmallPrint from '../legal/components/SmallPrint';
 import WelcomeArtwork from './components/WelcomeArtwork';
+
+// Below this width, the large headline would wrap onto a third line.
+const MIN_WIDTH_FOR_LARGE_HEADLINE = 360;
 
 const FEATURES = [
   {name: 'private', icon: 'lock-outline', tone: 'primary'},
@@ -26,6 +30,7 @@ const FEATURES = [
 /** Dark in both themes, like its artwork. */
 const WelcomeScreen = () => {
   const {t} = useTranslation();
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_LARGE_HEADLINE;
   const {session} = useClient();
   const {showError} = useOverlays();
   const hasExpired = useStore(session.store, state => state.hasExpired);
@@ -58,7 +63,9 @@ const WelcomeScreen = () => {
               isDisabled={!ageConfirmed}
               isLoading={isSigningIn}
               onPress={signIn}
+              style={styles.signInButton}
             />
+            <SmallPrint text={t('onboarding.welcome.agreement')} />
           </View>
         }>
         <WelcomeArtwork />
@@ -66,7 +73,9 @@ const WelcomeScreen = () => {
           <Text variant="titleLarge" color="primary">
             {t('common.appName')}
           </Text>
-          <Text role="heading" variant="displaySmall">
+          <Text
+            role="heading"
+            variant={isNarrow ? 'headlineLarge' : 'displaySmall'}>
             {t('onboarding.welcome.headline')}
           </Text>
         </View>
@@ -100,6 +109,7 @@ const styles = StyleSheet.create({
     paddingBottom: 0,
   },
   titles: {gap: SPACING.xs},
+  signInButton: {marginBottom: SPACING.xs},
   features: {gap: SPACING.md},
   footer: {gap: SPACING.sm, paddingHorizontal: SPACING.sm},
 });

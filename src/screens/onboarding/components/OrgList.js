@@ -1,10 +1,14 @@
 import {useTranslation} from 'react-i18next';
+import CountBadge from '../../../components/CountBadge';
 import ListGroup from '../../../components/ListGroup';
 import ListRow from '../../../components/ListRow';
 import OrgAvatar from '../../../components/OrgAvatar';
+import Tag from '../../../components/Tag';
 import Touchable from '../../../components/Touchable';
 import OrgCard from './OrgCard';
 import OrgStatusTag from './OrgStatusTag';
+
+const MAX_SHOWN_COUNT = 99;
 
 /** The open organisation, or else the first, is the large card. */
 const OrgList = ({orgs, activeOrgId, onSelect}) => {
@@ -20,13 +24,31 @@ const OrgList = ({orgs, activeOrgId, onSelect}) => {
       .filter(Boolean)
       .join(' · ');
 
+  // The user has just come from the open organisation, so its count is out of date.
+  const newCount =
+    featuredOrg.id === activeOrgId ? 0 : featuredOrg.newRecordCount;
+
   return (
     <>
       <Touchable onPress={() => onSelect(featuredOrg.id)}>
         <OrgCard
           name={featuredOrg.name}
           subtitle={describeOrg(featuredOrg)}
-          trailing={<OrgStatusTag status={featuredOrg.status} />}
+          trailing={
+            <OrgStatusTag status={featuredOrg.status}>
+              {newCount > 0 && (
+                <Tag
+                  tone="brand"
+                  label={t(
+                    newCount > MAX_SHOWN_COUNT
+                      ? 'onboarding.picker.manyNew'
+                      : 'onboarding.picker.newCount',
+                    {count: Math.min(newCount, MAX_SHOWN_COUNT)},
+                  )}
+                />
+              )}
+            </OrgStatusTag>
+          }
         />
       </Touchable>
       {otherOrgs.length > 0 && (
@@ -37,7 +59,11 @@ const OrgList = ({orgs, activeOrgId, onSelect}) => {
               leading={<OrgAvatar name={org.name} size={44} />}
               title={org.name}
               subtitle={describeOrg(org)}
-              trailing={<OrgStatusTag status={org.status} />}
+              trailing={
+                <OrgStatusTag status={org.status}>
+                  <CountBadge count={org.newRecordCount} />
+                </OrgStatusTag>
+              }
               onPress={() => onSelect(org.id)}
             />
           ))}

@@ -6,12 +6,13 @@ const TAG_BY_STATUS = {
   disconnected: {tone: 'error', icon: 'cloud-off-outline'},
 };
 
-const OrgStatusTag = ({status}) => {
+/** An active organisation has no tag, and shows `children` instead. */
+const OrgStatusTag = ({status, children}) => {
   const {t} = useTranslation();
-  return (
-    status in TAG_BY_STATUS && (
-      <Tag {...TAG_BY_STATUS[status]} label={t(`common.org.${status}`)} />
-    )
+  return status in TAG_BY_STATUS ? (
+    <Tag {...TAG_BY_STATUS[status]} label={t(`common.org.${status}`)} />
+  ) : (
+    children
   );
 };
 

@@ -1,9 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import CountBadge from '../../../components/CountBadge';
+import FailedWriteNotice from '../../../components/FailedWriteNotice';
 import ListGroup from '../../../components/ListGroup';
 import ListRow from '../../../components/ListRow';
+import OrgStatusBanner from '../../../components/OrgStatusBanner';
+import Tag from '../../../components/Tag';
+import {RADII, SPACING} from '../../../constants/theme';
 import {useMember} from '../../../hooks/useMembers';
-import {useIsAdmin, useOrg} from '../../../hooks/useOrg';
+import {useIsAdmin, useOrg, useSnapshot} from '../../../hooks/useOrg';
+import {useOpenReportCount} from '../../reports/useOpenReportCount';
+import {useOwnProfile} from '../useOwnProfile';
+import EditProfileButton from './EditProfileButton';
 import ProfileCover from './ProfileCover';
 
 /** The part of Profile that belongs to the open organisation. */
@@ -11,18 +20,41 @@ const MembershipSection = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const member = useMember(useOrg().userId);
+  const profile = useOwnProfile();
   const isAdmin = useIsAdmin();
+  const orgName = useSnapshot(snapshot => snapshot.name);
+  const openReportCount = useOpenReportCount();
 
   return (
-    <>
-      <ProfileCover member={member} />
+    <View style={styles.section}>
+      <ProfileCover
+        member={member}
+        caption={[...member.teamNames, member.email].join(' · ')}
+        action={<EditProfileButton />}
+      />
+      {profile?.syncState === 'pending' && (
+        <Tag
+          tone="warning"
+          icon="clock-outline"
+          label={t('profile.edit.pending')}
+          style={styles.pendingTag}
+        />
+      )}
+      {profile?.syncState === 'failed' && (
+        <FailedWriteNotice record={profile} />
+      )}
+      <View style={styles.statusBanner}>
+        <OrgStatusBanner />
+      </View>
       <ListGroup>
         {isAdmin && (
           <ListRow
             tone="primary"
-            icon="account-plus-outline"
-            title={t('onboarding.invite.open')}
-            onPress={() => navigation.navigate('Invite')}
+            icon="shield-account-outline"
+            title={t('profile.adminConsole')}
+            subtitle={orgName}
+            trailing={<CountBadge count={openReportCount} />}
+            onPress={() => navigation.navigate('AdminConsole')}
           />
         )}
         <ListRow
@@ -32,8 +64,14 @@ const MembershipSection = () => {
           onPress={() => navigation.navigate('OrgPicker')}
         />
       </ListGroup>
-    </>
+    </View>
   );
 };
+
+const styles = StyleSheet.create({
+  section: {gap: 6},
+  pendingTag: {alignSelf: 'flex-start', marginBottom: SPACING.xs},
+  statusBanner: {overflow: 'hidden', borderRadius: RADII.control},
+});
 
 export default MembershipSection;

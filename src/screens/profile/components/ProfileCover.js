@@ -1,60 +1,55 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Avatar from '../../../components/Avatar';
 import IconButton from '../../../components/IconButton';
-import Illustration from '../../../components/Illustration';
 import Tag from '../../../components/Tag';
 import Text from '../../../components/Text';
-import {GUTTER, SPACING} from '../../../constants/theme';
+import {SPACING} from '../../../constants/theme';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
+import CoverArtwork from './CoverArtwork';
 
 const AVATAR_SIZE = 92;
-const COVER_HEIGHT = 92;
 
-/** `member` is `{userId, name, email, role?, avatar?, teamNames?}`. */
-const ProfileCover = ({member, hasBackButton = false}) => {
+/** `member` is `{userId, name, role?, avatar?}`. `action` sits beside the avatar. */
+const ProfileCover = ({member, caption, action, hasBackButton = false}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
   const styles = useThemedStyles(createStyles);
 
   return (
-    <View>
-      <Illustration
-        name="cover-aurora"
-        width="auto"
-        height={COVER_HEIGHT + insets.top}
-        preserveAspectRatio="xMidYMin slice"
-        style={styles.cover}
-      />
+    <View style={styles.cover}>
+      <CoverArtwork />
       {hasBackButton && (
         <IconButton
           tone="overlay"
           icon="arrow-left"
+          size={40}
           label={t('common.back')}
-          onPress={navigation.goBack}
-          style={[styles.backButton, {top: insets.top + 2}]}
+          onPress={() => navigation.isFocused() && navigation.goBack()}
+          style={styles.backButton}
         />
       )}
-      <Avatar
-        userId={member.userId}
-        name={member.name}
-        photo={member.avatar}
-        size={AVATAR_SIZE}
-        style={styles.avatar}
-      />
+      <View style={styles.avatarRow}>
+        <Avatar
+          userId={member.userId}
+          name={member.name}
+          photo={member.avatar}
+          size={AVATAR_SIZE}
+          style={styles.avatar}
+        />
+        {action}
+      </View>
       <View style={styles.nameRow}>
         <Text role="heading" variant="headlineSmall" style={styles.name}>
           {member.name}
         </Text>
-        {member.role === 'admin' && (
+        {member.role === 'admin' && member.status === 'active' && (
           <Tag tone="primary" label={t('common.roles.admin')} />
         )}
       </View>
       <Text variant="bodySmall" color="onSurfaceVariant">
-        {[...(member.teamNames ?? []), member.email].join(' · ')}
+        {caption}
       </Text>
     </View>
   );
@@ -62,8 +57,13 @@ const ProfileCover = ({member, hasBackButton = false}) => {
 
 const createStyles = ({colors}) =>
   StyleSheet.create({
-    cover: {marginHorizontal: -GUTTER},
-    backButton: {position: 'absolute'},
+    cover: {marginBottom: SPACING.xs},
+    backButton: {position: 'absolute', top: SPACING.xs},
+    avatarRow: {
+      flexDirection: 'row',
+      alignItems: 'flex-end',
+      justifyContent: 'space-between',
+    },
     avatar: {
       marginTop: -42,
       marginLeft: -SPACING.xs,

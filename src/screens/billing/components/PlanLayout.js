@@ -1,0 +1,70 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useTheme} from 'react-native-paper';
+import AppBar from '../../../components/AppBar';
+import Button from '../../../components/Button';
+import GradientFill from '../../../components/GradientFill';
+import Illustration from '../../../components/Illustration';
+import PageTitle from '../../../components/PageTitle';
+import Screen from '../../../components/Screen';
+import {SPACING} from '../../../constants/theme';
+import PlanTable from './PlanTable';
+
+/** What every state of the Upgrade screen shares. Without `footer` it ends in Done. */
+const PlanLayout = ({org, action, footer, children}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {colors, teamColors, dark} = useTheme();
+  const topColor = dark
+    ? colors.gameBackgroundEnd
+    : teamColors.indigo.container;
+  const textKey = org?.plan === 'pro' ? 'billing.active' : 'billing.offer';
+
+  return (
+    <Screen
+      isScrollable
+      background={
+        <GradientFill
+          colors={[topColor, ...Array(3).fill(colors.background)]}
+        />
+      }
+      header={<AppBar isModal>{action}</AppBar>}
+      contentStyle={styles.content}>
+      <View style={styles.artwork}>
+        <Illustration name="upgrade" style={StyleSheet.absoluteFill} />
+      </View>
+      <View style={styles.title}>
+        <PageTitle
+          isCentered
+          title={t(`${textKey}.title`)}
+          subtitle={
+            org &&
+            t(`${textKey}.coverage`, {count: org.memberCount, name: org.name})
+          }
+        />
+      </View>
+      <PlanTable />
+      {children}
+      <View style={styles.footer}>
+        {footer ?? (
+          <Button
+            label={t('common.done')}
+            onPress={() => navigation.isFocused() && navigation.goBack()}
+          />
+        )}
+      </View>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {gap: SPACING.md, paddingBottom: SPACING.sm},
+  // The artwork takes only the height that the rest leaves.
+  artwork: {flexGrow: 1, maxHeight: 156},
+  // It scrolls with the content, because with large text it can be taller than the screen.
+  footer: {gap: SPACING.sm, marginTop: 'auto', paddingTop: SPACING.xs},
+  title: {maxWidth: 290, alignSelf: 'center', marginBottom: SPACING.xs},
+});
+
+export default PlanLayout;
