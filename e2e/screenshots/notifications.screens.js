@@ -1,0 +1,30 @@
+import {commitPost} from '../../test/support/posts';
+import {test} from '../support/fixtures';
+import {
+  DEMO_ORG_NAME,
+  getButton,
+  getDemoAccount,
+  openTab,
+} from '../support/flows';
+import {openInbox} from '../support/profileFlows';
+import {captureScreen} from './captureScreen';
+
+test('the demo inbox', async ({openAs}) => {
+  const page = await openAs(getDemoAccount('priya'), DEMO_ORG_NAME);
+  await getButton(page, /unread$/).click();
+  await captureScreen(page, 'notifications/inbox');
+  await getButton(page, 'Notification settings').click();
+  await captureScreen(page, 'notifications/settings');
+});
+
+test('an empty inbox and a banner', async ({openAs, createOrgPhones}) => {
+  const [owner, member] = await createOrgPhones('Maya Okafor', 'Tom Whitlock');
+  const page = await openAs(member.account);
+  await openInbox(page);
+  await captureScreen(page, 'notifications/inbox-empty');
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Events');
+  await commitPost(owner, 'Cake in the kitchen at 4 🎂 أهلاً بالجميع');
+  await page.getByTestId('notification-banner').waitFor();
+  await captureScreen(page, 'notifications/banner');
+});

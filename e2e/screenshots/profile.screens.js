@@ -1,0 +1,59 @@
+import {test} from '../support/fixtures';
+import {
+  DEMO_ORG_NAME,
+  chooseFiles,
+  getButton,
+  getDemoAccount,
+  openOrg,
+  openTab,
+  signIn,
+} from '../support/flows';
+import {openProfileRow} from '../support/profileFlows';
+import {captureScreen} from './captureScreen';
+
+const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondeley ليلى 🌻';
+
+test('the demo profile', async ({launchApp}) => {
+  const page = await launchApp();
+  await page.getByRole('link', {name: 'Privacy Policy'}).click();
+  await captureScreen(page, 'profile/privacy');
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'profile/welcome');
+  await signIn(page, getDemoAccount('maya'));
+  await page.getByText(DEMO_ORG_NAME).waitFor();
+  await captureScreen(page, 'profile/picker');
+  await openOrg(page, DEMO_ORG_NAME);
+  await openTab(page, 'Profile');
+  await captureScreen(page, 'profile/profile');
+  await getButton(page, 'Credits').click();
+  await captureScreen(page, 'profile/credits');
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'profile/profile-scrolled');
+  await openProfileRow(page, 'Appearance');
+  await captureScreen(page, 'profile/appearance');
+  await page.getByRole('radio', {name: 'Automatic'}).click();
+  await openProfileRow(page, 'Member directory');
+  await captureScreen(page, 'profile/directory');
+  await page.getByLabel('Search by name or team').fill('Zebedee');
+  await captureScreen(page, 'profile/directory-no-match');
+  await getButton(page, 'Clear search').click();
+  await page.getByTestId('directory-member').getByText('Leo Chen').click();
+  await captureScreen(page, 'profile/member');
+});
+
+test('editing a profile', async ({openAs, createOrgPhones}) => {
+  const [owner, member] = await createOrgPhones('Maya Okafor', 'Tom Whitlock');
+  const page = await openAs(member.account);
+  await openProfileRow(page, 'Edit profile');
+  await page.getByLabel('Your name').fill(LONG_NAME);
+  await chooseFiles(page, 'Choose photo', ['outdoors-puffin.jpg']);
+  await getButton(page, 'Remove photo').waitFor();
+  await captureScreen(page, 'profile/edit');
+  await page.context().setOffline(true);
+  await getButton(page, 'Save').click();
+  await captureScreen(page, 'profile/profile-pending');
+  await owner.org.admin.updateSettings({isPaused: true});
+  await page.context().setOffline(false);
+  await getButton(page, 'Retry').waitFor();
+  await captureScreen(page, 'profile/profile-failed');
+});
