@@ -52,9 +52,12 @@ const assertValidRouting = (orgId, policy, input, row) => {
       `effectiveAt is required for type ${input.type}`,
     );
   }
+  // Another spelling of the same instant must not derive a second id.
+  const effectiveAt =
+    input.effectiveAt && new Date(input.effectiveAt).toISOString();
   // Version 5 UUIDs are reserved for derived ids, so that nobody can occupy another member's.
   const isIdValid = policy.uniqueBy
-    ? input.id === deriveRecordId(orgId, input)
+    ? input.id === deriveRecordId(orgId, {...input, effectiveAt})
     : input.id[14] !== '5';
   if (!isIdValid) {
     throw createInvalidRequestError(
