@@ -1,0 +1,50 @@
+import {createInvalidRequestError} from '../../../errors.js';
+import {addHistoryEntry} from '../../history/entries.js';
+import {findMember} from '../../orgs/access.js';
+import {isAdmin, isAuthor} from './rules.js';
+
+export const HOUR_MS = 60 * 60 * 1000;
+export const DAY_MS = 24 * HOUR_MS;
+
+export const hasParentAuthor = ({record, parent}) =>
+  record.authorId === parent.authorId;
+
+export const isAdminForParentAuthor = write =>
+  isAdmin(write) && hasParentAuthor(write);
+
+export const isAdminForActiveMember = async write =>
+  isAdmin(write) &&
+  Boolean(await findMember(write.db, write.org.id, write.record.authorId));
+
+export const assertCalendarDate = ({effectiveAt}) => {
+  if (effectiveAt.getTime() % DAY_MS !== 0) {
+    throw createInvalidRequestError(
+      `effectiveAt must be midnight UTC, received ${effectiveAt.toISOString()}`,
+    );
+  }
+};
+
+export const logWorkChange = (
+  transaction,
+  {member, record},
+  {details, ...entry},
+) =>
+  addHistoryEntry(transaction, {
+    ...entry,
+    actorId: member.userId,
+    details: {
+      ...details,
+      authorId: record.authorId,
+      userIds: [record.authorId],
+    },
+  });
+
+/** The record path logs only the deletion of another member's record. */
+export const logOwnDeletion = async (transaction, write) => {
+  if (isAuthor(write)) {
+    await logWorkChange(transaction, write, {
+      action: `${write.record.type}.deleted`,
+      targetRef: write.record.id,
+    });
+  }
+};
