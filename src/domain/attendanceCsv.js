@@ -1,0 +1,90 @@
+import Papa from 'papaparse';
+import {getEntryState} from './attendance';
+import {toZonedTime} from './calendarDates';
+import {groupByUserId} from './workCollections';
+
+// Without it, Excel decodes the file in the system's legacy code page.
+const BYTE_ORDER_MARK = '\uFEFF';
+// Papa Parse's default pattern misses a value with a line break or leading spaces.
+const FORMULA_PATTERN = /^(\s*[=+\-@]|[\t\r])/;
+
+const COLUMNS = [
+  'name',
+  'email',
+  'date',
+  'checkIn',
+  'checkOut',
+  'zone',
+  'hours',
+  'minutes',
+  'leave',
+  'flags',
+  'note',
+  'memberId',
+];
+
+const nameCollator = new Intl.Collator();
+
+const formatInstant = (instant, zone) =>
+  instant && toZonedTime(instant, zone).toFormat('yyyy-MM-dd HH:mm');
+
+const buildEntryRow = (entry, nowMs, t) => {
+  const state = getEntryState(entry, nowMs);
+  const flags = [
+    state !== 'complete' && state,
+    ...entry.flags,
+    entry.unsyncedRecord && 'unsent',
+  ].filter(Boolean);
+  return {
+    userId: entry.userId,
+    date: entry.date,
+    checkIn: formatInstant(entry.checkInAt, entry.zone),
+    checkOut: formatInstant(entry.checkOutAt, entry.zone),
+    zone: entry.zone,
+    ...(state === 'complete' && {
+      hours: Number((entry.minuteCount / 60).toFixed(2)),
+      minutes: entry.minuteCount,
+    }),
+    flags: flags.map(flag => t(`work.attendance.flags.${flag}`)).join(', '),
+    note: entry.correction?.data.note,
+  };
+};
+
+/**
+ * One row per attendance entry and per day of leave, by member name and then date.
+ * `membersById` lacks deleted accounts; `t` translates the headings and labels.
+ */
+export const buildAttendanceCsv = ({
+  entries,
+  leaveDays,
+  membersById,
+  nowMs,
+  t,
+}) => {
+  const rowsByUserId = groupByUserId(
+    [
+      ...entries.map(entry => buildEntryRow(entry, nowMs, t)),
+      ...leaveDays.map(day => ({
+        ...day,
+        leave: t(`work.leave.types.${day.type}`),
+      })),
+    ].sort((first, second) => Date.parse(first.date) - Date.parse(second.date)),
+  );
+  const rows = [...rowsByUserId.keys()]
+    .map(memberId => ({
+      memberId,
+      name: membersById[memberId]?.name ?? t('common.formerMember'),
+      email: membersById[memberId]?.email,
+    }))
+    .sort((first, second) => nameCollator.compare(first.name, second.name))
+    .flatMap(member =>
+      rowsByUserId.get(member.memberId).map(row => ({...row, ...member})),
+    );
+  const table = {
+    fields: COLUMNS.map(column => t(`work.export.columns.${column}`)),
+    data: rows.map(row => COLUMNS.map(column => row[column])),
+  };
+  return (
+    BYTE_ORDER_MARK + Papa.unparse(table, {escapeFormulae: FORMULA_PATTERN})
+  );
+};

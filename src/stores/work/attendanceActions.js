@@ -1,0 +1,145 @@
+import {AppError} from '../../domain/appError';
+import {buildAttendanceCsv} from '../../domain/attendanceCsv';
+import {
+  getDateInZone,
+  getLocalZone,
+  toEffectiveAt,
+} from '../../domain/calendarDates';
+import {listLeaveDays} from '../../domain/leave';
+import {deriveRecordId} from '../../domain/records';
+import {runInBackground} from '../../services/concurrency';
+import {matchesQuery} from '../../services/sync/recordQuery';
+import {
+  SETTINGS_QUERY,
+  buildAttendanceQuery,
+  buildPeriodLeaveQuery,
+} from './queries';
+import {selectAttendance, selectLeave, selectSettings} from './selectors';
+
+export const createAttendanceActions = org => {
+  const {client, records} = org;
+
+  const readClock = async () => ({
+    instant: new Date(
+      await client.heartbeat.measureServerTimeMs(),
+    ).toISOString(),
+    source: client.connection.store.getState().isOffline ? 'offline' : 'online',
+  });
+
+  /** The member's other phone recorded the same action first, so its time stands. */
+  const discardOnConflict = id =>
+    records
+      .waitUntilSynced(id)
+      .catch(
+        error => error.code === 'version_conflict' && records.discardRecord(id),
+      );
+
+  // An offline time can differ from the other phone's by hours, so its conflict stays visible.
+  const saveClockedRecord = async (record, source) => {
+    const id = await records.saveRecord(record);
+    if (source === 'online') {
+      runInBackground(discardOnConflict(id));
+    }
+    return id;
+  };
+
+  const checkIn = async () => {
+    const {instant, source} = await readClock();
+    const date = getDateInZone(instant);
+    const routing = {
+      type: 'attendance',
+      authorId: org.userId,
+      effectiveAt: toEffectiveAt(date),
+    };
+    if (records.getRecord(deriveRecordId(org.orgId, routing))) {
+      throw new AppError(
+        'already_checked_in',
+        `date ${date} already has a check-in`,
+      );
+    }
+    return saveClockedRecord(
+      {
+        ...routing,
+        data: {zone: getLocalZone(), checkInAt: instant, checkInSource: source},
+      },
+      source,
+    );
+  };
+
+  const saveCheckOut = ({record}, {instant, source}) =>
+    saveClockedRecord(
+      {
+        type: 'attendance',
+        id: record.id,
+        expectedVersion: record.version,
+        data: {...record.data, checkOutAt: instant, checkOutSource: source},
+      },
+      source,
+    );
+
+  const correctAttendance = (entry, correction) =>
+    records.saveRecord({
+      type: 'attendance_correction',
+      parentId: entry.id,
+      authorId: entry.userId,
+      expectedVersion: entry.correction?.version ?? 0,
+      data: correction,
+    });
+
+  /** An admin's entry for a day without a check-in. The correction shows who vouches for it. */
+  const addAttendance = async ({userId, date, zone}, correction) => {
+    const id = await records.saveRecord({
+      type: 'attendance',
+      authorId: userId,
+      effectiveAt: toEffectiveAt(date),
+      expectedVersion: 0,
+      data: {zone, checkInAt: correction.checkInAt, checkInSource: 'manual'},
+    });
+    return correctAttendance({id, userId}, correction);
+  };
+
+  const countUnreadable = (query, childTypes) =>
+    [query.type, ...childTypes]
+      .flatMap(type => records.listUnreadableRecords(type))
+      .filter(record =>
+        matchesQuery(records.getRecord(record.parentId) ?? record, query),
+      ).length;
+
+  /** Resolves to `{text, unreadableCount}`: the CSV, and the number of damaged records that it may lack. */
+  const buildMonthExport = async (month, t) => {
+    const attendanceQuery = buildAttendanceQuery(month);
+    const leaveQuery = buildPeriodLeaveQuery(month);
+    await records.pullChanges();
+    await Promise.all(
+      [attendanceQuery, leaveQuery, SETTINGS_QUERY].map(query =>
+        records.loadAllPages(query),
+      ),
+    );
+    return {
+      text: buildAttendanceCsv({
+        entries: selectAttendance(records, attendanceQuery),
+        leaveDays: listLeaveDays(
+          selectLeave(records),
+          month,
+          selectSettings(records).workingWeekdays,
+        ),
+        membersById: org.members.store.getState().membersById,
+        nowMs: client.getServerTimeMs(),
+        t,
+      }),
+      unreadableCount:
+        countUnreadable(attendanceQuery, ['attendance_correction']) +
+        countUnreadable(leaveQuery, ['leave_decision', 'leave_cancellation']),
+    };
+  };
+
+  return {
+    checkIn,
+    checkOut: async entry => saveCheckOut(entry, await readClock()),
+    addMissingCheckOut: (entry, instant) =>
+      saveCheckOut(entry, {instant, source: 'manual'}),
+    correctAttendance,
+    addAttendance,
+    buildMonthExport,
+  };
+};
