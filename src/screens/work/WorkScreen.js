@@ -1,3 +1,85 @@
-const WorkScreen = () => null;
+import {useTranslation} from 'react-i18next';
+import {RefreshControl, StyleSheet} from 'react-native';
+import FailedWriteNotice from '../../components/FailedWriteNotice';
+import Screen from '../../components/Screen';
+import TabHeader from '../../components/TabHeader';
+import Text from '../../components/Text';
+import {SPACING} from '../../constants/theme';
+import {findCurrentEntry, getEntryState} from '../../domain/attendance';
+import {addToDate, getPeriod} from '../../domain/calendarDates';
+import {findLeaveOnDate} from '../../domain/leave';
+import {findNextShift} from '../../domain/shifts';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useOrg} from '../../hooks/useOrg';
+import {formatLongDate} from '../../i18n/workFormatters';
+import CheckInCard from './components/CheckInCard';
+import MissingCheckOutNotice from './components/MissingCheckOutNotice';
+import WeekSummary from './components/WeekSummary';
+import WorkLinks from './components/WorkLinks';
+import {useToday} from './useToday';
+import {useAttendance, useMemberLeave, useShifts} from './useWorkQueries';
+
+const WorkScreen = () => {
+  const {t} = useTranslation();
+  const {userId, synchronize} = useOrg();
+  const {nowMs, today} = useToday();
+  const week = getPeriod(today, 'week');
+  const nearbyWeeks = {
+    startDate: addToDate(week.startDate, {weeks: -1}),
+    endDate: addToDate(week.endDate, {weeks: 3}),
+  };
+  const attendance = useAttendance(nearbyWeeks, userId);
+  const schedule = useShifts(nearbyWeeks, {userId});
+  const leave = useMemberLeave(userId);
+  const [refreshWork, isRefreshing] = useAsyncAction(synchronize);
+
+  const {entries} = attendance;
+  const nextShift = findNextShift(schedule.shifts, nowMs);
+  const todaysShift = nextShift?.date <= today ? nextShift : undefined;
+  const incompleteEntry = entries.findLast(
+    entry => getEntryState(entry, nowMs) === 'missingCheckOut',
+  );
+  const failedRecord = entries
+    .map(entry => entry.unsyncedRecord)
+    .find(record => record?.syncState === 'failed');
+
+  return (
+    <Screen
+      isScrollable
+      edges={['top']}
+      contentStyle={styles.content}
+      refreshControl={
+        <RefreshControl refreshing={isRefreshing} onRefresh={refreshWork} />
+      }
+      header={
+        <TabHeader title={t('common.tabs.Work')}>
+          <Text variant="labelMedium" color="onSurfaceVariant">
+            {formatLongDate(today)}
+          </Text>
+        </TabHeader>
+      }>
+      <CheckInCard
+        entry={findCurrentEntry(entries, {nowMs, today})}
+        today={today}
+        shift={todaysShift}
+        isOnLeave={Boolean(findLeaveOnDate(leave.requests, userId, today))}
+        isLoading={attendance.isLoading}
+      />
+      {failedRecord && <FailedWriteNotice record={failedRecord} />}
+      {incompleteEntry && <MissingCheckOutNotice entry={incompleteEntry} />}
+      <WeekSummary attendance={attendance} week={week} today={today} />
+      <WorkLinks
+        todaysShift={todaysShift}
+        schedule={schedule}
+        leave={leave}
+        today={today}
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {gap: SPACING.xl, paddingTop: SPACING.sm},
+});
 
 export default WorkScreen;

@@ -1,0 +1,104 @@
+import {FlashList} from '@shopify/flash-list';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import Screen from '../../../components/Screen';
+import SearchField from '../../../components/SearchField';
+import Text from '../../../components/Text';
+import {GUTTER, SPACING} from '../../../constants/theme';
+import {padPeriod} from '../../../domain/calendarDates';
+import {PRESENCE_STATUSES, listPresence} from '../../../domain/presence';
+import {createSearchMatcher} from '../../../domain/search';
+import {useMembers} from '../../../hooks/useMembers';
+import {formatLongDate} from '../../../i18n/workFormatters';
+import QueryFallback from '../components/QueryFallback';
+import StatRow from '../components/StatRow';
+import WorkAppBar from '../components/WorkAppBar';
+import {useToday} from '../useToday';
+import {combineQueries, useAttendance, usePeriodLeave} from '../useWorkQueries';
+import ExportButton from './components/ExportButton';
+import PresenceRow from './components/PresenceRow';
+
+const renderPresence = ({item}) => <PresenceRow presence={item} />;
+
+const TeamAttendanceScreen = () => {
+  const {t} = useTranslation();
+  const {nowMs, today} = useToday();
+  const members = useMembers();
+  const [searchText, setSearchText] = useState('');
+  const period = {startDate: today, endDate: today};
+  const attendance = useAttendance(padPeriod(period));
+  const leave = usePeriodLeave(period);
+  const query = combineQueries(attendance, leave);
+  const presences = useMemo(
+    () =>
+      listPresence({
+        members,
+        entries: attendance.entries,
+        leaveRequests: leave.requests,
+        nowMs,
+        today,
+      }),
+    [members, attendance.entries, leave.requests, nowMs, today],
+  );
+  const matchesSearch = createSearchMatcher(searchText);
+
+  const header = (
+    <View style={styles.header}>
+      <StatRow
+        stats={PRESENCE_STATUSES.map(status => ({
+          value: presences.filter(presence => presence.status === status)
+            .length,
+          label: t(`work.teamAttendance.counts.${status}`),
+        }))}
+      />
+      <SearchField
+        placeholder={t('work.searchPeople')}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+    </View>
+  );
+
+  return (
+    <Screen
+      header={
+        <WorkAppBar
+          title={t('work.teamAttendance.title')}
+          subtitle={formatLongDate(today)}>
+          <ExportButton today={today} />
+        </WorkAppBar>
+      }>
+      <FlashList
+        data={
+          query.isLoaded
+            ? presences.filter(({member}) => matchesSearch(member.name))
+            : []
+        }
+        keyExtractor={({member}) => member.userId}
+        renderItem={renderPresence}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{disabled: true}}
+        ListHeaderComponent={query.isLoaded ? header : null}
+        ListEmptyComponent={
+          query.isLoaded ? (
+            <Text isCentered color="onSurfaceVariant" style={styles.emptyText}>
+              {t('work.noPeopleFound')}
+            </Text>
+          ) : (
+            <QueryFallback query={query} />
+          )
+        }
+        contentContainerStyle={styles.content}
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {paddingHorizontal: GUTTER, paddingBottom: SPACING.lg},
+  header: {gap: SPACING.lg, paddingVertical: SPACING.sm},
+  emptyText: {padding: SPACING.xl},
+});
+
+export default TeamAttendanceScreen;

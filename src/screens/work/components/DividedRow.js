@@ -1,0 +1,68 @@
+import {StyleSheet, View} from 'react-native';
+import Text from '../../../components/Text';
+import Touchable from '../../../components/Touchable';
+import {SPACING} from '../../../constants/theme';
+import {useThemedStyles} from '../../../hooks/useThemedStyles';
+
+/** A row on the screen's background, with a divider that starts after `leading`. `children` follow the subtitle. */
+const DividedRow = ({
+  leading,
+  title,
+  subtitle,
+  trailing,
+  onPress,
+  style,
+  children,
+  ...props
+}) => {
+  const styles = useThemedStyles(createStyles);
+  const content = (
+    <>
+      {leading}
+      <View style={styles.body}>
+        <View style={styles.titles}>
+          <Text variant="titleSmall" numberOfLines={2}>
+            {title}
+          </Text>
+          {Boolean(subtitle) && (
+            <Text variant="bodySmall" color="onSurfaceVariant">
+              {subtitle}
+            </Text>
+          )}
+          {children}
+        </View>
+        {trailing}
+      </View>
+    </>
+  );
+
+  return onPress ? (
+    <Touchable
+      feedback="opacity"
+      onPress={() => onPress()}
+      style={[styles.row, style]}
+      {...props}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={[styles.row, style]}>{content}</View>
+  );
+};
+
+const createStyles = ({colors}) =>
+  StyleSheet.create({
+    row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+    body: {
+      flex: 1,
+      minHeight: 64,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.sm,
+      paddingVertical: 10,
+      borderBottomWidth: 1,
+      borderBottomColor: colors.outlineVariant,
+    },
+    titles: {flex: 1, alignItems: 'flex-start', gap: 2},
+  });
+
+export default DividedRow;

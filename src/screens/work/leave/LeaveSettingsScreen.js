@@ -1,0 +1,79 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import Button from '../../../components/Button';
+import Notice from '../../../components/Notice';
+import Screen from '../../../components/Screen';
+import TextField from '../../../components/TextField';
+import {SPACING} from '../../../constants/theme';
+import {parseAllowanceText} from '../../../domain/records/work';
+import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useOrg} from '../../../hooks/useOrg';
+import QueryFallback from '../components/QueryFallback';
+import WeekdayPicker from '../components/WeekdayPicker';
+import WorkAppBar from '../components/WorkAppBar';
+import {useGuardedForm} from '../useGuardedForm';
+import {useWorkSettings} from '../useWorkQueries';
+
+const LeaveSettingsScreen = () => {
+  const {t} = useTranslation();
+  const {work} = useOrg();
+  const query = useWorkSettings();
+  const {values, updateValues, closeForm} = useGuardedForm({
+    allowanceText: String(query.settings.annualLeaveDayCount ?? ''),
+    workingWeekdays: query.settings.workingWeekdays,
+  });
+  const allowance = parseAllowanceText(values.allowanceText);
+  const hasWorkingDay = values.workingWeekdays.length > 0;
+
+  const [saveSettings, isSaving] = useAsyncAction(async () => {
+    await work.saveSettings({
+      annualLeaveDayCount: allowance.data,
+      workingWeekdays: values.workingWeekdays,
+    });
+    closeForm();
+  });
+
+  return (
+    <Screen
+      isScrollable
+      contentStyle={styles.content}
+      header={<WorkAppBar isModal title={t('work.settings.title')} />}
+      footer={
+        <Button
+          label={t('common.save')}
+          isDisabled={!query.isLoaded || !allowance.success || !hasWorkingDay}
+          isLoading={isSaving}
+          onPress={saveSettings}
+        />
+      }>
+      {query.isLoaded ? (
+        <>
+          <TextField
+            inputMode="decimal"
+            label={t('work.settings.allowance')}
+            placeholder={t('work.settings.noAllowance')}
+            hint={t('work.settings.allowanceHint')}
+            error={!allowance.success && t('work.settings.allowanceError')}
+            value={values.allowanceText}
+            onChangeText={allowanceText => updateValues({allowanceText})}
+          />
+          <WeekdayPicker
+            label={t('work.settings.workingDays')}
+            weekdays={values.workingWeekdays}
+            error={!hasWorkingDay && t('work.settings.workingDaysError')}
+            onChange={workingWeekdays => updateValues({workingWeekdays})}
+          />
+          <Notice body={t('work.settings.hint')} />
+        </>
+      ) : (
+        <QueryFallback query={query} blockHeights={[82, 70]} />
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {gap: SPACING.xl, paddingTop: SPACING.sm},
+});
+
+export default LeaveSettingsScreen;

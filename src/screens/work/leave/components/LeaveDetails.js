@@ -1,0 +1,118 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import Button from '../../../../components/Button';
+import FailedWriteNotice from '../../../../components/FailedWriteNotice';
+import Screen from '../../../../components/Screen';
+import Text from '../../../../components/Text';
+import TextField from '../../../../components/TextField';
+import {SPACING} from '../../../../constants/theme';
+import {canCancelLeave} from '../../../../domain/leave';
+import {MAX_WORK_NOTE_LENGTH} from '../../../../domain/records/work';
+import {useAsyncAction} from '../../../../hooks/useAsyncAction';
+import {useDiscardGuard} from '../../../../hooks/useDiscardGuard';
+import {useCanWrite, useIsAdmin, useOrg} from '../../../../hooks/useOrg';
+import {useOverlays} from '../../../../hooks/useOverlays';
+import {formatPeriod} from '../../../../i18n/workFormatters';
+import AppBarAction from '../../components/AppBarAction';
+import WorkAppBar from '../../components/WorkAppBar';
+import {useToday} from '../../useToday';
+import {useDayCountLabel} from '../useDayCountLabel';
+import DecisionButtons from './DecisionButtons';
+import LeaveImpact from './LeaveImpact';
+import LeaveStatusTag from './LeaveStatusTag';
+import LeaveTimeline from './LeaveTimeline';
+import LeaveTypeIcon from './LeaveTypeIcon';
+
+const LeaveDetails = ({request}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {userId, work} = useOrg();
+  const isAdmin = useIsAdmin();
+  const canWrite = useCanWrite();
+  const {today} = useToday();
+  const {confirmAction} = useOverlays();
+  const dayCountLabel = useDayCountLabel(request);
+  const [note, setNote] = useState('');
+  const isPending = request.status === 'pending';
+  const canDecide = isPending && isAdmin;
+  const canEdit = isPending && canWrite && request.userId === userId;
+  const hasFailedWrite = request.unsyncedRecord?.syncState === 'failed';
+  const canCancel =
+    canWrite &&
+    !hasFailedWrite &&
+    canCancelLeave(request, {userId, isAdmin, today});
+  useDiscardGuard(canDecide && note.trim() !== '');
+
+  const [cancelLeave] = useAsyncAction(async () => {
+    const isConfirmed = await confirmAction({
+      title: t('work.leave.cancelTitle'),
+      body: t('work.leave.cancelBody'),
+      confirmLabel: t('work.leave.cancel'),
+      cancelLabel: t('common.keep'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await work.cancelLeave(request);
+    }
+  });
+
+  return (
+    <Screen
+      isScrollable
+      header={
+        <WorkAppBar title={t('work.leave.detailTitle')}>
+          {canEdit && (
+            <AppBarAction
+              variant="secondary"
+              icon="pencil-outline"
+              label={t('common.edit')}
+              onPress={() => navigation.navigate('LeaveRequest', {request})}
+            />
+          )}
+        </WorkAppBar>
+      }
+      footer={canDecide && <DecisionButtons request={request} note={note} />}>
+      <View style={styles.summary}>
+        <LeaveTypeIcon type={request.type} size={64} />
+        <View>
+          <Text isCentered role="heading" variant="headlineSmall">
+            {formatPeriod(request)}
+          </Text>
+          <Text isCentered color="onSurfaceVariant">
+            {t(`work.leave.types.${request.type}`)} · {dayCountLabel}
+          </Text>
+        </View>
+        <LeaveStatusTag request={request} />
+      </View>
+      {hasFailedWrite && <FailedWriteNotice record={request.unsyncedRecord} />}
+      <LeaveTimeline request={request} />
+      {canDecide && (
+        <>
+          <LeaveImpact isDetailed request={request} />
+          <TextField
+            multiline
+            label={t('work.decision.note')}
+            maxLength={MAX_WORK_NOTE_LENGTH}
+            value={note}
+            onChangeText={setNote}
+          />
+        </>
+      )}
+      {canCancel && (
+        <Button
+          variant="outlined"
+          label={t('work.leave.cancel')}
+          onPress={cancelLeave}
+        />
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  summary: {alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.sm},
+});
+
+export default LeaveDetails;

@@ -1,0 +1,24 @@
+import {useTranslation} from 'react-i18next';
+import Tag from '../../../../components/Tag';
+import SyncTag from '../../components/SyncTag';
+
+export const STATUS_APPEARANCE = {
+  pending: {tone: 'warning', icon: 'clock-outline'},
+  approved: {tone: 'success', icon: 'check'},
+  rejected: {tone: 'error', icon: 'close'},
+  cancelled: {tone: 'neutral', icon: 'cancel'},
+};
+
+const LeaveStatusTag = ({request: {status, unsyncedRecord}}) => {
+  const {t} = useTranslation();
+  return unsyncedRecord ? (
+    <SyncTag syncState={unsyncedRecord.syncState} />
+  ) : (
+    <Tag
+      {...STATUS_APPEARANCE[status]}
+      label={t(`work.leave.statuses.${status}`)}
+    />
+  );
+};
+
+export default LeaveStatusTag;
