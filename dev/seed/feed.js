@@ -1,65 +1,63 @@
-import {prepareDemoPhotos, seedRecord} from './seedRecord';
+import {resolveMentions} from '../../src/domain/mentions';
+import {buildPostData} from '../../src/domain/posts';
+import {POSTS} from './feedPosts';
+import {getAssetPath, prepareDemoPhotos, seedRecord} from './seedRecord';
 
-const POSTS = [
-  {
-    author: 'maya',
-    age: {days: 9},
-    body: 'Welcome to our own corner of the internet. It’s only us in here, so share away.',
-  },
-  {
-    author: 'leo',
-    age: {days: 4},
-    body: 'Bring-your-dog day has been a complete success. No work was done.',
-    photos: ['pets-two-dogs'],
-  },
-  {
-    author: 'maya',
-    age: {days: 2},
-    body: 'The top floor is finally open. Big table, soft sofas and the best light in the building. Come up!',
-    photos: ['people-lounge-chat', 'office-meeting-room'],
-  },
-  {
-    author: 'sofia',
-    age: {days: 1},
-    body: 'The risograph prints have arrived! Yours is on your desk.',
-  },
-  {
-    author: 'aisha',
-    age: {hours: 3},
-    body: 'The coffee machine lives! Huge thanks to Owen and his very small screwdriver.',
-    photos: ['food-espresso'],
-  },
-  {
-    author: 'hana',
-    age: {minutes: 34},
-    body: 'First day! Come and say hello 👋',
-    photos: ['people-team-laptops'],
-  },
-  {
-    author: 'priya',
-    age: {minutes: 25},
-    body: 'Still thinking about that 5 am sunrise. Best retreat yet, blisters and all 🥾',
-    photos: [
-      'people-friends-valley-view',
-      'outdoors-summit-sunrise',
-      'outdoors-green-valley',
-      'people-hikers-highlands',
-      'outdoors-snow-hike',
-    ],
-  },
-];
+const getMembers = org => org.members.store.getState().members;
+
+/** Saves the same child record as each of `logins`. */
+const seedResponses = (orgsByLogin, logins, record) =>
+  Promise.all(logins.map(login => seedRecord(orgsByLogin[login], record)));
+
+const seedReactions = (orgsByLogin, parentId, loginsByEmoji = {}) =>
+  Promise.all(
+    Object.entries(loginsByEmoji).map(([emoji, logins]) =>
+      seedResponses(orgsByLogin, logins, {type: 'reaction', parentId, data: {emoji}}),
+    ),
+  );
+
+const seedVotes = (orgsByLogin, parentId, loginsByOption = {}) =>
+  Promise.all(
+    Object.values(loginsByOption).map((logins, optionIndex) =>
+      seedResponses(orgsByLogin, logins, {type: 'poll_vote', parentId, data: {optionIndex}}),
+    ),
+  );
+
+const seedComments = async (orgsByLogin, parentId, comments = []) => {
+  for (const {author, age, body, reactions} of comments) {
+    const org = orgsByLogin[author];
+    const mentions = resolveMentions({body, mentions: []}, getMembers(org));
+    const id = await seedRecord(org, {type: 'comment', parentId, data: {body, mentions}}, age);
+    await seedReactions(orgsByLogin, id, reactions);
+  }
+};
+
+const seedAnnouncement = async (orgsByLogin, postId, {author, age, acknowledgedBy}) => {
+  const parentId = await seedRecord(
+    orgsByLogin[author],
+    {type: 'announcement', parentId: postId, data: {}},
+    age,
+  );
+  await seedResponses(orgsByLogin, acknowledgedBy, {type: 'acknowledgement', parentId, data: {}});
+};
+
+const seedPost = async (org, {age, body, photos = [], video, poll}) => {
+  const media = await prepareDemoPhotos(org, photos);
+  if (video) {
+    media.push(await org.media.prepareMedia({kind: 'video', uri: getAssetPath(video)}));
+  }
+  const draft = {body, media, mentions: [], pollOptions: poll && Object.keys(poll)};
+  return seedRecord(org, {type: 'post', data: buildPostData(draft, getMembers(org))}, age);
+};
 
 export const seedFeed = async orgsByLogin => {
-  for (const {author, age, body, photos = []} of POSTS) {
-    const org = orgsByLogin[author];
-    const media = await prepareDemoPhotos(org, photos);
-    await seedRecord(
-      org,
-      {
-        type: 'post',
-        data: {kind: media.length > 0 ? 'media' : 'text', body, media},
-      },
-      age,
-    );
+  for (const post of POSTS) {
+    const postId = await seedPost(orgsByLogin[post.author], post);
+    await Promise.all([
+      seedReactions(orgsByLogin, postId, post.reactions),
+      seedVotes(orgsByLogin, postId, post.poll),
+      seedComments(orgsByLogin, postId, post.comments),
+      post.acknowledgedBy && seedAnnouncement(orgsByLogin, postId, post),
+    ]);
   }
 };

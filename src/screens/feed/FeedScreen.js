@@ -1,41 +1,30 @@
-import {useScrollToTop} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
-import {useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import ErrorState from '../../components/ErrorState';
-import FloatingButton, {
-  FLOATING_BUTTON_INSET,
-} from '../../components/FloatingButton';
+import FloatingButton from '../../components/FloatingButton';
+import IconButton from '../../components/IconButton';
 import OrgHeader from '../../components/OrgHeader';
 import OrgStatusBanner from '../../components/OrgStatusBanner';
-import PagingFooter from '../../components/PagingFooter';
 import Screen from '../../components/Screen';
-import {useAsyncAction} from '../../hooks/useAsyncAction';
-import {useCanWrite, useOrg, useSnapshot} from '../../hooks/useOrg';
+import {useCanWrite, useSnapshot} from '../../hooks/useOrg';
 import {useRecordQuery} from '../../hooks/useRecordQuery';
+import {FEED_QUERY} from '../../stores/feed/queries';
+import InboxButton from '../notifications/components/InboxButton';
 import DamagedPostsNotice from './components/DamagedPostsNotice';
 import EmptyFeed from './components/EmptyFeed';
+import FailedCommentNotice from './components/FailedCommentNotice';
+import FeedList from './components/FeedList';
 import FeedSkeleton from './components/FeedSkeleton';
-import PostRow from './components/PostRow';
-
-const FEED_QUERY = {type: 'post', limit: 20};
-
-const renderPost = ({item}) => <PostRow post={item} />;
 
 const FeedScreen = ({navigation}) => {
   const {t} = useTranslation();
   const snapshot = useSnapshot();
   const canWrite = useCanWrite();
   const query = useRecordQuery(FEED_QUERY);
-  const posts = useMemo(() => [...query.records].reverse(), [query.records]);
-  const [refreshFeed, isRefreshing] = useAsyncAction(useOrg().synchronize);
-  const listRef = useRef(null);
-  useScrollToTop(listRef);
+  const hasPosts = query.records.length > 0;
 
   const renderEmptyState = () => {
     if (query.isLoaded) {
-      return <EmptyFeed />;
+      return <EmptyFeed onLoadOlder={query.hasMore ? query.loadMore : undefined} />;
     }
     return query.errorCode ? (
       <ErrorState errorCode={query.errorCode} onRetry={query.loadMore} />
@@ -45,44 +34,39 @@ const FeedScreen = ({navigation}) => {
   };
 
   return (
-    <Screen edges={['top']} header={<OrgHeader summary={snapshot} />}>
-      <OrgStatusBanner />
-      {posts.length === 0 ? (
-        <>
-          <DamagedPostsNotice />
-          {renderEmptyState()}
-        </>
-      ) : (
-        <>
-          <FlashList
-            ref={listRef}
-            data={posts}
-            keyExtractor={post => post.id}
-            getItemType={post => post.data.kind}
-            renderItem={renderPost}
-            maintainVisibleContentPosition={{disabled: true}}
-            refreshing={isRefreshing}
-            onRefresh={refreshFeed}
-            onEndReached={query.loadMore}
-            ListHeaderComponent={DamagedPostsNotice}
-            ListFooterComponent={<PagingFooter query={query} />}
-            contentContainerStyle={styles.listContent}
-          />
-          {canWrite && (
-            <FloatingButton
-              icon="pencil-outline"
-              label={t('feed.writePost')}
-              onPress={() => navigation.navigate('Composer')}
+    <Screen
+      edges={['top']}
+      header={
+        <OrgHeader summary={snapshot}>
+          {hasPosts && (
+            <IconButton
+              icon="magnify"
+              label={t('feed.search.title')}
+              onPress={() => navigation.navigate('PostSearch')}
             />
           )}
+          <InboxButton />
+        </OrgHeader>
+      }>
+      <OrgStatusBanner />
+      {hasPosts ? (
+        <FeedList query={query} />
+      ) : (
+        <>
+          <DamagedPostsNotice />
+          <FailedCommentNotice />
+          {renderEmptyState()}
         </>
+      )}
+      {hasPosts && canWrite && (
+        <FloatingButton
+          icon="pencil-outline"
+          label={t('feed.writePost')}
+          onPress={() => navigation.navigate('Composer')}
+        />
       )}
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  listContent: {paddingBottom: FLOATING_BUTTON_INSET},
-});
 
 export default FeedScreen;

@@ -4,7 +4,8 @@ import Button from '../../../components/Button';
 import StateView from '../../../components/StateView';
 import {useCanWrite, useIsAdmin} from '../../../hooks/useOrg';
 
-const EmptyFeed = () => {
+/** `onLoadOlder` is given when every loaded post was deleted or is unreadable, but older ones exist. */
+const EmptyFeed = ({onLoadOlder}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const canWrite = useCanWrite();
@@ -22,6 +23,9 @@ const EmptyFeed = () => {
           onPress={() => navigation.navigate('Composer')}
         />
       )}
+      {onLoadOlder && (
+<Button variant="secondary" icon="history" label={t('feed.showOlder')} onPress={onLoadOlder} />
+)}
       {isAdmin && (
         <Button
           variant="text"

@@ -16,6 +16,12 @@ const PostSkeleton = ({hasMedia = false}) => (
       <SkeletonBlock width="60%" />
     </View>
     {hasMedia && <SkeletonBlock height={228} radius={RADII.card} />}
+    <View style={styles.reactions}>
+      <SkeletonBlock width={60} height={34} />
+      <SkeletonBlock width={60} height={34} />
+      <SkeletonBlock width={60} height={34} />
+      <SkeletonBlock width={48} style={styles.commentCount} />
+    </View>
   </View>
 );
 
@@ -31,6 +37,8 @@ const styles = StyleSheet.create({
   skeleton: {flex: 1, overflow: 'hidden'},
   post: {gap: SPACING.lg, padding: GUTTER},
   header: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+  reactions: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  commentCount: {marginLeft: 'auto'},
   lines: {gap: SPACING.sm},
 });
 

@@ -1,51 +1,64 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import MemberAvatar from '../../../components/MemberAvatar';
 import Tag from '../../../components/Tag';
 import Text from '../../../components/Text';
+import Touchable from '../../../components/Touchable';
 import {SPACING} from '../../../constants/theme';
 import {useIsOffline} from '../../../hooks/useClient';
 import {useMember} from '../../../hooks/useMembers';
 import {useServerTime} from '../../../hooks/useServerTime';
-import {formatRelativeTime} from '../../../i18n/formatters';
+import {formatDate, formatRelativeTime, formatTime} from '../../../i18n/formatters';
 
-const PostHeader = ({post}) => {
+/** `children` follow the author. */
+const PostHeader = ({post, showsExactTime = false, children}) => {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const author = useMember(post.authorId);
   const isOffline = useIsOffline();
   const nowMs = useServerTime();
   const isPending = post.syncState === 'pending';
+  const time = showsExactTime
+    ? t('feed.postedAt', {date: formatDate(post.createdAt), time: formatTime(post.createdAt)})
+    : formatRelativeTime(post.createdAt, nowMs);
   const subtitle = isPending
     ? t(isOffline ? 'feed.postsWhenOnline' : 'feed.posting')
-    : [author.teamNames[0], formatRelativeTime(post.createdAt, nowMs)]
-        .filter(Boolean)
-        .join(' · ');
+    : [author.teamNames[0], time, post.version > 1 && t('feed.edited')].filter(Boolean).join(' · ');
 
   return (
     <View style={styles.header}>
-      <MemberAvatar userId={post.authorId} />
-      <View style={styles.titles}>
-        <Text variant="titleSmall" numberOfLines={1}>
-          {author.name}
-        </Text>
-        <Text variant="bodySmall" color="onSurfaceVariant">
-          {subtitle}
-        </Text>
-      </View>
-      {isPending && (
-        <Tag
-          tone="warning"
-          icon="clock-outline"
-          label={t('common.sync.pending')}
-        />
-      )}
+      <Touchable
+        feedback="opacity"
+        hitSlop={2}
+        onPress={() => navigation.navigate('MemberProfile', {userId: post.authorId})}
+        style={styles.author}>
+        <MemberAvatar userId={post.authorId} />
+        <View style={styles.titles}>
+          <Text variant="titleSmall" numberOfLines={1}>
+            {author.name}
+          </Text>
+          <Text variant="bodySmall" color="onSurfaceVariant">
+            {subtitle}
+          </Text>
+        </View>
+      </Touchable>
+      {isPending && <Tag tone="warning" icon="clock-outline" label={t('common.sync.pending')} />}
+      {children}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  header: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
-  titles: {flex: 1},
+  header: {flexDirection: 'row', alignItems: 'center'},
+  author: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginRight: 'auto',
+  },
+  titles: {flexShrink: 1},
 });
 
 export default PostHeader;

@@ -1,35 +1,58 @@
+import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import FailedWriteNotice from '../../../components/FailedWriteNotice';
-import MediaImage from '../../../components/MediaImage';
 import MediaMosaic from '../../../components/MediaMosaic';
-import Text from '../../../components/Text';
+import MediaTile from '../../../components/MediaTile';
 import {GUTTER, RADII, SPACING} from '../../../constants/theme';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
+import {isUncommitted} from '../../../stores/feed/feedStore';
+import CommentCountButton from './CommentCountButton';
+import FoldedText from './FoldedText';
+import Poll from './Poll';
 import PostHeader from './PostHeader';
+import PostMenuButton from './PostMenuButton';
+import ReactionBar from './ReactionBar';
+import UploadProgress from './UploadProgress';
 
 const PostRow = ({post}) => {
+  const navigation = useNavigation();
   const styles = useThemedStyles(createStyles);
-  const {body, media} = post.data;
-  const isSynced = post.syncState === 'synced';
+  const {kind, media} = post.data;
+  const isQueued = isUncommitted(post);
+
+  const openMedia = initialIndex => navigation.navigate('MediaViewer', {items: media, initialIndex});
 
   return (
     <View role="article" testID={`post-${post.syncState}`} style={styles.post}>
-      <PostHeader post={post} />
-      {isSynced ? (
-        <>
-          {body !== '' && <Text>{body}</Text>}
-          {media.length > 0 && <MediaMosaic items={media} />}
-        </>
-      ) : (
-        <View style={styles.unsyncedContent}>
-          <Text style={styles.unsyncedBody}>{body}</Text>
-          {media.length > 0 && (
-            <MediaImage item={media[0]} style={styles.thumbnail} />
-          )}
+      <PostHeader post={post}>
+        <PostMenuButton post={post} />
+      </PostHeader>
+      {isQueued && media.length > 0 ? (
+        <View style={styles.queuedContent}>
+          <View style={styles.queuedBody}>
+            <FoldedText record={post} />
+          </View>
+          <MediaTile item={media[0]} onPress={() => openMedia(0)} style={styles.thumbnail} />
         </View>
+      ) : (
+        <>
+          <FoldedText
+            suppressHighlighting
+            record={post}
+            onPress={() => navigation.navigate('PostDetail', {postId: post.id})}
+          />
+          {media.length > 0 && <MediaMosaic items={media} onPressItem={openMedia} />}
+        </>
       )}
+      {kind === 'poll' && <Poll post={post} />}
+      {post.syncState === 'pending' && <UploadProgress recordId={post.id} />}
       {post.syncState === 'failed' && <FailedWriteNotice record={post} />}
+      {!isQueued && (
+        <ReactionBar recordId={post.id}>
+          <CommentCountButton postId={post.id} />
+        </ReactionBar>
+      )}
     </View>
   );
 };
@@ -37,13 +60,13 @@ const PostRow = ({post}) => {
 const createStyles = ({colors}) =>
   StyleSheet.create({
     post: {
-      gap: SPACING.md,
+      gap: 10,
       padding: GUTTER,
       borderBottomWidth: 1,
       borderBottomColor: colors.outlineVariant,
     },
-    unsyncedContent: {flexDirection: 'row', gap: SPACING.md},
-    unsyncedBody: {flex: 1},
+    queuedContent: {flexDirection: 'row', gap: SPACING.md},
+    queuedBody: {flex: 1},
     thumbnail: {width: 112, height: 84, borderRadius: RADII.control},
   });
 

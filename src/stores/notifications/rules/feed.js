@@ -1,1 +1,63 @@
-export const FEED_NOTIFICATION_RULES = [];
+const isCreation = ({record, previous}) => Boolean(record.data) && !previous?.data;
+
+const hasMention = (record, userId) =>
+  Boolean(record?.data?.mentions?.some(mention => mention.userId === userId));
+
+const describeContent = (postId, record) => ({
+  route: {name: 'PostDetail', params: {postId}},
+  preview: record?.data?.body,
+});
+
+/** A post older than the loaded pages is not on the phone. */
+const loadPost = async ({records}, id) => {
+  if (!records.getRecord(id)) {
+    await records.loadNextPage({type: 'post', id, includeChildren: false});
+  }
+  return records.getRecord(id);
+};
+
+const createMentionRule = recordType => ({
+  area: 'feed',
+  kind: 'mention',
+  recordType,
+  icon: 'at',
+  tone: 'purple',
+  matchChange: ({record, previous}, {userId}) =>
+    hasMention(record, userId) &&
+    !hasMention(previous, userId) &&
+    describeContent(record.parentId ?? record.id, record),
+});
+
+export const FEED_NOTIFICATION_RULES = [
+  createMentionRule('post'),
+  createMentionRule('comment'),
+  {
+    area: 'feed',
+    kind: 'post',
+    recordType: 'post',
+    icon: 'pencil-outline',
+    tone: 'blue',
+    matchChange: change => isCreation(change) && describeContent(change.record.id, change.record),
+  },
+  {
+    area: 'feed',
+    kind: 'comment',
+    recordType: 'comment',
+    icon: 'comment-outline',
+    tone: 'teal',
+    matchChange: async (change, org) =>
+      isCreation(change) &&
+      (await loadPost(org, change.record.parentId))?.authorId === org.userId &&
+      describeContent(change.record.parentId, change.record),
+  },
+  {
+    area: 'feed',
+    kind: 'announcement',
+    recordType: 'announcement',
+    icon: 'pin-outline',
+    tone: 'primary',
+    matchChange: async (change, org) =>
+      isCreation(change) &&
+      describeContent(change.record.parentId, await loadPost(org, change.record.parentId)),
+  },
+];

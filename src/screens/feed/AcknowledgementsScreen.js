@@ -1,0 +1,60 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import AppBar from '../../components/AppBar';
+import ChipSelector from '../../components/ChipSelector';
+import OrgStatusBanner from '../../components/OrgStatusBanner';
+import Screen from '../../components/Screen';
+import StateView from '../../components/StateView';
+import {useRecord} from '../../hooks/useRecords';
+import MemberList from './components/MemberList';
+import {useAudience} from './hooks/useAudience';
+
+const STATUSES = ['pending', 'acknowledged'];
+
+const AudienceList = ({announcement}) => {
+  const {t} = useTranslation();
+  const audience = useAudience(announcement);
+  const [status, setStatus] = useState('pending');
+
+  return (
+    <>
+      <ChipSelector
+        label={t('feed.announcement.audienceTitle')}
+        options={STATUSES.map(value => ({
+          value,
+          label: t(`feed.announcement.${value}.filter`, {count: audience[value].length}),
+        }))}
+        value={status}
+        onChange={setStatus}
+      />
+      {audience[status].length === 0 ? (
+        <StateView
+          illustration="empty-feed"
+          title={t(`feed.announcement.${status}.emptyTitle`)}
+          body={t(`feed.announcement.${status}.emptyBody`)}
+        />
+      ) : (
+        <MemberList key={status} items={audience[status]} />
+      )}
+    </>
+  );
+};
+
+/** Shows an admin who has and who has not tapped "Got it". */
+const AcknowledgementsScreen = ({route}) => {
+  const {t} = useTranslation();
+  const announcement = useRecord(route.params.announcementId);
+
+  return (
+    <Screen header={<AppBar title={t('feed.announcement.audienceTitle')} />}>
+      <OrgStatusBanner />
+      {announcement ? (
+        <AudienceList announcement={announcement} />
+      ) : (
+        <StateView illustration="empty-feed" title={t('feed.announcement.missing')} />
+      )}
+    </Screen>
+  );
+};
+
+export default AcknowledgementsScreen;

@@ -1,0 +1,43 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import AppBar from '../../components/AppBar';
+import ChipSelector from '../../components/ChipSelector';
+import Screen from '../../components/Screen';
+import StateView from '../../components/StateView';
+import MemberList from './components/MemberList';
+import {useReactions} from './hooks/useReactions';
+
+/** Who reacted to the record `route.params.recordId`. */
+const ReactionsScreen = ({route}) => {
+  const {t} = useTranslation();
+  const {reactions, groups} = useReactions(route.params.recordId);
+  const [selectedEmoji, setSelectedEmoji] = useState(null);
+  // The selected emoji's last reaction may be removed while the screen is open.
+  const filterEmoji = groups.some(group => group.emoji === selectedEmoji) ? selectedEmoji : null;
+  const items = reactions
+    .map(reaction => ({userId: reaction.authorId, emoji: reaction.data.emoji}))
+    .filter(item => filterEmoji === null || item.emoji === filterEmoji);
+
+  return (
+    <Screen header={<AppBar title={t('feed.reactions.title')} />}>
+      {reactions.length === 0 ? (
+        <StateView illustration="empty-feed" title={t('feed.reactions.empty')} />
+      ) : (
+        <>
+          <ChipSelector
+            label={t('feed.reactions.title')}
+            options={[
+              {value: null, label: t('feed.reactions.all', {count: reactions.length})},
+              ...groups.map(({emoji, count}) => ({value: emoji, label: `${emoji} ${count}`})),
+            ]}
+            value={filterEmoji}
+            onChange={setSelectedEmoji}
+          />
+          <MemberList key={filterEmoji} items={items} />
+        </>
+      )}
+    </Screen>
+  );
+};
+
+export default ReactionsScreen;

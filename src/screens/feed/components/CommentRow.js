@@ -1,0 +1,109 @@
+import {useRecyclingState} from '@shopify/flash-list';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import FailedWriteNotice from '../../../components/FailedWriteNotice';
+import IconButton from '../../../components/IconButton';
+import IconLabel from '../../../components/IconLabel';
+import MemberAvatar from '../../../components/MemberAvatar';
+import Text from '../../../components/Text';
+import {GUTTER, SPACING} from '../../../constants/theme';
+import {summarizeReactions} from '../../../domain/reactions';
+import {useAdapters} from '../../../hooks/useClient';
+import {useMember} from '../../../hooks/useMembers';
+import {useCanWrite} from '../../../hooks/useOrg';
+import {useOverlays} from '../../../hooks/useOverlays';
+import {useServerTime} from '../../../hooks/useServerTime';
+import {formatRelativeTime} from '../../../i18n/formatters';
+import {useContentActions} from '../hooks/useContentActions';
+import {useReactions} from '../hooks/useReactions';
+import CommentLikeButton from './CommentLikeButton';
+import FoldedText from './FoldedText';
+import ReactionChip from './ReactionChip';
+import ReactionMenu from './ReactionMenu';
+
+const CommentByline = ({comment}) => {
+  const {t} = useTranslation();
+  const author = useMember(comment.authorId);
+  const nowMs = useServerTime();
+  return (
+    <View style={styles.byline}>
+      <Text variant="labelMedium" numberOfLines={1}>
+        {author.name}
+      </Text>
+      {comment.syncState === 'pending' ? (
+        <IconLabel icon="clock-outline" color="warning" label={t('common.sync.pending')} />
+      ) : (
+        <Text variant="bodySmall" color="onSurfaceVariant">
+          {formatRelativeTime(comment.createdAt, nowMs)}
+          {comment.version > 1 && ` · ${t('feed.edited')}`}
+        </Text>
+      )}
+    </View>
+  );
+};
+
+const CommentRow = ({comment, onEdit}) => {
+  const {t} = useTranslation();
+  const {haptics} = useAdapters();
+  const {showActionSheet} = useOverlays();
+  const canWrite = useCanWrite();
+  const [isMenuOpen, setIsMenuOpen] = useRecyclingState(false, [comment.id]);
+  const actions = useContentActions(comment, {onEdit: () => onEdit(comment)});
+  const {groups, ownReaction, toggleReaction} = useReactions(comment.id);
+  const [likeGroup, ...otherGroups] = summarizeReactions(groups, Infinity).visibleGroups;
+  const failedRecord = [comment, ownReaction].find(record => record?.syncState === 'failed');
+
+  const openMenu = () => (canWrite ? setIsMenuOpen(true) : showActionSheet({actions}));
+
+  const handleLongPress = () => {
+    haptics.playFeedback('medium');
+    openMenu();
+  };
+
+  return (
+    <View testID={`comment-${comment.syncState}`} style={styles.comment}>
+      <View style={styles.row}>
+        <MemberAvatar userId={comment.authorId} size={36} />
+        <View style={styles.content}>
+          <View style={styles.row}>
+            <CommentByline comment={comment} />
+            <IconButton
+              icon="dots-horizontal"
+              size={28}
+              color="onSurfaceVariant"
+              label={t('feed.comments.options')}
+              onPress={openMenu}
+              style={styles.menuButton}
+            />
+          </View>
+          <FoldedText suppressHighlighting record={comment} onLongPress={handleLongPress} />
+          {otherGroups.length > 0 && (
+            <View style={styles.chips}>
+              {otherGroups.map(group => (
+                <ReactionChip key={group.emoji} group={group} onToggle={toggleReaction} />
+              ))}
+            </View>
+          )}
+        </View>
+        <CommentLikeButton group={likeGroup} onToggle={toggleReaction} />
+      </View>
+      {failedRecord && <FailedWriteNotice record={failedRecord} style={styles.notice} />}
+      {isMenuOpen && (
+        <ReactionMenu recordId={comment.id} actions={actions} onDismiss={() => setIsMenuOpen(false)} />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  comment: {paddingLeft: GUTTER, paddingRight: SPACING.xs, paddingVertical: 7},
+  row: {flexDirection: 'row', alignItems: 'flex-start'},
+  content: {flex: 1, marginLeft: SPACING.md},
+  byline: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6},
+  menuButton: {marginTop: -1, marginBottom: -9},
+  chips: {flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6},
+  notice: {marginTop: SPACING.sm, marginRight: SPACING.md},
+});
+
+export default memo(CommentRow);

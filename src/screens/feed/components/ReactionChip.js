@@ -1,0 +1,73 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
+import Icon from '../../../components/Icon';
+import Text from '../../../components/Text';
+import Touchable from '../../../components/Touchable';
+import {MIN_TOUCH_SIZE, RADII} from '../../../constants/theme';
+import {LIKE_EMOJI} from '../../../domain/reactions';
+import {useCanWrite} from '../../../hooks/useOrg';
+import {useThemedStyles} from '../../../hooks/useThemedStyles';
+
+export const CHIP_HEIGHT = 34;
+const PULSE_TIMING = {duration: 120};
+
+/** One emoji with its count. `onToggle(emoji)` adds or removes the member's reaction. */
+const ReactionChip = ({group: {emoji, count, isOwn}, onToggle, onLongPress}) => {
+  const {t} = useTranslation();
+  const styles = useThemedStyles(createStyles);
+  const canWrite = useCanWrite();
+  const scale = useSharedValue(1);
+  const pulseStyle = useAnimatedStyle(() => ({transform: [{scale: scale.get()}]}));
+
+  const handlePress = () => {
+    scale.set(withSequence(withTiming(1.25, PULSE_TIMING), withTiming(1, PULSE_TIMING)));
+    onToggle(emoji);
+  };
+
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isOwn}
+      aria-label={t(emoji === LIKE_EMOJI ? 'feed.reactions.like' : 'feed.reactions.emoji', {emoji, count})}
+      disabled={!canWrite}
+      hitSlop={(MIN_TOUCH_SIZE - CHIP_HEIGHT) / 2}
+      onPress={handlePress}
+      onLongPress={onLongPress}
+      style={[styles.chip, isOwn && styles.ownChip]}>
+      <Animated.View style={pulseStyle}>
+        {count === 0 ? (
+          <Icon name="heart-outline" size={18} color="onSurfaceVariant" />
+        ) : (
+          <Text>{emoji}</Text>
+        )}
+      </Animated.View>
+      <Text variant="labelMedium" color={isOwn ? 'onPrimaryContainer' : 'onSurface'}>
+        {count === 0 ? t('feed.reactions.like', {count}) : count}
+      </Text>
+    </Touchable>
+  );
+};
+
+const createStyles = ({colors}) =>
+  StyleSheet.create({
+    chip: {
+      minHeight: CHIP_HEIGHT,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 5,
+      paddingHorizontal: 10,
+      borderWidth: 1,
+      borderColor: colors.surfaceVariant,
+      borderRadius: RADII.pill,
+      backgroundColor: colors.surfaceVariant,
+    },
+    ownChip: {borderColor: colors.primary, backgroundColor: colors.primaryContainer},
+  });
+
+export default ReactionChip;

@@ -1,0 +1,62 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useCopyText} from '../../../hooks/useCopyText';
+import {useCanWrite, useIsAdmin, useOrg} from '../../../hooks/useOrg';
+import {useOverlays} from '../../../hooks/useOverlays';
+import {useRecordSelector} from '../../../hooks/useRecords';
+
+/** Returns the `ActionRow` props of what the member may do with a post or a comment. */
+export const useContentActions = (record, {onEdit, onDeleted}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {feed, userId} = useOrg();
+  const {confirmAction} = useOverlays();
+  const copyText = useCopyText();
+  const canWrite = useCanWrite();
+  const isAdmin = useIsAdmin();
+  const hasReactions = useRecordSelector(
+    records => records.listRecords('reaction', record.id).length > 0,
+  );
+  const isOwn = record.authorId === userId;
+  const deletionKey = `feed.${isOwn ? 'delete' : 'remove'}.${record.type}`;
+
+  const [deleteContent] = useAsyncAction(async () => {
+    const isConfirmed = await confirmAction({
+      title: t(`${deletionKey}.title`),
+      body: t(`${deletionKey}.body`),
+      confirmLabel: t(`${deletionKey}.action`),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await feed.deleteContent(record.id);
+      onDeleted?.();
+    }
+  });
+
+  return [
+    isOwn && canWrite && {icon: 'pencil-outline', label: t('common.edit'), onPress: onEdit},
+    record.data.body !== '' && {
+      icon: 'content-copy',
+      label: t('feed.copyText'),
+      onPress: () => copyText(record.data.body),
+    },
+    hasReactions && {
+      icon: 'account-heart-outline',
+      label: t('feed.reactions.seeWho'),
+      onPress: () => navigation.navigate('Reactions', {recordId: record.id}),
+    },
+    !isOwn && {
+      icon: 'flag-outline',
+      label: t(`feed.report.${record.type}`),
+      isDestructive: true,
+      onPress: () => navigation.navigate('ReportContent', {recordId: record.id}),
+    },
+    (isAdmin || (isOwn && canWrite)) && {
+      icon: 'trash-can-outline',
+      label: t(`${deletionKey}.action`),
+      isDestructive: true,
+      onPress: deleteContent,
+    },
+  ].filter(Boolean);
+};

@@ -1,0 +1,10 @@
+import {useOrg} from '../../../hooks/useOrg';
+import {useRecordSelector} from '../../../hooks/useRecords';
+
+/** The member's record of a type that allows one per member and parent. */
+export const useOwnRecord = (type, parentId) => {
+  const {userId} = useOrg();
+  return useRecordSelector(records =>
+    records.listRecords(type, parentId).find(record => record.authorId === userId),
+  );
+};
