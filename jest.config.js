@@ -14,6 +14,11 @@ module.exports = {
   preset: 'jest-expo',
   resolver: 'react-native-worklets/jest/resolver',
   roots: ['<rootDir>/src'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+    '<rootDir>/test/support/jestSetup.js',
+  ],
   testMatch: ['**/__tests__/*.test.js'],
   testTimeout: 60_000,
   transformIgnorePatterns: [

@@ -16,70 +16,70 @@ const dismissSheet = async page => {
 test('feed content', async ({openAs}) => {
   const page = await openAs(getDemoAccount('maya'), DEMO_ORG_NAME);
   await page.getByTestId('announcement').waitFor();
-  await captureScreen(page, 'feed');
+  await captureScreen(page, 'feed/feed');
   await scrollFeed(page, 880);
-  await captureScreen(page, 'feed-poll');
+  await captureScreen(page, 'feed/poll');
   await scrollFeed(page, 2400);
-  await captureScreen(page, 'feed-video');
+  await captureScreen(page, 'feed/video');
   await scrollFeed(page, 6000);
   await getButton(page, 'Show more').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'feed-folded');
+  await captureScreen(page, 'feed/folded');
   await scrollFeed(page, 0);
   await getButton(page, /got it$/).click();
-  await captureScreen(page, 'feed-acknowledgements');
+  await captureScreen(page, 'feed/acknowledgements');
   await goBack(page);
   await getButton(page, 'Search posts').click();
-  await captureScreen(page, 'feed-search-empty');
+  await captureScreen(page, 'feed/search-empty');
   await page.getByLabel('Words or a name').fill('best');
-  await captureScreen(page, 'feed-search');
+  await captureScreen(page, 'feed/search');
   await page.getByLabel('Words or a name').fill('zebra');
-  await captureScreen(page, 'feed-search-no-results');
+  await captureScreen(page, 'feed/search-no-results');
 });
 
 test('post detail', async ({openAs}) => {
   const page = await openAs(getDemoAccount('maya'), DEMO_ORG_NAME);
   await getButton(page, '3 comments').click();
   await page.getByLabel('Comment text').fill('Same again next year?');
-  await captureScreen(page, 'post-detail');
+  await captureScreen(page, 'feed/post-detail');
   await getButton(page, 'Post options').last().click();
-  await captureScreen(page, 'post-menu');
+  await captureScreen(page, 'feed/post-menu');
   await dismissSheet(page);
   await getButton(page, 'Comment options').first().click();
-  await captureScreen(page, 'comment-menu');
+  await captureScreen(page, 'feed/comment-menu');
   await getButton(page, 'More emoji').click();
-  await captureScreen(page, 'emoji-picker');
+  await captureScreen(page, 'feed/emoji-picker');
   await dismissSheet(page);
   await getButton(page, 'See who reacted').click();
-  await captureScreen(page, 'post-reactions');
+  await captureScreen(page, 'feed/post-reactions');
   await goBack(page);
   await getButton(page.getByTestId('post-detail'), 'Photo 1 of 5').click();
-  await captureScreen(page, 'media-viewer');
+  await captureScreen(page, 'feed/media-viewer');
 });
 
 test('composer', async ({openAs}) => {
   const page = await openAs(getDemoAccount('priya'), DEMO_ORG_NAME);
   await getButton(page, 'Got it').waitFor();
-  await captureScreen(page, 'feed-member');
+  await captureScreen(page, 'feed/member');
   await getButton(page, 'Write a post').click();
   await getButton(page, 'Poll').click();
   await page.getByLabel('Post text').fill('Where shall we go on Friday?');
   await page.getByLabel('Option 1').fill('Bowling');
   await page.getByLabel('Option 2').fill('bowling');
   await getButton(page, 'Add option').click();
-  await captureScreen(page, 'composer-poll');
+  await captureScreen(page, 'feed/composer-poll');
   await getButton(page, 'Remove poll').click();
   await page
     .getByLabel('Post text')
     .fill('The top floor is finally open. Big table, soft sofas and the best light in the building. Come up!');
   await chooseFiles(page, 'Photo or video', ['people-lounge-chat.jpg', 'demo-video.mp4', 'office-meeting-room.jpg']);
   await getButton(page, 'Remove attachment 3').waitFor();
-  await captureScreen(page, 'composer-media');
+  await captureScreen(page, 'feed/composer-media');
   await getButton(page, 'View attachment 2').click();
   await page.locator('video').waitFor();
-  await captureScreen(page, 'media-viewer-video');
+  await captureScreen(page, 'feed/media-viewer-video');
   await closeScreen(page);
   await page.getByLabel('Post text').fill('Thank you @');
-  await captureScreen(page, 'composer-mention');
+  await captureScreen(page, 'feed/composer-mention');
 });
 
 test('feed loading and error', async ({launchApp, createOrgPhones}) => {
@@ -89,14 +89,14 @@ test('feed loading and error', async ({launchApp, createOrgPhones}) => {
   await page.route(POST_PAGE_URL, route => heldRoutes.push(route));
   await signIn(page, owner.account);
   await openOrg(page, ORG_NAME);
-  await captureScreen(page, 'feed-loading');
+  await captureScreen(page, 'feed/loading');
   await Promise.all(heldRoutes.map(route => route.abort()));
   await getButton(page, 'Try again').waitFor();
-  await captureScreen(page, 'feed-error');
+  await captureScreen(page, 'feed/error');
   await page.unroute(POST_PAGE_URL);
   await getButton(page, 'Try again').click();
   await page.getByText('No posts yet').waitFor();
-  await captureScreen(page, 'feed-empty');
+  await captureScreen(page, 'feed/empty');
 });
 
 test('feed offline, paused and deleted', async ({openAs, createOrgPhones}) => {
@@ -117,17 +117,17 @@ test('feed offline, paused and deleted', async ({openAs, createOrgPhones}) => {
   await chooseFiles(page, 'Photo or video', ['food-espresso.jpg']);
   await getButton(page, 'Remove attachment 1').waitFor();
   await getButton(page, 'Post').click();
-  await captureScreen(page, 'feed-offline');
+  await captureScreen(page, 'feed/offline');
   await choosePostAction(page, 'coffee machine', 'Delete post');
-  await captureScreen(page, 'post-delete-dialog');
+  await captureScreen(page, 'feed/post-delete-dialog');
   await confirmDialog(page, 'Cancel');
   await owner.org.admin.updateSettings({isPaused: true});
   await page.context().setOffline(false);
   await page.getByTestId('post-failed').waitFor();
-  await captureScreen(page, 'feed-paused');
+  await captureScreen(page, 'feed/paused');
   await getButton(page, '1 comment').click();
-  await captureScreen(page, 'post-detail-paused');
+  await captureScreen(page, 'feed/post-detail-paused');
   await owner.org.records.deleteRecord(post.id);
   await page.getByText('This post is no longer here').waitFor();
-  await captureScreen(page, 'post-detail-deleted');
+  await captureScreen(page, 'feed/post-detail-deleted');
 });

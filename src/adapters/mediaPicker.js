@@ -3,9 +3,10 @@ import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {PERMISSIONS, RESULTS, request} from 'react-native-permissions';
 import {AppError} from '../domain/appError';
 import {generateId} from '../services/crypto/primitives';
+import {getPickedDirectory} from '../services/media/temporaryFiles';
 import {files} from './files';
 
-const PICKED_DIRECTORY = `${files.cacheDirectory}/picked`;
+const PICKED_DIRECTORY = getPickedDirectory(files);
 const ANDROID_COPY_PREFIX = '/rn_image_picker_lib_temp_';
 
 // The picker reports no error for a denied iOS camera. Android's camera intent needs no permission.

@@ -1,5 +1,8 @@
 import {AppError} from '../../domain/appError';
 
+/** Holds picked files until they are prepared. */
+export const getPickedDirectory = files => `${files.cacheDirectory}/picked`;
+
 export const throwDecodingError = error => {
   throw new AppError(
     'media_unsupported',

@@ -4,6 +4,7 @@ import {
 } from '../../domain/records/media';
 import {preparePhoto} from '../../services/media/preparePhoto';
 import {prepareVideo} from '../../services/media/prepareVideo';
+import {getPickedDirectory} from '../../services/media/temporaryFiles';
 
 const PREPARE_BY_KIND = {photo: preparePhoto, video: prepareVideo};
 
@@ -38,8 +39,9 @@ export const createMediaActions = ({client, uploadQueue, durableStorage}) => {
         name: `${kind}.${EXTENSION_BY_MIME_TYPE[file.mimeType]}`,
         mimeType: file.mimeType,
       }),
-    /** Deletes orphaned uploads. No form is open yet, so only the outbox or a draft can refer to one. */
+    /** Deletes orphaned files. No form is open yet, so only the outbox or a draft can refer to one. */
     load: async () => {
+      await files.remove(getPickedDirectory(files));
       const queuedFiles = await uploadQueue.listQueuedFiles();
       if (queuedFiles.length > 0) {
         const storedJson = JSON.stringify(await durableStorage.getAllValues());

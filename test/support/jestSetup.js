@@ -1,0 +1,4 @@
+/* global jest */
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
