@@ -1,5 +1,12 @@
 import {commitPost} from '../test/support/posts';
-import {choosePostAction, closeScreen, getPost, getSheet, goBack, scrollFeed} from './support/feedFlows';
+import {
+  choosePostAction,
+  closeScreen,
+  getPost,
+  getSheet,
+  goBack,
+  scrollFeed,
+} from './support/feedFlows';
 import {test as baseTest, expect} from './support/fixtures';
 import {confirmDialog, getButton} from './support/flows';
 
@@ -10,12 +17,15 @@ const test = baseTest.extend({
   pages: async ({createOrgPhones, openAs}, provide) => {
     const phones = await createOrgPhones('Maya Okafor', 'Tom Whitlock');
     await commitPost(phones[1], POST_BODY);
-    const [maya, tom] = await Promise.all(phones.map(phone => openAs(phone.account)));
+    const [maya, tom] = await Promise.all(
+      phones.map(phone => openAs(phone.account)),
+    );
     await provide({maya, tom});
   },
 });
 
-const getReaction = (scope, name) => scope.getByRole('checkbox', {name, exact: true});
+const getReaction = (scope, name) =>
+  scope.getByRole('checkbox', {name, exact: true});
 
 const sendComment = async (page, body) => {
   await page.getByLabel('Comment text').fill(body);
@@ -28,7 +38,9 @@ const commitNumberedPosts = async (phone, postCount) => {
   }
 };
 
-test('a reaction and a comment made offline show at once and arrive on reconnect', async ({pages: {maya, tom}}) => {
+test('a reaction and a comment made offline show at once and arrive on reconnect', async ({
+  pages: {maya, tom},
+}) => {
   await getPost(maya, POST_BODY).waitFor();
   await maya.context().setOffline(true);
 
@@ -36,7 +48,9 @@ test('a reaction and a comment made offline show at once and arrive on reconnect
   await expect(getReaction(maya, 'Like, 1')).toBeChecked();
   await getButton(maya, 'Add a comment').click();
   await sendComment(maya, 'Count me in');
-  await expect(maya.getByTestId('comment-pending')).toContainText('Count me in');
+  await expect(maya.getByTestId('comment-pending')).toContainText(
+    'Count me in',
+  );
   await maya.context().setOffline(false);
 
   await expect(getReaction(tom, 'Like, 1')).not.toBeChecked();
@@ -46,7 +60,9 @@ test('a reaction and a comment made offline show at once and arrive on reconnect
   await expect(tom.getByTestId('member-list')).toContainText('Maya Okafor❤️');
 });
 
-test('a comment takes any emoji, is edited by its author and removed by an admin', async ({pages: {maya, tom}}) => {
+test('a comment takes any emoji, is edited by its author and removed by an admin', async ({
+  pages: {maya, tom},
+}) => {
   await getButton(tom, 'Add a comment').click();
   await sendComment(tom, 'Meet at 8');
   await getButton(maya, '1 comment').click();
@@ -55,13 +71,17 @@ test('a comment takes any emoji, is edited by its author and removed by an admin
   await getButton(maya, 'More emoji').click();
   await maya.getByLabel('Search emoji').fill('pizza');
   await maya.getByRole('radio', {name: '🍕'}).click();
-  await expect(getReaction(tom.getByTestId('comment-synced'), '🍕, 1')).toBeVisible();
+  await expect(
+    getReaction(tom.getByTestId('comment-synced'), '🍕, 1'),
+  ).toBeVisible();
 
   await getButton(tom, 'Comment options').click();
   await getButton(getSheet(tom), 'Edit').click();
   await tom.getByLabel('Comment text').fill('Meet at 9');
   await getButton(tom, 'Save comment').click();
-  await expect(maya.getByTestId('comment-synced')).toContainText(/Edited.*Meet at 9/);
+  await expect(maya.getByTestId('comment-synced')).toContainText(
+    /Edited.*Meet at 9/,
+  );
 
   await getButton(maya, 'Comment options').click();
   await getButton(getSheet(maya), 'Remove comment').click();
@@ -69,7 +89,9 @@ test('a comment takes any emoji, is edited by its author and removed by an admin
   await expect(tom.getByText('No comments yet')).toBeVisible();
 });
 
-test('a poll survives leaving the composer and takes one changeable vote per member', async ({pages: {maya, tom}}) => {
+test('a poll survives leaving the composer and takes one changeable vote per member', async ({
+  pages: {maya, tom},
+}) => {
   await getButton(maya, 'Write a post').click();
   await getButton(maya, 'Poll').click();
   await maya.getByLabel('Post text').fill('Which route?');
@@ -89,26 +111,34 @@ test('a poll survives leaving the composer and takes one changeable vote per mem
   await expect(maya.getByText('2 of 2 have voted')).toBeVisible();
 });
 
-test('an author edits a post to add a mention, and an admin removes it', async ({pages: {maya, tom}}) => {
+test('an author edits a post to add a mention, and an admin removes it', async ({
+  pages: {maya, tom},
+}) => {
   await choosePostAction(tom, POST_BODY, 'Edit');
   await tom.getByLabel('Post text').fill('Long run with ');
   await tom.getByLabel('Post text').pressSequentially('@oka');
   await getButton(tom, 'Mention Maya Okafor').click();
   await getButton(tom, 'Save').click();
 
-  await expect(getPost(maya, 'Edited').getByRole('link', {name: '@Maya Okafor'})).toBeVisible();
+  await expect(
+    getPost(maya, 'Edited').getByRole('link', {name: '@Maya Okafor'}),
+  ).toBeVisible();
   await choosePostAction(maya, 'Long run with', 'Remove post');
   await confirmDialog(maya, 'Remove post');
 
   await expect(tom.getByText('No posts yet')).toBeVisible();
 });
 
-test('an admin pins an announcement and sees who has not tapped Got it', async ({pages: {maya, tom}}) => {
+test('an admin pins an announcement and sees who has not tapped Got it', async ({
+  pages: {maya, tom},
+}) => {
   await choosePostAction(maya, POST_BODY, 'Pin as announcement');
   await getButton(maya, '0 of 1 got it').click();
   await expect(maya.getByTestId('member-list')).toContainText('Tom Whitlock');
 
-  await expect(tom.getByTestId('announcement')).toContainText(`Pinned by Maya${POST_BODY}`);
+  await expect(tom.getByTestId('announcement')).toContainText(
+    `Pinned by Maya${POST_BODY}`,
+  );
   await getButton(tom, 'Got it').click();
 
   await expect(maya.getByText('Everyone’s got it')).toBeVisible();
@@ -118,7 +148,10 @@ test('an admin pins an announcement and sees who has not tapped Got it', async (
   await expect(tom.getByTestId('announcement')).toBeHidden();
 });
 
-test("a scrolled feed moves for the member's own post, but not for a colleague's", async ({createOrgPhones, openAs}) => {
+test("a scrolled feed moves for the member's own post, but not for a colleague's", async ({
+  createOrgPhones,
+  openAs,
+}) => {
   const [owner, member] = await createOrgPhones('Maya Okafor', 'Tom Whitlock');
   await commitNumberedPosts(owner, 10);
   const page = await openAs(member.account);
@@ -141,7 +174,10 @@ test("a scrolled feed moves for the member's own post, but not for a colleague's
   await expect(getPost(page, 'Park instead?')).toBeInViewport();
 });
 
-test('search reaches a post that was not on the phone', async ({createOrgPhones, openAs}) => {
+test('search reaches a post that was not on the phone', async ({
+  createOrgPhones,
+  openAs,
+}) => {
   const [owner, member] = await createOrgPhones('Maya Okafor', 'Tom Whitlock');
   await commitPost(owner, 'The café opens at seven');
   await commitNumberedPosts(owner, 30);
@@ -151,7 +187,12 @@ test('search reaches a post that was not on the phone', async ({createOrgPhones,
   await page.getByLabel('Words or a name').fill('CAFE');
   await expect(page.getByText('No posts match')).toBeVisible();
   await getButton(page, 'Search older posts').click();
-  await page.getByTestId('search-results').getByRole('button', {name: 'café'}).click();
+  await page
+    .getByTestId('search-results')
+    .getByRole('button', {name: 'café'})
+    .click();
 
-  await expect(page.getByTestId('post-detail')).toContainText('The café opens at seven');
+  await expect(page.getByTestId('post-detail')).toContainText(
+    'The café opens at seven',
+  );
 });

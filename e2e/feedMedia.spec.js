@@ -23,9 +23,16 @@ const loadPostedMedia = async phone => {
   return phone.org.records.listRecords('post')[0].data.media;
 };
 
-test('a rotated, geotagged photo from the library or the camera arrives upright without metadata', async ({createOrgPhones, openAs}) => {
+test('a rotated, geotagged photo from the library or the camera arrives upright without metadata', async ({
+  createOrgPhones,
+  openAs,
+}) => {
   const [owner, member] = await createOrgPhones('Maya Okafor', 'Tom Whitlock');
-  const file = {name: 'camera.jpg', mimeType: 'image/jpeg', buffer: await buildCameraJpeg()};
+  const file = {
+    name: 'camera.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await buildCameraJpeg(),
+  };
   const page = await openAs(member.account);
 
   await getButton(page, 'Write a post').click();
@@ -39,12 +46,23 @@ test('a rotated, geotagged photo from the library or the camera arrives upright 
   const {getFileUri} = owner.org.media;
   expect(items).toHaveLength(2);
   for (const item of items) {
-    expect(await inspectImage(await getFileUri(item.file))).toEqual({...UPRIGHT_JPEG, width: 1536, height: 2048});
-    expect(await inspectImage(await getFileUri(item.thumbnail))).toEqual({...UPRIGHT_JPEG, width: 600, height: 800});
+    expect(await inspectImage(await getFileUri(item.file))).toEqual({
+      ...UPRIGHT_JPEG,
+      width: 1536,
+      height: 2048,
+    });
+    expect(await inspectImage(await getFileUri(item.thumbnail))).toEqual({
+      ...UPRIGHT_JPEG,
+      width: 600,
+      height: 800,
+    });
   }
 });
 
-test('a geotagged video shows upload progress, loses its coordinates and still plays', async ({createOrgPhones, openAs}) => {
+test('a geotagged video shows upload progress, loses its coordinates and still plays', async ({
+  createOrgPhones,
+  openAs,
+}) => {
   const [owner, member] = await createOrgPhones('Maya Okafor', 'Tom Whitlock');
   const page = await openAs(member.account);
   const progressBar = page.getByRole('progressbar', {name: 'Uploading'});
@@ -58,16 +76,28 @@ test('a geotagged video shows upload progress, loses its coordinates and still p
   await attachFile(page, 'Photo or video', GEOTAGGED_VIDEO_PATHS.ios, 1);
   await getButton(page, 'Post').click();
   const playbackEnd = page.evaluate(
-    () => new Promise(resolve => document.addEventListener('ended', event => resolve(event.target.duration), true)),
+    () =>
+      new Promise(resolve =>
+        document.addEventListener(
+          'ended',
+          event => resolve(event.target.duration),
+          true,
+        ),
+      ),
   );
   await getButton(page.getByTestId('post-synced'), 'Video 1 of 1').click();
 
   expect(await playbackEnd).toBe(1);
   const [item] = await loadPostedMedia(owner);
-  expect(await readFile(await owner.org.media.getFileUri(item.file), 'latin1')).not.toContain(VIDEO_COORDINATES);
+  expect(
+    await readFile(await owner.org.media.getFileUri(item.file), 'latin1'),
+  ).not.toContain(VIDEO_COORDINATES);
 });
 
-test('the feed loads thumbnails only, and the viewer swipes, zooms and shares', async ({createOrgPhones, openAs}) => {
+test('the feed loads thumbnails only, and the viewer swipes, zooms and shares', async ({
+  createOrgPhones,
+  openAs,
+}) => {
   const [owner, member] = await createOrgPhones('Maya Okafor', 'Tom Whitlock');
   const page = await openAs(member.account);
   const downloadedRefs = new Set();
@@ -75,10 +105,17 @@ test('the feed loads thumbnails only, and the viewer swipes, zooms and shares', 
     downloadedRefs.add(route.request().url().split('/').at(-1));
     return route.continue();
   });
-  const items = [await owner.org.media.preparePhoto(PHOTO_PATH), await owner.org.media.preparePhoto(PHOTO_PATH)];
+  const items = [
+    await owner.org.media.preparePhoto(PHOTO_PATH),
+    await owner.org.media.preparePhoto(PHOTO_PATH),
+  ];
   await commitPost(owner, 'Coffee', items);
-  await expect(page.getByRole('article').locator('img[src^="blob:"]')).toHaveCount(2);
-  expect(downloadedRefs).toEqual(new Set(items.map(item => item.thumbnail.ref)));
+  await expect(
+    page.getByRole('article').locator('img[src^="blob:"]'),
+  ).toHaveCount(2);
+  expect(downloadedRefs).toEqual(
+    new Set(items.map(item => item.thumbnail.ref)),
+  );
 
   await getButton(page, 'Photo 1 of 2').click();
   await getButton(page, 'Next').hover();
@@ -93,16 +130,27 @@ test('the feed loads thumbnails only, and the viewer swipes, zooms and shares', 
   const sendPinch = (type, distance) =>
     session.send('Input.dispatchTouchEvent', {
       type,
-      touchPoints: [-distance, distance].map((offset, id) => ({id, x: 195 + offset, y: 420})),
+      touchPoints: [-distance, distance].map((offset, id) => ({
+        id,
+        x: 195 + offset,
+        y: 420,
+      })),
     });
   await sendPinch('touchStart', 20);
   for (let distance = 30; distance <= 160; distance += 10) {
     await sendPinch('touchMove', distance);
   }
-  await session.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
-  await expect.poll(async () => (await photo.boundingBox()).width).toBeGreaterThan(600);
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  });
+  await expect
+    .poll(async () => (await photo.boundingBox()).width)
+    .toBeGreaterThan(600);
 
   const download = page.waitForEvent('download');
   await getButton(page, 'Share').click();
-  expect(await readFile(await (await download).path())).toHaveLength(items[1].file.byteLength);
+  expect(await readFile(await (await download).path())).toHaveLength(
+    items[1].file.byteLength,
+  );
 });

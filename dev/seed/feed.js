@@ -12,14 +12,22 @@ const seedResponses = (orgsByLogin, logins, record) =>
 const seedReactions = (orgsByLogin, parentId, loginsByEmoji = {}) =>
   Promise.all(
     Object.entries(loginsByEmoji).map(([emoji, logins]) =>
-      seedResponses(orgsByLogin, logins, {type: 'reaction', parentId, data: {emoji}}),
+      seedResponses(orgsByLogin, logins, {
+        type: 'reaction',
+        parentId,
+        data: {emoji},
+      }),
     ),
   );
 
 const seedVotes = (orgsByLogin, parentId, loginsByOption = {}) =>
   Promise.all(
     Object.values(loginsByOption).map((logins, optionIndex) =>
-      seedResponses(orgsByLogin, logins, {type: 'poll_vote', parentId, data: {optionIndex}}),
+      seedResponses(orgsByLogin, logins, {
+        type: 'poll_vote',
+        parentId,
+        data: {optionIndex},
+      }),
     ),
   );
 
@@ -27,27 +35,50 @@ const seedComments = async (orgsByLogin, parentId, comments = []) => {
   for (const {author, age, body, reactions} of comments) {
     const org = orgsByLogin[author];
     const mentions = resolveMentions({body, mentions: []}, getMembers(org));
-    const id = await seedRecord(org, {type: 'comment', parentId, data: {body, mentions}}, age);
+    const id = await seedRecord(
+      org,
+      {type: 'comment', parentId, data: {body, mentions}},
+      age,
+    );
     await seedReactions(orgsByLogin, id, reactions);
   }
 };
 
-const seedAnnouncement = async (orgsByLogin, postId, {author, age, acknowledgedBy}) => {
+const seedAnnouncement = async (
+  orgsByLogin,
+  postId,
+  {author, age, acknowledgedBy},
+) => {
   const parentId = await seedRecord(
     orgsByLogin[author],
     {type: 'announcement', parentId: postId, data: {}},
     age,
   );
-  await seedResponses(orgsByLogin, acknowledgedBy, {type: 'acknowledgement', parentId, data: {}});
+  await seedResponses(orgsByLogin, acknowledgedBy, {
+    type: 'acknowledgement',
+    parentId,
+    data: {},
+  });
 };
 
 const seedPost = async (org, {age, body, photos = [], video, poll}) => {
   const media = await prepareDemoPhotos(org, photos);
   if (video) {
-    media.push(await org.media.prepareMedia({kind: 'video', uri: getAssetPath(video)}));
+    media.push(
+      await org.media.prepareMedia({kind: 'video', uri: getAssetPath(video)}),
+    );
   }
-  const draft = {body, media, mentions: [], pollOptions: poll && Object.keys(poll)};
-  return seedRecord(org, {type: 'post', data: buildPostData(draft, getMembers(org))}, age);
+  const draft = {
+    body,
+    media,
+    mentions: [],
+    pollOptions: poll && Object.keys(poll),
+  };
+  return seedRecord(
+    org,
+    {type: 'post', data: buildPostData(draft, getMembers(org))},
+    age,
+  );
 };
 
 export const seedFeed = async orgsByLogin => {

@@ -14,7 +14,11 @@ export const POSTS = [
     author: 'niamh',
     age: {days: 6},
     body: 'Lunchtime walking club: which day suits you?',
-    poll: {Tuesday: ['owen', 'felix'], Wednesday: ['niamh', 'sofia', 'leo'], Friday: ['jonas']},
+    poll: {
+      Tuesday: ['owen', 'felix'],
+      Wednesday: ['niamh', 'sofia', 'leo'],
+      Friday: ['jonas'],
+    },
   },
   {
     author: 'leo',
@@ -22,7 +26,13 @@ export const POSTS = [
     body: 'Bring-your-dog day has been a complete success. No work was done.',
     photos: ['pets-two-dogs'],
     reactions: {'❤️': ['sofia', 'niamh', 'priya'], '😂': ['maya', 'callum']},
-    comments: [{author: 'felix', age: {days: 4}, body: 'The small one chaired the stand-up.'}],
+    comments: [
+      {
+        author: 'felix',
+        age: {days: 4},
+        body: 'The small one chaired the stand-up.',
+      },
+    ],
   },
   {
     author: 'callum',
@@ -37,14 +47,28 @@ export const POSTS = [
     body: 'The top floor is finally open. Big table, soft sofas and the best light in the building. Come up!',
     photos: ['people-lounge-chat', 'office-meeting-room'],
     reactions: {'❤️': ['aisha', 'tom', 'niamh', 'felix']},
-    comments: [{author: 'tom', age: {days: 2}, body: 'I even found eight matching chairs.'}],
+    comments: [
+      {
+        author: 'tom',
+        age: {days: 2},
+        body: 'I even found eight matching chairs.',
+      },
+    ],
   },
   {
-    author: 'tom',
+    author: 'maya',
     age: {days: 1, hours: 1},
     body: 'We won the Tidewater pitch!\nCake in the kitchen at 4. Thank you, all of you.',
-    reactions: {'🎉': ['maya', 'priya', 'callum', 'sofia']},
-    acknowledgedBy: ['maya', 'callum', 'sofia', 'aisha', 'leo', 'owen', 'niamh'],
+    reactions: {'🎉': ['tom', 'priya', 'callum', 'sofia']},
+    acknowledgedBy: [
+      'felix',
+      'callum',
+      'sofia',
+      'aisha',
+      'leo',
+      'owen',
+      'niamh',
+    ],
   },
   {
     author: 'sofia',
@@ -69,7 +93,13 @@ export const POSTS = [
       'Proper barbecue': ['owen'],
     },
     reactions: {'🍕': ['leo', 'hana', 'felix'], '😋': ['aisha', 'sofia']},
-    comments: [{author: 'owen', age: {minutes: 48}, body: 'I stand alone, and I stand by it.'}],
+    comments: [
+      {
+        author: 'owen',
+        age: {minutes: 48},
+        body: 'I stand alone, and I stand by it.',
+      },
+    ],
   },
   {
     author: 'hana',
@@ -78,7 +108,11 @@ export const POSTS = [
     photos: ['people-team-laptops'],
     reactions: {'❤️': ['tom', 'leo'], '👋': ['maya', 'aisha', 'sofia']},
     comments: [
-      {author: 'leo', age: {minutes: 30}, body: 'Welcome! @Maya Okafor knows where the good biscuits are.'},
+      {
+        author: 'leo',
+        age: {minutes: 30},
+        body: 'Welcome! @Maya Okafor knows where the good biscuits are.',
+      },
     ],
   },
   {

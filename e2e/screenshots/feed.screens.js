@@ -1,8 +1,23 @@
 import {commitRecord} from '../../test/support/orgActions';
 import {commitPost} from '../../test/support/posts';
-import {choosePostAction, closeScreen, getPost, getSheet, goBack, scrollFeed} from '../support/feedFlows';
+import {
+  choosePostAction,
+  closeScreen,
+  getPost,
+  getSheet,
+  goBack,
+  scrollFeed,
+} from '../support/feedFlows';
 import {ORG_NAME, test} from '../support/fixtures';
-import {DEMO_ORG_NAME, chooseFiles, confirmDialog, getButton, getDemoAccount, openOrg, signIn} from '../support/flows';
+import {
+  DEMO_ORG_NAME,
+  chooseFiles,
+  confirmDialog,
+  getButton,
+  getDemoAccount,
+  openOrg,
+  signIn,
+} from '../support/flows';
 import {captureScreen} from './captureScreen';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondeley';
@@ -70,8 +85,14 @@ test('composer', async ({openAs}) => {
   await getButton(page, 'Remove poll').click();
   await page
     .getByLabel('Post text')
-    .fill('The top floor is finally open. Big table, soft sofas and the best light in the building. Come up!');
-  await chooseFiles(page, 'Photo or video', ['people-lounge-chat.jpg', 'demo-video.mp4', 'office-meeting-room.jpg']);
+    .fill(
+      'The top floor is finally open. Big table, soft sofas and the best light in the building. Come up!',
+    );
+  await chooseFiles(page, 'Photo or video', [
+    'people-lounge-chat.jpg',
+    'demo-video.mp4',
+    'office-meeting-room.jpg',
+  ]);
   await getButton(page, 'Remove attachment 3').waitFor();
   await captureScreen(page, 'feed/composer-media');
   await getButton(page, 'View attachment 2').click();
@@ -101,7 +122,10 @@ test('feed loading and error', async ({launchApp, createOrgPhones}) => {
 
 test('feed offline, paused and deleted', async ({openAs, createOrgPhones}) => {
   const [owner, member] = await createOrgPhones(LONG_NAME, 'Maya Okafor');
-  const post = await commitPost(owner, 'مرحبا بالجميع! نلتقي يوم الأحد عند المنارة في الثامنة صباحا 🏃‍♀️');
+  const post = await commitPost(
+    owner,
+    'مرحبا بالجميع! نلتقي يوم الأحد عند المنارة في الثامنة صباحا 🏃‍♀️',
+  );
   await commitRecord(owner, {
     type: 'comment',
     parentId: post.id,
@@ -113,7 +137,9 @@ test('feed offline, paused and deleted', async ({openAs, createOrgPhones}) => {
   await getButton(page, 'Write a post').click();
   await page
     .getByLabel('Post text')
-    .fill('The coffee machine lives! Huge thanks to Owen and his very small screwdriver.');
+    .fill(
+      'The coffee machine lives! Huge thanks to Owen and his very small screwdriver.',
+    );
   await chooseFiles(page, 'Photo or video', ['food-espresso.jpg']);
   await getButton(page, 'Remove attachment 1').waitFor();
   await getButton(page, 'Post').click();

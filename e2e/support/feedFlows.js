@@ -1,6 +1,7 @@
 import {getButton} from './flows';
 
-export const getPost = (page, text) => page.getByRole('article').filter({hasText: text});
+export const getPost = (page, text) =>
+  page.getByRole('article').filter({hasText: text});
 
 export const getSheet = page => page.getByRole('dialog');
 

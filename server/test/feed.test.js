@@ -1,6 +1,11 @@
 import {describe, expect, it} from 'vitest';
 import {buildRecord, buildUpdate} from './support/factories.js';
-import {createRecord, deleteRecord, listRecords, putRecord} from './support/requests.js';
+import {
+  createRecord,
+  deleteRecord,
+  listRecords,
+  putRecord,
+} from './support/requests.js';
 import {setUpServer} from './support/testServer.js';
 
 const {addMember, createOrgFixture, updateOrgRow} = setUpServer();
@@ -30,22 +35,30 @@ describe.each(['comment', 'reaction', 'poll_vote'])('a %s', type => {
     const {org, member, parentId} = await createPostFixture();
     await updateOrgRow(org, {isPaused: true});
 
-    const response = await putRecord(member, buildRecord(org, member, {type, parentId}));
+    const response = await putRecord(
+      member,
+      buildRecord(org, member, {type, parentId}),
+    );
 
     expect(response.body.code).toBe('org_paused');
   });
 });
 
-it.each(['reaction', 'poll_vote'])('keeps one %s when two phones of a member write at once', async type => {
-  const {org, member, parentId} = await createPostFixture();
+it.each(['reaction', 'poll_vote'])(
+  'keeps one %s when two phones of a member write at once',
+  async type => {
+    const {org, member, parentId} = await createPostFixture();
 
-  await Promise.all([
-    createRecord(org, member, {type, parentId}),
-    createRecord(org, member, {type, parentId}),
-  ]);
+    await Promise.all([
+      createRecord(org, member, {type, parentId}),
+      createRecord(org, member, {type, parentId}),
+    ]);
 
-  expect((await listRecords(member, org, {type})).body.records).toHaveLength(1);
-});
+    expect((await listRecords(member, org, {type})).body.records).toHaveLength(
+      1,
+    );
+  },
+);
 
 it("lets an admin remove a member's comment", async () => {
   const {org, owner, member, parentId} = await createPostFixture();
@@ -60,7 +73,10 @@ describe('an announcement', () => {
   it('cannot be pinned by a member', async () => {
     const {org, member, parentId} = await createPostFixture();
 
-    expect((await putRecord(member, buildRecord(org, member, {type, parentId}))).status).toBe(403);
+    expect(
+      (await putRecord(member, buildRecord(org, member, {type, parentId})))
+        .status,
+    ).toBe(403);
   });
 
   it('cannot be unpinned by a member', async () => {
@@ -79,6 +95,8 @@ describe('an announcement', () => {
     await createRecord(org, member, query);
 
     expect((await listRecords(owner, org, query)).body.records).toHaveLength(1);
-    expect((await listRecords(otherMember, org, query)).body.records).toEqual([]);
+    expect((await listRecords(otherMember, org, query)).body.records).toEqual(
+      [],
+    );
   });
 });

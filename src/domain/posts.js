@@ -24,11 +24,14 @@ export const buildPostData = (draft, members) => ({
 /** Returns `posts` with an item of type `ad` after every eighth. */
 export const insertAdItems = posts =>
   posts.flatMap((post, index) =>
-    (index + 1) % POSTS_PER_AD === 0 ? [post, {id: `ad-${index}`, type: 'ad'}] : post,
+    (index + 1) % POSTS_PER_AD === 0
+      ? [post, {id: `ad-${index}`, type: 'ad'}]
+      : post,
   );
 
 export const shouldFoldText = text =>
-  text.length > MAX_UNFOLDED_LENGTH || text.split('\n').length > MAX_UNFOLDED_LINE_COUNT;
+  text.length > MAX_UNFOLDED_LENGTH ||
+  text.split('\n').length > MAX_UNFOLDED_LINE_COUNT;
 
 /** An announcement's headline is the first line of its post. */
 export const splitHeadline = body => {
@@ -39,7 +42,9 @@ export const splitHeadline = body => {
 /** Splits the members other than the announcement's author by whether they have acknowledged it. */
 export const partitionAudience = (announcement, acknowledgements, members) => {
   const userIds = new Set(acknowledgements.map(record => record.authorId));
-  const audience = members.filter(member => member.userId !== announcement.authorId);
+  const audience = members.filter(
+    member => member.userId !== announcement.authorId,
+  );
   return {
     acknowledged: audience.filter(member => userIds.has(member.userId)),
     pending: audience.filter(member => !userIds.has(member.userId)),

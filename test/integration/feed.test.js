@@ -7,9 +7,11 @@ const {createOrgPhones} = setUpBackend();
 
 const buildDraft = body => ({body, media: [], mentions: []});
 
-const waitForCommit = async (phone, idPromise) => phone.org.records.waitUntilSynced(await idPromise);
+const waitForCommit = async (phone, idPromise) =>
+  phone.org.records.waitUntilSynced(await idPromise);
 
-const waitForEmptyOutbox = phone => expect.poll(() => phone.org.records.listOutboxEntries()).toEqual([]);
+const waitForEmptyOutbox = phone =>
+  expect.poll(() => phone.org.records.listOutboxEntries()).toEqual([]);
 
 const loadRecords = async (phone, type) => {
   await phone.org.synchronize();
@@ -35,7 +37,9 @@ describe('offline', () => {
     member.setOnline(true);
     await waitForEmptyOutbox(member);
 
-    expect(await loadRecords(owner, 'reaction')).toMatchObject([{data: {emoji: '🎉'}}]);
+    expect(await loadRecords(owner, 'reaction')).toMatchObject([
+      {data: {emoji: '🎉'}},
+    ]);
   });
 
   it('never sends a queued post that was deleted', async () => {
@@ -51,24 +55,34 @@ describe('offline', () => {
     const {owner, member, post} = await createPostFixture();
     member.setOnline(false);
     await member.org.feed.toggleReaction(post.id, '❤️');
-    const commentId = await member.org.feed.saveComment(post.id, buildDraft('Count me in'));
+    const commentId = await member.org.feed.saveComment(
+      post.id,
+      buildDraft('Count me in'),
+    );
     await owner.org.feed.deleteContent(post.id);
     await waitForEmptyOutbox(owner);
 
     member.setOnline(true);
-    await expect(waitForCommit(member, commentId)).rejects.toMatchObject({code: 'parent_not_found'});
+    await expect(waitForCommit(member, commentId)).rejects.toMatchObject({
+      code: 'parent_not_found',
+    });
     await member.org.synchronize();
 
-    expect(member.org.records.listOutboxEntries()).toMatchObject([{data: {body: 'Count me in'}}]);
+    expect(member.org.records.listOutboxEntries()).toMatchObject([
+      {data: {body: 'Count me in'}},
+    ]);
   });
 });
 
 it('refuses an edit that began before another edit of the post', async () => {
   const {owner, member, post} = await createPostFixture();
-  const editPost = body => waitForCommit(owner, owner.org.feed.savePost(buildDraft(body), post));
+  const editPost = body =>
+    waitForCommit(owner, owner.org.feed.savePost(buildDraft(body), post));
   await editPost('Run on Saturday');
 
-  await expect(editPost('Run on Friday')).rejects.toMatchObject({code: 'version_conflict'});
+  await expect(editPost('Run on Friday')).rejects.toMatchObject({
+    code: 'version_conflict',
+  });
   expect(await loadPostBodies(member)).toEqual(['Run on Saturday']);
 });
 
@@ -80,13 +94,18 @@ it('replaces the announcement when another post is pinned', async () => {
   await owner.org.feed.pinPost(nextPost.id);
   await waitForEmptyOutbox(owner);
 
-  expect(await loadRecords(member, 'announcement')).toMatchObject([{parentId: nextPost.id}]);
+  expect(await loadRecords(member, 'announcement')).toMatchObject([
+    {parentId: nextPost.id},
+  ]);
 });
 
 describe('notification rules', () => {
   const findKind = async (phone, record, previous) => {
     for (const rule of FEED_NOTIFICATION_RULES) {
-      if (rule.recordType === record.type && (await rule.matchChange({record, previous}, phone.org))) {
+      if (
+        rule.recordType === record.type &&
+        (await rule.matchChange({record, previous}, phone.org))
+      ) {
         return rule.kind;
       }
     }
@@ -99,7 +118,10 @@ describe('notification rules', () => {
   ])('classify the new post %j as %s', async (body, expectedKind) => {
     const [owner, member] = await createOrgPhones('Ada', 'Ben');
 
-    const post = await waitForCommit(owner, owner.org.feed.savePost(buildDraft(body)));
+    const post = await waitForCommit(
+      owner,
+      owner.org.feed.savePost(buildDraft(body)),
+    );
 
     expect(await findKind(member, post)).toBe(expectedKind);
   });
@@ -110,16 +132,26 @@ describe('notification rules', () => {
   ])('classify the edit %j as %s', async (body, expectedKind) => {
     const {owner, member, post} = await createPostFixture();
 
-    const editedPost = await waitForCommit(owner, owner.org.feed.savePost(buildDraft(body), post));
+    const editedPost = await waitForCommit(
+      owner,
+      owner.org.feed.savePost(buildDraft(body), post),
+    );
 
     expect(await findKind(member, editedPost, post)).toBe(expectedKind);
   });
 
   it("report a comment to the post's author only", async () => {
-    const [owner, member, otherMember] = await createOrgPhones('Ada', 'Ben', 'Cy');
+    const [owner, member, otherMember] = await createOrgPhones(
+      'Ada',
+      'Ben',
+      'Cy',
+    );
     const post = await commitPost(owner, 'Run on Sunday');
 
-    const comment = await waitForCommit(member, member.org.feed.saveComment(post.id, buildDraft('Yes')));
+    const comment = await waitForCommit(
+      member,
+      member.org.feed.saveComment(post.id, buildDraft('Yes')),
+    );
 
     expect(await findKind(owner, comment)).toBe('comment');
     expect(await findKind(otherMember, comment)).toBeNull();

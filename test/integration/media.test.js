@@ -1,5 +1,11 @@
 import {existsSync} from 'node:fs';
-import {copyFile, readFile, readdir, truncate, writeFile} from 'node:fs/promises';
+import {
+  copyFile,
+  readFile,
+  readdir,
+  truncate,
+  writeFile,
+} from 'node:fs/promises';
 import sharp from 'sharp';
 import {describe, expect, it, vi} from 'vitest';
 import {MAX_MEDIA_BYTES} from '../../src/constants/limits';
@@ -43,43 +49,71 @@ const writeLargeVideo = async phone => {
   return {kind: 'video', uri};
 };
 
-const listDecryptedFiles = ({adapters: {files}}) => files.listFiles(`${files.cacheDirectory}/media`);
+const listDecryptedFiles = ({adapters: {files}}) =>
+  files.listFiles(`${files.cacheDirectory}/media`);
 
 describe('a photo', () => {
   it('with orientation 6 and a geotag arrives upright without metadata, thumbnail too', async () => {
     const [owner, member] = await createOrgPhones('Ada', 'Ben');
 
-    const item = await postAsset(member, await writeAsset(member, 'photo', await buildCameraJpeg()));
+    const item = await postAsset(
+      member,
+      await writeAsset(member, 'photo', await buildCameraJpeg()),
+    );
 
     const {getFileUri} = owner.org.media;
-    expect(await inspectImage(await getFileUri(item.file))).toEqual({...UPRIGHT_JPEG, width: 1536, height: 2048});
-    expect(await inspectImage(await getFileUri(item.thumbnail))).toEqual({...UPRIGHT_JPEG, width: 600, height: 800});
+    expect(await inspectImage(await getFileUri(item.file))).toEqual({
+      ...UPRIGHT_JPEG,
+      width: 1536,
+      height: 2048,
+    });
+    expect(await inspectImage(await getFileUri(item.thumbnail))).toEqual({
+      ...UPRIGHT_JPEG,
+      width: 600,
+      height: 800,
+    });
   });
 
   // HEIC is this container with the HEVC codec, which only a phone decodes.
   it('in a HEIF container arrives as a JPEG', async () => {
     const [phone] = await createOrgPhones('Ada');
-    const bytes = await sharp(PHOTO_PATH).resize(64).heif({compression: 'av1'}).toBuffer();
+    const bytes = await sharp(PHOTO_PATH)
+      .resize(64)
+      .heif({compression: 'av1'})
+      .toBuffer();
 
-    const item = await postAsset(phone, await writeAsset(phone, 'photo', bytes));
+    const item = await postAsset(
+      phone,
+      await writeAsset(phone, 'photo', bytes),
+    );
 
-    expect(await sharp(await phone.org.media.getFileUri(item.file)).metadata()).toMatchObject({format: 'jpeg', width: 64});
+    expect(
+      await sharp(await phone.org.media.getFileUri(item.file)).metadata(),
+    ).toMatchObject({format: 'jpeg', width: 64});
   });
 });
 
 describe('a geotagged video', () => {
-  it.each(Object.entries(GEOTAGGED_VIDEO_PATHS))('in the %s format has no coordinates after decryption', async (_, uri) => {
-    const [owner, member] = await createOrgPhones('Ada', 'Ben');
-    expect(await readFile(uri, 'latin1')).toContain(VIDEO_COORDINATES);
+  it.each(Object.entries(GEOTAGGED_VIDEO_PATHS))(
+    'in the %s format has no coordinates after decryption',
+    async (_, uri) => {
+      const [owner, member] = await createOrgPhones('Ada', 'Ben');
+      expect(await readFile(uri, 'latin1')).toContain(VIDEO_COORDINATES);
 
-    const item = await postAsset(member, {kind: 'video', uri});
+      const item = await postAsset(member, {kind: 'video', uri});
 
-    expect(await readFile(await owner.org.media.getFileUri(item.file), 'latin1')).not.toContain(VIDEO_COORDINATES);
-  });
+      expect(
+        await readFile(await owner.org.media.getFileUri(item.file), 'latin1'),
+      ).not.toContain(VIDEO_COORDINATES);
+    },
+  );
 
   it('is erased identically when chunk boundaries fall inside its metadata', async () => {
     const [phone] = await createOrgPhones('Ada');
-    const eraseMetadata = await createMetadataEraser(phone.adapters.files, GEOTAGGED_VIDEO_PATHS.ios);
+    const eraseMetadata = await createMetadataEraser(
+      phone.adapters.files,
+      GEOTAGGED_VIDEO_PATHS.ios,
+    );
     const expectedBytes = await readFile(GEOTAGGED_VIDEO_PATHS.ios);
     const bytes = Buffer.from(expectedBytes);
     eraseMetadata(expectedBytes, 0);
@@ -104,17 +138,23 @@ describe('a video of 134 MiB', () => {
     };
     const readRange = vi.spyOn(files, 'readRange');
 
-    const item = await phone.org.media.prepareMedia(await writeLargeVideo(phone));
+    const item = await phone.org.media.prepareMedia(
+      await writeLargeVideo(phone),
+    );
 
     expect(item.file.byteLength).toBeLessThan(MAX_MEDIA_BYTES);
-    expect(Math.max(...readRange.mock.calls.map(([, , length]) => length))).toBe(CHUNK_BYTES);
+    expect(
+      Math.max(...readRange.mock.calls.map(([, , length]) => length)),
+    ).toBe(CHUNK_BYTES);
   });
 
   it('is refused when compression leaves it over the limit', async () => {
     const [phone] = await createOrgPhones('Ada');
     phone.adapters.videoProcessor.compressVideo = async uri => ({uri});
 
-    await expect(phone.org.media.prepareMedia(await writeLargeVideo(phone))).rejects.toMatchObject({code: 'media_too_large'});
+    await expect(
+      phone.org.media.prepareMedia(await writeLargeVideo(phone)),
+    ).rejects.toMatchObject({code: 'media_too_large'});
   });
 
   it('is refused before compression when it is too long to fit', async () => {
@@ -123,7 +163,9 @@ describe('a video of 134 MiB', () => {
     videoProcessor.getDurationSec = async () => 30 * 60;
     const compressVideo = vi.spyOn(videoProcessor, 'compressVideo');
 
-    await expect(phone.org.media.prepareMedia(await writeLargeVideo(phone))).rejects.toMatchObject({code: 'media_too_large'});
+    await expect(
+      phone.org.media.prepareMedia(await writeLargeVideo(phone)),
+    ).rejects.toMatchObject({code: 'media_too_large'});
     expect(compressVideo).not.toHaveBeenCalled();
   });
 });
@@ -135,35 +177,50 @@ describe('files on the phone', () => {
   ])('include no plaintext copy of a picked %s', async (kind, sourcePath) => {
     const [phone] = await createOrgPhones('Ada');
 
-    await phone.org.media.prepareMedia(await writeAsset(phone, kind, await readFile(sourcePath)));
+    await phone.org.media.prepareMedia(
+      await writeAsset(phone, kind, await readFile(sourcePath)),
+    );
 
     expect(await readdir(phone.directory)).toEqual(['documents']);
   });
 
-  it.each(['photo', 'video'])('include nothing of an unreadable %s', async kind => {
-    const [phone] = await createOrgPhones('Ada');
-    const asset = await writeAsset(phone, kind, 'This is a text file.');
+  it.each(['photo', 'video'])(
+    'include nothing of an unreadable %s',
+    async kind => {
+      const [phone] = await createOrgPhones('Ada');
+      const asset = await writeAsset(phone, kind, 'This is a text file.');
 
-    await expect(phone.org.media.prepareMedia(asset)).rejects.toMatchObject({code: 'media_unsupported'});
-    expect(await readdir(phone.directory)).toEqual([]);
-  });
+      await expect(phone.org.media.prepareMedia(asset)).rejects.toMatchObject({
+        code: 'media_unsupported',
+      });
+      expect(await readdir(phone.directory)).toEqual([]);
+    },
+  );
 
   it("lose orphaned uploads on restart, but not a draft's", async () => {
     const [phone] = await createOrgPhones('Ada');
     await phone.org.media.preparePhoto(PHOTO_PATH);
     const media = [await phone.org.media.preparePhoto(PHOTO_PATH)];
     phone.org.drafts.setDraft('post', {media});
-    await expect.poll(() => phone.org.durableStorage.getItem('drafts')).not.toBeNull();
+    await expect
+      .poll(() => phone.org.durableStorage.getItem('drafts'))
+      .not.toBeNull();
 
     await phone.restartApp();
 
     const collectRefs = mediaFiles => new Set(mediaFiles.map(file => file.ref));
-    expect(collectRefs(await phone.org.uploadQueue.listQueuedFiles())).toEqual(collectRefs(listMediaFiles(media)));
+    expect(collectRefs(await phone.org.uploadQueue.listQueuedFiles())).toEqual(
+      collectRefs(listMediaFiles(media)),
+    );
   });
 
   it('stay within the size of the decrypted cache', async () => {
     const [phone] = await createOrgPhones('Ada');
-    const items = [await postPhoto(phone), await postPhoto(phone), await postPhoto(phone)];
+    const items = [
+      await postPhoto(phone),
+      await postPhoto(phone),
+      await postPhoto(phone),
+    ];
     const cache = createMediaCache({
       apiUrl: backend.apiUrl,
       getToken: () => phone.client.session.store.getState().token,
@@ -175,12 +232,16 @@ describe('files on the phone', () => {
       await cache.getFileUri(file, phone.org.uploadQueue.getPath(file));
     }
 
-    await expect.poll(async () => (await listDecryptedFiles(phone)).length).toBeLessThan(3);
+    await expect
+      .poll(async () => (await listDecryptedFiles(phone)).length)
+      .toBeLessThan(3);
   });
 
   it('are wiped of decrypted media on sign-out', async () => {
     const [phone] = await createOrgPhones('Ada');
-    const decryptedPath = await phone.org.media.getFileUri((await postPhoto(phone)).file);
+    const decryptedPath = await phone.org.media.getFileUri(
+      (await postPhoto(phone)).file,
+    );
     expect(existsSync(decryptedPath)).toBe(true);
 
     await phone.client.session.signOut();

@@ -53,11 +53,20 @@ export const buildCachedRecord = ({type, data, ...fields}) => ({
  * Opens the app's real organisation client on a phone whose cache holds `records` and every page of
  * `loadedQueries`. Its requests are never answered, so writes stay pending.
  */
-export const openCachedOrg = async ({adapters, snapshot, records = [], loadedQueries = []}) => {
+export const openCachedOrg = async ({
+  adapters,
+  snapshot,
+  records = [],
+  loadedQueries = [],
+}) => {
   const {userId} = SIGNED_IN_MEMBER;
   const client = createClient({
     apiUrl: 'http://127.0.0.1',
-    adapters: {keychain: createMemoryStorage(), storage: createMemoryStorage(), ...adapters},
+    adapters: {
+      keychain: createMemoryStorage(),
+      storage: createMemoryStorage(),
+      ...adapters,
+    },
   });
   client.httpClient.defaults.adapter = () => new Promise(() => {});
   client.session.store.setState({user: {id: userId}});
@@ -72,7 +81,10 @@ export const openCachedOrg = async ({adapters, snapshot, records = [], loadedQue
   cache.updateProgress({
     cursor: nextSequence,
     queries: Object.fromEntries(
-      loadedQueries.map(query => [getQueryKey(query), {cursor: 0, hasMore: false}]),
+      loadedQueries.map(query => [
+        getQueryKey(query),
+        {cursor: 0, hasMore: false},
+      ]),
     ),
   });
   await cache.saveChanges();

@@ -33,8 +33,14 @@ afterEach(() => openOrgs.splice(0).forEach(org => org.close()));
  * Renders a screen inside the app's providers and resolves to its organisation client. `adapters` are the
  * fakes that the test hands in; `params` are the route's; the other options are those of `openCachedOrg`.
  */
-export const renderScreen = async (ScreenComponent, {adapters, params, ...orgOptions} = {}) => {
-  const org = await openCachedOrg({...orgOptions, adapters: {...DEFAULT_ADAPTERS, ...adapters}});
+export const renderScreen = async (
+  ScreenComponent,
+  {adapters, params, ...orgOptions} = {},
+) => {
+  const org = await openCachedOrg({
+    ...orgOptions,
+    adapters: {...DEFAULT_ADAPTERS, ...adapters},
+  });
   openOrgs.push(org);
   await renderAsync(
     <SafeAreaProvider initialMetrics={WINDOW_METRICS}>
@@ -44,8 +50,13 @@ export const renderScreen = async (ScreenComponent, {adapters, params, ...orgOpt
             <BottomSheetModalProvider>
               <OverlayProvider>
                 <NavigationContainer>
-                  <Stack.Navigator screenOptions={{headerShown: false, animation: 'none'}}>
-                    <Stack.Screen name="Subject" component={ScreenComponent} initialParams={params} />
+                  <Stack.Navigator
+                    screenOptions={{headerShown: false, animation: 'none'}}>
+                    <Stack.Screen
+                      name="Subject"
+                      component={ScreenComponent}
+                      initialParams={params}
+                    />
                   </Stack.Navigator>
                 </NavigationContainer>
               </OverlayProvider>

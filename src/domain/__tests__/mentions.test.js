@@ -1,4 +1,9 @@
-import {completeMention, findMentionInput, resolveMentions, suggestMembers} from '../mentions';
+import {
+  completeMention,
+  findMentionInput,
+  resolveMentions,
+  suggestMembers,
+} from '../mentions';
 
 const ANN = {userId: 'ann', name: 'Ann'};
 const ANN_LEE = {userId: 'ann-lee', name: 'Ann Lee'};
@@ -14,17 +19,23 @@ describe('resolveMentions', () => {
     ['team@Ann.example', []],
     ['https://social.example/@ann', []],
   ])('resolves %j', (body, expectedMentions) => {
-    expect(resolveMentions({body, mentions: []}, MEMBERS)).toEqual(expectedMentions);
+    expect(resolveMentions({body, mentions: []}, MEMBERS)).toEqual(
+      expectedMentions,
+    );
   });
 
   it('prefers the selected member to a namesake', () => {
     const namesake = {userId: 'other', name: 'Ann Lee'};
 
-    expect(resolveMentions({body: '@Ann Lee', mentions: [namesake]}, MEMBERS)).toEqual([namesake]);
+    expect(
+      resolveMentions({body: '@Ann Lee', mentions: [namesake]}, MEMBERS),
+    ).toEqual([namesake]);
   });
 
   it('drops a selected member whose name was deleted from the body', () => {
-    expect(resolveMentions({body: 'Hello', mentions: [SOFIA]}, MEMBERS)).toEqual([]);
+    expect(
+      resolveMentions({body: 'Hello', mentions: [SOFIA]}, MEMBERS),
+    ).toEqual([]);
   });
 });
 
@@ -35,15 +46,20 @@ describe('suggestMembers', () => {
     ['ann l', [ANN_LEE]],
     [' 5pm', []],
     ['Ann Lee ', []],
-  ])('matches the query %j at the start of a word', (query, expectedMembers) => {
-    expect(suggestMembers(MEMBERS, query)).toEqual(expectedMembers);
-  });
+  ])(
+    'matches the query %j at the start of a word',
+    (query, expectedMembers) => {
+      expect(suggestMembers(MEMBERS, query)).toEqual(expectedMembers);
+    },
+  );
 });
 
 it('completes a mention in the middle of the body', () => {
   const draft = {body: 'Ask @so about it', mentions: []};
 
-  expect(completeMention(draft, findMentionInput(draft.body, 7), SOFIA)).toEqual({
+  expect(
+    completeMention(draft, findMentionInput(draft.body, 7), SOFIA),
+  ).toEqual({
     body: 'Ask @Sofia Marín about it',
     mentions: [SOFIA],
   });

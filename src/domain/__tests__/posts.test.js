@@ -8,7 +8,10 @@ it.each([
   [['1', '2', '3', '4', '5', '6'], true],
   [['1', '2', '3', '4', '5', '6', '7'], false],
 ])('validates the poll options %j as %s', (pollOptions, isValid) => {
-  const data = buildPostData({body: 'Which?', media: [], mentions: [], pollOptions}, []);
+  const data = buildPostData(
+    {body: 'Which?', media: [], mentions: [], pollOptions},
+    [],
+  );
 
   expect(postSchema.safeParse(data).success).toBe(isValid);
 });
@@ -16,7 +19,9 @@ it.each([
 it('inserts an ad after every eighth post', () => {
   const items = insertAdItems(Array(23).fill({type: 'post'}));
 
-  expect(items.flatMap((item, index) => (item.type === 'ad' ? index : []))).toEqual([8, 17]);
+  expect(
+    items.flatMap((item, index) => (item.type === 'ad' ? index : [])),
+  ).toEqual([8, 17]);
 });
 
 it('starts a search excerpt near the first match', () => {

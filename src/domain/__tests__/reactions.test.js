@@ -3,10 +3,12 @@ import {groupReactions, summarizeReactions} from '../reactions';
 import {FEED_RECORD_TYPES} from '../records/feed';
 
 it("shows Like, the most used emoji and the member's own, and counts the rest", () => {
-  const reactions = ['🎉', '🎉', '😂', '😂', '😂', '🍕'].map((emoji, index) => ({
-    authorId: `user-${index}`,
-    data: {emoji},
-  }));
+  const reactions = ['🎉', '🎉', '😂', '😂', '😂', '🍕'].map(
+    (emoji, index) => ({
+      authorId: `user-${index}`,
+      data: {emoji},
+    }),
+  );
 
   expect(summarizeReactions(groupReactions(reactions, 'user-5'), 3)).toEqual({
     visibleGroups: [

@@ -1,6 +1,7 @@
 import {splitTextSegments} from '../textSegments';
 
-const listUrls = text => splitTextSegments(text).flatMap(segment => segment.url ?? []);
+const listUrls = text =>
+  splitTextSegments(text).flatMap(segment => segment.url ?? []);
 
 it.each([
   ['See (example.com/a).', ['https://example.com/a']],
@@ -12,7 +13,11 @@ it.each([
 });
 
 it('keeps every character around links and mentions', () => {
-  expect(splitTextSegments('🎉 @Ann: example.com\n👍', [{userId: 'ann', name: 'Ann'}])).toEqual([
+  expect(
+    splitTextSegments('🎉 @Ann: example.com\n👍', [
+      {userId: 'ann', name: 'Ann'},
+    ]),
+  ).toEqual([
     {text: '🎉 '},
     {text: '@Ann', userId: 'ann'},
     {text: ': '},

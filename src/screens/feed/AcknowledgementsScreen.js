@@ -22,7 +22,9 @@ const AudienceList = ({announcement}) => {
         label={t('feed.announcement.audienceTitle')}
         options={STATUSES.map(value => ({
           value,
-          label: t(`feed.announcement.${value}.filter`, {count: audience[value].length}),
+          label: t(`feed.announcement.${value}.filter`, {
+            count: audience[value].length,
+          }),
         }))}
         value={status}
         onChange={setStatus}
@@ -51,7 +53,10 @@ const AcknowledgementsScreen = ({route}) => {
       {announcement ? (
         <AudienceList announcement={announcement} />
       ) : (
-        <StateView illustration="empty-feed" title={t('feed.announcement.missing')} />
+        <StateView
+          illustration="empty-feed"
+          title={t('feed.announcement.missing')}
+        />
       )}
     </Screen>
   );

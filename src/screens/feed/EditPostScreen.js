@@ -8,7 +8,9 @@ const EditPostScreen = ({route}) => {
   const {t} = useTranslation();
   const {post} = route.params;
   const [draft, setDraft] = useState(post.data);
-  const markSaved = useDiscardGuard(draft.body !== post.data.body || draft.media !== post.data.media);
+  const markSaved = useDiscardGuard(
+    draft.body !== post.data.body || draft.media !== post.data.media,
+  );
 
   return (
     <PostForm

@@ -24,7 +24,9 @@ const FeedScreen = ({navigation}) => {
 
   const renderEmptyState = () => {
     if (query.isLoaded) {
-      return <EmptyFeed onLoadOlder={query.hasMore ? query.loadMore : undefined} />;
+      return (
+        <EmptyFeed onLoadOlder={query.hasMore ? query.loadMore : undefined} />
+      );
     }
     return query.errorCode ? (
       <ErrorState errorCode={query.errorCode} onRetry={query.loadMore} />

@@ -37,7 +37,10 @@ const PostDetailScreen = ({navigation, route}) => {
   const renderMissingPost = () => {
     if (query.isLoaded) {
       return (
-        <StateView illustration="empty-feed" title={t('feed.missingTitle')} body={t('feed.missingBody')}>
+        <StateView
+          illustration="empty-feed"
+          title={t('feed.missingTitle')}
+          body={t('feed.missingBody')}>
           <Button label={t('feed.goBack')} onPress={navigation.goBack} />
         </StateView>
       );
@@ -65,8 +68,12 @@ const PostDetailScreen = ({navigation, route}) => {
           renderItem={renderComment}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{disabled: true}}
-          ListHeaderComponent={<PostContent post={post} isThreadLoaded={query.isLoaded} />}
-          ListFooterComponent={query.isLoaded ? null : <PagingFooter query={query} />}
+          ListHeaderComponent={
+            <PostContent post={post} isThreadLoaded={query.isLoaded} />
+          }
+          ListFooterComponent={
+            query.isLoaded ? null : <PagingFooter query={query} />
+          }
           contentContainerStyle={styles.content}
         />
       ) : (

@@ -41,10 +41,17 @@ const PostSearchScreen = () => {
           testID="search-results"
           data={results}
           keyExtractor={post => post.id}
-          renderItem={({item}) => <SearchResultRow post={item} searchText={searchText} />}
+          renderItem={({item}) => (
+            <SearchResultRow post={item} searchText={searchText} />
+          )}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{disabled: true}}
-          ListFooterComponent={<SearchFooter postCount={posts.length} hasResults={results.length > 0} />}
+          ListFooterComponent={
+            <SearchFooter
+              postCount={posts.length}
+              hasResults={results.length > 0}
+            />
+          }
         />
       ) : (
         <StateView

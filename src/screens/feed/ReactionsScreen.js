@@ -13,7 +13,9 @@ const ReactionsScreen = ({route}) => {
   const {reactions, groups} = useReactions(route.params.recordId);
   const [selectedEmoji, setSelectedEmoji] = useState(null);
   // The selected emoji's last reaction may be removed while the screen is open.
-  const filterEmoji = groups.some(group => group.emoji === selectedEmoji) ? selectedEmoji : null;
+  const filterEmoji = groups.some(group => group.emoji === selectedEmoji)
+    ? selectedEmoji
+    : null;
   const items = reactions
     .map(reaction => ({userId: reaction.authorId, emoji: reaction.data.emoji}))
     .filter(item => filterEmoji === null || item.emoji === filterEmoji);
@@ -21,14 +23,23 @@ const ReactionsScreen = ({route}) => {
   return (
     <Screen header={<AppBar title={t('feed.reactions.title')} />}>
       {reactions.length === 0 ? (
-        <StateView illustration="empty-feed" title={t('feed.reactions.empty')} />
+        <StateView
+          illustration="empty-feed"
+          title={t('feed.reactions.empty')}
+        />
       ) : (
         <>
           <ChipSelector
             label={t('feed.reactions.title')}
             options={[
-              {value: null, label: t('feed.reactions.all', {count: reactions.length})},
-              ...groups.map(({emoji, count}) => ({value: emoji, label: `${emoji} ${count}`})),
+              {
+                value: null,
+                label: t('feed.reactions.all', {count: reactions.length}),
+              },
+              ...groups.map(({emoji, count}) => ({
+                value: emoji,
+                label: `${emoji} ${count}`,
+              })),
             ]}
             value={filterEmoji}
             onChange={setSelectedEmoji}

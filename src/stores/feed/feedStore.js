@@ -4,10 +4,16 @@ import {UNCOMMITTED_SEQUENCE} from '../../services/sync/recordView';
 import {FEED_QUERY, SEARCH_QUERY} from './queries';
 
 // These hold nothing that a member typed.
-const RESPONSE_TYPES = ['reaction', 'poll_vote', 'announcement', 'acknowledgement'];
+const RESPONSE_TYPES = [
+  'reaction',
+  'poll_vote',
+  'announcement',
+  'acknowledgement',
+];
 
 /** Whether the server has yet to accept the record's first write. */
-export const isUncommitted = record => record.createdSequence >= UNCOMMITTED_SEQUENCE;
+export const isUncommitted = record =>
+  record.createdSequence >= UNCOMMITTED_SEQUENCE;
 
 export const createFeedStore = org => {
   const {client, records, userId} = org;
@@ -16,21 +22,31 @@ export const createFeedStore = org => {
   /** An edit of a synced record fails if another phone changed it since the form opened. */
   const getEditFields = original => ({
     id: original?.id,
-    expectedVersion: original?.syncState === 'synced' ? original.version : undefined,
+    expectedVersion:
+      original?.syncState === 'synced' ? original.version : undefined,
   });
 
   const unpinPost = () =>
-    Promise.all(records.listRecords('announcement').map(({id}) => records.deleteRecord(id)));
+    Promise.all(
+      records
+        .listRecords('announcement')
+        .map(({id}) => records.deleteRecord(id)),
+    );
 
   const hasOlderPosts = () =>
-    [FEED_QUERY, SEARCH_QUERY].every(query => records.getQueryProgress(query)?.hasMore !== false);
+    [FEED_QUERY, SEARCH_QUERY].every(
+      query => records.getQueryProgress(query)?.hasMore !== false,
+    );
 
   return {
     hasOlderPosts,
     /** Extends the search. It continues past pages whose posts the feed has already loaded. */
     loadOlderPosts: async () => {
       const postCount = records.listRecords('post').length;
-      while (hasOlderPosts() && records.listRecords('post').length === postCount) {
+      while (
+        hasOlderPosts() &&
+        records.listRecords('post').length === postCount
+      ) {
         await records.loadNextPage(SEARCH_QUERY);
       }
     },
@@ -46,12 +62,17 @@ export const createFeedStore = org => {
         ...getEditFields(original),
         type: 'comment',
         parentId: postId,
-        data: {body: draft.body, mentions: resolveMentions(draft, getMembers())},
+        data: {
+          body: draft.body,
+          mentions: resolveMentions(draft, getMembers()),
+        },
       }),
     /** A post or comment that is not being sent is dropped from the outbox, so that nobody is notified of it. */
     deleteContent: async id => {
       const record = records.getRecord(id);
-      const isIdle = record?.syncState === 'failed' || client.connection.store.getState().isOffline;
+      const isIdle =
+        record?.syncState === 'failed' ||
+        client.connection.store.getState().isOffline;
       await (record && isIdle && isUncommitted(record)
         ? records.discardRecord(id)
         : records.deleteRecord(id));
@@ -66,22 +87,36 @@ export const createFeedStore = org => {
         : records.saveRecord({type: 'reaction', parentId, data: {emoji}});
     },
     castVote: (postId, optionIndex) =>
-      records.saveRecord({type: 'poll_vote', parentId: postId, data: {optionIndex}}),
+      records.saveRecord({
+        type: 'poll_vote',
+        parentId: postId,
+        data: {optionIndex},
+      }),
     unpinPost,
     /** Replaces the current announcement. */
     pinPost: async postId => {
       await unpinPost();
-      return records.saveRecord({type: 'announcement', parentId: postId, data: {}});
+      return records.saveRecord({
+        type: 'announcement',
+        parentId: postId,
+        data: {},
+      });
     },
     acknowledgeAnnouncement: announcementId =>
-      records.saveRecord({type: 'acknowledgement', parentId: announcementId, data: {}}),
+      records.saveRecord({
+        type: 'acknowledgement',
+        parentId: announcementId,
+        data: {},
+      }),
     /** Drops responses to deleted records, which no screen can show and no retry can send. */
     synchronize: () =>
       Promise.all(
         records
           .listOutboxEntries()
           .filter(
-            entry => RESPONSE_TYPES.includes(entry.type) && entry.errorCode === 'parent_not_found',
+            entry =>
+              RESPONSE_TYPES.includes(entry.type) &&
+              entry.errorCode === 'parent_not_found',
           )
           .map(entry => records.discardRecord(entry.id)),
       ),

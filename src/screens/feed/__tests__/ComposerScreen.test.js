@@ -3,7 +3,8 @@ import {renderScreen} from '../../../../test/support/renderScreen';
 import {AppError} from '../../../domain/appError';
 import ComposerScreen from '../ComposerScreen';
 
-const enterText = (label, text) => fireEventAsync.changeText(screen.getByLabelText(label), text);
+const enterText = (label, text) =>
+  fireEventAsync.changeText(screen.getByLabelText(label), text);
 const getButton = name => screen.getByRole('button', {name});
 
 beforeEach(() => jest.useFakeTimers());
@@ -31,7 +32,9 @@ it('refuses a poll with a repeated option', async () => {
 
 it('explains a denied photo permission and links to the settings', async () => {
   const mediaPicker = {
-    pickMedia: jest.fn().mockRejectedValue(new AppError('library_permission_denied', 'Denied')),
+    pickMedia: jest
+      .fn()
+      .mockRejectedValue(new AppError('library_permission_denied', 'Denied')),
     openSettings: jest.fn(),
   };
   await renderScreen(ComposerScreen, {adapters: {mediaPicker}});

@@ -23,10 +23,14 @@ jest.mock('../components/PostRow', () => {
   );
 });
 
-const listRenderedRows = () => [...new Set(mockOnRowRender.mock.calls.map(([body]) => body))];
+const listRenderedRows = () => [
+  ...new Set(mockOnRowRender.mock.calls.map(([body]) => body)),
+];
 
 const buildPosts = postCount =>
-  Array.from({length: postCount}, (_, index) => buildCachedRecord(buildPost(`Post ${index + 1}`)));
+  Array.from({length: postCount}, (_, index) =>
+    buildCachedRecord(buildPost(`Post ${index + 1}`)),
+  );
 
 const renderFeed = (records, options) =>
   renderScreen(FeedScreen, {records, loadedQueries: [FEED_QUERY], ...options});
@@ -52,7 +56,9 @@ describe('a feed of 5,000 posts', () => {
     });
 
     expect(screen.getByText('Post 2500')).toBeOnTheScreen();
-    expect(screen.getAllByTestId('post-synced').length).toBeLessThan(2 * VISIBLE_ROW_COUNT);
+    expect(screen.getAllByTestId('post-synced').length).toBeLessThan(
+      2 * VISIBLE_ROW_COUNT,
+    );
   });
 
   it('re-renders one row for one reaction', async () => {
@@ -72,7 +78,9 @@ describe('ads', () => {
   it('follow the eighth post on the free plan', async () => {
     await renderFeed(buildPosts(9), {adapters: {AdSlot: createAdSlot()}});
 
-    const testIds = screen.getAllByTestId(/^(ad|post-synced)$/).map(row => row.props.testID);
+    const testIds = screen
+      .getAllByTestId(/^(ad|post-synced)$/)
+      .map(row => row.props.testID);
 
     expect(testIds.indexOf('ad')).toBe(8);
   });
@@ -88,7 +96,10 @@ describe('ads', () => {
   it('are absent on the Pro plan', async () => {
     const AdSlot = createAdSlot();
 
-    await renderFeed(buildPosts(9), {adapters: {AdSlot}, snapshot: {plan: 'pro'}});
+    await renderFeed(buildPosts(9), {
+      adapters: {AdSlot},
+      snapshot: {plan: 'pro'},
+    });
 
     expect(AdSlot).not.toHaveBeenCalled();
   });
@@ -97,7 +108,9 @@ describe('ads', () => {
 describe('a post', () => {
   it('opens a link on tap', async () => {
     const links = {openUrl: jest.fn(async () => {})};
-    await renderFeed([buildCachedRecord(buildPost('See example.com/route.'))], {adapters: {links}});
+    await renderFeed([buildCachedRecord(buildPost('See example.com/route.'))], {
+      adapters: {links},
+    });
 
     await fireEventAsync.press(screen.getByText('example.com/route'));
 

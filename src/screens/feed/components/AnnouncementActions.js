@@ -21,7 +21,11 @@ const AudienceLink = ({announcement}) => {
     <Touchable
       feedback="opacity"
       hitSlop={13}
-      onPress={() => navigation.navigate('Acknowledgements', {announcementId: announcement.id})}
+      onPress={() =>
+        navigation.navigate('Acknowledgements', {
+          announcementId: announcement.id,
+        })
+      }
       style={styles.link}>
       <Text variant="labelMedium" color="onPrimaryFixed">
         {t('feed.announcement.progress', {
@@ -42,8 +46,11 @@ const AnnouncementActions = ({announcement}) => {
   const isAdmin = useIsAdmin();
   const canWrite = useCanWrite();
   const acknowledgement = useOwnRecord('acknowledgement', announcement.id);
-  const canAcknowledge = canWrite && !acknowledgement && announcement.authorId !== userId;
-  const failedRecord = [announcement, acknowledgement].find(record => record?.syncState === 'failed');
+  const canAcknowledge =
+    canWrite && !acknowledgement && announcement.authorId !== userId;
+  const failedRecord = [announcement, acknowledgement].find(
+    record => record?.syncState === 'failed',
+  );
   const [acknowledgeAnnouncement] = useAsyncAction(() => {
     haptics.playFeedback('success');
     return feed.acknowledgeAnnouncement(announcement.id);
@@ -71,7 +78,12 @@ const AnnouncementActions = ({announcement}) => {
 };
 
 const styles = StyleSheet.create({
-  actions: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.lg},
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.lg,
+  },
   link: {flexDirection: 'row', alignItems: 'center'},
 });
 

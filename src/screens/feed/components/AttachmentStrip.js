@@ -9,7 +9,12 @@ import Text from '../../../components/Text';
 import {GUTTER, RADII, SPACING} from '../../../constants/theme';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
 
-const AttachmentStrip = ({items, isPreparing, compressionProgress, onRemove}) => {
+const AttachmentStrip = ({
+  items,
+  isPreparing,
+  compressionProgress,
+  onRemove,
+}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const styles = useThemedStyles(createStyles);
@@ -29,7 +34,9 @@ const AttachmentStrip = ({items, isPreparing, compressionProgress, onRemove}) =>
           <MediaTile
             item={item}
             label={t('feed.composer.viewMedia', {position: index + 1})}
-            onPress={() => navigation.navigate('MediaViewer', {items, initialIndex: index})}
+            onPress={() =>
+              navigation.navigate('MediaViewer', {items, initialIndex: index})
+            }
             style={styles.tile}
           />
           <IconButton
@@ -47,7 +54,9 @@ const AttachmentStrip = ({items, isPreparing, compressionProgress, onRemove}) =>
           <Spinner />
           {compressionProgress !== null && (
             <Text variant="bodySmall" color="onSurfaceVariant" isCentered>
-              {t('feed.composer.compressing', {percent: Math.round(compressionProgress * 100)})}
+              {t('feed.composer.compressing', {
+                percent: Math.round(compressionProgress * 100),
+              })}
             </Text>
           )}
         </View>

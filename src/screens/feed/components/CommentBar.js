@@ -4,7 +4,12 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import IconButton from '../../../components/IconButton';
 import IconLabel from '../../../components/IconLabel';
 import {MAX_COMMENT_LENGTH} from '../../../constants/limits';
-import {GUTTER, MIN_TOUCH_SIZE, SPACING, TYPOGRAPHY} from '../../../constants/theme';
+import {
+  GUTTER,
+  MIN_TOUCH_SIZE,
+  SPACING,
+  TYPOGRAPHY,
+} from '../../../constants/theme';
 import {commentSchema} from '../../../domain/records/feed';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useDraft} from '../../../hooks/useDraft';
@@ -47,11 +52,16 @@ const CommentBar = ({postId, editedComment, autoFocus, onAdded, onEditEnd}) => {
   });
 
   // The bar's surface extends under the home indicator.
-  const insetStyle = {marginBottom: -insets.bottom, paddingBottom: insets.bottom + SPACING.sm};
+  const insetStyle = {
+    marginBottom: -insets.bottom,
+    paddingBottom: insets.bottom + SPACING.sm,
+  };
 
   return (
     <View style={[styles.bar, insetStyle]}>
-      {suggestionProps.members.length > 0 && <MentionSuggestions {...suggestionProps} />}
+      {suggestionProps.members.length > 0 && (
+        <MentionSuggestions {...suggestionProps} />
+      )}
       {editedComment && (
         <View style={styles.editing}>
           <IconLabel icon="pencil-outline" label={t('feed.comments.editing')} />

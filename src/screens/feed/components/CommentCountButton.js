@@ -15,9 +15,13 @@ const CommentCountButton = ({postId}) => {
   return (
     <Touchable
       feedback="opacity"
-      aria-label={count === 0 ? t('feed.comments.add') : t('feed.comments.count', {count})}
+      aria-label={
+        count === 0 ? t('feed.comments.add') : t('feed.comments.count', {count})
+      }
       hitSlop={SPACING.md}
-      onPress={() => navigation.navigate('PostDetail', {postId, focusesComment: count === 0})}
+      onPress={() =>
+        navigation.navigate('PostDetail', {postId, focusesComment: count === 0})
+      }
       style={styles.button}>
       <Icon name="comment-outline" size={20} color="onSurfaceVariant" />
       {count > 0 && (

@@ -32,7 +32,11 @@ const CommentByline = ({comment}) => {
         {author.name}
       </Text>
       {comment.syncState === 'pending' ? (
-        <IconLabel icon="clock-outline" color="warning" label={t('common.sync.pending')} />
+        <IconLabel
+          icon="clock-outline"
+          color="warning"
+          label={t('common.sync.pending')}
+        />
       ) : (
         <Text variant="bodySmall" color="onSurfaceVariant">
           {formatRelativeTime(comment.createdAt, nowMs)}
@@ -51,10 +55,16 @@ const CommentRow = ({comment, onEdit}) => {
   const [isMenuOpen, setIsMenuOpen] = useRecyclingState(false, [comment.id]);
   const actions = useContentActions(comment, {onEdit: () => onEdit(comment)});
   const {groups, ownReaction, toggleReaction} = useReactions(comment.id);
-  const [likeGroup, ...otherGroups] = summarizeReactions(groups, Infinity).visibleGroups;
-  const failedRecord = [comment, ownReaction].find(record => record?.syncState === 'failed');
+  const [likeGroup, ...otherGroups] = summarizeReactions(
+    groups,
+    Infinity,
+  ).visibleGroups;
+  const failedRecord = [comment, ownReaction].find(
+    record => record?.syncState === 'failed',
+  );
 
-  const openMenu = () => (canWrite ? setIsMenuOpen(true) : showActionSheet({actions}));
+  const openMenu = () =>
+    canWrite ? setIsMenuOpen(true) : showActionSheet({actions});
 
   const handleLongPress = () => {
     haptics.playFeedback('medium');
@@ -77,20 +87,34 @@ const CommentRow = ({comment, onEdit}) => {
               style={styles.menuButton}
             />
           </View>
-          <FoldedText suppressHighlighting record={comment} onLongPress={handleLongPress} />
+          <FoldedText
+            suppressHighlighting
+            record={comment}
+            onLongPress={handleLongPress}
+          />
           {otherGroups.length > 0 && (
             <View style={styles.chips}>
               {otherGroups.map(group => (
-                <ReactionChip key={group.emoji} group={group} onToggle={toggleReaction} />
+                <ReactionChip
+                  key={group.emoji}
+                  group={group}
+                  onToggle={toggleReaction}
+                />
               ))}
             </View>
           )}
         </View>
         <CommentLikeButton group={likeGroup} onToggle={toggleReaction} />
       </View>
-      {failedRecord && <FailedWriteNotice record={failedRecord} style={styles.notice} />}
+      {failedRecord && (
+        <FailedWriteNotice record={failedRecord} style={styles.notice} />
+      )}
       {isMenuOpen && (
-        <ReactionMenu recordId={comment.id} actions={actions} onDismiss={() => setIsMenuOpen(false)} />
+        <ReactionMenu
+          recordId={comment.id}
+          actions={actions}
+          onDismiss={() => setIsMenuOpen(false)}
+        />
       )}
     </View>
   );

@@ -8,18 +8,36 @@ import {useOverlays} from '../../../hooks/useOverlays';
 import LengthCounter from './LengthCounter';
 
 const ToolChip = ({isEnabled, ...props}) => (
-  <Chip disabled={!isEnabled} style={[styles.chip, !isEnabled && styles.disabled]} {...props} />
+  <Chip
+    disabled={!isEnabled}
+    style={[styles.chip, !isEnabled && styles.disabled]}
+    {...props}
+  />
 );
 
-const ComposerToolbar = ({draft, canAddMedia, canAddPoll, onAddMedia, onAddPoll}) => {
+const ComposerToolbar = ({
+  draft,
+  canAddMedia,
+  canAddPoll,
+  onAddMedia,
+  onAddPoll,
+}) => {
   const {t} = useTranslation();
   const {showActionSheet} = useOverlays();
 
   const chooseCameraMode = () =>
     showActionSheet({
       actions: [
-        {icon: 'camera-outline', label: t('feed.composer.takePhoto'), onPress: () => onAddMedia('camera')},
-        {icon: 'video-outline', label: t('feed.composer.recordVideo'), onPress: () => onAddMedia('videoCamera')},
+        {
+          icon: 'camera-outline',
+          label: t('feed.composer.takePhoto'),
+          onPress: () => onAddMedia('camera'),
+        },
+        {
+          icon: 'video-outline',
+          label: t('feed.composer.recordVideo'),
+          onPress: () => onAddMedia('videoCamera'),
+        },
       ],
     });
 
@@ -28,7 +46,10 @@ const ComposerToolbar = ({draft, canAddMedia, canAddPoll, onAddMedia, onAddPoll}
       <View style={styles.counters}>
         <Text variant="bodySmall" color="onSurfaceVariant">
           {draft.media.length > 0 &&
-            t('feed.composer.mediaCount', {count: draft.media.length, limit: MAX_POST_MEDIA_COUNT})}
+            t('feed.composer.mediaCount', {
+              count: draft.media.length,
+              limit: MAX_POST_MEDIA_COUNT,
+            })}
         </Text>
         <LengthCounter text={draft.body} limit={MAX_POST_LENGTH} />
       </View>
@@ -64,7 +85,11 @@ const ComposerToolbar = ({draft, canAddMedia, canAddPoll, onAddMedia, onAddPoll}
 };
 
 const styles = StyleSheet.create({
-  counters: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between'},
+  counters: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
   tools: {marginHorizontal: -GUTTER},
   toolsContent: {flexGrow: 1, gap: SPACING.sm, paddingHorizontal: GUTTER},
   chip: {flexGrow: 1, minHeight: MIN_TOUCH_SIZE},

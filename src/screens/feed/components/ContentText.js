@@ -10,7 +10,9 @@ const ContentText = ({record, ...props}) => {
       <LinkedText
         variant={kind === 'poll' ? 'titleMedium' : 'bodyMedium'}
         mentions={mentions}
-        onPressMention={userId => navigation.navigate('MemberProfile', {userId})}
+        onPressMention={userId =>
+          navigation.navigate('MemberProfile', {userId})
+        }
         {...props}>
         {body}
       </LinkedText>

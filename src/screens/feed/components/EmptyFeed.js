@@ -24,8 +24,13 @@ const EmptyFeed = ({onLoadOlder}) => {
         />
       )}
       {onLoadOlder && (
-<Button variant="secondary" icon="history" label={t('feed.showOlder')} onPress={onLoadOlder} />
-)}
+        <Button
+          variant="secondary"
+          icon="history"
+          label={t('feed.showOlder')}
+          onPress={onLoadOlder}
+        />
+      )}
       {isAdmin && (
         <Button
           variant="text"

@@ -19,7 +19,11 @@ const FailedCommentNotice = () => {
   return (
     comment && (
       <View style={styles.notice}>
-        <Text selectable variant="bodySmall" color="onSurfaceVariant" numberOfLines={4}>
+        <Text
+          selectable
+          variant="bodySmall"
+          color="onSurfaceVariant"
+          numberOfLines={4}>
           {t('feed.comments.own', {body: comment.data.body})}
         </Text>
         <FailedWriteNotice record={comment} />
@@ -29,7 +33,11 @@ const FailedCommentNotice = () => {
 };
 
 const styles = StyleSheet.create({
-  notice: {gap: SPACING.sm, marginHorizontal: GUTTER, marginVertical: SPACING.sm},
+  notice: {
+    gap: SPACING.sm,
+    marginHorizontal: GUTTER,
+    marginVertical: SPACING.sm,
+  },
 });
 
 export default FailedCommentNotice;

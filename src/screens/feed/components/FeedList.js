@@ -22,7 +22,8 @@ const AdRow = () => {
   return <AdSlot />;
 };
 
-const renderItem = ({item}) => (item.type === 'ad' ? <AdRow /> : <PostRow post={item} />);
+const renderItem = ({item}) =>
+  item.type === 'ad' ? <AdRow /> : <PostRow post={item} />;
 const getItemKey = item => item.id;
 const getItemType = item => item.data?.kind ?? item.type;
 
@@ -41,7 +42,10 @@ const FeedList = ({query}) => {
   const listRef = useRef(null);
   useScrollToTop(listRef);
   const posts = useMemo(() => [...query.records].reverse(), [query.records]);
-  const {visiblePosts, newPostCount, showNewPosts, handleScroll} = useNewPosts(posts, listRef);
+  const {visiblePosts, newPostCount, showNewPosts, handleScroll} = useNewPosts(
+    posts,
+    listRef,
+  );
   const items = useMemo(
     () => (hasAds ? insertAdItems(visiblePosts) : visiblePosts),
     [hasAds, visiblePosts],
@@ -90,7 +94,12 @@ const FeedList = ({query}) => {
 const styles = StyleSheet.create({
   container: {flex: 1},
   content: {paddingBottom: FLOATING_BUTTON_INSET},
-  newPosts: {...FLOATING_SHADOW, position: 'absolute', top: SPACING.md, alignSelf: 'center'},
+  newPosts: {
+    ...FLOATING_SHADOW,
+    position: 'absolute',
+    top: SPACING.md,
+    alignSelf: 'center',
+  },
 });
 
 export default FeedList;

@@ -17,7 +17,11 @@ const FoldedText = ({record, ...props}) => {
   }
   return (
     <View style={styles.text}>
-      <ContentText record={record} numberOfLines={isFolded ? FOLDED_LINE_COUNT : undefined} {...props} />
+      <ContentText
+        record={record}
+        numberOfLines={isFolded ? FOLDED_LINE_COUNT : undefined}
+        {...props}
+      />
       <TextAction
         label={t(isFolded ? 'feed.showMore' : 'feed.showLess')}
         onPress={() => setIsFolded(!isFolded)}

@@ -26,16 +26,25 @@ const MediaCarousel = ({items}) => {
           bounces={false}
           scrollEventThrottle={50}
           showsHorizontalScrollIndicator={false}
-          onScroll={event => setPageIndex(Math.round(event.nativeEvent.contentOffset.x / width))}
+          onScroll={event =>
+            setPageIndex(Math.round(event.nativeEvent.contentOffset.x / width))
+          }
           style={StyleSheet.absoluteFill}>
           {items.map((item, index) => (
             <MediaTile
               key={item.file.ref}
               item={item}
-              label={t(`media.${item.kind}Position`, {position: index + 1, count: items.length})}
-              onPress={() => navigation.navigate('MediaViewer', {items, initialIndex: index})}
+              label={t(`media.${item.kind}Position`, {
+                position: index + 1,
+                count: items.length,
+              })}
+              onPress={() =>
+                navigation.navigate('MediaViewer', {items, initialIndex: index})
+              }
               style={{width, height}}>
-              {item.kind === 'video' && <IconCircle icon="play" tone="overlay" size={56} />}
+              {item.kind === 'video' && (
+                <IconCircle icon="play" tone="overlay" size={56} />
+              )}
             </MediaTile>
           ))}
         </ScrollView>
@@ -43,7 +52,10 @@ const MediaCarousel = ({items}) => {
       {items.length > 1 && (
         <Tag
           tone="overlay"
-          label={t('media.position', {position: pageIndex + 1, count: items.length})}
+          label={t('media.position', {
+            position: pageIndex + 1,
+            count: items.length,
+          })}
           style={styles.position}
         />
       )}
@@ -52,7 +64,12 @@ const MediaCarousel = ({items}) => {
 };
 
 const styles = StyleSheet.create({
-  position: {position: 'absolute', top: SPACING.md, right: GUTTER, pointerEvents: 'none'},
+  position: {
+    position: 'absolute',
+    top: SPACING.md,
+    right: GUTTER,
+    pointerEvents: 'none',
+  },
 });
 
 export default MediaCarousel;

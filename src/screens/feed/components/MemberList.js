@@ -23,7 +23,9 @@ const MemberItem = ({userId, emoji}) => {
   );
 };
 
-const renderItem = ({item}) => <MemberItem userId={item.userId} emoji={item.emoji} />;
+const renderItem = ({item}) => (
+  <MemberItem userId={item.userId} emoji={item.emoji} />
+);
 
 /** `items` are `{userId, emoji?}`. */
 const MemberList = ({items}) => (

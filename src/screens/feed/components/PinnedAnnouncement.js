@@ -24,7 +24,9 @@ const AnnouncementCard = ({announcement}) => {
   if (!post) {
     return null;
   }
-  const {headline, detail} = splitHeadline(post.data.body || t('feed.announcement.untitled'));
+  const {headline, detail} = splitHeadline(
+    post.data.body || t('feed.announcement.untitled'),
+  );
 
   return (
     <View testID="announcement" style={styles.card}>
@@ -34,12 +36,20 @@ const AnnouncementCard = ({announcement}) => {
         style={styles.summary}>
         <View style={styles.attribution}>
           <Icon name="pin-outline" size={16} color="onPrimaryFixed" />
-          <Text variant="labelMedium" color="onPrimaryFixed" numberOfLines={1} style={styles.name}>
+          <Text
+            variant="labelMedium"
+            color="onPrimaryFixed"
+            numberOfLines={1}
+            style={styles.name}>
             {t('feed.announcement.pinnedBy', {name: getFirstName(admin.name)})}
           </Text>
         </View>
         <Text
-          variant={headline.length > MAX_LARGE_HEADLINE_LENGTH ? 'titleMedium' : 'titleLarge'}
+          variant={
+            headline.length > MAX_LARGE_HEADLINE_LENGTH
+              ? 'titleMedium'
+              : 'titleLarge'
+          }
           color="onPrimaryFixed"
           numberOfLines={3}>
           {headline}
@@ -72,7 +82,12 @@ const styles = StyleSheet.create({
     backgroundColor: BRAND_COLORS.apricot,
   },
   summary: {gap: 3},
-  attribution: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginRight: SPACING.xl},
+  attribution: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    marginRight: SPACING.xl,
+  },
   name: {flexShrink: 1},
 });
 

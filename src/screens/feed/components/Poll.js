@@ -24,7 +24,10 @@ const Poll = ({post}) => {
   const votes = useRecords('poll_vote', post.id);
   const ownVote = useOwnRecord('poll_vote', post.id);
   const ownIndex = ownVote?.data.optionIndex;
-  const [isVoting, setIsVoting] = useRecyclingState(!ownVote, [post.id, ownIndex]);
+  const [isVoting, setIsVoting] = useRecyclingState(!ownVote, [
+    post.id,
+    ownIndex,
+  ]);
   const showsResults = !isVoting || !canWrite;
   const {body, pollOptions} = post.data;
   const {voterCount, percentages} = tallyVotes(pollOptions, votes, members);
@@ -63,14 +66,21 @@ const Poll = ({post}) => {
           />
         )}
       </View>
-      {ownVote?.syncState === 'failed' && <FailedWriteNotice record={ownVote} />}
+      {ownVote?.syncState === 'failed' && (
+        <FailedWriteNotice record={ownVote} />
+      )}
     </>
   );
 };
 
 const styles = StyleSheet.create({
   options: {gap: 6},
-  footer: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACING.sm},
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
 });
 
 export default Poll;

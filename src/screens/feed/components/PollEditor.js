@@ -20,7 +20,10 @@ const PollEditor = ({options, isReadOnly, onChange}) => {
 
   const getError = (option, index) => {
     if (option.trim().length > MAX_POLL_OPTION_LENGTH) {
-      return t('feed.tooLong', {length: option.trim().length, limit: MAX_POLL_OPTION_LENGTH});
+      return t('feed.tooLong', {
+        length: option.trim().length,
+        limit: MAX_POLL_OPTION_LENGTH,
+      });
     }
     return index === duplicateIndex ? t('feed.poll.duplicate') : undefined;
   };
@@ -35,7 +38,11 @@ const PollEditor = ({options, isReadOnly, onChange}) => {
           error={getError(option, index)}
           readOnly={isReadOnly}
           onChangeText={text =>
-            onChange(options.map((other, otherIndex) => (otherIndex === index ? text : other)))
+            onChange(
+              options.map((other, otherIndex) =>
+                otherIndex === index ? text : other,
+              ),
+            )
           }
           trailing={
             canRemoveOption && (
@@ -44,14 +51,22 @@ const PollEditor = ({options, isReadOnly, onChange}) => {
                 size={32}
                 color="onSurfaceVariant"
                 label={t('feed.poll.removeOption', {position: index + 1})}
-                onPress={() => onChange(options.filter((_, otherIndex) => otherIndex !== index))}
+                onPress={() =>
+                  onChange(
+                    options.filter((_, otherIndex) => otherIndex !== index),
+                  )
+                }
               />
             )
           }
         />
       ))}
       {isReadOnly ? (
-        <IconLabel icon="lock-outline" numberOfLines={3} label={t('feed.poll.readOnly')} />
+        <IconLabel
+          icon="lock-outline"
+          numberOfLines={3}
+          label={t('feed.poll.readOnly')}
+        />
       ) : (
         <View style={styles.actions}>
           <Button
@@ -62,7 +77,12 @@ const PollEditor = ({options, isReadOnly, onChange}) => {
             isDisabled={options.length === MAX_POLL_OPTION_COUNT}
             onPress={() => onChange([...options, ''])}
           />
-          <Button isCompact variant="text" label={t('feed.poll.remove')} onPress={() => onChange(undefined)} />
+          <Button
+            isCompact
+            variant="text"
+            label={t('feed.poll.remove')}
+            onPress={() => onChange(undefined)}
+          />
         </View>
       )}
     </>
@@ -70,7 +90,12 @@ const PollEditor = ({options, isReadOnly, onChange}) => {
 };
 
 const styles = StyleSheet.create({
-  actions: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACING.sm},
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
 });
 
 export default PollEditor;

@@ -13,7 +13,9 @@ const GROWTH_TIMING = {duration: 400};
 const PollOption = ({label, percent, isSelected, isDisabled, onPress}) => {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const barStyle = useAnimatedStyle(() => ({width: withTiming(`${percent ?? 0}%`, GROWTH_TIMING)}));
+  const barStyle = useAnimatedStyle(() => ({
+    width: withTiming(`${percent ?? 0}%`, GROWTH_TIMING),
+  }));
 
   return (
     <Touchable
@@ -23,12 +25,20 @@ const PollOption = ({label, percent, isSelected, isDisabled, onPress}) => {
       onPress={onPress}
       style={[styles.option, isSelected && styles.selectedOption]}>
       <View style={StyleSheet.absoluteFill}>
-        <Animated.View style={[styles.bar, isSelected && styles.selectedBar, barStyle]} />
+        <Animated.View
+          style={[styles.bar, isSelected && styles.selectedBar, barStyle]}
+        />
       </View>
       {percent === null && (
-        <Icon name={isSelected ? 'radiobox-marked' : 'radiobox-blank'} size={20} color={isSelected ? 'primary' : 'outline'} />
+        <Icon
+          name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
+          size={20}
+          color={isSelected ? 'primary' : 'outline'}
+        />
       )}
-      <Text variant={isSelected ? 'titleSmall' : 'bodyMedium'} style={styles.label}>
+      <Text
+        variant={isSelected ? 'titleSmall' : 'bodyMedium'}
+        style={styles.label}>
         {label}
       </Text>
       {percent !== null && (
@@ -64,7 +74,9 @@ const createStyles = ({colors, dark}) =>
     selectedOption: {borderColor: colors.primaryFixed},
     bar: {flex: 1, backgroundColor: colors.primaryContainer},
     // The label spans the bar and the surface, so the dark theme's light text needs a dark bar.
-    selectedBar: {backgroundColor: dark ? colors.inversePrimary : colors.primaryFixed},
+    selectedBar: {
+      backgroundColor: dark ? colors.inversePrimary : colors.primaryFixed,
+    },
     label: {flexShrink: 1},
     percent: {marginLeft: 'auto'},
   });

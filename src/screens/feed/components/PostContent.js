@@ -40,8 +40,12 @@ const PostContent = ({post, isThreadLoaded}) => {
                 <Touchable
                   aria-label={t('feed.reactions.seeWho')}
                   hitSlop={SPACING.sm}
-                  onPress={() => navigation.navigate('Reactions', {recordId: post.id})}>
-                  <AvatarStack userIds={reactions.map(reaction => reaction.authorId)} />
+                  onPress={() =>
+                    navigation.navigate('Reactions', {recordId: post.id})
+                  }>
+                  <AvatarStack
+                    userIds={reactions.map(reaction => reaction.authorId)}
+                  />
                 </Touchable>
               )}
             </ReactionBar>
@@ -50,7 +54,9 @@ const PostContent = ({post, isThreadLoaded}) => {
             <Text role="heading" variant="titleMedium">
               {t('feed.comments.count', {count: commentCount})}
             </Text>
-            {commentCount === 0 && <Text color="onSurfaceVariant">{t('feed.comments.empty')}</Text>}
+            {commentCount === 0 && (
+              <Text color="onSurfaceVariant">{t('feed.comments.empty')}</Text>
+            )}
           </View>
         </>
       )}

@@ -39,7 +39,8 @@ const PostForm = ({title, submitLabel, original, draft, setDraft, onSaved}) => {
   const {inputProps, suggestionProps} = useMentionInput(draft, setDraft);
   const hasAttachments = draft.media.length > 0 || attachments.isPreparing;
 
-  const setPollOptions = pollOptions => setDraft(current => ({...current, pollOptions}));
+  const setPollOptions = pollOptions =>
+    setDraft(current => ({...current, pollOptions}));
 
   const [submitPost, isSubmitting] = useAsyncAction(async () => {
     await feed.savePost(draft, original);
@@ -57,7 +58,12 @@ const PostForm = ({title, submitLabel, original, draft, setDraft, onSaved}) => {
             <Button
               isCompact
               label={submitLabel}
-              isDisabled={!canWrite || attachments.isPreparing || draft === original?.data || !isDraftValid(draft)}
+              isDisabled={
+                !canWrite ||
+                attachments.isPreparing ||
+                draft === original?.data ||
+                !isDraftValid(draft)
+              }
               isLoading={isSubmitting}
               onPress={submitPost}
               style={styles.submitButton}
@@ -83,14 +89,24 @@ const PostForm = ({title, submitLabel, original, draft, setDraft, onSaved}) => {
         <MemberAvatar userId={userId} />
         <View style={styles.titles}>
           <Text variant="titleSmall">{author.name}</Text>
-          <IconLabel icon="lock-outline" label={t('feed.composer.audience', {name: orgName})} />
+          <IconLabel
+            icon="lock-outline"
+            label={t('feed.composer.audience', {name: orgName})}
+          />
         </View>
       </View>
       <BodyInput
         autoFocus
         aria-label={t('feed.composer.body')}
-        placeholder={t(draft.pollOptions ? 'feed.poll.placeholder' : 'feed.composer.placeholder')}
-        style={[styles.input, !hasAttachments && !draft.pollOptions && styles.fullHeightInput]}
+        placeholder={t(
+          draft.pollOptions
+            ? 'feed.poll.placeholder'
+            : 'feed.composer.placeholder',
+        )}
+        style={[
+          styles.input,
+          !hasAttachments && !draft.pollOptions && styles.fullHeightInput,
+        ]}
         {...inputProps}
       />
       {hasAttachments && (
@@ -102,7 +118,11 @@ const PostForm = ({title, submitLabel, original, draft, setDraft, onSaved}) => {
         />
       )}
       {draft.pollOptions && (
-        <PollEditor options={draft.pollOptions} isReadOnly={Boolean(original)} onChange={setPollOptions} />
+        <PollEditor
+          options={draft.pollOptions}
+          isReadOnly={Boolean(original)}
+          onChange={setPollOptions}
+        />
       )}
     </Screen>
   );
@@ -113,7 +133,12 @@ const styles = StyleSheet.create({
   author: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
   titles: {flex: 1},
   submitButton: {minWidth: 82},
-  input: {...TYPOGRAPHY.bodyLarge, minHeight: 50, padding: 0, textAlignVertical: 'top'},
+  input: {
+    ...TYPOGRAPHY.bodyLarge,
+    minHeight: 50,
+    padding: 0,
+    textAlignVertical: 'top',
+  },
   fullHeightInput: {flexGrow: 1},
 });
 

@@ -9,7 +9,11 @@ import {SPACING} from '../../../constants/theme';
 import {useIsOffline} from '../../../hooks/useClient';
 import {useMember} from '../../../hooks/useMembers';
 import {useServerTime} from '../../../hooks/useServerTime';
-import {formatDate, formatRelativeTime, formatTime} from '../../../i18n/formatters';
+import {
+  formatDate,
+  formatRelativeTime,
+  formatTime,
+} from '../../../i18n/formatters';
 
 /** `children` follow the author. */
 const PostHeader = ({post, showsExactTime = false, children}) => {
@@ -20,18 +24,25 @@ const PostHeader = ({post, showsExactTime = false, children}) => {
   const nowMs = useServerTime();
   const isPending = post.syncState === 'pending';
   const time = showsExactTime
-    ? t('feed.postedAt', {date: formatDate(post.createdAt), time: formatTime(post.createdAt)})
+    ? t('feed.postedAt', {
+        date: formatDate(post.createdAt),
+        time: formatTime(post.createdAt),
+      })
     : formatRelativeTime(post.createdAt, nowMs);
   const subtitle = isPending
     ? t(isOffline ? 'feed.postsWhenOnline' : 'feed.posting')
-    : [author.teamNames[0], time, post.version > 1 && t('feed.edited')].filter(Boolean).join(' · ');
+    : [author.teamNames[0], time, post.version > 1 && t('feed.edited')]
+        .filter(Boolean)
+        .join(' · ');
 
   return (
     <View style={styles.header}>
       <Touchable
         feedback="opacity"
         hitSlop={2}
-        onPress={() => navigation.navigate('MemberProfile', {userId: post.authorId})}
+        onPress={() =>
+          navigation.navigate('MemberProfile', {userId: post.authorId})
+        }
         style={styles.author}>
         <MemberAvatar userId={post.authorId} />
         <View style={styles.titles}>
@@ -43,7 +54,13 @@ const PostHeader = ({post, showsExactTime = false, children}) => {
           </Text>
         </View>
       </Touchable>
-      {isPending && <Tag tone="warning" icon="clock-outline" label={t('common.sync.pending')} />}
+      {isPending && (
+        <Tag
+          tone="warning"
+          icon="clock-outline"
+          label={t('common.sync.pending')}
+        />
+      )}
       {children}
     </View>
   );

@@ -14,7 +14,9 @@ const PostMenuButton = ({post, onDeleted}) => {
   const {feed} = useOrg();
   const isAdmin = useIsAdmin();
   const {confirmAction, showActionSheet, showSnackbar} = useOverlays();
-  const pinnedPostId = useRecordSelector(records => records.listRecords('announcement').at(-1)?.parentId);
+  const pinnedPostId = useRecordSelector(
+    records => records.listRecords('announcement').at(-1)?.parentId,
+  );
   const actions = useContentActions(post, {
     onEdit: () => navigation.navigate('EditPost', {post}),
     onDeleted,
@@ -42,21 +44,33 @@ const PostMenuButton = ({post, onDeleted}) => {
 
   const pinAction =
     pinnedPostId === post.id
-      ? {icon: 'pin-off-outline', label: t('feed.announcement.unpin.action'), onPress: unpinPost}
-      : {icon: 'pin-outline', label: t('feed.announcement.pin'), onPress: pinPost};
+      ? {
+          icon: 'pin-off-outline',
+          label: t('feed.announcement.unpin.action'),
+          onPress: unpinPost,
+        }
+      : {
+          icon: 'pin-outline',
+          label: t('feed.announcement.pin'),
+          onPress: pinPost,
+        };
 
   return (
     <IconButton
       icon="dots-horizontal"
       color="onSurfaceVariant"
       label={t('feed.postOptions')}
-      onPress={() => showActionSheet({actions: [isAdmin && pinAction, ...actions]})}
+      onPress={() =>
+        showActionSheet({actions: [isAdmin && pinAction, ...actions]})
+      }
       isDisabled={actions.length === 0}
       style={styles.button}
     />
   );
 };
 
-const styles = StyleSheet.create({button: {marginVertical: -2, marginRight: -10}});
+const styles = StyleSheet.create({
+  button: {marginVertical: -2, marginRight: -10},
+});
 
 export default PostMenuButton;

@@ -21,7 +21,8 @@ const PostRow = ({post}) => {
   const {kind, media} = post.data;
   const isQueued = isUncommitted(post);
 
-  const openMedia = initialIndex => navigation.navigate('MediaViewer', {items: media, initialIndex});
+  const openMedia = initialIndex =>
+    navigation.navigate('MediaViewer', {items: media, initialIndex});
 
   return (
     <View role="article" testID={`post-${post.syncState}`} style={styles.post}>
@@ -33,7 +34,11 @@ const PostRow = ({post}) => {
           <View style={styles.queuedBody}>
             <FoldedText record={post} />
           </View>
-          <MediaTile item={media[0]} onPress={() => openMedia(0)} style={styles.thumbnail} />
+          <MediaTile
+            item={media[0]}
+            onPress={() => openMedia(0)}
+            style={styles.thumbnail}
+          />
         </View>
       ) : (
         <>
@@ -42,7 +47,9 @@ const PostRow = ({post}) => {
             record={post}
             onPress={() => navigation.navigate('PostDetail', {postId: post.id})}
           />
-          {media.length > 0 && <MediaMosaic items={media} onPressItem={openMedia} />}
+          {media.length > 0 && (
+            <MediaMosaic items={media} onPressItem={openMedia} />
+          )}
         </>
       )}
       {kind === 'poll' && <Poll post={post} />}

@@ -21,7 +21,10 @@ const ReactionBar = ({recordId, children}) => {
   const canWrite = useCanWrite();
   const [isMenuOpen, setIsMenuOpen] = useRecyclingState(false, [recordId]);
   const {groups, ownReaction, toggleReaction} = useReactions(recordId);
-  const {visibleGroups, hiddenCount} = summarizeReactions(groups, MAX_CHIP_COUNT);
+  const {visibleGroups, hiddenCount} = summarizeReactions(
+    groups,
+    MAX_CHIP_COUNT,
+  );
 
   const openReactions = () => navigation.navigate('Reactions', {recordId});
 
@@ -30,11 +33,19 @@ const ReactionBar = ({recordId, children}) => {
       <View style={styles.bar}>
         <View style={styles.chips}>
           {visibleGroups.map(group => (
-            <ReactionChip key={group.emoji} group={group} onToggle={toggleReaction} onLongPress={openReactions} />
+            <ReactionChip
+              key={group.emoji}
+              group={group}
+              onToggle={toggleReaction}
+              onLongPress={openReactions}
+            />
           ))}
           {hiddenCount > 0 && (
             <View>
-              <TextAction label={t('feed.reactions.more', {count: hiddenCount})} onPress={openReactions} />
+              <TextAction
+                label={t('feed.reactions.more', {count: hiddenCount})}
+                onPress={openReactions}
+              />
             </View>
           )}
           {canWrite && (
@@ -49,15 +60,33 @@ const ReactionBar = ({recordId, children}) => {
         </View>
         {children}
       </View>
-      {ownReaction?.syncState === 'failed' && <FailedWriteNotice record={ownReaction} />}
-      {isMenuOpen && <ReactionMenu recordId={recordId} onDismiss={() => setIsMenuOpen(false)} />}
+      {ownReaction?.syncState === 'failed' && (
+        <FailedWriteNotice record={ownReaction} />
+      )}
+      {isMenuOpen && (
+        <ReactionMenu
+          recordId={recordId}
+          onDismiss={() => setIsMenuOpen(false)}
+        />
+      )}
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  bar: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginTop: 2},
-  chips: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6},
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    marginTop: 2,
+  },
+  chips: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 6,
+  },
 });
 
 export default ReactionBar;

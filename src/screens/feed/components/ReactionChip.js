@@ -18,15 +18,23 @@ export const CHIP_HEIGHT = 34;
 const PULSE_TIMING = {duration: 120};
 
 /** One emoji with its count. `onToggle(emoji)` adds or removes the member's reaction. */
-const ReactionChip = ({group: {emoji, count, isOwn}, onToggle, onLongPress}) => {
+const ReactionChip = ({
+  group: {emoji, count, isOwn},
+  onToggle,
+  onLongPress,
+}) => {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
   const canWrite = useCanWrite();
   const scale = useSharedValue(1);
-  const pulseStyle = useAnimatedStyle(() => ({transform: [{scale: scale.get()}]}));
+  const pulseStyle = useAnimatedStyle(() => ({
+    transform: [{scale: scale.get()}],
+  }));
 
   const handlePress = () => {
-    scale.set(withSequence(withTiming(1.25, PULSE_TIMING), withTiming(1, PULSE_TIMING)));
+    scale.set(
+      withSequence(withTiming(1.25, PULSE_TIMING), withTiming(1, PULSE_TIMING)),
+    );
     onToggle(emoji);
   };
 
@@ -34,7 +42,10 @@ const ReactionChip = ({group: {emoji, count, isOwn}, onToggle, onLongPress}) => 
     <Touchable
       role="checkbox"
       aria-checked={isOwn}
-      aria-label={t(emoji === LIKE_EMOJI ? 'feed.reactions.like' : 'feed.reactions.emoji', {emoji, count})}
+      aria-label={t(
+        emoji === LIKE_EMOJI ? 'feed.reactions.like' : 'feed.reactions.emoji',
+        {emoji, count},
+      )}
       disabled={!canWrite}
       hitSlop={(MIN_TOUCH_SIZE - CHIP_HEIGHT) / 2}
       onPress={handlePress}
@@ -47,7 +58,9 @@ const ReactionChip = ({group: {emoji, count, isOwn}, onToggle, onLongPress}) => 
           <Text>{emoji}</Text>
         )}
       </Animated.View>
-      <Text variant="labelMedium" color={isOwn ? 'onPrimaryContainer' : 'onSurface'}>
+      <Text
+        variant="labelMedium"
+        color={isOwn ? 'onPrimaryContainer' : 'onSurface'}>
         {count === 0 ? t('feed.reactions.like', {count}) : count}
       </Text>
     </Touchable>
@@ -67,7 +80,10 @@ const createStyles = ({colors}) =>
       borderRadius: RADII.pill,
       backgroundColor: colors.surfaceVariant,
     },
-    ownChip: {borderColor: colors.primary, backgroundColor: colors.primaryContainer},
+    ownChip: {
+      borderColor: colors.primary,
+      backgroundColor: colors.primaryContainer,
+    },
   });
 
 export default ReactionChip;

@@ -22,7 +22,11 @@ const ReactionMenu = ({recordId, actions, onDismiss}) => {
       onSelect={emoji => closeAndRun(() => toggleReaction(emoji))}
       onDismiss={onDismiss}>
       {actions?.map(action => (
-        <ActionRow key={action.label} {...action} onPress={() => closeAndRun(action.onPress)} />
+        <ActionRow
+          key={action.label}
+          {...action}
+          onPress={() => closeAndRun(action.onPress)}
+        />
       ))}
     </ReactionSheet>
   );

@@ -24,8 +24,17 @@ const SearchFooter = ({postCount, hasResults}) => {
           </Text>
         </>
       )}
-      <Text aria-live="polite" variant="bodySmall" color="onSurfaceVariant" isCentered>
-        {t(hasOlderPosts ? 'feed.search.searchedRecent' : 'feed.search.searchedAll', {count: postCount})}
+      <Text
+        aria-live="polite"
+        variant="bodySmall"
+        color="onSurfaceVariant"
+        isCentered>
+        {t(
+          hasOlderPosts
+            ? 'feed.search.searchedRecent'
+            : 'feed.search.searchedAll',
+          {count: postCount},
+        )}
       </Text>
       {hasOlderPosts && (
         <Button

@@ -38,7 +38,11 @@ const UploadProgress = ({recordId}) => {
 const createStyles = ({colors}) =>
   StyleSheet.create({
     row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
-    track: {flex: 1, borderRadius: RADII.pill, backgroundColor: colors.surfaceVariant},
+    track: {
+      flex: 1,
+      borderRadius: RADII.pill,
+      backgroundColor: colors.surfaceVariant,
+    },
     bar: {height: 4, borderRadius: RADII.pill, backgroundColor: colors.primary},
   });
 

@@ -13,19 +13,29 @@ export const useAttachments = (draft, setDraft, savedMedia = []) => {
   const [compressionProgress, setCompressionProgress] = useState(null);
   const remainingCount = MAX_POST_MEDIA_COUNT - draft.media.length;
 
-  const appendItem = item => setDraft(current => ({...current, media: [...current.media, item]}));
+  const appendItem = item =>
+    setDraft(current => ({...current, media: [...current.media, item]}));
 
   const [addMedia, isPreparing] = useAsyncAction(async source => {
-    const assets = await pickMedia({source, limit: remainingCount, allowsVideo: true});
+    const assets = await pickMedia({
+      source,
+      limit: remainingCount,
+      allowsVideo: true,
+    });
     // One unreadable file does not stop the others.
     for (const asset of assets) {
-      await media.prepareMedia(asset, setCompressionProgress).then(appendItem, showError);
+      await media
+        .prepareMedia(asset, setCompressionProgress)
+        .then(appendItem, showError);
       setCompressionProgress(null);
     }
   });
 
   const [removeMedia] = useAsyncAction(async item => {
-    setDraft(current => ({...current, media: current.media.filter(other => other !== item)}));
+    setDraft(current => ({
+      ...current,
+      media: current.media.filter(other => other !== item),
+    }));
     if (!savedMedia.includes(item)) {
       await media.discardMedia([item]);
     }

@@ -35,7 +35,12 @@ export const useContentActions = (record, {onEdit, onDeleted}) => {
   });
 
   return [
-    isOwn && canWrite && {icon: 'pencil-outline', label: t('common.edit'), onPress: onEdit},
+    isOwn &&
+      canWrite && {
+        icon: 'pencil-outline',
+        label: t('common.edit'),
+        onPress: onEdit,
+      },
     record.data.body !== '' && {
       icon: 'content-copy',
       label: t('feed.copyText'),
@@ -50,7 +55,8 @@ export const useContentActions = (record, {onEdit, onDeleted}) => {
       icon: 'flag-outline',
       label: t(`feed.report.${record.type}`),
       isDestructive: true,
-      onPress: () => navigation.navigate('ReportContent', {recordId: record.id}),
+      onPress: () =>
+        navigation.navigate('ReportContent', {recordId: record.id}),
     },
     (isAdmin || (isOwn && canWrite)) && {
       icon: 'trash-can-outline',

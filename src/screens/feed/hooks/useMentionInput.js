@@ -1,5 +1,9 @@
 import {useRef, useState} from 'react';
-import {completeMention, findMentionInput, suggestMembers} from '../../../domain/mentions';
+import {
+  completeMention,
+  findMentionInput,
+  suggestMembers,
+} from '../../../domain/mentions';
 import {useMembers} from '../../../hooks/useMembers';
 import {useOrg} from '../../../hooks/useOrg';
 
@@ -12,7 +16,10 @@ export const useMentionInput = (draft, setDraft) => {
   const mentionInput = findMentionInput(draft.body, cursorIndex);
 
   const selectMember = member => {
-    setDraft(current => ({...current, ...completeMention(current, mentionInput, member)}));
+    setDraft(current => ({
+      ...current,
+      ...completeMention(current, mentionInput, member),
+    }));
     // Hides the suggestions until the input reports its new selection.
     setCursorIndex(0);
     inputRef.current.focus();
@@ -23,11 +30,15 @@ export const useMentionInput = (draft, setDraft) => {
       ref: inputRef,
       value: draft.body,
       onChangeText: body => setDraft(current => ({...current, body})),
-      onSelectionChange: event => setCursorIndex(event.nativeEvent.selection.end),
+      onSelectionChange: event =>
+        setCursorIndex(event.nativeEvent.selection.end),
     },
     suggestionProps: {
       members: mentionInput
-        ? suggestMembers(members.filter(member => member.userId !== userId), mentionInput.query)
+        ? suggestMembers(
+            members.filter(member => member.userId !== userId),
+            mentionInput.query,
+          )
         : [],
       onSelect: selectMember,
     },

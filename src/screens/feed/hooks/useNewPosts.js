@@ -12,7 +12,12 @@ export const useNewPosts = (posts, listRef) => {
   const {userId} = useOrg();
   const [maxVisibleSequence, setMaxVisibleSequence] = useState(Infinity);
   const visiblePosts = useMemo(
-    () => posts.filter(post => post.createdSequence <= maxVisibleSequence || post.authorId === userId),
+    () =>
+      posts.filter(
+        post =>
+          post.createdSequence <= maxVisibleSequence ||
+          post.authorId === userId,
+      ),
     [posts, maxVisibleSequence, userId],
   );
   const newPostCount = posts.length - visiblePosts.length;
@@ -32,7 +37,8 @@ export const useNewPosts = (posts, listRef) => {
   const handleScroll = event => {
     if (newPostCount === 0) {
       const isAtTop = event.nativeEvent.contentOffset.y <= TOP_OFFSET_THRESHOLD;
-      const newestSequence = posts.find(post => !isUncommitted(post))?.createdSequence ?? 0;
+      const newestSequence =
+        posts.find(post => !isUncommitted(post))?.createdSequence ?? 0;
       setMaxVisibleSequence(isAtTop ? Infinity : newestSequence);
     }
   };

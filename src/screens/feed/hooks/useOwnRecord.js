@@ -5,6 +5,8 @@ import {useRecordSelector} from '../../../hooks/useRecords';
 export const useOwnRecord = (type, parentId) => {
   const {userId} = useOrg();
   return useRecordSelector(records =>
-    records.listRecords(type, parentId).find(record => record.authorId === userId),
+    records
+      .listRecords(type, parentId)
+      .find(record => record.authorId === userId),
   );
 };

@@ -12,7 +12,10 @@ export const useReactions = recordId => {
   const {haptics} = useAdapters();
   const reactions = useRecords('reaction', recordId);
   const ownReaction = useOwnRecord('reaction', recordId);
-  const groups = useMemo(() => groupReactions(reactions, userId), [reactions, userId]);
+  const groups = useMemo(
+    () => groupReactions(reactions, userId),
+    [reactions, userId],
+  );
   const [toggleReaction] = useAsyncAction(emoji => {
     haptics.playFeedback('selection');
     return feed.toggleReaction(recordId, emoji);

@@ -1,4 +1,5 @@
-const isCreation = ({record, previous}) => Boolean(record.data) && !previous?.data;
+const isCreation = ({record, previous}) =>
+  Boolean(record.data) && !previous?.data;
 
 const hasMention = (record, userId) =>
   Boolean(record?.data?.mentions?.some(mention => mention.userId === userId));
@@ -37,7 +38,8 @@ export const FEED_NOTIFICATION_RULES = [
     recordType: 'post',
     icon: 'pencil-outline',
     tone: 'blue',
-    matchChange: change => isCreation(change) && describeContent(change.record.id, change.record),
+    matchChange: change =>
+      isCreation(change) && describeContent(change.record.id, change.record),
   },
   {
     area: 'feed',
@@ -58,6 +60,9 @@ export const FEED_NOTIFICATION_RULES = [
     tone: 'primary',
     matchChange: async (change, org) =>
       isCreation(change) &&
-      describeContent(change.record.parentId, await loadPost(org, change.record.parentId)),
+      describeContent(
+        change.record.parentId,
+        await loadPost(org, change.record.parentId),
+      ),
   },
 ];

@@ -3,7 +3,9 @@ const defineRemoval = type => ({
   icon: 'trash-can-outline',
   tone: 'red',
   describeEntry: ({entry, t, getMemberName}) => ({
-    text: t(`feed.history.${type}Removed`, {name: getMemberName(entry.details.authorId)}),
+    text: t(`feed.history.${type}Removed`, {
+      name: getMemberName(entry.details.authorId),
+    }),
   }),
 });
 
