@@ -18,6 +18,14 @@ const SHARED_COLORS = {
   gameSurface: '#1C1170',
   onGame: BRAND_COLORS.white,
   onGameVariant: '#DAD5FF',
+  gameAccent: '#FFCB47',
+  gameSuccess: '#4FDBB8',
+  gameSuccessOnWhite: '#0A6F57',
+  gameDanger: '#FF8A80',
+  gameDangerOnWhite: '#B81F3C',
+  // Translucent, to lighten or darken any team colour.
+  gameHighlight: 'rgba(255,255,255,0.55)',
+  gameShade: 'rgba(60,16,0,0.2)',
 };
 
 /** Role: [light, dark]. */

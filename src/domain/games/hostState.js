@@ -15,6 +15,9 @@ const UNSCORED_PHASES = ['intro', 'question', 'locked'];
 export const hasGameEnded = ({phase}) =>
   phase === 'finished' || phase === 'cancelled';
 
+export const isSameStep = (first, second) =>
+  first.phase === second.phase && first.questionIndex === second.questionIndex;
+
 export const getCurrentQuestion = state => state.questions[state.questionIndex];
 
 /** `previousTeams` are those of a result; their members return to the same team. */

@@ -14,7 +14,6 @@ gamesRouter.openapi(
   defineRoute({
     method: 'get',
     path: '/orgs/{orgId}/games',
-    operationId: 'listRunningGames',
     summary: 'List the running games, oldest first',
     params: OrgParamsSchema,
     response: z.object({games: z.array(GameSchema)}).openapi('GameList'),
@@ -31,7 +30,6 @@ gamesRouter.openapi(
   defineRoute({
     method: 'post',
     path: '/orgs/{orgId}/games',
-    operationId: 'createGame',
     summary: 'Host an activity, which gives read access to its questions',
     params: OrgParamsSchema,
     body: z.object({activityId: IdSchema}),
@@ -51,7 +49,6 @@ gamesRouter.openapi(
   defineRoute({
     method: 'delete',
     path: '/games/{gameId}',
-    operationId: 'cancelGame',
     summary: 'End a game without a result, as its host or an admin',
     params: z.object({gameId: IdSchema}),
   }),
