@@ -1,3 +1,77 @@
-const JoinGameBanner = () => null;
+import {useNavigation} from '@react-navigation/native';
+import sortBy from 'lodash/sortBy';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import Button from '../../../components/Button';
+import Text from '../../../components/Text';
+import {GUTTER, SPACING} from '../../../constants/theme';
+import {getFirstName} from '../../../domain/names';
+import {useIsOffline} from '../../../hooks/useClient';
+import {useMember} from '../../../hooks/useMembers';
+import {useCanWrite, useOrg} from '../../../hooks/useOrg';
+import {useRecordQuery} from '../../../hooks/useRecordQuery';
+import {useThemedStyles} from '../../../hooks/useThemedStyles';
+import TemplateIcon from '../../activities/components/TemplateIcon';
+import {useRunningGames} from '../useLiveGame';
+
+// Any further game is joined from its activity.
+const MAX_BANNER_COUNT = 2;
+
+const BannerRow = ({game}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const styles = useThemedStyles(createStyles);
+  const host = useMember(game.hostId);
+  const isHost = useOrg().userId === game.hostId;
+  const [activity] = useRecordQuery({type: 'activity', id: game.activityId, includeChildren: false}).records;
+  const playerMessageKey = game.phase === 'lobby' ? 'games.banner.starting' : 'games.banner.started';
+
+  return (
+    <View role="status" aria-live="polite" style={styles.banner}>
+      <TemplateIcon template={activity?.data.template} size={40} />
+      <View style={styles.titles}>
+        <Text variant="titleSmall" color="onGame" numberOfLines={1}>
+          {activity?.data.title ?? t('games.banner.untitled')}
+        </Text>
+        <Text variant="bodySmall" color="onGameVariant" numberOfLines={1}>
+          {t(isHost ? 'games.lobby.hosting' : playerMessageKey, {name: getFirstName(host.name)})}
+        </Text>
+      </View>
+      <Button
+        isCompact
+        icon="play"
+        label={t(isHost ? 'games.banner.return' : 'games.banner.join')}
+        onPress={() => navigation.navigate('LiveGame', {gameId: game.id})}
+      />
+    </View>
+  );
+};
+
+/** Invites the member to the newest running games. Their own game is always among them. */
+const JoinGameBanner = () => {
+  const {userId} = useOrg();
+  const games = useRunningGames();
+  const isOffline = useIsOffline();
+  const canPlay = useCanWrite() && !isOffline;
+  return (
+    canPlay &&
+    sortBy(games, game => game.hostId === userId)
+      .slice(-MAX_BANNER_COUNT)
+      .map(game => <BannerRow key={game.id} game={game} />)
+  );
+};
+
+const createStyles = ({colors}) =>
+  StyleSheet.create({
+    banner: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.md,
+      paddingHorizontal: GUTTER,
+      paddingVertical: 10,
+      backgroundColor: colors.gameBackground,
+    },
+    titles: {flex: 1},
+  });
 
 export default JoinGameBanner;

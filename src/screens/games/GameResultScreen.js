@@ -1,0 +1,76 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import Text from '../../components/Text';
+import {SPACING} from '../../constants/theme';
+import {rankTeams} from '../../domain/scoring';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useMemberNames} from '../../hooks/useMembers';
+import {useCanWrite, useIsAdmin, useOrg} from '../../hooks/useOrg';
+import {useOverlays} from '../../hooks/useOverlays';
+import {useRecord} from '../../hooks/useRecords';
+import GameFrame from './components/GameFrame';
+import GameIconButton from './components/GameIconButton';
+import GameMessage from './components/GameMessage';
+import PodiumFrame from './components/podium/PodiumFrame';
+import ShareResultButton from './components/podium/ShareResultButton';
+import StandingRow from './components/podium/StandingRow';
+import TeamMascot from './components/TeamMascot';
+import {getTeamName} from './gameText';
+
+/** The podium and line-ups of a past game. Route params: `{resultId}`. */
+const GameResultScreen = ({navigation, route}) => {
+  const {t} = useTranslation();
+  const {records, userId} = useOrg();
+  const {confirmAction} = useOverlays();
+  const getMemberName = useMemberNames();
+  const canWrite = useCanWrite();
+  const isAdmin = useIsAdmin();
+  const record = useRecord(route.params.resultId);
+
+  const [deleteResult] = useAsyncAction(async () => {
+    const isConfirmed = await confirmAction({
+      title: t('games.results.deleteTitle'),
+      body: t('games.results.deleteBody'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      navigation.goBack();
+      await records.deleteRecord(record.id);
+    }
+  });
+
+  if (!record) {
+    return (
+      <GameFrame>
+        <GameMessage emoji="🏁" title={t('games.results.deleted')} />
+      </GameFrame>
+    );
+  }
+  return (
+    <PodiumFrame
+      result={record.data}
+      record={record}
+      trailing={
+        canWrite && (isAdmin || record.authorId === userId) && (
+          <GameIconButton icon="trash-can-outline" label={t('games.results.delete')} onPress={deleteResult} />
+        )
+      }
+      footer={canWrite && <ShareResultButton result={record.data} />}>
+      <Text role="heading" variant="titleLarge" color="onGame">
+        {t('games.results.lineUps')}
+      </Text>
+      <View role="list" style={styles.teams}>
+        {rankTeams(record.data.teams).map(team => (
+          <StandingRow key={team.id} title={getTeamName(team)} subtitle={team.memberIds.map(getMemberName).join(', ')}>
+            <TeamMascot team={team} size={38} />
+          </StandingRow>
+        ))}
+      </View>
+    </PodiumFrame>
+  );
+};
+
+const styles = StyleSheet.create({teams: {gap: SPACING.sm}});
+
+export default GameResultScreen;

@@ -1,0 +1,23 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import Text from '../../../components/Text';
+import {SPACING} from '../../../constants/theme';
+import {getFirstName} from '../../../domain/names';
+import {useMember} from '../../../hooks/useMembers';
+import {useLiveGame} from '../useLiveGame';
+
+/** What a player sees where the host has a button. */
+const WaitingForHost = () => {
+  const {t} = useTranslation();
+  const {game} = useLiveGame();
+  const {name} = useMember(game.hostId);
+  return (
+    <Text variant="titleSmall" color="onGameVariant" isCentered style={styles.text}>
+      {t(`games.waiting.${game.phase}`, {name: getFirstName(name)})}
+    </Text>
+  );
+};
+
+const styles = StyleSheet.create({text: {paddingVertical: SPACING.sm}});
+
+export default WaitingForHost;

@@ -1,0 +1,62 @@
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import Animated, {useAnimatedStyle, useSharedValue} from 'react-native-reanimated';
+import Touchable from '../../../../components/Touchable';
+import {MIN_TOUCH_SIZE} from '../../../../constants/theme';
+import {useMember} from '../../../../hooks/useMembers';
+import PlayerChip, {CHIP_HEIGHT} from './PlayerChip';
+
+// A swipe that starts on a name still scrolls the screen.
+const LIFT_DELAY_MS = 150;
+const NO_OFFSET = {x: 0, y: 0};
+
+const DraggablePlayerChip = ({userId, onDragStart, onDragMove, onDragEnd, onPress, style}) => {
+  const {t} = useTranslation();
+  const {name} = useMember(userId);
+  const [isLifted, setIsLifted] = useState(false);
+  const hasMovedRef = useRef(false);
+  const offset = useSharedValue(NO_OFFSET);
+  const animatedStyle = useAnimatedStyle(() => ({
+    transform: [{translateX: offset.get().x}, {translateY: offset.get().y}],
+  }));
+
+  const drag = Gesture.Pan()
+    .activateAfterLongPress(LIFT_DELAY_MS)
+    .runOnJS(true)
+    .onStart(() => {
+      setIsLifted(true);
+      onDragStart();
+    })
+    .onUpdate(event => {
+      hasMovedRef.current = true;
+      offset.set({x: event.translationX, y: event.translationY});
+      onDragMove(event);
+    })
+    .onEnd(event => {
+      offset.set(NO_OFFSET);
+      setIsLifted(false);
+      onDragEnd(event);
+    });
+
+  return (
+    <GestureDetector gesture={drag}>
+      <Animated.View style={[style, isLifted && styles.lifted, animatedStyle]}>
+        <Touchable
+          aria-label={t('games.lobby.move', {name})}
+          hitSlop={(MIN_TOUCH_SIZE - CHIP_HEIGHT) / 2}
+          onPressIn={() => {
+            hasMovedRef.current = false;
+          }}
+          onPress={() => !hasMovedRef.current && onPress()}>
+          <PlayerChip userId={userId} isLifted={isLifted} />
+        </Touchable>
+      </Animated.View>
+    </GestureDetector>
+  );
+};
+
+const styles = StyleSheet.create({lifted: {zIndex: 1}});
+
+export default DraggablePlayerChip;

@@ -1,0 +1,48 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import Text from '../../../../components/Text';
+import {FLOATING_SHADOW, RADII, SPACING} from '../../../../constants/theme';
+import {getFirstName} from '../../../../domain/names';
+import {useMember} from '../../../../hooks/useMembers';
+import {useOrg} from '../../../../hooks/useOrg';
+import {useThemedStyles} from '../../../../hooks/useThemedStyles';
+
+export const CHIP_HEIGHT = 36;
+
+const PlayerChip = ({userId, isLifted = false}) => {
+  const {t} = useTranslation();
+  const styles = useThemedStyles(createStyles);
+  const {name} = useMember(userId);
+  const isSelf = useOrg().userId === userId;
+  return (
+    <View style={[styles.chip, isSelf && styles.ownChip, isLifted && styles.liftedChip]}>
+      <Text
+        variant="labelMedium"
+        color={isSelf && !isLifted ? 'onGame' : 'onPrimaryFixed'}
+        maxFontSizeMultiplier={1.3}
+        numberOfLines={1}>
+        {isSelf ? t('common.you') : getFirstName(name)}
+      </Text>
+    </View>
+  );
+};
+
+const createStyles = ({colors}) =>
+  StyleSheet.create({
+    chip: {
+      minHeight: CHIP_HEIGHT,
+      alignItems: 'center',
+      justifyContent: 'center',
+      paddingHorizontal: SPACING.xs,
+      borderRadius: RADII.pill,
+      backgroundColor: colors.gameHighlight,
+    },
+    ownChip: {backgroundColor: colors.onPrimaryFixed},
+    liftedChip: {
+      ...FLOATING_SHADOW,
+      backgroundColor: colors.onGame,
+      transform: [{rotate: '-7deg'}, {scale: 1.15}],
+    },
+  });
+
+export default PlayerChip;

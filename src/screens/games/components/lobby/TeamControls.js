@@ -1,0 +1,89 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import Text from '../../../../components/Text';
+import {RADII, SPACING} from '../../../../constants/theme';
+import {MAX_TEAM_COUNT, MIN_TEAM_COUNT} from '../../../../domain/games/mascots';
+import {useAsyncAction} from '../../../../hooks/useAsyncAction';
+import {useTeams} from '../../../../hooks/useMembers';
+import {useThemedStyles} from '../../../../hooks/useThemedStyles';
+import GameButton from '../GameButton';
+import GameIconButton from '../GameIconButton';
+
+const TeamControls = ({state, hostSession}) => {
+  const {t} = useTranslation();
+  const styles = useThemedStyles(createStyles);
+  const orgTeams = useTeams();
+  const [assignOrgTeams] = useAsyncAction(() =>
+    hostSession.assignOrgTeams(orgTeams),
+  );
+  const {teams, canHostPlay, isHostPlaying} = state;
+
+  return (
+    <View style={styles.controls}>
+      <View style={[styles.control, styles.stepper]}>
+        <GameIconButton
+          icon="minus"
+          label={t('games.lobby.removeTeam')}
+          isDisabled={teams.length === MIN_TEAM_COUNT}
+          onPress={hostSession.removeTeam}
+          style={styles.stepperButton}
+        />
+        <Text aria-live="polite" variant="titleSmall" color="onGame" isCentered style={styles.count}>
+          {t('games.lobby.teamCount', {count: teams.length})}
+        </Text>
+        <GameIconButton
+          icon="plus"
+          label={t('games.lobby.addTeam')}
+          isDisabled={teams.length === MAX_TEAM_COUNT}
+          onPress={hostSession.addTeam}
+          style={styles.stepperButton}
+        />
+      </View>
+      <GameButton
+        variant="pill"
+        icon="shuffle-variant"
+        label={t('games.lobby.shuffle')}
+        onPress={hostSession.shuffleTeams}
+        style={styles.control}
+      />
+      {orgTeams.length >= MIN_TEAM_COUNT && (
+        <GameButton
+          variant="pill"
+          icon="account-group-outline"
+          label={t('games.lobby.orgTeams')}
+          onPress={assignOrgTeams}
+          style={styles.control}
+        />
+      )}
+      {canHostPlay && (
+        <GameButton
+          role="checkbox"
+          aria-checked={isHostPlaying}
+          variant="pill"
+          icon={isHostPlaying ? 'check-circle' : 'circle-outline'}
+          label={t('games.lobby.isPlaying')}
+          onPress={() => hostSession.setHostPlaying(!isHostPlaying)}
+          style={styles.control}
+        />
+      )}
+    </View>
+  );
+};
+
+const createStyles = ({colors}) =>
+  StyleSheet.create({
+    controls: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+    control: {flexGrow: 1, flexBasis: '45%'},
+    stepper: {
+      minHeight: 48,
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingHorizontal: SPACING.md,
+      borderRadius: RADII.hero,
+      backgroundColor: colors.gameSurface,
+    },
+    stepperButton: {marginHorizontal: -10},
+    count: {flex: 1, zIndex: 1},
+  });
+
+export default TeamControls;

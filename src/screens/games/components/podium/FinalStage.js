@@ -1,0 +1,64 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {SPACING} from '../../../../constants/theme';
+import {useCanWrite} from '../../../../hooks/useOrg';
+import {useRecordQuery} from '../../../../hooks/useRecordQuery';
+import {useLiveGame, useRunningGames} from '../../useLiveGame';
+import GameButton from '../GameButton';
+import GameFrame from '../GameFrame';
+import GameMessage from '../GameMessage';
+import PodiumFrame from './PodiumFrame';
+import ShareResultButton from './ShareResultButton';
+
+const FinalStage = () => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const canWrite = useCanWrite();
+  const {game, view} = useLiveGame();
+  const {activityId} = game;
+  const hasRematch = useRunningGames().some(
+    other => other.activityId === activityId && other.id !== game.id,
+  );
+  const record = useRecordQuery({
+    type: 'game_result',
+    parentId: game.eventId,
+    includeChildren: false,
+  }).records.find(({data}) => data.gameId === game.id);
+  // A phone that was offline for the last frame reads the saved result instead.
+  const result = view ?? record?.data;
+
+  if (!result) {
+    return (
+      <GameFrame>
+        <GameMessage emoji="🏆" title={t('games.status.awaitingResult')} isLoading />
+      </GameFrame>
+    );
+  }
+  return (
+    <PodiumFrame
+      result={result}
+      record={record}
+      footer={
+        canWrite && (
+          <View style={styles.buttons}>
+            <GameButton
+              variant={hasRematch ? 'raised' : 'outlined'}
+              label={t(hasRematch ? 'games.podium.joinRematch' : 'games.podium.playAgain')}
+              onPress={() => navigation.replaceParams({activityId, previousResultId: record?.id})}
+              style={styles.button}
+            />
+            <ShareResultButton result={result} variant={hasRematch ? 'outlined' : 'raised'} style={styles.button} />
+          </View>
+        )
+      }
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  buttons: {flexDirection: 'row', gap: SPACING.sm},
+  button: {flexGrow: 1, flexShrink: 1},
+});
+
+export default FinalStage;

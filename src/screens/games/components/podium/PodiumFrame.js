@@ -1,0 +1,22 @@
+import {useTranslation} from 'react-i18next';
+import FailedWriteNotice from '../../../../components/FailedWriteNotice';
+import GameBackground from '../GameBackground';
+import GameFrame from '../GameFrame';
+import Podium from './Podium';
+
+/** The final scores of `result`, which is `{title, teams, topPlayer?}`. `record` is its saved copy, if there is one yet. */
+const PodiumFrame = ({result, record, children, ...frameProps}) => {
+  const {t} = useTranslation();
+  return (
+    <GameFrame
+      title={t('games.podium.title', {title: result.title})}
+      background={<GameBackground name="podium-background" />}
+      notice={record?.syncState === 'failed' && <FailedWriteNotice record={record} />}
+      {...frameProps}>
+      <Podium result={result} />
+      {children}
+    </GameFrame>
+  );
+};
+
+export default PodiumFrame;

@@ -1,0 +1,86 @@
+import {Pressable, StyleSheet, View} from 'react-native';
+import {useTheme} from 'react-native-paper';
+import Svg, {Path} from 'react-native-svg';
+import Icon from '../../../../components/Icon';
+import Text from '../../../../components/Text';
+import {RADII, SPACING} from '../../../../constants/theme';
+import {useThemedStyles} from '../../../../hooks/useThemedStyles';
+
+/** Triangle, diamond, circle and square, in a 32 unit box. */
+const SHAPES = [
+  {hue: 'red', path: 'M16 4L29 27H3Z'},
+  {hue: 'blue', path: 'M16 2L30 16L16 30L2 16Z'},
+  {hue: 'yellow', path: 'M3 16A13 13 0 1 0 29 16A13 13 0 1 0 3 16Z'},
+  {hue: 'teal', path: 'M4.5 4.5H27.5V27.5H4.5Z'},
+];
+const MAX_LARGE_LABEL_LENGTH = 22;
+const LONG_WORD_PATTERN = /\S{12}/;
+
+const Shape = ({path, color, size, style}) => (
+  <View aria-hidden style={style}>
+    <Svg width={size} height={size} viewBox="0 0 32 32">
+      <Path d={path} fill={color} stroke={color} strokeWidth={3} strokeLinejoin="round" />
+    </Svg>
+  </View>
+);
+
+const getLabelVariant = (label, isCompact) => {
+  const isLong = label.length > MAX_LARGE_LABEL_LENGTH || LONG_WORD_PATTERN.test(label);
+  if (isCompact) {
+    return isLong ? 'labelMedium' : 'labelLarge';
+  }
+  return isLong ? 'labelLarge' : 'titleLarge';
+};
+
+const AnswerTile = ({index, label, height, isCompact, isSelected, isDimmed, isDisabled, onPress}) => {
+  const {colors, teamColors} = useTheme();
+  const styles = useThemedStyles(createStyles);
+  const {hue, path} = SHAPES[index];
+  const {base} = teamColors[hue];
+
+  return (
+    <Pressable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={({pressed}) => [
+        styles.tile,
+        isCompact && styles.compactTile,
+        {minHeight: height, backgroundColor: isDimmed ? colors.gameSurface : base},
+        pressed && styles.pressedTile,
+      ]}>
+      {!isDimmed && <Shape path={path} color={colors.onGame} size={height * 0.95} style={styles.watermark} />}
+      <View style={styles.symbols}>
+        <Shape path={path} color={isDimmed ? base : colors.onPrimaryFixed} size={isCompact ? 22 : 36} />
+        {isSelected && <Icon name="check-circle" size={isCompact ? 22 : 32} color="onPrimaryFixed" />}
+      </View>
+      <Text variant={getLabelVariant(label, isCompact)} color={isDimmed ? 'onGameVariant' : 'onPrimaryFixed'}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+};
+
+const createStyles = ({colors}) =>
+  StyleSheet.create({
+    tile: {
+      flexGrow: 1,
+      flexBasis: '45%',
+      justifyContent: 'space-between',
+      gap: SPACING.xs,
+      overflow: 'hidden',
+      paddingHorizontal: SPACING.lg,
+      paddingVertical: SPACING.lg,
+      borderBottomWidth: 6,
+      borderColor: colors.gameShade,
+      borderRadius: RADII.hero,
+    },
+    compactTile: {paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm, borderRadius: RADII.card},
+    pressedTile: {transform: [{translateY: 4}]},
+    watermark: {position: 'absolute', top: -22, right: -20, opacity: 0.22, transform: [{rotate: '14deg'}]},
+    symbols: {flexDirection: 'row', justifyContent: 'space-between'},
+  });
+
+export default AnswerTile;

@@ -1,0 +1,27 @@
+import {useEffect, useState} from 'react';
+import {useOrg} from '../../hooks/useOrg';
+
+/** Joins `gameId`, or hosts `activityId`, until the screen closes. Returns `{session, errorCode, retryOpening}`. */
+export const usePlayerSession = ({gameId, activityId, previousResultId}) => {
+  const {games, records} = useOrg();
+  const [attemptCount, setAttemptCount] = useState(1);
+  const [outcome, setOutcome] = useState({});
+
+  useEffect(() => {
+    let isCurrent = true;
+    const opening = gameId
+      ? games.joinGame(gameId)
+      : games.hostGame(activityId, records.getRecord(previousResultId)?.data);
+    opening.then(
+      session => isCurrent && setOutcome({session}),
+      error => isCurrent && setOutcome({errorCode: error.code ?? 'unknown'}),
+    );
+    return () => {
+      isCurrent = false;
+      games.leaveGame();
+      setOutcome({});
+    };
+  }, [games, records, gameId, activityId, previousResultId, attemptCount]);
+
+  return {...outcome, retryOpening: () => setAttemptCount(count => count + 1)};
+};
