@@ -1,0 +1,80 @@
+import {AppError} from '../../domain/appError';
+import {buildBabyPhotoQuestions} from '../../domain/babyPhotoQuestions';
+import {generateRound, hasPack} from '../../domain/questionPacks';
+import {deriveRecordId} from '../../domain/records';
+import {decryptRecord} from '../../services/sync/decryptRecord';
+
+const PAGE_SIZE = 100;
+
+/** Bypasses the cache, which remembers a query as complete although a host can read more while hosting. Newest first. */
+const fetchRecords = async (org, query) => {
+  const records = [];
+  let page;
+  do {
+    page = await org.client.api.listRecords(org.orgId, {
+      ...query,
+      before: page?.cursor,
+      limit: PAGE_SIZE,
+      includeChildren: false,
+    });
+    records.push(
+      ...(await Promise.all(page.records.map(record => decryptRecord(org, record)))),
+    );
+  } while (page.hasMore);
+  return records.filter(record => record.data);
+};
+
+/** An author who hosts straight after saving may still have the questions in the outbox. */
+const fetchQuestionSet = async (org, activityId) => {
+  const query = {type: 'question_set', parentId: activityId};
+  await org.records.waitUntilSynced(deriveRecordId(org.orgId, query));
+  const [questionSet] = await fetchRecords(org, query);
+  return questionSet;
+};
+
+const buildPhotoRound = async (org, {id, data}) =>
+  buildBabyPhotoQuestions({
+    submissions: await fetchRecords(org, {type: 'photo_submission', parentId: id}),
+    members: org.members.store.getState().members,
+    questionCount: data.questionCount,
+    timeLimitSec: data.timeLimitSec,
+  });
+
+const drawUnplayedQuestions = (org, template, questions) =>
+  generateRound({
+    template,
+    questionCount: questions.length,
+    timeLimitSec: questions[0].timeLimitSec,
+    recentSourceIds: org.records
+      .listRecords('game_result')
+      .flatMap(result => result.data.sourceIds),
+  });
+
+/** Resolves to `{activity, questions, canHostPlay}`. A rematch of a round of pack questions draws new ones. */
+export const loadRound = async (org, activityId, {isRematch}) => {
+  const [[activityRecord], questionSet] = await Promise.all([
+    fetchRecords(org, {type: 'activity', id: activityId}),
+    fetchQuestionSet(org, activityId),
+  ]);
+  const activity = activityRecord?.data;
+  const isPhotoRound = activity?.template === 'baby_photo';
+  const questions = isPhotoRound
+    ? await buildPhotoRound(org, activityRecord)
+    : questionSet?.data.questions;
+  if (!activity || !questions?.length) {
+    throw new AppError(
+      isPhotoRound ? 'no_baby_photos' : 'no_questions',
+      `activityId ${activityId} has no readable questions`,
+    );
+  }
+  if (isRematch && hasPack(activity.template) && questions.every(question => question.sourceId)) {
+    return {
+      activity,
+      questions: drawUnplayedQuestions(org, activity.template, questions),
+      canHostPlay: true,
+    };
+  }
+  const hasSeenAnswers =
+    questionSet?.authorId === org.userId && questionSet.data.hasAuthorSeenAnswers;
+  return {activity, questions, canHostPlay: !hasSeenAnswers};
+};
