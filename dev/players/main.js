@@ -13,7 +13,9 @@ const startPlayer = async account => {
 };
 
 const accounts = TEST_LOGINS.filter(
-  ({email}) => email.endsWith('@northlight.example') && !RESERVED_EMAIL_PATTERN.test(email),
+  ({email}) =>
+    email.endsWith('@northlight.example') &&
+    !RESERVED_EMAIL_PATTERN.test(email),
 );
 
 Promise.all(accounts.map(startPlayer)).then(
@@ -22,7 +24,9 @@ Promise.all(accounts.map(startPlayer)).then(
       `${accounts.length} demo members will join each game. Host one as Maya, Tom or Priya. Ctrl+C stops them.`,
     ),
   error => {
-    console.error(`Sign-in failed (${error.message}). Start the server first with: npm run dev`);
+    console.error(
+      `Sign-in failed (${error.message}). Start the server first with: npm run dev`,
+    );
     process.exit(1);
   },
 );

@@ -11,7 +11,9 @@ const MAX_DELAY_MS = 7000;
 const findPackAnswer = ({template, question: {assetId, clue, prompt}}) =>
   hasPack(template)
     ? loadPack(template).entries.find(entry =>
-        assetId ? entry.id === assetId : (entry.clue ?? entry.prompt) === (clue ?? prompt),
+        assetId
+          ? entry.id === assetId
+          : (entry.clue ?? entry.prompt) === (clue ?? prompt),
       )?.answer
     : undefined;
 
@@ -27,7 +29,10 @@ export const simulatePlayer = ({games}) => {
   const scheduleAnswer = (session, {game, view}, previous) => {
     if (game?.phase !== 'question') {
       clearTimeout(answerTimer);
-    } else if (view && (previous.game?.phase !== 'question' || !previous.view)) {
+    } else if (
+      view &&
+      (previous.game?.phase !== 'question' || !previous.view)
+    ) {
       answerTimer = setTimeout(
         () => runInBackground(session.submitAnswer(chooseAnswer(view))),
         random(MIN_DELAY_MS, MAX_DELAY_MS),
@@ -37,7 +42,9 @@ export const simulatePlayer = ({games}) => {
 
   const playGame = async gameId => {
     const session = await games.joinGame(gameId);
-    session.store.subscribe((state, previous) => scheduleAnswer(session, state, previous));
+    session.store.subscribe((state, previous) =>
+      scheduleAnswer(session, state, previous),
+    );
   };
 
   const joinNewestGame = ({runningGames}) => {

@@ -8,7 +8,10 @@ const PAST_GAMES = [
     eventTitle: 'Pub quiz night',
     template: 'trivia',
     title: 'Trivia Quiz',
-    teams: {owl: [3865, 'aisha', 'maya', 'owen'], fox: [3410, 'tom', 'leo', 'niamh']},
+    teams: {
+      owl: [3865, 'aisha', 'maya', 'owen'],
+      fox: [3410, 'tom', 'leo', 'niamh'],
+    },
   },
   {
     eventTitle: 'Studio retreat',
@@ -39,20 +42,31 @@ const seedActivity = async (org, event, {template, title}) => {
   const activityId = await seedRecord(org, {
     type: 'activity',
     parentId: event.id,
-    data: {template, title, questionCount: questions.length, timeLimitSec: questions[0].timeLimitSec},
+    data: {
+      template,
+      title,
+      questionCount: questions.length,
+      timeLimitSec: questions[0].timeLimitSec,
+    },
   });
-  await seedRecord(org, {type: 'question_set', parentId: activityId, data: {questions}});
+  await seedRecord(org, {
+    type: 'question_set',
+    parentId: activityId,
+    data: {questions},
+  });
   return {activityId, questions};
 };
 
 const seedResult = async (orgsByLogin, event, pastGame) => {
   const org = orgsByLogin.maya;
   const {activityId, questions} = await seedActivity(org, event, pastGame);
-  const teams = Object.entries(pastGame.teams).map(([id, [score, ...logins]]) => ({
-    id,
-    score,
-    memberIds: logins.map(login => orgsByLogin[login].userId),
-  }));
+  const teams = Object.entries(pastGame.teams).map(
+    ([id, [score, ...logins]]) => ({
+      id,
+      score,
+      memberIds: logins.map(login => orgsByLogin[login].userId),
+    }),
+  );
   // Only the host of a game may write its result.
   const game = await org.client.api.createGame(org.orgId, activityId);
   await org.games.cancelGame(game.id);
@@ -71,7 +85,10 @@ const seedResult = async (orgsByLogin, event, pastGame) => {
         questionCount: questions.length,
         sourceIds: questions.map(question => question.sourceId),
         teams,
-        topPlayer: {userId: teams[0].memberIds[0], score: Math.round(teams[0].score * TOP_SCORE_FRACTION)},
+        topPlayer: {
+          userId: teams[0].memberIds[0],
+          score: Math.round(teams[0].score * TOP_SCORE_FRACTION),
+        },
       },
     },
     DateTime.now().diff(DateTime.fromISO(event.effectiveAt)),
@@ -82,7 +99,9 @@ export const seedGames = async orgsByLogin => {
   const {records} = orgsByLogin.maya;
   await records.loadAllPages({type: 'event', includeChildren: false});
   for (const pastGame of PAST_GAMES) {
-    const event = records.listRecords('event').find(({data}) => data.title === pastGame.eventTitle);
+    const event = records
+      .listRecords('event')
+      .find(({data}) => data.title === pastGame.eventTitle);
     await seedResult(orgsByLogin, event, pastGame);
   }
 };

@@ -19,45 +19,85 @@ afterEach(() => {
 
 describe('game.answer', () => {
   it('is forwarded to the host alone, with its arrival time', async () => {
-    const {host, player, playerUser} = await createGameFixture(server, 'question');
+    const {host, player, playerUser} = await createGameFixture(
+      server,
+      'question',
+    );
     const envelope = buildEnvelope();
 
     await player.submitAnswer({envelope});
 
-    expect(await host.listPushes('game.answer')).toMatchObject([{answers: [{userId: playerUser.id, envelope, receivedAtMs: Date.now()}]}]);
+    expect(await host.listPushes('game.answer')).toMatchObject([
+      {answers: [{userId: playerUser.id, envelope, receivedAtMs: Date.now()}]},
+    ]);
     expect(await player.listPushes('game.answer')).toEqual([]);
   });
 
   it('is stored as a hash and a time only', async () => {
-    const {game, player, playerUser} = await createGameFixture(server, 'question');
+    const {game, player, playerUser} = await createGameFixture(
+      server,
+      'question',
+    );
 
     await player.submitAnswer();
 
-    expect(await server.backend.context.db.select().from(gameAnswers).where(eq(gameAnswers.gameId, game.id))).toEqual([
-      {gameId: game.id, questionIndex: 0, userId: playerUser.id, contentHash: expect.stringMatching(/^.{44}$/), receivedAt: new Date()},
+    expect(
+      await server.backend.context.db
+        .select()
+        .from(gameAnswers)
+        .where(eq(gameAnswers.gameId, game.id)),
+    ).toEqual([
+      {
+        gameId: game.id,
+        questionIndex: 0,
+        userId: playerUser.id,
+        contentHash: expect.stringMatching(/^.{44}$/),
+        receivedAt: new Date(),
+      },
     ]);
   });
 
   it('accepts the first of three simultaneous answers by one player', async () => {
     const {player} = await createGameFixture(server, 'question');
 
-    const responses = await Promise.all([1, 2, 3].map(() => player.submitAnswer()));
+    const responses = await Promise.all(
+      [1, 2, 3].map(() => player.submitAnswer()),
+    );
 
-    expect(responses.map(response => response.code)).toEqual([undefined, 'already_answered', 'already_answered']);
+    expect(responses.map(response => response.code)).toEqual([
+      undefined,
+      'already_answered',
+      'already_answered',
+    ]);
   });
 
   it('keeps its original time when it is resent to a restarted instance after the deadline', async () => {
-    const {org, game, player, playerUser} = await createGameFixture(server, 'question');
-    const payload = {gameId: game.id, questionIndex: 0, keyId: org.id, envelope: buildEnvelope()};
+    const {org, game, player, playerUser} = await createGameFixture(
+      server,
+      'question',
+    );
+    const payload = {
+      gameId: game.id,
+      questionIndex: 0,
+      keyId: org.id,
+      envelope: buildEnvelope(),
+    };
     const {receivedAtMs} = await player.submitAnswer(payload);
-    const restartedContext = {enqueueAnswer: createAnswerQueue(server.backend.context)};
+    const restartedContext = {
+      enqueueAnswer: createAnswerQueue(server.backend.context),
+    };
 
     advanceClock(60_000);
 
-    expect(await submitAnswer(restartedContext, {userId: playerUser.id, payload})).toEqual({receivedAtMs});
+    expect(
+      await submitAnswer(restartedContext, {userId: playerUser.id, payload}),
+    ).toEqual({receivedAtMs});
   });
 
-  it.each([[19_999, undefined], [20_000, 'answer_late']])('after %i ms of 20 s has error code %s', async (elapsedMs, code) => {
+  it.each([
+    [19_999, undefined],
+    [20_000, 'answer_late'],
+  ])('after %i ms of 20 s has error code %s', async (elapsedMs, code) => {
     const {player} = await createGameFixture(server, 'question');
 
     advanceClock(elapsedMs);
@@ -65,22 +105,29 @@ describe('game.answer', () => {
     expect((await player.submitAnswer()).code).toBe(code);
   });
 
-  it.each(['lobby', 'intro', 'locked', 'reveal'])('is refused in phase %s', async phase => {
-    const {player} = await createGameFixture(server, phase);
+  it.each(['lobby', 'intro', 'locked', 'reveal'])(
+    'is refused in phase %s',
+    async phase => {
+      const {player} = await createGameFixture(server, phase);
 
-    expect(await player.submitAnswer()).toMatchObject({code: 'answer_late'});
-  });
+      expect(await player.submitAnswer()).toMatchObject({code: 'answer_late'});
+    },
+  );
 
   it('is refused for another question', async () => {
     const {player} = await createGameFixture(server, 'question');
 
-    expect(await player.submitAnswer({questionIndex: 1})).toMatchObject({code: 'answer_late'});
+    expect(await player.submitAnswer({questionIndex: 1})).toMatchObject({
+      code: 'answer_late',
+    });
   });
 
   it('is refused from a member who has not joined', async () => {
     const {owner, connectUser} = await createGameFixture(server, 'question');
 
-    expect(await (await connectUser(owner)).submitAnswer()).toMatchObject({code: 'forbidden'});
+    expect(await (await connectUser(owner)).submitAnswer()).toMatchObject({
+      code: 'forbidden',
+    });
   });
 
   it('is counted in the acknowledgement of the lock, and requested again on resume', async () => {
@@ -103,7 +150,9 @@ describe('a deadline', () => {
 
     advanceClock(5000);
 
-    expect((await host.publishState('question')).game).toMatchObject({deadlineMs});
+    expect((await host.publishState('question')).game).toMatchObject({
+      deadlineMs,
+    });
   });
 });
 
@@ -124,7 +173,11 @@ describe('createBatchQueue', () => {
   });
 
   it('continues after a failed batch', async () => {
-    const enqueue = createBatchQueue(vi.fn(async items => items).mockRejectedValueOnce(new Error('connection lost')));
+    const enqueue = createBatchQueue(
+      vi
+        .fn(async items => items)
+        .mockRejectedValueOnce(new Error('connection lost')),
+    );
 
     await expect(enqueue(1)).rejects.toThrow('connection lost');
 

@@ -2,13 +2,22 @@ import {randomUUID} from 'node:crypto';
 import {describe, expect, it} from 'vitest';
 import {buildRecord} from './support/factories.js';
 import {createGameFixture} from './support/games.js';
-import {createRecord, listRecords, putRecord, uploadMedia} from './support/requests.js';
+import {
+  createRecord,
+  listRecords,
+  putRecord,
+  uploadMedia,
+} from './support/requests.js';
 import {setUpServer} from './support/testServer.js';
 
 const server = setUpServer();
 
 const countReadable = (users, org, type) =>
-  Promise.all(users.map(async user => (await listRecords(user, org, {type})).body.records.length));
+  Promise.all(
+    users.map(
+      async user => (await listRecords(user, org, {type})).body.records.length,
+    ),
+  );
 
 const putResult = async ({org, game}, author) => {
   const record = buildRecord(org, author, {
@@ -22,8 +31,12 @@ const putResult = async ({org, game}, author) => {
 
 describe('question_set', () => {
   it('is readable by its author, and by the host until the game ends', async () => {
-    const {org, owner, member, playerUser, activity, host} = await createGameFixture(server);
-    await createRecord(org, owner, {type: 'question_set', parentId: activity.id});
+    const {org, owner, member, playerUser, activity, host} =
+      await createGameFixture(server);
+    await createRecord(org, owner, {
+      type: 'question_set',
+      parentId: activity.id,
+    });
     const users = [owner, member, playerUser];
     expect(await countReadable(users, org, 'question_set')).toEqual([1, 1, 0]);
 
@@ -35,7 +48,10 @@ describe('question_set', () => {
   it("cannot be created for another member's activity", async () => {
     const {org, member, activity} = await createGameFixture(server);
 
-    const response = await putRecord(member, buildRecord(org, member, {type: 'question_set', parentId: activity.id}));
+    const response = await putRecord(
+      member,
+      buildRecord(org, member, {type: 'question_set', parentId: activity.id}),
+    );
 
     expect(response.status).toBe(403);
   });
@@ -45,21 +61,39 @@ describe('question_set', () => {
     const otherMember = await server.addMember(org, owner);
     const mediaRef = randomUUID();
     await uploadMedia(owner, org, Buffer.alloc(64), {mediaRef});
-    await createRecord(org, owner, {type: 'question_set', parentId: activity.id, mediaRefs: [mediaRef]});
+    await createRecord(org, owner, {
+      type: 'question_set',
+      parentId: activity.id,
+      mediaRefs: [mediaRef],
+    });
 
-    expect((await playerUser.sendRequest('GET', `/media/${mediaRef}`)).status).toBe(200);
-    expect((await otherMember.sendRequest('GET', `/media/${mediaRef}`)).status).toBe(404);
+    expect(
+      (await playerUser.sendRequest('GET', `/media/${mediaRef}`)).status,
+    ).toBe(200);
+    expect(
+      (await otherMember.sendRequest('GET', `/media/${mediaRef}`)).status,
+    ).toBe(404);
   });
 });
 
 describe('photo_submission', () => {
   it("is readable by its author, the activity's author and the host, but not by a player", async () => {
-    const {org, owner, member, playerUser, activity} = await createGameFixture(server);
+    const {org, owner, member, playerUser, activity} =
+      await createGameFixture(server);
     const submitter = await server.addMember(org, owner);
 
-    await createRecord(org, submitter, {type: 'photo_submission', parentId: activity.id});
+    await createRecord(org, submitter, {
+      type: 'photo_submission',
+      parentId: activity.id,
+    });
 
-    expect(await countReadable([submitter, owner, member, playerUser], org, 'photo_submission')).toEqual([1, 1, 1, 0]);
+    expect(
+      await countReadable(
+        [submitter, owner, member, playerUser],
+        org,
+        'photo_submission',
+      ),
+    ).toEqual([1, 1, 1, 0]);
   });
 });
 

@@ -1,7 +1,19 @@
 import {describe, expect, it} from 'vitest';
-import {advanceClock, finishIntro, getPlayerInPhase, setUpGames} from '../support/gameFixture';
 import {
-  answerQuestion, buildQuestion, getHostSession, getPlayerSession, joinRunningGame, waitForPhase, waitForState, waitForView,
+  advanceClock,
+  finishIntro,
+  getPlayerInPhase,
+  setUpGames,
+} from '../support/gameFixture';
+import {
+  answerQuestion,
+  buildQuestion,
+  getHostSession,
+  getPlayerSession,
+  joinRunningGame,
+  waitForPhase,
+  waitForState,
+  waitForView,
 } from '../support/games';
 
 const {createOpenQuestion} = setUpGames();
@@ -11,7 +23,9 @@ const buildQuestions = length => Array.from({length}, () => buildQuestion());
 const playQuestion = async ({host, tom, priya}) => {
   await answerQuestion(tom, 'Canberra');
   await answerQuestion(priya, 'Perth');
-  await Promise.all([host, tom, priya].map(phone => waitForPhase(phone, 'reveal')));
+  await Promise.all(
+    [host, tom, priya].map(phone => waitForPhase(phone, 'reveal')),
+  );
 };
 
 const openNextQuestion = ({host, tom}) => {
@@ -30,7 +44,10 @@ describe('a player', () => {
     await tom.restartApp();
     await joinRunningGame(tom);
 
-    expect(await getPlayerInPhase(tom, 'question')).toMatchObject({team: {id: 'fox'}, score: 175});
+    expect(await getPlayerInPhase(tom, 'question')).toMatchObject({
+      team: {id: 'fox'},
+      score: 175,
+    });
     await playQuestion(fixture);
     expect(await getPlayerInPhase(tom, 'reveal')).toMatchObject({score: 375});
   });
@@ -68,10 +85,16 @@ describe('a host', () => {
     await playQuestion(fixture);
 
     await host.restartApp();
-    await waitForState(host.client.connection.store, state => state.isConnected);
+    await waitForState(
+      host.client.connection.store,
+      state => state.isConnected,
+    );
     await host.org.games.hostGame(fixture.activity.id);
 
-    expect(await waitForPhase(host, 'reveal')).toMatchObject({game: {questionIndex: 6}, view: {teams: [{score: 1400}, {score: 0}]}});
+    expect(await waitForPhase(host, 'reveal')).toMatchObject({
+      game: {questionIndex: 6},
+      view: {teams: [{score: 1400}, {score: 0}]},
+    });
     expect((await openNextQuestion(fixture)).game.questionIndex).toBe(7);
   });
 
@@ -96,7 +119,10 @@ describe('a host', () => {
     getHostSession(host).endGame();
     host.setOnline(true);
 
-    const {view} = await waitForView(tom, ({game}) => game.phase === 'finished');
+    const {view} = await waitForView(
+      tom,
+      ({game}) => game.phase === 'finished',
+    );
     expect(view.topPlayer).toEqual({userId: tom.userId, score: 200});
   });
 
@@ -107,7 +133,10 @@ describe('a host', () => {
     await tom.org.games.cancelGame(getPlayerSession(tom).gameId);
 
     host.setOnline(true);
-    await waitForState(host.org.games.store, state => state.hostSession === null);
+    await waitForState(
+      host.org.games.store,
+      state => state.hostSession === null,
+    );
     await host.restartApp();
 
     expect(getHostSession(host)).toBeNull();

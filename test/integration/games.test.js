@@ -2,9 +2,22 @@ import {describe, expect, it} from 'vitest';
 import {LOCK_DELAY_MS} from '../../src/domain/games/timing';
 import {generateRound} from '../../src/domain/questionPacks';
 import {decryptEnvelope} from '../../src/services/crypto/envelope';
-import {advanceClock, finishIntro, getPlayerInPhase, setUpGames} from '../support/gameFixture';
 import {
-  answerQuestion, buildQuestion, buildTypedQuestion, commitActivity, getHostSession, joinRunningGame, waitForPhase, waitForState, waitForView,
+  advanceClock,
+  finishIntro,
+  getPlayerInPhase,
+  setUpGames,
+} from '../support/gameFixture';
+import {
+  answerQuestion,
+  buildQuestion,
+  buildTypedQuestion,
+  commitActivity,
+  getHostSession,
+  joinRunningGame,
+  waitForPhase,
+  waitForState,
+  waitForView,
 } from '../support/games';
 import {commitRecord} from '../support/orgActions';
 import {PHOTO_PATH} from '../support/posts';
@@ -14,13 +27,17 @@ const {createOrgPhones, createLobby, createOpenQuestion} = setUpGames();
 /** Decrypts without the schema, which would strip unexpected fields. */
 const decryptStateFrame = async ({org}, {game, keyId, envelope}) => ({
   game,
-  view: await decryptEnvelope((await org.keyring.getKey(keyId)).aesKey, org.orgId, {
-    id: game.id,
-    type: `game.state.${game.phase}`,
-    parentId: game.questionIndex,
-    authorId: game.hostId,
-    envelope,
-  }),
+  view: await decryptEnvelope(
+    (await org.keyring.getKey(keyId)).aesKey,
+    org.orgId,
+    {
+      id: game.id,
+      type: `game.state.${game.phase}`,
+      parentId: game.questionIndex,
+      authorId: game.hostId,
+      envelope,
+    },
+  ),
 });
 
 const playToResult = async ({host, tom, priya}, answer) => {
@@ -35,12 +52,23 @@ const playToResult = async ({host, tom, priya}, answer) => {
 
 describe('a live game', () => {
   it('sends a player no frame with the answer before the reveal', async () => {
-    const question = buildTypedQuestion({id: 'SECRET-id', sourceId: 'SECRET-source', answer: 'SECRET answer', alternatives: ['SECRET alternative']});
-    const {host, tom, priya} = await createLobby({questions: [question, buildTypedQuestion({answer: 'SECRET next'})]});
+    const question = buildTypedQuestion({
+      id: 'SECRET-id',
+      sourceId: 'SECRET-source',
+      answer: 'SECRET answer',
+      alternatives: ['SECRET alternative'],
+    });
+    const {host, tom, priya} = await createLobby({
+      questions: [question, buildTypedQuestion({answer: 'SECRET next'})],
+    });
     const stateFrames = [];
     const answerFrames = [];
-    tom.client.realtime.subscribe('game.state', frame => stateFrames.push(frame));
-    tom.client.realtime.subscribe('game.answer', frame => answerFrames.push(frame));
+    tom.client.realtime.subscribe('game.state', frame =>
+      stateFrames.push(frame),
+    );
+    tom.client.realtime.subscribe('game.answer', frame =>
+      answerFrames.push(frame),
+    );
 
     getHostSession(host).addTeam();
     await waitForView(tom, ({view}) => view.teams.length === 3);
@@ -50,18 +78,33 @@ describe('a live game', () => {
     await answerQuestion(tom, 'A guess');
     await waitForPhase(tom, 'reveal');
 
-    const plaintexts = await Promise.all(stateFrames.map(frame => decryptStateFrame(tom, frame)));
-    const findings = plaintexts.map(frame => `${frame.game.phase}: ${JSON.stringify(frame).match(/SECRET[^"]*/g) ?? 'none'}`);
-    expect([...new Set(findings)]).toEqual(['lobby: none', 'intro: none', 'question: none', 'locked: none', 'reveal: SECRET answer']);
+    const plaintexts = await Promise.all(
+      stateFrames.map(frame => decryptStateFrame(tom, frame)),
+    );
+    const findings = plaintexts.map(
+      frame =>
+        `${frame.game.phase}: ${JSON.stringify(frame).match(/SECRET[^"]*/g) ?? 'none'}`,
+    );
+    expect([...new Set(findings)]).toEqual([
+      'lobby: none',
+      'intro: none',
+      'question: none',
+      'locked: none',
+      'reveal: SECRET answer',
+    ]);
     expect(answerFrames).toEqual([]);
   });
 
   it('counts and scores three submissions by one of three players once', async () => {
-    const {host, tom, priya} = await createOpenQuestion({hasAuthorSeenAnswers: false});
+    const {host, tom, priya} = await createOpenQuestion({
+      hasAuthorSeenAnswers: false,
+    });
 
     await Promise.all([1, 2, 3].map(() => answerQuestion(tom, 'Canberra')));
 
-    expect(await waitForView(priya, ({view}) => view.answerCount > 0)).toMatchObject({
+    expect(
+      await waitForView(priya, ({view}) => view.answerCount > 0),
+    ).toMatchObject({
       game: {phase: 'question'},
       view: {answerCount: 1, playerCount: 3},
     });
@@ -74,11 +117,16 @@ describe('a live game', () => {
 
     advanceClock(20_000 + LOCK_DELAY_MS);
 
-    expect(await getPlayerInPhase(tom, 'reveal')).toMatchObject({points: null, score: 0});
+    expect(await getPlayerInPhase(tom, 'reveal')).toMatchObject({
+      points: null,
+      score: 0,
+    });
   });
 
   it('saves a result that every member can read', async () => {
-    const fixture = await createOpenQuestion({questions: [buildQuestion({sourceId: 'trivia-001'})]});
+    const fixture = await createOpenQuestion({
+      questions: [buildQuestion({sourceId: 'trivia-001'})],
+    });
     const {tom, priya} = fixture;
 
     const {id} = await playToResult(fixture, 'Canberra');
@@ -86,7 +134,10 @@ describe('a live game', () => {
     await priya.org.records.loadAllPages({type: 'game_result'});
     expect(priya.org.records.getRecord(id).data).toMatchObject({
       sourceIds: ['trivia-001'],
-      teams: [{id: 'fox', score: 200, memberIds: [tom.userId]}, {id: 'owl', score: 0, memberIds: [priya.userId]}],
+      teams: [
+        {id: 'fox', score: 200, memberIds: [tom.userId]},
+        {id: 'owl', score: 0, memberIds: [priya.userId]},
+      ],
     });
   });
 
@@ -99,8 +150,13 @@ describe('a live game', () => {
     await priya.org.records.loadAllPages({type: 'game_result'});
     await priya.org.games.hostGame(activity.id, result.data);
 
-    const state = await waitForState(getHostSession(priya).store, ({players}) => players.length > 0);
-    expect(state.players).toMatchObject([{userId: priya.userId, teamId: 'owl'}]);
+    const state = await waitForState(
+      getHostSession(priya).store,
+      ({players}) => players.length > 0,
+    );
+    expect(state.players).toMatchObject([
+      {userId: priya.userId, teamId: 'owl'},
+    ]);
     expect(state.questions[0].sourceId).not.toBe(questions[0].sourceId);
     expect(getHostSession(host)).toBeNull();
   });
@@ -110,19 +166,37 @@ describe('hosting', () => {
   it('lets a member host and play questions that they could not read before', async () => {
     const [author, host] = await createOrgPhones('Maya', 'Tom');
     const activity = await commitActivity(author, {hasAuthorSeenAnswers: true});
-    await host.org.records.loadAllPages({type: 'question_set', parentId: activity.id});
+    await host.org.records.loadAllPages({
+      type: 'question_set',
+      parentId: activity.id,
+    });
     await host.org.synchronize();
 
     await host.org.games.hostGame(activity.id);
 
-    expect(getHostSession(host).store.getState()).toMatchObject({isHostPlaying: true, questions: [{answer: 'Canberra'}]});
+    expect(getHostSession(host).store.getState()).toMatchObject({
+      isHostPlaying: true,
+      questions: [{answer: 'Canberra'}],
+    });
     expect(host.org.records.listRecords('question_set')).toEqual([]);
   });
 
   it('opens a baby photo question once the players have downloaded it', async () => {
-    const [author, host, player] = await createOrgPhones('Maya', 'Tom', 'Priya');
-    const activity = await commitActivity(author, {template: 'baby_photo', questions: [], questionCount: 12});
-    await commitRecord(author, {type: 'photo_submission', parentId: activity.id, data: {media: await author.org.media.preparePhoto(PHOTO_PATH)}});
+    const [author, host, player] = await createOrgPhones(
+      'Maya',
+      'Tom',
+      'Priya',
+    );
+    const activity = await commitActivity(author, {
+      template: 'baby_photo',
+      questions: [],
+      questionCount: 12,
+    });
+    await commitRecord(author, {
+      type: 'photo_submission',
+      parentId: activity.id,
+      data: {media: await author.org.media.preparePhoto(PHOTO_PATH)},
+    });
     await host.org.games.hostGame(activity.id);
     await joinRunningGame(player);
 
@@ -130,16 +204,26 @@ describe('hosting', () => {
     const {view} = await finishIntro(player);
 
     player.setOnline(false);
-    await expect(player.org.media.getFileUri(view.question.media.thumbnail)).resolves.toMatch(/\.jpg$/);
+    await expect(
+      player.org.media.getFileUri(view.question.media.thumbnail),
+    ).resolves.toMatch(/\.jpg$/);
     expect([...view.question.choices].sort()).toEqual(['Maya', 'Priya', 'Tom']);
   });
 
   it('announces no game when nobody has submitted a baby photo', async () => {
     const [host] = await createOrgPhones('Maya');
-    const activity = await commitActivity(host, {template: 'baby_photo', questions: [], questionCount: 12});
+    const activity = await commitActivity(host, {
+      template: 'baby_photo',
+      questions: [],
+      questionCount: 12,
+    });
 
-    await expect(host.org.games.hostGame(activity.id)).rejects.toMatchObject({code: 'no_baby_photos'});
+    await expect(host.org.games.hostGame(activity.id)).rejects.toMatchObject({
+      code: 'no_baby_photos',
+    });
 
-    expect(await host.client.api.listRunningGames(host.org.orgId)).toEqual({games: []});
+    expect(await host.client.api.listRunningGames(host.org.orgId)).toEqual({
+      games: [],
+    });
   });
 });

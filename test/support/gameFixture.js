@@ -2,9 +2,15 @@ import {afterEach, beforeEach, vi} from 'vitest';
 import {getPlayerView} from '../../src/domain/games/gameView';
 import {INTRO_DURATION_MS} from '../../src/domain/games/timing';
 import {setUpBackend} from './backend';
-import {commitActivity, getHostSession, joinRunningGame, waitForPhase} from './games';
+import {
+  commitActivity,
+  getHostSession,
+  joinRunningGame,
+  waitForPhase,
+} from './games';
 
-export const advanceClock = durationMs => vi.setSystemTime(Date.now() + durationMs);
+export const advanceClock = durationMs =>
+  vi.setSystemTime(Date.now() + durationMs);
 
 export const finishIntro = async phone => {
   await waitForPhase(phone, 'intro');
@@ -30,8 +36,15 @@ export const setUpGames = () => {
 
   /** The host wrote the questions and only watches. Tom plays for the foxes and Priya for the owls. */
   const createLobby = async activityFields => {
-    const [host, tom, priya] = await backendTools.createOrgPhones('Maya', 'Tom', 'Priya');
-    const activity = await commitActivity(host, {hasAuthorSeenAnswers: true, ...activityFields});
+    const [host, tom, priya] = await backendTools.createOrgPhones(
+      'Maya',
+      'Tom',
+      'Priya',
+    );
+    const activity = await commitActivity(host, {
+      hasAuthorSeenAnswers: true,
+      ...activityFields,
+    });
     await host.org.games.hostGame(activity.id);
     await joinRunningGame(tom);
     await joinRunningGame(priya);

@@ -31,14 +31,29 @@ export const commitGameEvent = phone => {
 /** Commits an activity with its questions, in a new event unless `eventId` is given. Resolves to its record. */
 export const commitActivity = async (
   phone,
-  {eventId, questions = [buildQuestion()], hasAuthorSeenAnswers, ...fields} = {},
+  {
+    eventId,
+    questions = [buildQuestion()],
+    hasAuthorSeenAnswers,
+    ...fields
+  } = {},
 ) => {
   const activity = await commitRecord(phone, {
     type: 'activity',
     parentId: eventId ?? (await commitGameEvent(phone)).id,
-    data: {template: 'trivia', title: 'Trivia Quiz', questionCount: questions.length, timeLimitSec: 20, ...fields},
+    data: {
+      template: 'trivia',
+      title: 'Trivia Quiz',
+      questionCount: questions.length,
+      timeLimitSec: 20,
+      ...fields,
+    },
   });
-  await commitRecord(phone, {type: 'question_set', parentId: activity.id, data: {questions, hasAuthorSeenAnswers}});
+  await commitRecord(phone, {
+    type: 'question_set',
+    parentId: activity.id,
+    data: {questions, hasAuthorSeenAnswers},
+  });
   return activity;
 };
 
@@ -55,21 +70,30 @@ export const waitForState = (store, predicate) =>
     checkState(store.getState());
   });
 
-export const getHostSession = phone => phone.org.games.store.getState().hostSession;
+export const getHostSession = phone =>
+  phone.org.games.store.getState().hostSession;
 
-export const getPlayerSession = phone => phone.org.games.store.getState().playerSession;
+export const getPlayerSession = phone =>
+  phone.org.games.store.getState().playerSession;
 
 /** Resolves to the player's `{game, view, playerIndex, answer}` once it has a view that satisfies `predicate`. */
 export const waitForView = (phone, predicate) =>
-  waitForState(getPlayerSession(phone).store, state => state.view && predicate(state));
+  waitForState(
+    getPlayerSession(phone).store,
+    state => state.view && predicate(state),
+  );
 
-export const waitForPhase = (phone, phase) => waitForView(phone, ({game}) => game.phase === phase);
+export const waitForPhase = (phone, phase) =>
+  waitForView(phone, ({game}) => game.phase === phase);
 
 /** Joins the running game, and resolves once the host has assigned a team. */
 export const joinRunningGame = async phone => {
   const {games} = phone.org;
   await waitForState(phone.client.connection.store, state => state.isConnected);
-  const {runningGames} = await waitForState(games.store, state => state.runningGames.length > 0);
+  const {runningGames} = await waitForState(
+    games.store,
+    state => state.runningGames.length > 0,
+  );
   await games.joinGame(runningGames[0].id);
   return waitForView(phone, ({view, playerIndex}) => view.players[playerIndex]);
 };

@@ -38,5 +38,7 @@ const RULES_BY_PHASE = {
  */
 export const advanceIfDue = (state, progress) => {
   const rule = RULES_BY_PHASE[state.phase];
-  return rule?.isDue(state, progress) ? rule.transition(state, progress) : state;
+  return rule?.isDue(state, progress)
+    ? rule.transition(state, progress)
+    : state;
 };

@@ -46,7 +46,13 @@ export const gameViewSchema = z.object({
 });
 
 // An allowlist: `id`, `sourceId` and `alternatives` would each disclose the answer.
-const INTRO_FIELDS = ['prompt', 'media', 'assetId', 'answerType', 'timeLimitSec'];
+const INTRO_FIELDS = [
+  'prompt',
+  'media',
+  'assetId',
+  'answerType',
+  'timeLimitSec',
+];
 const OPEN_FIELDS = [...INTRO_FIELDS, 'clue', 'choices'];
 const QUESTION_FIELDS_BY_PHASE = {
   intro: INTRO_FIELDS,
@@ -62,7 +68,9 @@ const buildQuestionView = state => {
     fields &&
     Object.fromEntries(
       fields
-        .filter(field => field !== 'choices' || question.answerType === 'choice')
+        .filter(
+          field => field !== 'choices' || question.answerType === 'choice',
+        )
         .map(field => [field, question[field]]),
     )
   );
@@ -85,7 +93,12 @@ const buildPlayerViews = ({teams, players}) => {
   const teamIds = teams.map(team => team.id);
   const tuples = [];
   for (const {playerIndex, teamId, score, points, streak} of players) {
-    tuples[playerIndex] = teamId && [teamIds.indexOf(teamId), score, points, streak];
+    tuples[playerIndex] = teamId && [
+      teamIds.indexOf(teamId),
+      score,
+      points,
+      streak,
+    ];
   }
   return Array.from(tuples, tuple => tuple ?? null);
 };

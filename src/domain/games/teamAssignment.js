@@ -97,7 +97,11 @@ const restrictToLobby =
 
 export const movePlayer = restrictToLobby((state, userId, teamId) =>
   state.teams.some(team => team.id === teamId)
-    ? setTeamId(state, teamId, player => player.userId === userId && player.teamId)
+    ? setTeamId(
+        state,
+        teamId,
+        player => player.userId === userId && player.teamId,
+      )
     : state,
 );
 

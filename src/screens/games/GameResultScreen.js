@@ -52,8 +52,13 @@ const GameResultScreen = ({navigation, route}) => {
       result={record.data}
       record={record}
       trailing={
-        canWrite && (isAdmin || record.authorId === userId) && (
-          <GameIconButton icon="trash-can-outline" label={t('games.results.delete')} onPress={deleteResult} />
+        canWrite &&
+        (isAdmin || record.authorId === userId) && (
+          <GameIconButton
+            icon="trash-can-outline"
+            label={t('games.results.delete')}
+            onPress={deleteResult}
+          />
         )
       }
       footer={canWrite && <ShareResultButton result={record.data} />}>
@@ -62,7 +67,10 @@ const GameResultScreen = ({navigation, route}) => {
       </Text>
       <View role="list" style={styles.teams}>
         {rankTeams(record.data.teams).map(team => (
-          <StandingRow key={team.id} title={getTeamName(team)} subtitle={team.memberIds.map(getMemberName).join(', ')}>
+          <StandingRow
+            key={team.id}
+            title={getTeamName(team)}
+            subtitle={team.memberIds.map(getMemberName).join(', ')}>
             <TeamMascot team={team} size={38} />
           </StandingRow>
         ))}

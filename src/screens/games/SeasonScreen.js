@@ -18,14 +18,19 @@ const SeasonScreen = () => {
   return (
     <Screen
       header={
-        <AppBar title={t('games.season.title')} subtitle={t('games.season.gameCount', {count: query.records.length})} />
+        <AppBar
+          title={t('games.season.title')}
+          subtitle={t('games.season.gameCount', {count: query.records.length})}
+        />
       }>
       <FlashList
         data={rows}
         renderItem={renderRow}
         keyExtractor={getRowKey}
         ListHeaderComponent={
-          <Text color="onSurfaceVariant" style={styles.rules}>{t('games.season.rules')}</Text>
+          <Text color="onSurfaceVariant" style={styles.rules}>
+            {t('games.season.rules')}
+          </Text>
         }
         ListFooterComponent={<PagingFooter query={query} />}
       />

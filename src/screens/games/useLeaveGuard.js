@@ -25,7 +25,9 @@ export const useLeaveGuard = () => {
         {
           icon: 'flag-checkered',
           label: t('games.host.end'),
-          subtitle: t(`games.host.${hasScores ? 'endWithPodium' : 'endDetail'}`),
+          subtitle: t(
+            `games.host.${hasScores ? 'endWithPodium' : 'endDetail'}`,
+          ),
           isDestructive: true,
           onPress: () => {
             hostSession.endGame();

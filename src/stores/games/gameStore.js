@@ -58,7 +58,9 @@ export const createGameStore = org => {
   const createGame = async (activityId, previousResult) => {
     const game = await api.createGame(orgId, activityId);
     try {
-      const round = await loadRound(org, activityId, {isRematch: previousResult !== undefined});
+      const round = await loadRound(org, activityId, {
+        isRematch: previousResult !== undefined,
+      });
       startHosting({
         state: createHostState({
           ...round,

@@ -87,7 +87,9 @@ export const createHostSession = (org, {state, answers = []}, onEnd) => {
   const receiveAnswer = async frame => {
     const {userId, receivedAtMs} = frame;
     // An unreadable answer is a wrong one; the reveal must not wait for it.
-    const text = await channel.decryptAnswer({...frame, gameId}).catch(() => '');
+    const text = await channel
+      .decryptAnswer({...frame, gameId})
+      .catch(() => '');
     if (isCurrentQuestion(frame) && !answersByUserId.has(userId)) {
       answersByUserId.set(userId, {text, receivedAtMs});
       publisher.markChanged();

@@ -18,7 +18,9 @@ const fetchRecords = async (org, query) => {
       includeChildren: false,
     });
     records.push(
-      ...(await Promise.all(page.records.map(record => decryptRecord(org, record)))),
+      ...(await Promise.all(
+        page.records.map(record => decryptRecord(org, record)),
+      )),
     );
   } while (page.hasMore);
   return records.filter(record => record.data);
@@ -34,7 +36,10 @@ const fetchQuestionSet = async (org, activityId) => {
 
 const buildPhotoRound = async (org, {id, data}) =>
   buildBabyPhotoQuestions({
-    submissions: await fetchRecords(org, {type: 'photo_submission', parentId: id}),
+    submissions: await fetchRecords(org, {
+      type: 'photo_submission',
+      parentId: id,
+    }),
     members: org.members.store.getState().members,
     questionCount: data.questionCount,
     timeLimitSec: data.timeLimitSec,
@@ -67,7 +72,11 @@ export const loadRound = async (org, activityId, {isRematch}) => {
       `activityId ${activityId} has no readable questions`,
     );
   }
-  if (isRematch && hasPack(activity.template) && questions.every(question => question.sourceId)) {
+  if (
+    isRematch &&
+    hasPack(activity.template) &&
+    questions.every(question => question.sourceId)
+  ) {
     return {
       activity,
       questions: drawUnplayedQuestions(org, activity.template, questions),
@@ -75,6 +84,7 @@ export const loadRound = async (org, activityId, {isRematch}) => {
     };
   }
   const hasSeenAnswers =
-    questionSet?.authorId === org.userId && questionSet.data.hasAuthorSeenAnswers;
+    questionSet?.authorId === org.userId &&
+    questionSet.data.hasAuthorSeenAnswers;
   return {activity, questions, canHostPlay: !hasSeenAnswers};
 };

@@ -35,7 +35,10 @@ export const createPlayerSession = (org, gameId) => {
 
   const setAnswerStatus = ({questionIndex}, status) => {
     const answer = getCurrentAnswer();
-    if (answer?.questionIndex === questionIndex && answer.status === 'sending') {
+    if (
+      answer?.questionIndex === questionIndex &&
+      answer.status === 'sending'
+    ) {
       store.setState({answer: status ? {...answer, status} : null});
     }
   };
@@ -67,7 +70,9 @@ export const createPlayerSession = (org, gameId) => {
     store.setState({answer});
     try {
       const encrypted = await channel.encryptAnswer({...answer, userId}, text);
-      store.setState({answer: {...answer, frame: {questionIndex, ...encrypted}}});
+      store.setState({
+        answer: {...answer, frame: {questionIndex, ...encrypted}},
+      });
     } catch (error) {
       store.setState({answer: null});
       throw error;

@@ -144,5 +144,7 @@ export const expireGames = async context => {
   for (const table of [gameAnswers, gamePlayers]) {
     await db.delete(table).where(inArray(table.gameId, endedGameIds));
   }
-  await db.delete(games).where(matchOlderThan(games.endedAt, ENDED_GAME_TTL_MS));
+  await db
+    .delete(games)
+    .where(matchOlderThan(games.endedAt, ENDED_GAME_TTL_MS));
 };

@@ -1,48 +1,90 @@
-import {buildQuestion, buildTypedQuestion} from '../../../../test/support/games';
+import {
+  buildQuestion,
+  buildTypedQuestion,
+} from '../../../../test/support/games';
 import {buildLobbyState, getUserId} from '../../../../test/support/hostStates';
 import {MAX_RECORD_BYTES} from '../../../constants/limits';
 import {advanceIfDue} from '../autoAdvance';
 import {buildGameView} from '../gameView';
 import {
-  buildGameResult, endGame, lockQuestion, openQuestion, revealAnswer, showNextQuestion, skipQuestion, startGame,
+  buildGameResult,
+  endGame,
+  lockQuestion,
+  openQuestion,
+  revealAnswer,
+  showNextQuestion,
+  skipQuestion,
+  startGame,
 } from '../hostState';
 import {addTeam} from '../teamAssignment';
-import {INTRO_DURATION_MS, MEDIA_TIMEOUT_MS, RESEND_TIMEOUT_MS} from '../timing';
+import {
+  INTRO_DURATION_MS,
+  MEDIA_TIMEOUT_MS,
+  RESEND_TIMEOUT_MS,
+} from '../timing';
 
 /** Player `index` answers `texts[index]` with 15 of 20 seconds left. */
 const playQuestion = (introState, texts) =>
   revealAnswer(lockQuestion(openQuestion(introState)), {
     deadlineMs: 20_000,
-    answersByUserId: new Map(texts.map((text, index) => [getUserId(index), {text, receivedAtMs: 5000}])),
+    answersByUserId: new Map(
+      texts.map((text, index) => [
+        getUserId(index),
+        {text, receivedAtMs: 5000},
+      ]),
+    ),
   });
 
 describe('the host state', () => {
   it('gives two teams of 65 correct players 11,375 points each', () => {
-    const state = playQuestion(startGame(buildLobbyState(130)), Array(130).fill('Canberra'));
+    const state = playQuestion(
+      startGame(buildLobbyState(130)),
+      Array(130).fill('Canberra'),
+    );
 
-    expect(buildGameResult(state).teams.map(team => team.score)).toEqual([11_375, 11_375]);
+    expect(buildGameResult(state).teams.map(team => team.score)).toEqual([
+      11_375, 11_375,
+    ]);
   });
 
   it('distinguishes an accepted alternative, a wrong answer and no answer', () => {
-    const questions = [buildTypedQuestion({answer: 'Netherlands', alternatives: ['Holland']})];
+    const questions = [
+      buildTypedQuestion({answer: 'Netherlands', alternatives: ['Holland']}),
+    ];
 
-    const state = playQuestion(startGame(buildLobbyState(3, {questions})), ['holland', 'Belgium']);
+    const state = playQuestion(startGame(buildLobbyState(3, {questions})), [
+      'holland',
+      'Belgium',
+    ]);
 
     expect(state.players.map(player => player.points)).toEqual([175, 0, null]);
   });
 
   it('forgives no typo in a choice', () => {
-    const questions = [buildQuestion({choices: ['Stationary', 'Stationery'], answer: 'Stationery'})];
+    const questions = [
+      buildQuestion({
+        choices: ['Stationary', 'Stationery'],
+        answer: 'Stationery',
+      }),
+    ];
 
-    const state = playQuestion(startGame(buildLobbyState(2, {questions})), ['Stationary']);
+    const state = playQuestion(startGame(buildLobbyState(2, {questions})), [
+      'Stationary',
+    ]);
 
     expect(state.players[0].points).toBe(0);
   });
 
   it('resets a streak after a wrong answer', () => {
-    const firstReveal = playQuestion(startGame(buildLobbyState(2)), ['Canberra', 'Canberra']);
+    const firstReveal = playQuestion(startGame(buildLobbyState(2)), [
+      'Canberra',
+      'Canberra',
+    ]);
 
-    const state = playQuestion(showNextQuestion(firstReveal), ['Canberra', 'Perth']);
+    const state = playQuestion(showNextQuestion(firstReveal), [
+      'Canberra',
+      'Perth',
+    ]);
 
     expect(state.players.map(player => player.streak)).toEqual([2, 0]);
   });
@@ -56,9 +98,16 @@ describe('the host state', () => {
   });
 
   it('skips one question when the call is repeated', () => {
-    const state = skipQuestion(skipQuestion(startGame(buildLobbyState(2)), 0), 0);
+    const state = skipQuestion(
+      skipQuestion(startGame(buildLobbyState(2)), 0),
+      0,
+    );
 
-    expect(state).toMatchObject({phase: 'intro', questionIndex: 1, scoredQuestionCount: 0});
+    expect(state).toMatchObject({
+      phase: 'intro',
+      questionIndex: 1,
+      scoredQuestionCount: 0,
+    });
   });
 
   it('ends with a podium only after a scored question', () => {
@@ -69,26 +118,59 @@ describe('the host state', () => {
   });
 
   it('fits the view and the result of 2,000 players in one envelope each', () => {
-    const state = playQuestion(startGame(buildLobbyState(2000)), Array(2000).fill('Canberra'));
+    const state = playQuestion(
+      startGame(buildLobbyState(2000)),
+      Array(2000).fill('Canberra'),
+    );
 
-    expect(JSON.stringify(buildGameView(state, new Map())).length).toBeLessThan(MAX_RECORD_BYTES);
-    expect(JSON.stringify(buildGameResult(state)).length).toBeLessThan(MAX_RECORD_BYTES);
+    expect(JSON.stringify(buildGameView(state, new Map())).length).toBeLessThan(
+      MAX_RECORD_BYTES,
+    );
+    expect(JSON.stringify(buildGameResult(state)).length).toBeLessThan(
+      MAX_RECORD_BYTES,
+    );
   });
 });
 
 describe('advanceIfDue', () => {
-  it.each([[INTRO_DURATION_MS - 1, [0, 1], 'intro'], [INTRO_DURATION_MS, [0], 'intro'], [INTRO_DURATION_MS, [0, 1], 'question'], [MEDIA_TIMEOUT_MS, [0], 'question']])(
+  it.each([
+    [INTRO_DURATION_MS - 1, [0, 1], 'intro'],
+    [INTRO_DURATION_MS, [0], 'intro'],
+    [INTRO_DURATION_MS, [0, 1], 'question'],
+    [MEDIA_TIMEOUT_MS, [0], 'question'],
+  ])(
     'after %i ms of a photo intro with players %j ready gives phase %s',
     (elapsedMs, readyIndexes, expectedPhase) => {
-      const state = startGame(buildLobbyState(2, {questions: [buildQuestion({media: {kind: 'photo'}})]}));
+      const state = startGame(
+        buildLobbyState(2, {
+          questions: [buildQuestion({media: {kind: 'photo'}})],
+        }),
+      );
 
-      expect(advanceIfDue(state, {elapsedMs, readyUserIds: new Set(readyIndexes.map(getUserId))}).phase).toBe(expectedPhase);
+      expect(
+        advanceIfDue(state, {
+          elapsedMs,
+          readyUserIds: new Set(readyIndexes.map(getUserId)),
+        }).phase,
+      ).toBe(expectedPhase);
     },
   );
 
-  it.each([[0, 'locked'], [RESEND_TIMEOUT_MS, 'reveal']])('after %i ms without an accepted answer gives phase %s', (elapsedMs, expectedPhase) => {
-    const state = lockQuestion(openQuestion(startGame(buildLobbyState(2))));
+  it.each([
+    [0, 'locked'],
+    [RESEND_TIMEOUT_MS, 'reveal'],
+  ])(
+    'after %i ms without an accepted answer gives phase %s',
+    (elapsedMs, expectedPhase) => {
+      const state = lockQuestion(openQuestion(startGame(buildLobbyState(2))));
 
-    expect(advanceIfDue(state, {elapsedMs, answerCount: 1, answersByUserId: new Map()}).phase).toBe(expectedPhase);
-  });
+      expect(
+        advanceIfDue(state, {
+          elapsedMs,
+          answerCount: 1,
+          answersByUserId: new Map(),
+        }).phase,
+      ).toBe(expectedPhase);
+    },
+  );
 });

@@ -1,12 +1,19 @@
 import {buildSeasonTable, getSeasonStart} from '../season';
 
 const buildResult = scoresByUserId => ({
-  teams: Object.entries(scoresByUserId).map(([id, score]) => ({id, score, memberIds: [id]})),
+  teams: Object.entries(scoresByUserId).map(([id, score]) => ({
+    id,
+    score,
+    memberIds: [id],
+  })),
 });
 
 describe('buildSeasonTable', () => {
   it('totals podium ranks, shared ones included', () => {
-    const results = [buildResult({a: 9, b: 7, c: 7, d: 1}), buildResult({b: 9, d: 7, a: 5})];
+    const results = [
+      buildResult({a: 9, b: 7, c: 7, d: 1}),
+      buildResult({b: 9, d: 7, a: 5}),
+    ];
 
     expect(buildSeasonTable(results, ['a', 'b', 'c', 'd'])).toEqual([
       {id: 'b', rank: 1, score: 5, medalCounts: [1, 1, 0]},
@@ -17,12 +24,16 @@ describe('buildSeasonTable', () => {
   });
 
   it('omits former members and teams that scored nothing', () => {
-    expect(buildSeasonTable([buildResult({former: 9, a: 0})], ['a'])).toEqual([]);
+    expect(buildSeasonTable([buildResult({former: 9, a: 0})], ['a'])).toEqual(
+      [],
+    );
   });
 });
 
 describe('getSeasonStart', () => {
   it('returns the start of the month eleven months ago', () => {
-    expect(getSeasonStart(Date.parse('2027-01-09T10:00Z'))).toBe('2026-02-01T00:00:00.000Z');
+    expect(getSeasonStart(Date.parse('2027-01-09T10:00Z'))).toBe(
+      '2026-02-01T00:00:00.000Z',
+    );
   });
 });

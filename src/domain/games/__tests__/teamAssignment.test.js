@@ -1,17 +1,34 @@
-import {buildLobbyState, buildPlayer, getUserId} from '../../../../test/support/hostStates';
+import {
+  buildLobbyState,
+  buildPlayer,
+  getUserId,
+} from '../../../../test/support/hostStates';
 import {startGame} from '../hostState';
 import {
-  addTeam, assignOrgTeams, hasUnevenTeams, listTeamPlayers, movePlayer, removeTeam, setHostPlaying, shuffleTeams, updatePlayers,
+  addTeam,
+  assignOrgTeams,
+  hasUnevenTeams,
+  listTeamPlayers,
+  movePlayer,
+  removeTeam,
+  setHostPlaying,
+  shuffleTeams,
+  updatePlayers,
 } from '../teamAssignment';
 
-const listTeamSizes = state => state.teams.map(team => listTeamPlayers(state, team.id).length);
+const listTeamSizes = state =>
+  state.teams.map(team => listTeamPlayers(state, team.id).length);
 const listTeamIds = state => state.players.map(player => player.teamId);
 
 describe('team assignment', () => {
   it('puts a latecomer in the smallest team', () => {
-    const state = startGame(movePlayer(buildLobbyState(4), getUserId(1), 'fox'));
+    const state = startGame(
+      movePlayer(buildLobbyState(4), getUserId(1), 'fox'),
+    );
 
-    expect(listTeamSizes(updatePlayers(state, [buildPlayer(4)]))).toEqual([3, 2]);
+    expect(listTeamSizes(updatePlayers(state, [buildPlayer(4)]))).toEqual([
+      3, 2,
+    ]);
   });
 
   it('fills an added team from the largest teams', () => {
@@ -19,14 +36,18 @@ describe('team assignment', () => {
   });
 
   it('distributes the players of a removed team', () => {
-    expect(listTeamSizes(removeTeam(addTeam(buildLobbyState(6))))).toEqual([3, 3]);
+    expect(listTeamSizes(removeTeam(addTeam(buildLobbyState(6))))).toEqual([
+      3, 3,
+    ]);
   });
 
   it('keeps 2 to 8 teams', () => {
     const state = buildLobbyState(2);
 
     expect(removeTeam(state).teams).toHaveLength(2);
-    expect(Array.from({length: 9}).reduce(addTeam, state).teams).toHaveLength(8);
+    expect(Array.from({length: 9}).reduce(addTeam, state).teams).toHaveLength(
+      8,
+    );
   });
 
   it('reports uneven teams, which a shuffle evens out', () => {
@@ -48,13 +69,21 @@ describe('team assignment', () => {
   });
 
   it("refuses the organisation's teams when only one is present", () => {
-    expect(() => assignOrgTeams(buildLobbyState(2), [{name: 'Brand', memberIds: [getUserId(0)]}])).toThrow('must be at least 2');
+    expect(() =>
+      assignOrgTeams(buildLobbyState(2), [
+        {name: 'Brand', memberIds: [getUserId(0)]},
+      ]),
+    ).toThrow('must be at least 2');
   });
 
   it('gives no team to a host who has seen the answers', () => {
     const state = buildLobbyState(3, {canHostPlay: false});
 
-    expect(listTeamIds(setHostPlaying(state, true))).toEqual([null, 'fox', 'owl']);
+    expect(listTeamIds(setHostPlaying(state, true))).toEqual([
+      null,
+      'fox',
+      'owl',
+    ]);
   });
 
   it('removes a player who leaves from their team only in the lobby', () => {
@@ -62,6 +91,8 @@ describe('team assignment', () => {
     const departures = [buildPlayer(2, true)];
 
     expect(listTeamSizes(updatePlayers(state, departures))).toEqual([1, 1]);
-    expect(listTeamSizes(updatePlayers(startGame(state), departures))).toEqual([2, 1]);
+    expect(listTeamSizes(updatePlayers(startGame(state), departures))).toEqual([
+      2, 1,
+    ]);
   });
 });

@@ -24,24 +24,36 @@ const getFraction = (index, step) => ((index + 1) * step) % 1;
 const ConfettiPiece = ({index, count, bandPercent, progress}) => {
   const {colors, teamColors} = useTheme();
   const {path, isStroked} = SHAPES[index % SHAPES.length];
-  const color = index % 3 === 0 ? colors.onGame : teamColors[HUES[index % HUES.length]].base;
+  const color =
+    index % 3 === 0
+      ? colors.onGame
+      : teamColors[HUES[index % HUES.length]].base;
   const variation = getFraction(index, Math.SQRT2);
   const position = {
-    [index % 2 === 0 ? 'left' : 'right']: `${1 + getFraction(index, Math.LN2) * bandPercent}%`,
+    [index % 2 === 0 ? 'left' : 'right']:
+      `${1 + getFraction(index, Math.LN2) * bandPercent}%`,
     top: `${(100 * index) / count}%`,
   };
   const fallStyle = useAnimatedStyle(() => ({
     opacity: Math.min(1, progress.get() * 8),
     transform: [
       {translateY: (progress.get() - 1) * FALL_DISTANCE * (1 + variation)},
-      {rotate: `${360 * variation + 900 * (variation - 0.5) * progress.get()}deg`},
+      {
+        rotate: `${360 * variation + 900 * (variation - 0.5) * progress.get()}deg`,
+      },
     ],
   }));
 
   return (
     <Animated.View style={[styles.piece, position, fallStyle]}>
       <Svg width={PIECE_SIZE} height={PIECE_SIZE} viewBox="0 0 20 20">
-        <Path d={path} fill={isStroked ? 'none' : color} stroke={isStroked ? color : 'none'} strokeWidth={3} strokeLinecap="round" />
+        <Path
+          d={path}
+          fill={isStroked ? 'none' : color}
+          stroke={isStroked ? color : 'none'}
+          strokeWidth={3}
+          strokeLinecap="round"
+        />
       </Svg>
     </Animated.View>
   );
@@ -53,7 +65,13 @@ const Confetti = ({count, bandPercent, delayMs = 0, style}) => {
   return (
     <View aria-hidden style={[styles.area, style]}>
       {Array.from({length: count}, (_, index) => (
-        <ConfettiPiece key={index} index={index} count={count} bandPercent={bandPercent} progress={progress} />
+        <ConfettiPiece
+          key={index}
+          index={index}
+          count={count}
+          bandPercent={bandPercent}
+          progress={progress}
+        />
       ))}
     </View>
   );

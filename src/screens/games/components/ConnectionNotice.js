@@ -28,7 +28,12 @@ const CancelGameButton = ({gameId}) => {
     }
   });
   return (
-    <Button isCompact variant="navy" label={t('games.host.end')} onPress={cancelGame} />
+    <Button
+      isCompact
+      variant="navy"
+      label={t('games.host.end')}
+      onPress={cancelGame}
+    />
   );
 };
 
@@ -46,24 +51,35 @@ const ConnectionNotice = () => {
   const nowMs = useServerTime(CHECK_INTERVAL_MS);
 
   if (!isConnected) {
-    return <GameNotice icon="wifi-off" message={t('games.status.reconnecting')} />;
+    return (
+      <GameNotice icon="wifi-off" message={t('games.status.reconnecting')} />
+    );
   }
   if (!canWrite) {
-    return <GameNotice icon="pause-circle-outline" message={t('games.status.paused')} />;
+    return (
+      <GameNotice
+        icon="pause-circle-outline"
+        message={t('games.status.paused')}
+      />
+    );
   }
   if (hostSession) {
     return null;
   }
   if (game.hostId === userId) {
     return (
-      <GameNotice icon="cellphone-link" message={t('games.status.hostingElsewhere')}>
+      <GameNotice
+        icon="cellphone-link"
+        message={t('games.status.hostingElsewhere')}>
         <CancelGameButton gameId={game.id} />
       </GameNotice>
     );
   }
   return (
     isHostAway(game, nowMs) && (
-      <GameNotice icon="account-clock-outline" message={t('games.status.hostAway')}>
+      <GameNotice
+        icon="account-clock-outline"
+        message={t('games.status.hostAway')}>
         {isAdmin && <CancelGameButton gameId={game.id} />}
       </GameNotice>
     )

@@ -23,8 +23,18 @@ const ResultRow = ({record: {id, data, syncState}}) => {
     <ListRow
       leading={<TeamMascot team={winner} />}
       title={formatWinners(data.teams, 'past')}
-      subtitle={t('games.results.detail', {title: data.title, score: winner.score})}
-      trailing={SYNC_TAGS[syncState] && <Tag {...SYNC_TAGS[syncState]} label={t(`common.sync.${syncState}`)} />}
+      subtitle={t('games.results.detail', {
+        title: data.title,
+        score: winner.score,
+      })}
+      trailing={
+        SYNC_TAGS[syncState] && (
+          <Tag
+            {...SYNC_TAGS[syncState]}
+            label={t(`common.sync.${syncState}`)}
+          />
+        )
+      }
       onPress={() => navigation.navigate('GameResult', {resultId: id})}
       style={styles.row}
     />
@@ -43,7 +53,9 @@ const EventResults = ({eventId, style}) => {
     records.length > 0 && (
       <View style={style}>
         <SectionHeader title={t('games.results.title')} style={styles.header} />
-        {[...records].reverse().map(record => <ResultRow key={record.id} record={record} />)}
+        {[...records].reverse().map(record => (
+          <ResultRow key={record.id} record={record} />
+        ))}
       </View>
     )
   );

@@ -7,11 +7,19 @@ import {RADII, SPACING} from '../../../constants/theme';
 
 /** Values are theme roles, all of which are the same in both themes. */
 const VARIANTS = {
-  raised: {background: 'primaryFixed', foreground: 'onPrimaryFixed', border: 'gameShade'},
+  raised: {
+    background: 'primaryFixed',
+    foreground: 'onPrimaryFixed',
+    border: 'gameShade',
+  },
   outlined: {foreground: 'onGame', border: 'onGameVariant'},
   pill: {background: 'gameSurface', foreground: 'onGame'},
 };
-const DISABLED_ROLES = {background: 'gameSurface', foreground: 'onGameVariant', border: 'gameSurface'};
+const DISABLED_ROLES = {
+  background: 'gameSurface',
+  foreground: 'onGameVariant',
+  border: 'gameSurface',
+};
 
 const GameButton = ({
   label,

@@ -23,8 +23,13 @@ const BannerRow = ({game}) => {
   const styles = useThemedStyles(createStyles);
   const host = useMember(game.hostId);
   const isHost = useOrg().userId === game.hostId;
-  const [activity] = useRecordQuery({type: 'activity', id: game.activityId, includeChildren: false}).records;
-  const playerMessageKey = game.phase === 'lobby' ? 'games.banner.starting' : 'games.banner.started';
+  const [activity] = useRecordQuery({
+    type: 'activity',
+    id: game.activityId,
+    includeChildren: false,
+  }).records;
+  const playerMessageKey =
+    game.phase === 'lobby' ? 'games.banner.starting' : 'games.banner.started';
 
   return (
     <View role="status" aria-live="polite" style={styles.banner}>
@@ -34,7 +39,9 @@ const BannerRow = ({game}) => {
           {activity?.data.title ?? t('games.banner.untitled')}
         </Text>
         <Text variant="bodySmall" color="onGameVariant" numberOfLines={1}>
-          {t(isHost ? 'games.lobby.hosting' : playerMessageKey, {name: getFirstName(host.name)})}
+          {t(isHost ? 'games.lobby.hosting' : playerMessageKey, {
+            name: getFirstName(host.name),
+          })}
         </Text>
       </View>
       <Button

@@ -10,7 +10,9 @@ import {MEDALS} from '../gameText';
 
 const formatMedals = medalCounts =>
   medalCounts
-    .flatMap((count, index) => (count > 0 ? `${MEDALS[index]}\u00a0${count}` : []))
+    .flatMap((count, index) =>
+      count > 0 ? `${MEDALS[index]}\u00a0${count}` : [],
+    )
     .join('   ');
 
 const SeasonRow = ({row: {id, rank, score, medalCounts}}) => {
@@ -22,7 +24,11 @@ const SeasonRow = ({row: {id, rank, score, medalCounts}}) => {
       accessible
       leading={
         <>
-          <Text variant="titleMedium" color={rank === 1 ? 'primary' : 'onSurfaceVariant'} isCentered style={styles.rank}>
+          <Text
+            variant="titleMedium"
+            color={rank === 1 ? 'primary' : 'onSurfaceVariant'}
+            isCentered
+            style={styles.rank}>
             {rank}
           </Text>
           <MemberAvatar userId={id} />
@@ -30,7 +36,12 @@ const SeasonRow = ({row: {id, rank, score, medalCounts}}) => {
       }
       title={isSelf ? t('games.season.ownName', {name}) : name}
       subtitle={formatMedals(medalCounts)}
-      trailing={<Tag tone={rank === 1 ? 'brand' : 'neutral'} label={t('games.season.points', {count: score})} />}
+      trailing={
+        <Tag
+          tone={rank === 1 ? 'brand' : 'neutral'}
+          label={t('games.season.points', {count: score})}
+        />
+      }
     />
   );
 };

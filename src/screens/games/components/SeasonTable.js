@@ -24,12 +24,17 @@ const SeasonTable = ({style}) => {
     <View style={[styles.section, style]}>
       <SectionHeader
         title={t('games.season.title')}
-        action={{label: t('games.season.seeAll'), onPress: () => navigation.navigate('Season')}}
+        action={{
+          label: t('games.season.seeAll'),
+          onPress: () => navigation.navigate('Season'),
+        }}
       />
       <ListGroup dividerInset={48}>
         {rows
           .filter((row, index) => index < LEADER_COUNT || row.id === userId)
-          .map(row => <SeasonRow key={row.id} row={row} />)}
+          .map(row => (
+            <SeasonRow key={row.id} row={row} />
+          ))}
       </ListGroup>
     </View>
   );

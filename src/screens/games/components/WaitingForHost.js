@@ -12,7 +12,11 @@ const WaitingForHost = () => {
   const {game} = useLiveGame();
   const {name} = useMember(game.hostId);
   return (
-    <Text variant="titleSmall" color="onGameVariant" isCentered style={styles.text}>
+    <Text
+      variant="titleSmall"
+      color="onGameVariant"
+      isCentered
+      style={styles.text}>
       {t(`games.waiting.${game.phase}`, {name: getFirstName(name)})}
     </Text>
   );

@@ -2,7 +2,10 @@ import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import Animated, {useAnimatedStyle, useSharedValue} from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 import Touchable from '../../../../components/Touchable';
 import {MIN_TOUCH_SIZE} from '../../../../constants/theme';
 import {useMember} from '../../../../hooks/useMembers';
@@ -12,7 +15,14 @@ import PlayerChip, {CHIP_HEIGHT} from './PlayerChip';
 const LIFT_DELAY_MS = 150;
 const NO_OFFSET = {x: 0, y: 0};
 
-const DraggablePlayerChip = ({userId, onDragStart, onDragMove, onDragEnd, onPress, style}) => {
+const DraggablePlayerChip = ({
+  userId,
+  onDragStart,
+  onDragMove,
+  onDragEnd,
+  onPress,
+  style,
+}) => {
   const {t} = useTranslation();
   const {name} = useMember(userId);
   const [isLifted, setIsLifted] = useState(false);

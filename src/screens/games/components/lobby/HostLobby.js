@@ -29,7 +29,10 @@ const HostLobby = () => {
       footer={
         <>
           {hasUnevenTeams(state) && (
-            <GameNotice icon="scale-unbalanced" message={t('games.lobby.uneven')} />
+            <GameNotice
+              icon="scale-unbalanced"
+              message={t('games.lobby.uneven')}
+            />
           )}
           <GameButton
             label={t('games.host.start')}
@@ -44,7 +47,11 @@ const HostLobby = () => {
         teams={state.teams.map(team => summarizeTeam(state, team))}
         onMovePlayer={hostSession.movePlayer}
       />
-      <Text variant="bodySmall" color="onGameVariant" isCentered style={styles.hint}>
+      <Text
+        variant="bodySmall"
+        color="onGameVariant"
+        isCentered
+        style={styles.hint}>
         {t(canStart ? 'games.lobby.dragHint' : 'games.lobby.needsPlayers')}
         {!state.canHostPlay && `\n${t('games.lobby.hasSeenAnswers')}`}
       </Text>

@@ -15,7 +15,12 @@ const PlayerChip = ({userId, isLifted = false}) => {
   const {name} = useMember(userId);
   const isSelf = useOrg().userId === userId;
   return (
-    <View style={[styles.chip, isSelf && styles.ownChip, isLifted && styles.liftedChip]}>
+    <View
+      style={[
+        styles.chip,
+        isSelf && styles.ownChip,
+        isLifted && styles.liftedChip,
+      ]}>
       <Text
         variant="labelMedium"
         color={isSelf && !isLifted ? 'onGame' : 'onPrimaryFixed'}

@@ -23,11 +23,17 @@ const TeamCard = ({team, isDropTarget, buildChipHandlers}) => {
   const moreLabel = t('games.lobby.more', {count: playerCount - listedCount});
 
   return (
-    <View role="group" aria-label={getTeamName(team)} style={[styles.card, {backgroundColor: base}]}>
+    <View
+      role="group"
+      aria-label={getTeamName(team)}
+      style={[styles.card, {backgroundColor: base}]}>
       <View style={styles.header}>
         <TeamMascot team={team} size={isShortScreen ? 34 : 46} />
         <View style={styles.titles}>
-          <Text variant={isShortScreen ? 'titleSmall' : 'titleMedium'} color="onPrimaryFixed" numberOfLines={2}>
+          <Text
+            variant={isShortScreen ? 'titleSmall' : 'titleMedium'}
+            color="onPrimaryFixed"
+            numberOfLines={2}>
             {getTeamName(team)}
           </Text>
           <Text variant="bodySmall" color="onPrimaryFixed">
@@ -38,7 +44,12 @@ const TeamCard = ({team, isDropTarget, buildChipHandlers}) => {
       <View style={styles.chips}>
         {memberIds.slice(0, listedCount).map(userId =>
           buildChipHandlers ? (
-            <DraggablePlayerChip key={userId} userId={userId} style={styles.cell} {...buildChipHandlers(userId, team.id)} />
+            <DraggablePlayerChip
+              key={userId}
+              userId={userId}
+              style={styles.cell}
+              {...buildChipHandlers(userId, team.id)}
+            />
           ) : (
             <View key={userId} style={styles.cell}>
               <PlayerChip userId={userId} />
@@ -53,24 +64,40 @@ const TeamCard = ({team, isDropTarget, buildChipHandlers}) => {
       </View>
       {playerCount > listedCount &&
         (buildChipHandlers ? (
-          <Button isCompact variant="navy" label={moreLabel} onPress={() => setListedCount(listedCount * 2)} />
+          <Button
+            isCompact
+            variant="navy"
+            label={moreLabel}
+            onPress={() => setListedCount(listedCount * 2)}
+          />
         ) : (
           <Text variant="labelMedium" color="onPrimaryFixed" isCentered>
             {moreLabel}
           </Text>
         ))}
-      {isDropTarget && <View style={[styles.dashedOutline, styles.dropTarget]} />}
+      {isDropTarget && (
+        <View style={[styles.dashedOutline, styles.dropTarget]} />
+      )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  card: {flexGrow: 1, gap: SPACING.xs, padding: SPACING.sm, borderRadius: RADII.hero},
+  card: {
+    flexGrow: 1,
+    gap: SPACING.xs,
+    padding: SPACING.sm,
+    borderRadius: RADII.hero,
+  },
   header: {flexDirection: 'row', alignItems: 'center', gap: 6, padding: 2},
   titles: {flex: 1},
   chips: {flexDirection: 'row', flexWrap: 'wrap', zIndex: 1},
   cell: {width: '50%', padding: SPACING.xs},
-  dashedOutline: {borderWidth: 2, borderStyle: 'dashed', borderColor: BRAND_COLORS.navy},
+  dashedOutline: {
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: BRAND_COLORS.navy,
+  },
   emptyChip: {height: CHIP_HEIGHT, borderRadius: CHIP_HEIGHT / 2, opacity: 0.4},
   dropTarget: {position: 'absolute', inset: 3, borderRadius: RADII.hero - 3},
 });

@@ -28,7 +28,12 @@ const TeamControls = ({state, hostSession}) => {
           onPress={hostSession.removeTeam}
           style={styles.stepperButton}
         />
-        <Text aria-live="polite" variant="titleSmall" color="onGame" isCentered style={styles.count}>
+        <Text
+          aria-live="polite"
+          variant="titleSmall"
+          color="onGame"
+          isCentered
+          style={styles.count}>
           {t('games.lobby.teamCount', {count: teams.length})}
         </Text>
         <GameIconButton

@@ -28,7 +28,8 @@ const TeamGrid = ({teams, onMovePlayer}) => {
 
   const findTeamId = point =>
     teams.find(
-      ({id}) => boundsRef.current[id] && containsPoint(boundsRef.current[id], point),
+      ({id}) =>
+        boundsRef.current[id] && containsPoint(boundsRef.current[id], point),
     )?.id;
 
   const buildChipHandlers = (userId, teamId) => ({
@@ -81,7 +82,12 @@ const TeamGrid = ({teams, onMovePlayer}) => {
 };
 
 const styles = StyleSheet.create({
-  grid: {flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs, zIndex: 1},
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    margin: -SPACING.xs,
+    zIndex: 1,
+  },
   cell: {width: '50%', padding: SPACING.xs},
   raisedCell: {zIndex: 1},
 });

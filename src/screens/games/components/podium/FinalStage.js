@@ -31,7 +31,11 @@ const FinalStage = () => {
   if (!result) {
     return (
       <GameFrame>
-        <GameMessage emoji="🏆" title={t('games.status.awaitingResult')} isLoading />
+        <GameMessage
+          emoji="🏆"
+          title={t('games.status.awaitingResult')}
+          isLoading
+        />
       </GameFrame>
     );
   }
@@ -44,11 +48,24 @@ const FinalStage = () => {
           <View style={styles.buttons}>
             <GameButton
               variant={hasRematch ? 'raised' : 'outlined'}
-              label={t(hasRematch ? 'games.podium.joinRematch' : 'games.podium.playAgain')}
-              onPress={() => navigation.replaceParams({activityId, previousResultId: record?.id})}
+              label={t(
+                hasRematch
+                  ? 'games.podium.joinRematch'
+                  : 'games.podium.playAgain',
+              )}
+              onPress={() =>
+                navigation.replaceParams({
+                  activityId,
+                  previousResultId: record?.id,
+                })
+              }
               style={styles.button}
             />
-            <ShareResultButton result={result} variant={hasRematch ? 'outlined' : 'raised'} style={styles.button} />
+            <ShareResultButton
+              result={result}
+              variant={hasRematch ? 'outlined' : 'raised'}
+              style={styles.button}
+            />
           </View>
         )
       }

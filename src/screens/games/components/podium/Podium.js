@@ -11,7 +11,12 @@ import {rankTeams} from '../../../../domain/scoring';
 import {useAdapters} from '../../../../hooks/useClient';
 import {useMemberNames} from '../../../../hooks/useMembers';
 import {useEntranceProgress} from '../../gameMotion';
-import {formatMargin, formatWinners, getTeamName, listTeamsOfRank} from '../../gameText';
+import {
+  formatMargin,
+  formatWinners,
+  getTeamName,
+  listTeamsOfRank,
+} from '../../gameText';
 import {useIsShortScreen} from '../../useIsShortScreen';
 import Confetti from '../Confetti';
 import TeamMascot from '../TeamMascot';
@@ -32,27 +37,40 @@ const Podium = ({result: {teams, topPlayer}}) => {
     .filter(team => team.rank <= PODIUM_RANK_COUNT)
     .slice(0, MAX_BLOCK_COUNT);
   const [first, second, ...others] = blockTeams;
-  const ranksInRiseOrder = [...new Set(blockTeams.map(team => team.rank))].reverse();
+  const ranksInRiseOrder = [
+    ...new Set(blockTeams.map(team => team.rank)),
+  ].reverse();
   const getDelayMs = rank => ranksInRiseOrder.indexOf(rank) * RISE_INTERVAL_MS;
   const winnerDelayMs = getDelayMs(1) + RISE_INTERVAL_MS;
   const headline = formatWinners(teams, 'present');
-  const isLarge = !useIsShortScreen() && headline.length <= MAX_LARGE_HEADLINE_LENGTH;
+  const isLarge =
+    !useIsShortScreen() && headline.length <= MAX_LARGE_HEADLINE_LENGTH;
 
-  const progress = useEntranceProgress({durationMs: 300, delayMs: winnerDelayMs});
+  const progress = useEntranceProgress({
+    durationMs: 300,
+    delayMs: winnerDelayMs,
+  });
   const headlineStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
     transform: [{scale: 0.8 + 0.2 * progress.get()}],
   }));
 
   useEffect(() => {
-    const timer = setTimeout(() => haptics.playFeedback('heavy'), winnerDelayMs);
+    const timer = setTimeout(
+      () => haptics.playFeedback('heavy'),
+      winnerDelayMs,
+    );
     return () => clearTimeout(timer);
   }, [haptics, winnerDelayMs]);
 
   return (
     <>
       <Animated.View style={[styles.headline, headlineStyle]}>
-        <Text role="heading" variant={isLarge ? 'displayLarge' : 'displaySmall'} color="onGame" isCentered>
+        <Text
+          role="heading"
+          variant={isLarge ? 'displayLarge' : 'displaySmall'}
+          color="onGame"
+          isCentered>
           {headline}
         </Text>
         <Text variant="titleSmall" color="onGame" isCentered>
@@ -61,7 +79,12 @@ const Podium = ({result: {teams, topPlayer}}) => {
       </Animated.View>
       <View role="list" style={styles.standings}>
         <View style={styles.blocks}>
-          <Confetti count={30} bandPercent={32} delayMs={winnerDelayMs} style={styles.confetti} />
+          <Confetti
+            count={30}
+            bandPercent={32}
+            delayMs={winnerDelayMs}
+            style={styles.confetti}
+          />
           {[second, first, ...others].map(team => (
             <PodiumBlock
               key={team.id}
@@ -73,13 +96,25 @@ const Podium = ({result: {teams, topPlayer}}) => {
           ))}
         </View>
         {rankedTeams.slice(blockTeams.length).map(team => (
-          <StandingRow key={team.id} title={getTeamName(team)} score={team.score}>
-            <Text variant="titleLarge" color="onGame" isCentered style={styles.rank}>{team.rank}</Text>
+          <StandingRow
+            key={team.id}
+            title={getTeamName(team)}
+            score={team.score}>
+            <Text
+              variant="titleLarge"
+              color="onGame"
+              isCentered
+              style={styles.rank}>
+              {team.rank}
+            </Text>
             <TeamMascot team={team} size={38} />
           </StandingRow>
         ))}
         {topPlayer && (
-          <StandingRow title={getMemberName(topPlayer.userId)} subtitle={t('games.podium.topPlayer')} score={topPlayer.score}>
+          <StandingRow
+            title={getMemberName(topPlayer.userId)}
+            subtitle={t('games.podium.topPlayer')}
+            score={topPlayer.score}>
             <Icon name="star" size={20} color="gameAccent" />
             <MemberAvatar userId={topPlayer.userId} size={38} />
           </StandingRow>
@@ -92,7 +127,13 @@ const Podium = ({result: {teams, topPlayer}}) => {
 const styles = StyleSheet.create({
   headline: {flexGrow: 1, justifyContent: 'center', gap: 2},
   standings: {flexGrow: 1, gap: SPACING.sm},
-  blocks: {flexGrow: 1, flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center', gap: SPACING.xs},
+  blocks: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+  },
   confetti: {top: 0, bottom: '62%'},
   rank: {minWidth: 20},
 });

@@ -48,31 +48,67 @@ const PodiumBlock = ({team, isShared, isNarrow, delayMs}) => {
   }));
 
   return (
-    <View accessible role="listitem" aria-label={t('games.standing', {rank, name: getTeamName(team), score})} style={styles.column}>
+    <View
+      accessible
+      role="listitem"
+      aria-label={t('games.standing', {rank, name: getTeamName(team), score})}
+      style={styles.column}>
       <Animated.View style={riseStyle}>
         <View style={styles.team}>
-          {rank === 1 && <Illustration name="podium-crown" width={56 * scale} height={40 * scale} style={styles.crown} />}
+          {rank === 1 && (
+            <Illustration
+              name="podium-crown"
+              width={56 * scale}
+              height={40 * scale}
+              style={styles.crown}
+            />
+          )}
           <TeamMascot team={team} size={sizes.mascot * scale} />
-          <Text variant={scale === 1 ? 'titleMedium' : 'labelMedium'} color="onGame" isCentered maxFontSizeMultiplier={1.3} numberOfLines={2}>
+          <Text
+            variant={scale === 1 ? 'titleMedium' : 'labelMedium'}
+            color="onGame"
+            isCentered
+            maxFontSizeMultiplier={1.3}
+            numberOfLines={2}>
             {getTeamName(team)}
           </Text>
         </View>
         <FoldedEdge color={base} />
-        <View style={[styles.block, {minHeight: sizes.height * heightScale - FOLD_SIZE, backgroundColor: base}]}>
+        <View
+          style={[
+            styles.block,
+            {
+              minHeight: sizes.height * heightScale - FOLD_SIZE,
+              backgroundColor: base,
+            },
+          ]}>
           <Text
             variant="displayLarge"
             color="onPrimaryFixed"
             allowFontScaling={false}
-            style={[styles.numeral, {fontSize: sizes.numeral * scale, lineHeight: sizes.numeral * scale * 1.15}]}>
+            style={[
+              styles.numeral,
+              {
+                fontSize: sizes.numeral * scale,
+                lineHeight: sizes.numeral * scale * 1.15,
+              },
+            ]}>
             {rank}
           </Text>
-          <Text variant="titleMedium" color="onPrimaryFixed" maxFontSizeMultiplier={1.3}>
+          <Text
+            variant="titleMedium"
+            color="onPrimaryFixed"
+            maxFontSizeMultiplier={1.3}>
             {formatScore(score)}
           </Text>
           {(isShared || rank === 1) && (
             <Tag
               tone="overlay"
-              label={isShared ? t(`games.podium.joint.${rank}`) : t('games.podium.winners')}
+              label={
+                isShared
+                  ? t(`games.podium.joint.${rank}`)
+                  : t('games.podium.winners')
+              }
               style={[styles.tag, isNarrow && styles.narrowTag]}
             />
           )}
@@ -83,9 +119,19 @@ const PodiumBlock = ({team, isShared, isNarrow, delayMs}) => {
 };
 
 const styles = StyleSheet.create({
-  column: {flex: 1, maxWidth: 150, overflow: 'hidden', borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card},
+  column: {
+    flex: 1,
+    maxWidth: 150,
+    overflow: 'hidden',
+    borderBottomLeftRadius: RADII.card,
+    borderBottomRightRadius: RADII.card,
+  },
   team: {alignItems: 'center', gap: SPACING.xs, paddingVertical: 6},
-  crown: {marginBottom: -6, marginLeft: SPACING.md, transform: [{rotate: '8deg'}]},
+  crown: {
+    marginBottom: -6,
+    marginLeft: SPACING.md,
+    transform: [{rotate: '8deg'}],
+  },
   // The negative margins hide antialiasing seams between the parts.
   edge: {flexDirection: 'row', marginBottom: -1},
   edgeFill: {flex: 1, marginRight: -1, borderTopLeftRadius: RADII.card},

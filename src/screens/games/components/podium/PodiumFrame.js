@@ -11,7 +11,9 @@ const PodiumFrame = ({result, record, children, ...frameProps}) => {
     <GameFrame
       title={t('games.podium.title', {title: result.title})}
       background={<GameBackground name="podium-background" />}
-      notice={record?.syncState === 'failed' && <FailedWriteNotice record={record} />}
+      notice={
+        record?.syncState === 'failed' && <FailedWriteNotice record={record} />
+      }
       {...frameProps}>
       <Podium result={result} />
       {children}

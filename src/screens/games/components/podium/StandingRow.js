@@ -11,10 +11,20 @@ const StandingRow = ({title, subtitle, score, children}) => {
     <View accessible role="listitem" style={styles.row}>
       {children}
       <View style={styles.titles}>
-        <Text variant="titleMedium" color="onGame" numberOfLines={1}>{title}</Text>
-        {Boolean(subtitle) && <Text variant="bodySmall" color="onGameVariant">{subtitle}</Text>}
+        <Text variant="titleMedium" color="onGame" numberOfLines={1}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="bodySmall" color="onGameVariant">
+            {subtitle}
+          </Text>
+        )}
       </View>
-      {score !== undefined && <Text variant="titleMedium" color="onGame">{formatScore(score)}</Text>}
+      {score !== undefined && (
+        <Text variant="titleMedium" color="onGame">
+          {formatScore(score)}
+        </Text>
+      )}
     </View>
   );
 };

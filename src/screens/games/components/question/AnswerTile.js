@@ -19,20 +19,36 @@ const LONG_WORD_PATTERN = /\S{12}/;
 const Shape = ({path, color, size, style}) => (
   <View aria-hidden style={style}>
     <Svg width={size} height={size} viewBox="0 0 32 32">
-      <Path d={path} fill={color} stroke={color} strokeWidth={3} strokeLinejoin="round" />
+      <Path
+        d={path}
+        fill={color}
+        stroke={color}
+        strokeWidth={3}
+        strokeLinejoin="round"
+      />
     </Svg>
   </View>
 );
 
 const getLabelVariant = (label, isCompact) => {
-  const isLong = label.length > MAX_LARGE_LABEL_LENGTH || LONG_WORD_PATTERN.test(label);
+  const isLong =
+    label.length > MAX_LARGE_LABEL_LENGTH || LONG_WORD_PATTERN.test(label);
   if (isCompact) {
     return isLong ? 'labelMedium' : 'labelLarge';
   }
   return isLong ? 'labelLarge' : 'titleLarge';
 };
 
-const AnswerTile = ({index, label, height, isCompact, isSelected, isDimmed, isDisabled, onPress}) => {
+const AnswerTile = ({
+  index,
+  label,
+  height,
+  isCompact,
+  isSelected,
+  isDimmed,
+  isDisabled,
+  onPress,
+}) => {
   const {colors, teamColors} = useTheme();
   const styles = useThemedStyles(createStyles);
   const {hue, path} = SHAPES[index];
@@ -48,15 +64,37 @@ const AnswerTile = ({index, label, height, isCompact, isSelected, isDimmed, isDi
       style={({pressed}) => [
         styles.tile,
         isCompact && styles.compactTile,
-        {minHeight: height, backgroundColor: isDimmed ? colors.gameSurface : base},
+        {
+          minHeight: height,
+          backgroundColor: isDimmed ? colors.gameSurface : base,
+        },
         pressed && styles.pressedTile,
       ]}>
-      {!isDimmed && <Shape path={path} color={colors.onGame} size={height * 0.95} style={styles.watermark} />}
+      {!isDimmed && (
+        <Shape
+          path={path}
+          color={colors.onGame}
+          size={height * 0.95}
+          style={styles.watermark}
+        />
+      )}
       <View style={styles.symbols}>
-        <Shape path={path} color={isDimmed ? base : colors.onPrimaryFixed} size={isCompact ? 22 : 36} />
-        {isSelected && <Icon name="check-circle" size={isCompact ? 22 : 32} color="onPrimaryFixed" />}
+        <Shape
+          path={path}
+          color={isDimmed ? base : colors.onPrimaryFixed}
+          size={isCompact ? 22 : 36}
+        />
+        {isSelected && (
+          <Icon
+            name="check-circle"
+            size={isCompact ? 22 : 32}
+            color="onPrimaryFixed"
+          />
+        )}
       </View>
-      <Text variant={getLabelVariant(label, isCompact)} color={isDimmed ? 'onGameVariant' : 'onPrimaryFixed'}>
+      <Text
+        variant={getLabelVariant(label, isCompact)}
+        color={isDimmed ? 'onGameVariant' : 'onPrimaryFixed'}>
         {label}
       </Text>
     </Pressable>
@@ -77,9 +115,19 @@ const createStyles = ({colors}) =>
       borderColor: colors.gameShade,
       borderRadius: RADII.hero,
     },
-    compactTile: {paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm, borderRadius: RADII.card},
+    compactTile: {
+      paddingHorizontal: SPACING.md,
+      paddingVertical: SPACING.sm,
+      borderRadius: RADII.card,
+    },
     pressedTile: {transform: [{translateY: 4}]},
-    watermark: {position: 'absolute', top: -22, right: -20, opacity: 0.22, transform: [{rotate: '14deg'}]},
+    watermark: {
+      position: 'absolute',
+      top: -22,
+      right: -20,
+      opacity: 0.22,
+      transform: [{rotate: '14deg'}],
+    },
     symbols: {flexDirection: 'row', justifyContent: 'space-between'},
   });
 

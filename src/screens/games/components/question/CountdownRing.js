@@ -35,7 +35,10 @@ const CountdownRing = ({secondsLeft, deadlineMs, timeLimitSec, size}) => {
     const nextSecond = Math.max(0, secondsLeft - 1);
     fraction.set(
       withTiming(nextSecond / timeLimitSec, {
-        duration: Math.max(0, deadlineMs - nextSecond * 1000 - getServerTimeMs()),
+        duration: Math.max(
+          0,
+          deadlineMs - nextSecond * 1000 - getServerTimeMs(),
+        ),
         easing: Easing.linear,
         reduceMotion: ReduceMotion.Never,
       }),
@@ -45,12 +48,21 @@ const CountdownRing = ({secondsLeft, deadlineMs, timeLimitSec, size}) => {
   useEffect(() => {
     if (isUrgent && secondsLeft > 0) {
       haptics.playFeedback('light');
-      scale.set(withSequence(withTiming(1.15, {duration: 120}), withTiming(1, {duration: 380})));
+      scale.set(
+        withSequence(
+          withTiming(1.15, {duration: 120}),
+          withTiming(1, {duration: 380}),
+        ),
+      );
     }
   }, [haptics, isUrgent, scale, secondsLeft]);
 
-  const arcProps = useAnimatedProps(() => ({strokeDashoffset: CIRCUMFERENCE * (1 - fraction.get())}));
-  const pulseStyle = useAnimatedStyle(() => ({transform: [{scale: scale.get()}]}));
+  const arcProps = useAnimatedProps(() => ({
+    strokeDashoffset: CIRCUMFERENCE * (1 - fraction.get()),
+  }));
+  const pulseStyle = useAnimatedStyle(() => ({
+    transform: [{scale: scale.get()}],
+  }));
 
   return (
     <Animated.View
@@ -58,7 +70,11 @@ const CountdownRing = ({secondsLeft, deadlineMs, timeLimitSec, size}) => {
       role="timer"
       aria-label={t('games.question.secondsLeft', {count: secondsLeft})}
       style={[styles.ring, {width: size, height: size}, pulseStyle]}>
-      <Svg width={size} height={size} viewBox="0 0 96 96" style={StyleSheet.absoluteFill}>
+      <Svg
+        width={size}
+        height={size}
+        viewBox="0 0 96 96"
+        style={StyleSheet.absoluteFill}>
         <Circle cx={48} cy={48} r={48} fill={colors.gameSurface} />
         <Circle {...RING} stroke={colors.gameBackground} />
         <G transform="rotate(-90 48 48)">
@@ -82,6 +98,8 @@ const CountdownRing = ({secondsLeft, deadlineMs, timeLimitSec, size}) => {
   );
 };
 
-const styles = StyleSheet.create({ring: {alignItems: 'center', justifyContent: 'center'}});
+const styles = StyleSheet.create({
+  ring: {alignItems: 'center', justifyContent: 'center'},
+});
 
 export default CountdownRing;

@@ -38,7 +38,10 @@ const CountdownRow = ({secondsLeft, isOpen, ringSize}) => {
       <Status
         icon="account-check-outline"
         color="onGameVariant"
-        label={t('games.question.answerCount', {count: view.answerCount, total: view.playerCount})}
+        label={t('games.question.answerCount', {
+          count: view.answerCount,
+          total: view.playerCount,
+        })}
       />
       <CountdownRing
         secondsLeft={secondsLeft}
@@ -58,7 +61,12 @@ const CountdownRow = ({secondsLeft, isOpen, ringSize}) => {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
-  status: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
+  status: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
   trailingStatus: {justifyContent: 'flex-end'},
   label: {flexShrink: 1},
 });

@@ -18,8 +18,20 @@ const MAX_LARGE_PROMPT_LENGTH = 44;
 
 /** `visualFraction` is of the window's height. */
 const LAYOUTS = {
-  full: {ringSize: 96, tileHeight: 136, visualFraction: 0.25, prompt: 'headlineLarge', longPrompt: 'headlineSmall'},
-  compact: {ringSize: 64, tileHeight: 76, visualFraction: 0.24, prompt: 'titleLarge', longPrompt: 'titleMedium'},
+  full: {
+    ringSize: 96,
+    tileHeight: 136,
+    visualFraction: 0.25,
+    prompt: 'headlineLarge',
+    longPrompt: 'headlineSmall',
+  },
+  compact: {
+    ringSize: 64,
+    tileHeight: 76,
+    visualFraction: 0.24,
+    prompt: 'titleLarge',
+    longPrompt: 'titleMedium',
+  },
 };
 
 const OpenQuestion = ({clip}) => {
@@ -29,10 +41,13 @@ const OpenQuestion = ({clip}) => {
   const {question} = view;
   const secondsLeft = useSecondsLeft(game.deadlineMs, question.timeLimitSec);
   const isShortScreen = useIsShortScreen();
-  const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardState(state =>
+    state.isVisible ? state.height : 0,
+  );
   const isCompact = isShortScreen || keyboardHeight > 0;
   const layout = LAYOUTS[isCompact ? 'compact' : 'full'];
-  const visualHeight = (useWindowDimensions().height - keyboardHeight) * layout.visualFraction;
+  const visualHeight =
+    (useWindowDimensions().height - keyboardHeight) * layout.visualFraction;
   const isOpen = game.phase === 'question' && secondsLeft > 0;
   const canAnswer = isOpen && player !== null && answer === null;
 
@@ -46,7 +61,11 @@ const OpenQuestion = ({clip}) => {
       <View style={styles.clue}>
         <Text
           role="heading"
-          variant={question.prompt.length > MAX_LARGE_PROMPT_LENGTH ? layout.longPrompt : layout.prompt}
+          variant={
+            question.prompt.length > MAX_LARGE_PROMPT_LENGTH
+              ? layout.longPrompt
+              : layout.prompt
+          }
           color="onGame"
           isCentered>
           {question.prompt}
@@ -54,7 +73,11 @@ const OpenQuestion = ({clip}) => {
         <QuestionVisual question={question} maxHeight={visualHeight} />
         {clip && <SongDisc clip={clip} size={visualHeight * 0.9} />}
       </View>
-      <CountdownRow secondsLeft={secondsLeft} isOpen={isOpen} ringSize={layout.ringSize} />
+      <CountdownRow
+        secondsLeft={secondsLeft}
+        isOpen={isOpen}
+        ringSize={layout.ringSize}
+      />
       {question.choices && (
         <View style={styles.tiles}>
           {question.choices.map((choice, index) => (
@@ -74,9 +97,17 @@ const OpenQuestion = ({clip}) => {
       )}
       {!question.choices &&
         (player ? (
-          <TypedAnswerForm submittedText={answer?.text} isDisabled={!canAnswer} onSubmit={sendAnswer} />
+          <TypedAnswerForm
+            submittedText={answer?.text}
+            isDisabled={!canAnswer}
+            onSubmit={sendAnswer}
+          />
         ) : (
-          <Text variant="titleMedium" color="onGameVariant" isCentered style={styles.typing}>
+          <Text
+            variant="titleMedium"
+            color="onGameVariant"
+            isCentered
+            style={styles.typing}>
             {t('games.question.playersTyping')}
           </Text>
         ))}

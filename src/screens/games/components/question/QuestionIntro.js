@@ -21,15 +21,24 @@ const QuestionIntro = () => {
   const iconProgress = useEntranceProgress(ICON_ENTRANCE);
   const barProgress = useEntranceProgress(BAR_ENTRANCE);
   const iconStyle = useAnimatedStyle(() => ({
-    transform: [{scale: iconProgress.get()}, {rotate: `${-6 * iconProgress.get()}deg`}],
+    transform: [
+      {scale: iconProgress.get()},
+      {rotate: `${-6 * iconProgress.get()}deg`},
+    ],
   }));
-  const barStyle = useAnimatedStyle(() => ({width: `${100 * barProgress.get()}%`}));
-  const isLastQuestion = game.questionIndex > 0 && game.questionIndex === view.questionCount - 1;
+  const barStyle = useAnimatedStyle(() => ({
+    width: `${100 * barProgress.get()}%`,
+  }));
+  const isLastQuestion =
+    game.questionIndex > 0 && game.questionIndex === view.questionCount - 1;
 
   return (
     <View aria-live="polite" style={styles.intro}>
       <View aria-hidden style={styles.preloader}>
-        <QuestionPicture question={view.question} style={StyleSheet.absoluteFill} />
+        <QuestionPicture
+          question={view.question}
+          style={StyleSheet.absoluteFill}
+        />
       </View>
       <Animated.View style={iconStyle}>
         <TemplateIcon template={view.template} size={112} />
@@ -37,7 +46,12 @@ const QuestionIntro = () => {
       <Text variant="titleLarge" color="gameAccent" isCentered>
         {t(isLastQuestion ? 'games.question.last' : 'games.question.getReady')}
       </Text>
-      <Text role="heading" variant="headlineLarge" color="onGame" isCentered style={styles.prompt}>
+      <Text
+        role="heading"
+        variant="headlineLarge"
+        color="onGame"
+        isCentered
+        style={styles.prompt}>
         {view.question.prompt}
       </Text>
       <View style={styles.track}>
@@ -64,7 +78,11 @@ const createStyles = ({colors}) =>
       borderRadius: RADII.pill,
       backgroundColor: colors.gameSurface,
     },
-    bar: {height: 10, borderRadius: RADII.pill, backgroundColor: colors.gameAccent},
+    bar: {
+      height: 10,
+      borderRadius: RADII.pill,
+      backgroundColor: colors.gameAccent,
+    },
   });
 
 export default QuestionIntro;

@@ -16,7 +16,10 @@ const QuestionProgress = ({index, count}) => {
       {Array.from({length: count}, (_, segmentIndex) => (
         <View
           key={segmentIndex}
-          style={[styles.segment, {backgroundColor: colors[getSegmentRole(segmentIndex, index)]}]}
+          style={[
+            styles.segment,
+            {backgroundColor: colors[getSegmentRole(segmentIndex, index)]},
+          ]}
         />
       ))}
     </View>

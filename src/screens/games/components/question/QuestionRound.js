@@ -33,14 +33,27 @@ const QuestionRound = () => {
         position: game.questionIndex + 1,
         total: view.questionCount,
       })}
-      trailing={hostSession ? <SkipButton /> : player && <TeamMascot team={player.team} />}
+      trailing={
+        hostSession ? (
+          <SkipButton />
+        ) : (
+          player && <TeamMascot team={player.team} />
+        )
+      }
       notice={
         <>
-          <QuestionProgress index={game.questionIndex} count={view.questionCount} />
+          <QuestionProgress
+            index={game.questionIndex}
+            count={view.questionCount}
+          />
           <ConnectionNotice />
         </>
       }>
-      {isIntro ? <QuestionIntro /> : <OpenQuestion clip={audioSource && clip} />}
+      {isIntro ? (
+        <QuestionIntro />
+      ) : (
+        <OpenQuestion clip={audioSource && clip} />
+      )}
     </GameFrame>
   );
 };

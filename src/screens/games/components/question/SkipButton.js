@@ -27,7 +27,13 @@ const SkipButton = () => {
       ],
     });
 
-  return <GameIconButton icon="skip-next" label={t('games.host.skip')} onPress={showOptions} />;
+  return (
+    <GameIconButton
+      icon="skip-next"
+      label={t('games.host.skip')}
+      onPress={showOptions}
+    />
+  );
 };
 
 export default SkipButton;

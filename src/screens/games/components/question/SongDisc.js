@@ -23,7 +23,9 @@ const SongDisc = ({clip: {isPlaying, playClip, stopClip}, size}) => {
   const {t} = useTranslation();
   const {teamColors} = useTheme();
   const degrees = useSharedValue(0);
-  const spinStyle = useAnimatedStyle(() => ({transform: [{rotate: `${degrees.get()}deg`}]}));
+  const spinStyle = useAnimatedStyle(() => ({
+    transform: [{rotate: `${degrees.get()}deg`}],
+  }));
 
   useEffect(() => {
     if (isPlaying) {
@@ -34,14 +36,25 @@ const SongDisc = ({clip: {isPlaying, playClip, stopClip}, size}) => {
 
   return (
     <Touchable
-      aria-label={t(isPlaying ? 'games.question.stopSong' : 'games.question.playSong')}
+      aria-label={t(
+        isPlaying ? 'games.question.stopSong' : 'games.question.playSong',
+      )}
       onPress={isPlaying ? stopClip : playClip}
       style={[styles.disc, {width: size, height: size}]}>
       <Animated.View style={[StyleSheet.absoluteFill, spinStyle]}>
         <Svg width={size} height={size} viewBox="0 0 100 100">
           <Circle cx={50} cy={50} r={50} fill={BRAND_COLORS.navy} />
           {GROOVE_RADII.map(radius => (
-            <Circle key={radius} cx={50} cy={50} r={radius} fill="none" stroke={BRAND_COLORS.white} strokeOpacity={0.14} strokeWidth={0.6} />
+            <Circle
+              key={radius}
+              cx={50}
+              cy={50}
+              r={radius}
+              fill="none"
+              stroke={BRAND_COLORS.white}
+              strokeOpacity={0.14}
+              strokeWidth={0.6}
+            />
           ))}
           <Path
             d="M50 12A38 38 0 0 1 83 31M50 88A38 38 0 0 1 17 69"
@@ -53,7 +66,11 @@ const SongDisc = ({clip: {isPlaying, playClip, stopClip}, size}) => {
           <Circle cx={50} cy={50} r={20} fill={teamColors.pink.base} />
         </Svg>
       </Animated.View>
-      <Icon name={isPlaying ? 'stop' : 'play'} size={size * 0.24} color="onPrimaryFixed" />
+      <Icon
+        name={isPlaying ? 'stop' : 'play'}
+        size={size * 0.24}
+        color="onPrimaryFixed"
+      />
     </Touchable>
   );
 };

@@ -1,7 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
-import {LIGHT_THEME, RADII, SPACING, TYPOGRAPHY} from '../../../../constants/theme';
+import {
+  LIGHT_THEME,
+  RADII,
+  SPACING,
+  TYPOGRAPHY,
+} from '../../../../constants/theme';
 import {MAX_ANSWER_LENGTH} from '../../../../domain/records/activities';
 import GameButton from '../GameButton';
 

@@ -2,7 +2,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Icon from '../../../../components/Icon';
 import Text from '../../../../components/Text';
-import {BRAND_COLORS, GUTTER, RADII, SPACING} from '../../../../constants/theme';
+import {
+  BRAND_COLORS,
+  GUTTER,
+  RADII,
+  SPACING,
+} from '../../../../constants/theme';
 import {BASE_POINTS} from '../../../../domain/scoring';
 import QuestionPicture from '../../../activities/components/QuestionPicture';
 import {useCountUp} from '../../gameMotion';
@@ -33,16 +38,30 @@ const RevealHero = ({outcome, icon, color}) => {
   return (
     <View style={styles.hero}>
       <Sunburst color={color} />
-      {isCorrect && <Confetti count={12} bandPercent={9} style={styles.confetti} />}
+      {isCorrect && (
+        <Confetti count={12} bandPercent={9} style={styles.confetti} />
+      )}
       <View role="alert" style={styles.outcome}>
         <View style={styles.titleRow}>
-          <Icon name={icon} size={isShortScreen ? 28 : 40} color="onPrimaryFixed" />
-          <Text role="heading" variant={isShortScreen ? 'headlineSmall' : 'headlineLarge'} color="onPrimaryFixed" style={styles.shrinkable}>
+          <Icon
+            name={icon}
+            size={isShortScreen ? 28 : 40}
+            color="onPrimaryFixed"
+          />
+          <Text
+            role="heading"
+            variant={isShortScreen ? 'headlineSmall' : 'headlineLarge'}
+            color="onPrimaryFixed"
+            style={styles.shrinkable}>
             {t(`games.reveal.${outcome}.title`)}
           </Text>
         </View>
         {isCorrect && <EarnedPoints points={player.points} />}
-        <Text variant="titleSmall" color="onPrimaryFixed" isCentered style={styles.detail}>
+        <Text
+          variant="titleSmall"
+          color="onPrimaryFixed"
+          isCentered
+          style={styles.detail}>
           {t(`games.reveal.${outcome}.detail`, {
             context: isAnswerKnown ? 'answered' : undefined,
             answer: answer?.text,
@@ -51,8 +70,14 @@ const RevealHero = ({outcome, icon, color}) => {
           })}
         </Text>
         <View style={[styles.answer, !isCorrect && styles.largeAnswer]}>
-          <QuestionPicture question={view.question} style={isCorrect ? styles.picture : styles.largePicture} />
-          <Text variant={isCorrect ? 'titleSmall' : 'titleLarge'} color="onPrimaryFixed" style={styles.shrinkable}>
+          <QuestionPicture
+            question={view.question}
+            style={isCorrect ? styles.picture : styles.largePicture}
+          />
+          <Text
+            variant={isCorrect ? 'titleSmall' : 'titleLarge'}
+            color="onPrimaryFixed"
+            style={styles.shrinkable}>
             {t('games.reveal.answer', {answer: view.question.answer})}
           </Text>
         </View>
@@ -63,11 +88,22 @@ const RevealHero = ({outcome, icon, color}) => {
 };
 
 const styles = StyleSheet.create({
-  hero: {marginHorizontal: -GUTTER, paddingHorizontal: GUTTER, paddingTop: 6, paddingBottom: 44},
+  hero: {
+    marginHorizontal: -GUTTER,
+    paddingHorizontal: GUTTER,
+    paddingTop: 6,
+    paddingBottom: 44,
+  },
   confetti: {top: 56, bottom: 36},
   close: {position: 'absolute', top: 6, left: GUTTER},
   outcome: {alignItems: 'center'},
-  titleRow: {minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 48},
+  titleRow: {
+    minHeight: 44,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 48,
+  },
   largePoints: {fontSize: 88, lineHeight: 96, letterSpacing: -2},
   detail: {alignSelf: 'stretch'},
   answer: {

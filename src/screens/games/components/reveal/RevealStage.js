@@ -52,7 +52,12 @@ const RevealStage = () => {
       background={
         <>
           <GameBackground />
-          <View style={[styles.statusBarFill, {height: insets.top + 1, backgroundColor: base}]} />
+          <View
+            style={[
+              styles.statusBarFill,
+              {height: insets.top + 1, backgroundColor: base},
+            ]}
+          />
         </>
       }
       footer={
@@ -60,7 +65,9 @@ const RevealStage = () => {
           <ConnectionNotice />
           {hostSession ? (
             <GameButton
-              label={t(isLastQuestion ? 'games.host.showPodium' : 'games.host.next')}
+              label={t(
+                isLastQuestion ? 'games.host.showPodium' : 'games.host.next',
+              )}
               onPress={hostSession.showNextQuestion}
             />
           ) : (

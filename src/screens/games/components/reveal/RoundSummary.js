@@ -27,10 +27,18 @@ const RoundSummary = () => {
       label:
         fastestUserId === userId
           ? t('games.reveal.youWereFastest')
-          : t('games.reveal.fastest', {name: getFirstName(getMemberName(fastestUserId))}),
+          : t('games.reveal.fastest', {
+              name: getFirstName(getMemberName(fastestUserId)),
+            }),
     },
-    {icon: 'bullseye-arrow', label: t('games.reveal.correctCount', {count: correctCount})},
-    player && {icon: 'star', label: t('games.reveal.ownScore', {score: player.score})},
+    {
+      icon: 'bullseye-arrow',
+      label: t('games.reveal.correctCount', {count: correctCount}),
+    },
+    player && {
+      icon: 'star',
+      label: t('games.reveal.ownScore', {score: player.score}),
+    },
   ];
 
   return (
@@ -48,8 +56,19 @@ const RoundSummary = () => {
 };
 
 const styles = StyleSheet.create({
-  facts: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: SPACING.lg, rowGap: SPACING.sm},
-  fact: {maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACING.lg,
+    rowGap: SPACING.sm,
+  },
+  fact: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
   label: {flexShrink: 1},
 });
 

@@ -15,18 +15,39 @@ const ScoreBar = ({team: {id, score, points}, topScore, gainColor}) => {
   const barStyle = useAnimatedStyle(() => ({
     width: `${(100 * (previousScore + points * progress.get())) / Math.max(1, topScore)}%`,
   }));
-  const gainStyle = useAnimatedStyle(() => ({flexGrow: points * progress.get()}));
+  const gainStyle = useAnimatedStyle(() => ({
+    flexGrow: points * progress.get(),
+  }));
 
   return (
     <Animated.View style={[styles.bar, barStyle]}>
-      <View style={[styles.previous, {flexGrow: previousScore, backgroundColor: teamColors[MASCOTS[id].hue].base}]} />
-      {points > 0 && <Animated.View style={[{backgroundColor: colors[gainColor]}, gainStyle]} />}
+      <View
+        style={[
+          styles.previous,
+          {
+            flexGrow: previousScore,
+            backgroundColor: teamColors[MASCOTS[id].hue].base,
+          },
+        ]}
+      />
+      {points > 0 && (
+        <Animated.View
+          style={[{backgroundColor: colors[gainColor]}, gainStyle]}
+        />
+      )}
     </Animated.View>
   );
 };
 
 const styles = StyleSheet.create({
-  bar: {minWidth: BAR_HEIGHT, height: BAR_HEIGHT, flexDirection: 'row', gap: 2, overflow: 'hidden', borderRadius: RADII.pill},
+  bar: {
+    minWidth: BAR_HEIGHT,
+    height: BAR_HEIGHT,
+    flexDirection: 'row',
+    gap: 2,
+    overflow: 'hidden',
+    borderRadius: RADII.pill,
+  },
   previous: {minWidth: BAR_HEIGHT},
 });
 

@@ -1,7 +1,12 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import Animated, {useAnimatedStyle, useSharedValue, withDelay, withSpring} from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withSpring,
+} from 'react-native-reanimated';
 import Icon from '../../../../components/Icon';
 import Tag from '../../../../components/Tag';
 import Text from '../../../../components/Text';
@@ -16,8 +21,20 @@ import ScoreBar from './ScoreBar';
 const ROW_HEIGHT = 74;
 const RANK_SPRING = {damping: 14, stiffness: 160, mass: 1};
 
-const OWN_ROLES = {text: 'onPrimaryFixed', points: 'gameSuccessOnWhite', gain: 'gameBackground', up: 'gameSuccessOnWhite', down: 'gameDangerOnWhite'};
-const OTHER_ROLES = {text: 'onGame', points: 'onGameVariant', gain: 'onGame', up: 'gameSuccess', down: 'gameDanger'};
+const OWN_ROLES = {
+  text: 'onPrimaryFixed',
+  points: 'gameSuccessOnWhite',
+  gain: 'gameBackground',
+  up: 'gameSuccessOnWhite',
+  down: 'gameDangerOnWhite',
+};
+const OTHER_ROLES = {
+  text: 'onGame',
+  points: 'onGameVariant',
+  gain: 'onGame',
+  up: 'gameSuccess',
+  down: 'gameDanger',
+};
 
 /** Starts `indexChange` rows from its position, counts up, then springs into rank. */
 const ScoreRow = ({team, topScore, indexChange, rankChange, isOwnTeam}) => {
@@ -27,7 +44,9 @@ const ScoreRow = ({team, topScore, indexChange, rankChange, isOwnTeam}) => {
   const {rank, score, points} = team;
   const shownScore = useCountUp(score - points, score);
   const offset = useSharedValue(indexChange * (ROW_HEIGHT + SPACING.sm));
-  const offsetStyle = useAnimatedStyle(() => ({transform: [{translateY: offset.get()}]}));
+  const offsetStyle = useAnimatedStyle(() => ({
+    transform: [{translateY: offset.get()}],
+  }));
   const roles = isOwnTeam ? OWN_ROLES : OTHER_ROLES;
   const direction = rankChange > 0 ? 'up' : 'down';
 
@@ -43,20 +62,40 @@ const ScoreRow = ({team, topScore, indexChange, rankChange, isOwnTeam}) => {
       style={offsetStyle}>
       <View style={[styles.row, isOwnTeam && styles.ownRow]}>
         <View style={styles.rank}>
-          <Text variant="titleLarge" color={roles.text}>{rank}</Text>
-          {rankChange !== 0 && <Icon name={`arrow-${direction}-bold`} size={16} color={roles[direction]} />}
+          <Text variant="titleLarge" color={roles.text}>
+            {rank}
+          </Text>
+          {rankChange !== 0 && (
+            <Icon
+              name={`arrow-${direction}-bold`}
+              size={16}
+              color={roles[direction]}
+            />
+          )}
         </View>
         <TeamMascot team={team} size={isShortScreen ? 36 : 46} />
         <View style={styles.details}>
           <View style={styles.titles}>
-            <Text variant="titleMedium" color={roles.text} numberOfLines={1} style={styles.name}>
+            <Text
+              variant="titleMedium"
+              color={roles.text}
+              numberOfLines={1}
+              style={styles.name}>
               {getTeamName(team)}
             </Text>
-            {isOwnTeam && !isShortScreen && <Tag tone="overlay" label={t('common.you')} />}
-            <Text variant="labelMedium" color={roles.points} maxFontSizeMultiplier={1.2} style={styles.points}>
+            {isOwnTeam && !isShortScreen && (
+              <Tag tone="overlay" label={t('common.you')} />
+            )}
+            <Text
+              variant="labelMedium"
+              color={roles.points}
+              maxFontSizeMultiplier={1.2}
+              style={styles.points}>
               {points > 0 && `+${formatScore(points)}`}
             </Text>
-            <Text variant="titleLarge" color={roles.text}>{formatScore(shownScore)}</Text>
+            <Text variant="titleLarge" color={roles.text}>
+              {formatScore(shownScore)}
+            </Text>
           </View>
           <ScoreBar team={team} topScore={topScore} gainColor={roles.gain} />
         </View>
@@ -78,7 +117,10 @@ const createStyles = ({colors}) =>
       borderRadius: RADII.card,
       backgroundColor: colors.gameSurface,
     },
-    ownRow: {backgroundColor: colors.onGame, transform: [{rotate: '-1.2deg'}, {scale: 1.02}]},
+    ownRow: {
+      backgroundColor: colors.onGame,
+      transform: [{rotate: '-1.2deg'}, {scale: 1.02}],
+    },
     rank: {minWidth: 24, alignItems: 'center'},
     details: {flex: 1, gap: 6},
     titles: {flexDirection: 'row', alignItems: 'center', gap: 6},

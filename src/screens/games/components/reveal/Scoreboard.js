@@ -22,19 +22,26 @@ const Scoreboard = () => {
           {t('games.reveal.scoreboard')}
         </Text>
         <Text variant="labelMedium" color="onGameVariant">
-          {t('games.reveal.position', {position: game.questionIndex + 1, total: view.questionCount})}
+          {t('games.reveal.position', {
+            position: game.questionIndex + 1,
+            total: view.questionCount,
+          })}
         </Text>
       </View>
       <View role="list" style={styles.rows}>
         {teams.map((team, index) => {
-          const previousIndex = previousTeams.findIndex(({id}) => id === team.id);
+          const previousIndex = previousTeams.findIndex(
+            ({id}) => id === team.id,
+          );
           return (
             <ScoreRow
               key={team.id}
               team={team}
               topScore={teams[0].score}
               indexChange={previousIndex - index}
-              rankChange={hadScores ? previousTeams[previousIndex].rank - team.rank : 0}
+              rankChange={
+                hadScores ? previousTeams[previousIndex].rank - team.rank : 0
+              }
               isOwnTeam={team.id === player?.team.id}
             />
           );
@@ -46,7 +53,12 @@ const Scoreboard = () => {
 
 const styles = StyleSheet.create({
   board: {gap: SPACING.md},
-  header: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between'},
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   rows: {gap: SPACING.sm},
 });
 

@@ -1,5 +1,11 @@
 import {StyleSheet, View} from 'react-native';
-import Svg, {ClipPath, Defs, LinearGradient, Path, Stop} from 'react-native-svg';
+import Svg, {
+  ClipPath,
+  Defs,
+  LinearGradient,
+  Path,
+  Stop,
+} from 'react-native-svg';
 import {BRAND_COLORS} from '../../../../constants/theme';
 
 const RAY_COUNT = 14;
@@ -12,24 +18,39 @@ const getRayPoint = edgeIndex => {
 
 const RAYS_PATH = Array.from(
   {length: RAY_COUNT},
-  (_, index) => `M195 100L${getRayPoint(2 * index)}L${getRayPoint(2 * index + 1)}Z`,
+  (_, index) =>
+    `M195 100L${getRayPoint(2 * index)}L${getRayPoint(2 * index + 1)}Z`,
 ).join('');
 
 /** Fills its parent with rays on `color`, above a curved edge. The rays fade out towards the status bar. */
 const Sunburst = ({color}) => (
   <View aria-hidden style={StyleSheet.absoluteFill}>
-    <Svg width="100%" height="100%" viewBox="0 0 390 280" preserveAspectRatio="none">
+    <Svg
+      width="100%"
+      height="100%"
+      viewBox="0 0 390 280"
+      preserveAspectRatio="none">
       <Defs>
         <ClipPath id="sunburstOutline">
           <Path d={OUTLINE_PATH} />
         </ClipPath>
-        <LinearGradient id="sunburstRays" gradientUnits="userSpaceOnUse" x1="0" y1="0" x2="0" y2="70">
+        <LinearGradient
+          id="sunburstRays"
+          gradientUnits="userSpaceOnUse"
+          x1="0"
+          y1="0"
+          x2="0"
+          y2="70">
           <Stop offset={0} stopColor={BRAND_COLORS.white} stopOpacity={0} />
           <Stop offset={1} stopColor={BRAND_COLORS.white} stopOpacity={0.2} />
         </LinearGradient>
       </Defs>
       <Path d={OUTLINE_PATH} fill={color} />
-      <Path d={RAYS_PATH} fill="url(#sunburstRays)" clipPath="url(#sunburstOutline)" />
+      <Path
+        d={RAYS_PATH}
+        fill="url(#sunburstRays)"
+        clipPath="url(#sunburstOutline)"
+      />
     </Svg>
   </View>
 );

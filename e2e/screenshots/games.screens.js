@@ -1,0 +1,218 @@
+import {generateRound} from '../../src/domain/questionPacks';
+import {
+  answerQuestion,
+  buildQuestion,
+  commitActivity,
+  commitGameEvent,
+  getHostSession,
+  joinRunningGame,
+  waitForState,
+} from '../../test/support/games';
+import {commitRecord} from '../../test/support/orgActions';
+import {PHOTO_PATH} from '../../test/support/posts';
+import {test} from '../support/fixtures';
+import {DEMO_ORG_NAME, getButton, getDemoAccount} from '../support/flows';
+import {
+  chooseSheetAction,
+  dragPlayer,
+  getChoice,
+  getHeading,
+  hostActivity,
+  joinGame,
+  openEvent,
+} from '../support/gameFlows';
+import {captureScreen} from './captureScreen';
+
+const LONG_QUESTION = buildQuestion({
+  prompt:
+    'Which of these did the studio really order for the 2026 winter party, before anybody checked the budget? 🎉',
+  choices: [
+    'A life-size ice sculpture of the office dog',
+    'مئتا قطعة من البقلاوة',
+    'Donaudampfschifffahrtskapitän',
+    '🌮🌮🌮',
+  ],
+  answer: 'A life-size ice sculpture of the office dog',
+  timeLimitSec: 60,
+});
+
+const buildRound = (template, questionCount = 1) =>
+  generateRound({template, questionCount, timeLimitSec: 60});
+
+const captureState = async (page, locator, name) => {
+  await locator.waitFor();
+  await captureScreen(page, `games-${name}`);
+};
+
+test.use({contextOptions: {reducedMotion: 'reduce'}});
+
+test('hosting', async ({createOrgPhones, openAs}) => {
+  test.slow();
+  const [maya, ...others] = await createOrgPhones(
+    'Maya Okafor',
+    'Tom Whitlock',
+    'Priya Nair',
+    'Maximiliana Featherstonehaugh',
+    'ليلى حداد',
+    'Leo Chen',
+    'Hana Sato',
+  );
+  const questions = buildRound('flag', 10);
+  await commitActivity(maya, {
+    template: 'flag',
+    title: 'Guess the Flag',
+    questions,
+  });
+  const page = await openAs(maya.account);
+  await openEvent(page);
+  await hostActivity(page, 'Guess the Flag');
+  await captureScreen(page, 'games-lobby-empty');
+  for (const phone of others) {
+    await joinRunningGame(phone);
+  }
+  await getButton(page, 'Add a team').click();
+  await getButton(page, 'Add a team').click();
+  await captureScreen(page, 'games-lobby');
+  await dragPlayer(page, 'Tom Whitlock', 'Whales');
+  await page.screenshot({path: 'build/screenshots/games-lobby-drag.png'});
+  await page.mouse.move(0, 0);
+  await page.mouse.up();
+  await getButton(page, 'Start game').click();
+
+  for (const [questionIndex, {answer}] of questions.slice(0, 2).entries()) {
+    await Promise.all(
+      others.map((phone, index) =>
+        answerQuestion(phone, index % 3 === questionIndex ? 'Wrong' : answer),
+      ),
+    );
+    if (questionIndex > 0) {
+      await captureScreen(page, 'games-question');
+    }
+    await getChoice(page, answer).click();
+    if (questionIndex === 0) {
+      await getButton(page, 'Next question').click();
+    }
+  }
+  await captureState(page, getHeading(page, 'Spot on!'), 'reveal-correct');
+  await getButton(page, 'Close').click();
+  await captureState(page, page.getByRole('dialog'), 'host-leave');
+  await chooseSheetAction(page, 'End game');
+  await captureState(page, getButton(page, 'Play again'), 'podium');
+  await getButton(page, 'Share to feed').click();
+  await captureScreen(page, 'games-share');
+});
+
+test('playing', async ({createOrgPhones, openAs}) => {
+  test.slow();
+  const [maya, tom] = await createOrgPhones('Maya Okafor', 'Tom Whitlock');
+  const activity = await commitActivity(maya, {
+    template: 'custom',
+    title: 'The big end-of-year quiz about absolutely everyone 🎄',
+    questions: [LONG_QUESTION, buildQuestion()],
+  });
+  await maya.org.games.hostGame(activity.id);
+  const page = await openAs(tom.account);
+  await captureState(page, getButton(page, 'Join'), 'banner');
+  await joinGame(page);
+  await captureScreen(page, 'games-player-lobby');
+  getHostSession(maya).startGame();
+  await page.getByText('Get ready…').waitFor();
+  maya.setOnline(false);
+  await captureScreen(page, 'games-intro');
+  await captureState(page, page.getByText('The host is away'), 'host-away');
+  maya.setOnline(true);
+  await captureState(page, page.getByRole('timer'), 'template-custom');
+  await getChoice(page, '🌮🌮🌮').click();
+  await captureScreen(page, 'games-locked-in');
+  getHostSession(maya).lockQuestion();
+  await captureState(page, getHeading(page, 'Not quite'), 'reveal-wrong');
+  getHostSession(maya).showNextQuestion();
+  await answerQuestion(maya, 'Canberra');
+  getHostSession(maya).lockQuestion();
+  await getHeading(page, 'Time’s up').waitFor();
+  await page.context().setOffline(true);
+  await captureScreen(page, 'games-reveal-unanswered-offline');
+  await page.context().setOffline(false);
+  await maya.org.admin.updateSettings({isPaused: true});
+  await captureState(page, page.getByText('the game is on hold'), 'paused');
+  await maya.org.games.cancelGame(getHostSession(maya).gameId);
+  await captureState(page, getButton(page, 'Done'), 'cancelled');
+});
+
+// An event holds five activities on the free plan.
+for (const templates of [
+  ['trivia', 'song', 'movie', 'artist'],
+  ['logo', 'place', 'emoji', 'baby_photo'],
+]) {
+  test(`templates ${templates.join(', ')}`, async ({
+    createOrgPhones,
+    openAs,
+  }) => {
+    test.slow();
+    const [maya, tom] = await createOrgPhones(
+      'Maya Okafor',
+      'Tom Whitlock',
+      'Priya Nair',
+    );
+    const event = await commitGameEvent(maya);
+    const page = await openAs(tom.account);
+    for (const template of templates) {
+      const isPhotoRound = template === 'baby_photo';
+      const activity = await commitActivity(maya, {
+        eventId: event.id,
+        template,
+        questionCount: 1,
+        timeLimitSec: 60,
+        questions: isPhotoRound ? [] : buildRound(template),
+      });
+      if (isPhotoRound) {
+        await commitRecord(maya, {
+          type: 'photo_submission',
+          parentId: activity.id,
+          data: {media: await maya.org.media.preparePhoto(PHOTO_PATH)},
+        });
+      }
+      await maya.org.games.hostGame(activity.id);
+      const [{answer, choices}] =
+        getHostSession(maya).store.getState().questions;
+      await joinGame(page);
+      getHostSession(maya).startGame();
+      await captureState(page, page.getByRole('timer'), `template-${template}`);
+      if (choices) {
+        await getChoice(page, answer).click();
+      } else {
+        await page.getByLabel('Your answer').fill(answer);
+        await page.keyboard.press('Enter');
+      }
+      await answerQuestion(maya, 'Wrong');
+      await getHeading(page, 'Spot on!').waitFor();
+      getHostSession(maya).showNextQuestion();
+      await waitForState(
+        maya.org.games.store,
+        state => state.hostSession === null,
+      );
+      await getButton(page, 'Play again').waitFor();
+      await getButton(page, 'Close').click();
+    }
+  });
+}
+
+test('results', async ({openAs}) => {
+  const page = await openAs(getDemoAccount('maya'), DEMO_ORG_NAME);
+  await openEvent(page, 'Studio retreat');
+  const resultRow = page.getByRole('button', {
+    name: 'Foxes won Guess the Flag',
+  });
+  await resultRow.scrollIntoViewIfNeeded();
+  await captureScreen(page, 'games-event-results');
+  await resultRow.click();
+  await captureScreen(page, 'games-result');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Full table').evaluate(element =>
+    element.scrollIntoView(),
+  );
+  await captureScreen(page, 'games-season-summary');
+  await getButton(page, 'Full table').click();
+  await captureScreen(page, 'games-season');
+});
