@@ -12,6 +12,7 @@ const ListRow = ({
   leading,
   title,
   subtitle,
+  subtitleLineCount,
   value,
   trailing,
   isDestructive = false,
@@ -33,7 +34,10 @@ const ListRow = ({
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="bodySmall" color="onSurfaceVariant">
+          <Text
+            variant="bodySmall"
+            color="onSurfaceVariant"
+            numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         )}
