@@ -15,6 +15,7 @@ import {canCreateOrg} from '../../domain/orgLimits';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useClient, useUser} from '../../hooks/useClient';
 import {runInBackground} from '../../services/concurrency';
+import AccountNotices from '../account/AccountNotices';
 import OrgLimitSheet from './components/OrgLimitSheet';
 import OrgList from './components/OrgList';
 import OrgPickerHeader from './components/OrgPickerHeader';
@@ -116,6 +117,7 @@ const OrgPickerScreen = ({navigation}) => {
             : 'onboarding.picker.prompt',
         )}
       />
+      <AccountNotices />
       {renderOrgs()}
       <OrgLimitSheet
         orgs={orgs ?? []}
