@@ -69,7 +69,7 @@ test('teams and history', async ({openAs}) => {
   await captureAdminScreen(page, 'history');
   await getButton(page, 'All types').click();
   await captureAdminScreen(page, 'history-types');
-  await getButton(page, 'People and teams').click();
+  await getButton(page, 'People').click();
   await getButton(page, 'Any time').click();
   await getButton(page, 'Choose dates').click();
   await captureAdminScreen(page, 'history-dates');
@@ -123,6 +123,8 @@ test('loading, offline, paused and full', async ({openAs, createOrgPhones}) => {
   await page.context().setOffline(false);
   await getButton(page, 'Retry').waitFor();
   await captureAdminScreen(page, 'team-failed');
+  await getButton(page, 'Back').click();
+  await captureAdminScreen(page, 'teams-failed');
   await getButton(page, 'Back').click();
   await captureRowTarget(page, 'Drive', 'drive-full');
 });

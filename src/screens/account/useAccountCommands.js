@@ -62,6 +62,7 @@ export const useRequestDeletion = () => {
       ),
       confirmLabel: t('account.deletion.confirm'),
       onConfirm: () => session.requestDeletion(ownedOrgs.map(org => org.id)),
+      successMessage: t('account.deletion.requested'),
     };
   });
 };

@@ -31,6 +31,7 @@ const matchFilters = ({before, from, to, userId, actions}) =>
       or(
         eq(historyEntries.actorId, userId),
         eq(historyEntries.targetRef, userId),
+        sql`${historyEntries.details} ->> 'authorId' = ${userId}`,
         sql`${historyEntries.details} -> 'userIds' ? ${userId}`,
       ),
     actions && inArray(historyEntries.action, actions.split(',')),

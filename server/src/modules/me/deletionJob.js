@@ -20,6 +20,7 @@ const PERSONAL_RECORD_TYPES = [
   'comment',
   'reaction',
   'poll_vote',
+  'acknowledgement',
   'message',
   'rsvp',
   'gallery_item',

@@ -6,6 +6,7 @@ const MemberRow = ({member, avatarSize = 40, ...rowProps}) => (
     leading={<MemberAvatar userId={member.userId} size={avatarSize} />}
     title={member.name}
     subtitle={member.teamNames.join(' · ') || member.email}
+    subtitleLineCount={1}
     hasChevron={false}
     {...rowProps}
   />

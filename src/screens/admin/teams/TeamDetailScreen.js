@@ -32,8 +32,8 @@ const TeamDetailScreen = ({navigation, route}) => {
     body: t('admin.teams.deleteBody'),
     confirmLabel: t('admin.teams.delete'),
     onConfirm: async () => {
-      await records.deleteRecord(teamId);
       navigation.goBack();
+      await records.deleteRecord(teamId);
     },
   }));
 

@@ -16,6 +16,7 @@ const ContactRow = ({member, subtitle}) => {
     <MemberRow
       member={member}
       subtitle={subtitle}
+      subtitleLineCount={2}
       trailing={
         <Button
           isCompact

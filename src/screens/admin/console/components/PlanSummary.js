@@ -6,19 +6,16 @@ import Text from '../../../../components/Text';
 import {FREE_UPCOMING_EVENT_LIMIT} from '../../../../constants/limits';
 import {RADII, SPACING} from '../../../../constants/theme';
 import {useSnapshot} from '../../../../hooks/useOrg';
-import {useRecords} from '../../../../hooks/useRecords';
 import {useServerTime} from '../../../../hooks/useServerTime';
 import {useThemedStyles} from '../../../../hooks/useThemedStyles';
+import {useEventQuota} from '../../../events/hooks/useEventQuota';
 
 const PlanSummary = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const styles = useThemedStyles(createStyles);
   const plan = useSnapshot(snapshot => snapshot.plan);
-  const nowMs = useServerTime();
-  const eventCount = useRecords('event').filter(
-    ({data}) => !data.isCancelled && Date.parse(data.endsAt) > nowMs,
-  ).length;
+  const {usedCount: eventCount} = useEventQuota(useServerTime());
   const isFree = plan === 'free';
 
   return (

@@ -10,6 +10,9 @@ import {useOrg} from '../../../../hooks/useOrg';
 import {useThemedStyles} from '../../../../hooks/useThemedStyles';
 import {formatTime} from '../../../../i18n/formatters';
 
+// Keeps a sentence left-to-right when it starts with a right-to-left name.
+const LEFT_TO_RIGHT_MARK = '\u200E';
+
 const HistoryRow = ({entry, action, record, hasConnector}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -27,6 +30,7 @@ const HistoryRow = ({entry, action, record, hasConnector}) => {
     entry.actorId === org.userId
       ? t('common.you')
       : getMemberName(entry.actorId);
+  const textOffset = !detail && !change && styles.centeredOnIcon;
 
   const content = (
     <>
@@ -34,8 +38,9 @@ const HistoryRow = ({entry, action, record, hasConnector}) => {
         <IconCircle icon={action.icon} tone={action.tone} />
         {hasConnector && <View style={styles.connector} />}
       </View>
-      <View style={styles.description}>
+      <View style={[styles.description, textOffset]}>
         <Text>
+          {LEFT_TO_RIGHT_MARK}
           {entry.actorId && <Text variant="titleSmall">{actorName} </Text>}
           {text}
         </Text>
@@ -60,7 +65,7 @@ const HistoryRow = ({entry, action, record, hasConnector}) => {
           </Text>
         )}
       </View>
-      <Text variant="bodySmall" color="onSurfaceVariant">
+      <Text variant="bodySmall" color="onSurfaceVariant" style={textOffset}>
         {formatTime(entry.at)}
       </Text>
     </>
@@ -92,6 +97,7 @@ const createStyles = ({colors}) =>
       backgroundColor: colors.outlineVariant,
     },
     description: {flex: 1, marginTop: -2, paddingBottom: SPACING.lg},
+    centeredOnIcon: {paddingTop: SPACING.sm},
     previousValue: {textDecorationLine: 'line-through'},
   });
 
