@@ -14,6 +14,18 @@ export const formatDate = time => {
   );
 };
 
+/** Returns "Today", "Yesterday" or the date. */
+export const formatDay = (time, nowMs) => {
+  const dateTime = toDateTime(time);
+  const now = toDateTime(nowMs);
+  if (dateTime.hasSame(now, 'day')) {
+    return i18next.t('common.time.today');
+  }
+  return dateTime.hasSame(now.minus({days: 1}), 'day')
+    ? i18next.t('common.time.yesterday')
+    : formatDate(time);
+};
+
 export const formatRelativeTime = (time, nowMs) => {
   const dateTime = toDateTime(time);
   const now = toDateTime(nowMs);
@@ -29,9 +41,7 @@ export const formatRelativeTime = (time, nowMs) => {
       count: Math.floor(minuteCount / 60),
     });
   }
-  return dateTime.hasSame(now.minus({days: 1}), 'day')
-    ? i18next.t('common.time.yesterday')
-    : formatDate(time);
+  return formatDay(time, nowMs);
 };
 
 /** Returns the sentence that the user sees for an error `code`. */
