@@ -26,8 +26,10 @@ test('a banner announces a post on another tab and opens it', async ({
 }) => {
   await openTab(page, 'Profile');
 
-  await commitPost(owner, POST_BODY);
-  await page.getByTestId('notification-banner').getByText(POST_BODY).click();
+  await Promise.all([
+    page.getByTestId('notification-banner').getByText(POST_BODY).click(),
+    commitPost(owner, POST_BODY),
+  ]);
 
   await expectPostDetail(page);
 });

@@ -1,48 +1,29 @@
-import {FlashList} from '@shopify/flash-list';
-import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import AppBar from '../../components/AppBar';
-import ListRow from '../../components/ListRow';
-import MemberAvatar from '../../components/MemberAvatar';
 import OrgStatusBanner from '../../components/OrgStatusBanner';
 import Screen from '../../components/Screen';
-import SearchField from '../../components/SearchField';
-import StateView from '../../components/StateView';
 import Tag from '../../components/Tag';
-import {GUTTER, SPACING} from '../../constants/theme';
-import {createSearchMatcher} from '../../domain/search';
 import {useMembers} from '../../hooks/useMembers';
-
-const searchMembers = (members, query) => {
-  const matchesQuery = createSearchMatcher(query);
-  return members.filter(({name, email, teamNames}) =>
-    matchesQuery([name, email, ...teamNames].join(' ')),
-  );
-};
+import MemberRow from '../admin/components/MemberRow';
+import SearchableMemberList from '../admin/components/SearchableMemberList';
 
 const MemberDirectoryScreen = ({navigation}) => {
   const {t} = useTranslation();
   const members = useMembers();
-  const [query, setQuery] = useState('');
-  const matches = useMemo(
-    () => searchMembers(members, query),
-    [members, query],
-  );
 
-  const renderMember = ({item: {userId, name, email, role, teamNames}}) => (
-    <ListRow
+  const renderRow = member => (
+    <MemberRow
       testID="directory-member"
-      leading={<MemberAvatar userId={userId} size={44} />}
-      title={name}
-      subtitle={teamNames.join(' · ') || email}
+      hasChevron
+      member={member}
       trailing={
-        role === 'admin' && (
+        member.role === 'admin' && (
           <Tag tone="primary" label={t('common.roles.admin')} />
         )
       }
-      onPress={() => navigation.navigate('MemberProfile', {userId})}
-      style={styles.row}
+      onPress={() =>
+        navigation.navigate('MemberProfile', {userId: member.userId})
+      }
     />
   );
 
@@ -55,35 +36,9 @@ const MemberDirectoryScreen = ({navigation}) => {
         />
       }>
       <OrgStatusBanner />
-      <SearchField
-        placeholder={t('profile.directory.search')}
-        value={query}
-        onChangeText={setQuery}
-        style={styles.search}
-      />
-      {matches.length === 0 ? (
-        <StateView
-          illustration="empty-chats"
-          title={t('profile.directory.noMatchTitle')}
-          body={t('profile.directory.noMatchBody')}
-        />
-      ) : (
-        <FlashList
-          data={matches}
-          keyExtractor={member => member.userId}
-          renderItem={renderMember}
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{disabled: true}}
-        />
-      )}
+      <SearchableMemberList members={members} renderRow={renderRow} />
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  search: {marginHorizontal: GUTTER, marginVertical: SPACING.sm},
-  row: {paddingHorizontal: GUTTER},
-});
 
 export default MemberDirectoryScreen;

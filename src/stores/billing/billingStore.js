@@ -88,8 +88,7 @@ export const createBillingStore = client => {
       );
     },
 
-    loadSubscription: async orgId =>
-      (await api.getSubscription(orgId)).subscription,
+    loadSubscription: api.getSubscription,
 
     /** Resolves to `purchased`, `cancelled`, `pending` or `unconfirmed`. */
     purchasePro: async (orgId, productId) => {

@@ -6,9 +6,9 @@ import Notice from '../../../components/Notice';
 import {YEARLY_PRODUCT_ID} from '../../../domain/billing';
 import {useClient, useIsOffline} from '../../../hooks/useClient';
 import {formatError} from '../../../i18n/formatters';
+import {useFocusRequest} from '../../admin/useFocusRequest';
 import SmallPrint from '../../legal/components/SmallPrint';
 import {usePurchase} from '../usePurchase';
-import {useRequest} from '../useRequest';
 import PlanLayout from './PlanLayout';
 import ProductSelector from './ProductSelector';
 
@@ -23,10 +23,10 @@ const NOTICE_PROPS_BY_STATE = {
 const PlanOffer = ({org}) => {
   const {t} = useTranslation();
   const isOffline = useIsOffline();
-  const productRequest = useRequest(useClient().billing.loadProducts);
+  const productRequest = useFocusRequest(useClient().billing.loadProducts);
   const purchase = usePurchase(org.id);
   const [chosenId, setChosenId] = useState();
-  const products = productRequest.data;
+  const products = productRequest.response;
   const productId = chosenId ?? products?.[0].id ?? YEARLY_PRODUCT_ID;
   const loadErrorCode = products ? null : productRequest.errorCode;
   const errorCode = purchase.errorCode ?? loadErrorCode;
@@ -39,7 +39,7 @@ const PlanOffer = ({org}) => {
       return {...retryProps, onPress: purchase.restorePro};
     }
     if (loadErrorCode) {
-      return {...retryProps, onPress: productRequest.retryRequest};
+      return {...retryProps, onPress: productRequest.repeatRequest};
     }
     return {
       label: t('billing.upgrade'),

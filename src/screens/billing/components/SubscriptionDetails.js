@@ -9,7 +9,7 @@ import {RADII} from '../../../constants/theme';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useClient, useUser} from '../../../hooks/useClient';
 import {formatDate, formatError} from '../../../i18n/formatters';
-import {useRequest} from '../useRequest';
+import {useFocusRequest} from '../../admin/useFocusRequest';
 
 const MANAGEMENT_URL_BY_STORE = {
   app_store: 'https://apps.apple.com/account/subscriptions',
@@ -20,10 +20,10 @@ const SubscriptionDetails = ({orgId}) => {
   const {t} = useTranslation();
   const {billing, adapters} = useClient();
   const user = useUser();
-  const request = useRequest(
+  const request = useFocusRequest(
     useCallback(() => billing.loadSubscription(orgId), [billing, orgId]),
   );
-  const subscription = request.data;
+  const subscription = request.response?.subscription;
   const [openStore] = useAsyncAction(() =>
     adapters.links.openUrl(MANAGEMENT_URL_BY_STORE[subscription.store]),
   );
@@ -57,13 +57,13 @@ const SubscriptionDetails = ({orgId}) => {
           isCompact
           variant="danger"
           label={t('common.tryAgain')}
-          onPress={request.retryRequest}
+          onPress={request.repeatRequest}
         />
       </Notice>
     );
   }
   return (
-    subscription === undefined && (
+    !request.response && (
       <Skeleton>
         <SkeletonBlock height={127} radius={RADII.card} />
       </Skeleton>
