@@ -1,5 +1,6 @@
 import {signInTestLogin} from '../node/testLoginClient';
 import TEST_LOGINS from '../testLogins.json';
+import {seedActivities} from './activities';
 import {seedAdmin} from './admin';
 import {seedChat} from './chat';
 import {seedEvents} from './events';
@@ -11,6 +12,7 @@ import {seedWork} from './work';
 const SEED_STEPS = [
   seedAdmin,
   seedEvents,
+  seedActivities,
   seedGames,
   seedWork,
   seedFeed,

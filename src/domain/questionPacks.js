@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import isEqual from 'lodash/isEqual';
 import shuffle from 'lodash/shuffle';
 import sortBy from 'lodash/sortBy';
 import zip from 'lodash/zip';
@@ -37,6 +38,28 @@ export const buildPackQuestion = (pack, entry, timeLimitSec) => ({
   alternatives: entry.alternatives ?? [],
   timeLimitSec,
 });
+
+const getContent = ({
+  prompt,
+  clue = '',
+  media,
+  answer,
+  choices,
+  alternatives,
+}) => ({prompt, clue, media, answer, choices: sortBy(choices), alternatives});
+
+/** False when `question` holds any text or photo of the author's own. */
+export const isUneditedPackQuestion = (template, question) => {
+  if (!question.sourceId) {
+    return false;
+  }
+  const pack = loadPack(template);
+  const entry = pack.entries.find(({id}) => id === question.sourceId);
+  return (
+    Boolean(entry) &&
+    isEqual(getContent(question), getContent(buildPackQuestion(pack, entry)))
+  );
+};
 
 /** A random order that takes from each category in turn. */
 const shuffleAcrossCategories = entries =>

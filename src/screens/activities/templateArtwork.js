@@ -10,3 +10,14 @@ export const TEMPLATE_ARTWORK = {
   emoji: {illustration: 'template-emoji-puzzle', hue: 'indigo'},
   baby_photo: {illustration: 'template-whose-baby-photo', hue: 'red'},
 };
+
+/** The colour behind a template's artwork, and that of text on it. */
+export const getTemplateColors = ({colors, teamColors}, template) =>
+  TEMPLATE_ARTWORK[template]
+    ? {
+        background:
+          teamColors[TEMPLATE_ARTWORK[template].hue]?.base ??
+          colors.primaryFixed,
+        foreground: colors.onPrimaryFixed,
+      }
+    : {background: colors.gameBackground, foreground: colors.onGame};

@@ -1,3 +1,4 @@
+import {createActivityStore} from '../activities/activityStore';
 import {createAdminStore} from '../admin/adminStore';
 import {createChatStore} from '../chat/chatStore';
 import {createEventStore} from '../events/eventStore';
@@ -25,6 +26,7 @@ export const ORG_FEATURES = {
   chat: createChatStore,
   reports: createReportStore,
   events: createEventStore,
+  activities: createActivityStore,
   games: createGameStore,
   work: createWorkStore,
   notifications: createNotificationStore,

@@ -1,0 +1,80 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useTheme} from 'react-native-paper';
+import IconButton from '../../../components/IconButton';
+import Illustration from '../../../components/Illustration';
+import Text from '../../../components/Text';
+import TextField from '../../../components/TextField';
+import {RADII, SPACING} from '../../../constants/theme';
+import {replaceText} from '../../../domain/questionForm';
+import {
+  MAX_ANSWER_LENGTH,
+  MIN_CHOICE_COUNT,
+} from '../../../domain/records/activities';
+
+const CHOICE_MARKS = [
+  {shape: 'triangle', hue: 'red'},
+  {shape: 'diamond', hue: 'blue'},
+  {shape: 'circle', hue: 'yellow'},
+  {shape: 'square', hue: 'teal'},
+];
+
+const ChoiceFields = ({form, error, onChange}) => {
+  const {choices, correctIndex} = form;
+  const {t} = useTranslation();
+  const {teamColors} = useTheme();
+
+  return (
+    <View style={styles.fields}>
+      <Text
+        role={error ? 'alert' : undefined}
+        variant="bodySmall"
+        color={error ? 'error' : 'onSurfaceVariant'}>
+        {error || t('activities.question.choicesHint')}
+      </Text>
+      {CHOICE_MARKS.map(({shape, hue}, index) => (
+        <TextField
+          key={shape}
+          label={t('activities.question.choice', {position: index + 1})}
+          placeholder={
+            index < MIN_CHOICE_COUNT
+              ? undefined
+              : t('activities.question.optional')
+          }
+          value={choices[index]}
+          maxLength={MAX_ANSWER_LENGTH}
+          onChangeText={text =>
+            onChange({choices: replaceText(choices, index, text)})
+          }
+          leading={
+            <View
+              style={[styles.mark, {backgroundColor: teamColors[hue].base}]}>
+              <Illustration name={`answer-${shape}`} width={16} height={16} />
+            </View>
+          }
+          trailing={
+            <IconButton
+              role="radio"
+              aria-checked={index === correctIndex}
+              icon={index === correctIndex ? 'check-circle' : 'circle-outline'}
+              color={index === correctIndex ? 'tertiary' : 'outline'}
+              label={t('activities.question.markCorrect', {
+                position: index + 1,
+              })}
+              onPress={() => onChange({correctIndex: index})}
+              style={styles.radio}
+            />
+          }
+        />
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  fields: {gap: SPACING.md},
+  mark: {padding: SPACING.sm, borderRadius: RADII.checkbox},
+  radio: {marginRight: -SPACING.sm},
+});
+
+export default ChoiceFields;

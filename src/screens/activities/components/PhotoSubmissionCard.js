@@ -1,0 +1,140 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import Button from '../../../components/Button';
+import FailedWriteNotice from '../../../components/FailedWriteNotice';
+import IconCircle from '../../../components/IconCircle';
+import MediaImage from '../../../components/MediaImage';
+import Tag from '../../../components/Tag';
+import Text from '../../../components/Text';
+import {RADII, SPACING} from '../../../constants/theme';
+import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useCanWrite, useOrg} from '../../../hooks/useOrg';
+import {useRecords} from '../../../hooks/useRecords';
+import {useThemedStyles} from '../../../hooks/useThemedStyles';
+import {useConfirmation} from '../hooks/useConfirmation';
+import {usePhotoChooser} from '../hooks/usePhotoChooser';
+
+const STATUS_TAGS = {
+  pending: {
+    tone: 'warning',
+    icon: 'clock-outline',
+    labelKey: 'common.sync.pending',
+  },
+  synced: {
+    tone: 'success',
+    icon: 'check',
+    labelKey: 'activities.submission.sent',
+  },
+};
+
+/** The user's own photo for Whose Baby Photo. */
+const PhotoSubmissionCard = ({activityId}) => {
+  const {t} = useTranslation();
+  const styles = useThemedStyles(createStyles);
+  const {activities, records, userId} = useOrg();
+  const canWrite = useCanWrite();
+  const confirmStep = useConfirmation();
+  const submission = useRecords('photo_submission', activityId).find(
+    ({authorId}) => authorId === userId,
+  );
+  const statusTag = STATUS_TAGS[submission?.syncState];
+
+  const [choosePhoto, isSubmitting] = usePhotoChooser(asset =>
+    activities.submitPhoto(activityId, asset),
+  );
+  const [removePhoto] = useAsyncAction(async () => {
+    if (await confirmStep('removePhoto')) {
+      await records.deleteRecord(submission.id);
+    }
+  });
+
+  return (
+    <>
+      <View style={styles.card}>
+        <View style={styles.summary}>
+          {submission ? (
+            <MediaImage
+              item={submission.data.media}
+              label={t('activities.submission.title')}
+              style={styles.photo}
+            />
+          ) : (
+            <IconCircle icon="baby-face-outline" tone="red" size={64} />
+          )}
+          <View style={styles.texts}>
+            {statusTag && (
+              <Tag
+                tone={statusTag.tone}
+                icon={statusTag.icon}
+                label={t(statusTag.labelKey)}
+              />
+            )}
+            <Text variant="titleMedium">
+              {t(
+                submission
+                  ? 'activities.submission.title'
+                  : 'activities.submission.emptyTitle',
+              )}
+            </Text>
+            <Text variant="bodySmall" color="onSurfaceVariant">
+              {t('activities.submission.privacy')}
+            </Text>
+          </View>
+        </View>
+        {canWrite && (
+          <View style={styles.actions}>
+            <Button
+              isCompact={Boolean(submission)}
+              variant={submission ? 'secondary' : 'primary'}
+              icon="image-plus-outline"
+              label={t(
+                submission
+                  ? 'activities.submission.replace'
+                  : 'activities.submission.add',
+              )}
+              isLoading={isSubmitting}
+              onPress={choosePhoto}
+              style={styles.action}
+            />
+            {submission && (
+              <Button
+                isCompact
+                variant="outlined"
+                label={t('activities.photo.remove')}
+                onPress={removePhoto}
+                style={styles.action}
+              />
+            )}
+          </View>
+        )}
+      </View>
+      {submission?.syncState === 'failed' && (
+        <FailedWriteNotice record={submission} />
+      )}
+    </>
+  );
+};
+
+const createStyles = ({colors}) =>
+  StyleSheet.create({
+    card: {
+      gap: SPACING.lg,
+      padding: SPACING.lg,
+      borderRadius: RADII.card,
+      borderWidth: 1,
+      borderColor: colors.outlineVariant,
+      backgroundColor: colors.surface,
+    },
+    summary: {flexDirection: 'row', alignItems: 'center', gap: SPACING.lg},
+    photo: {
+      width: 96,
+      height: 116,
+      borderRadius: RADII.control,
+      transform: [{rotate: '-3deg'}],
+    },
+    texts: {flex: 1, alignItems: 'flex-start', gap: SPACING.xs},
+    actions: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+    action: {flexGrow: 1},
+  });
+
+export default PhotoSubmissionCard;
