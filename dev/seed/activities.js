@@ -51,7 +51,6 @@ const ACTIVITIES_BY_EVENT_TITLE = {
     {author: 'sofia', template: 'logo'},
   ],
   'Pub quiz night': [
-    {author: 'tom', template: 'trivia'},
     {author: 'tom', template: 'movie'},
     {author: 'tom', template: 'emoji'},
   ],

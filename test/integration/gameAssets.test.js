@@ -11,6 +11,8 @@ const GAMES_DIRECTORY = path.resolve(
   import.meta.dirname,
   '../../src/assets/games',
 );
+// The MP3 codec and the recordings' leading silence delay every note.
+const ONSET_DELAY_SEC = 0.05;
 
 const decodeClip = async title => {
   const {id} = loadPack('song').entries.find(entry => entry.answer === title);
@@ -38,8 +40,8 @@ const getMagnitude = (
   const radiansPerSample =
     (2 * Math.PI * 440 * 2 ** ((midiNumber - 69) / 12)) / sampleRate;
   const noteSamples = samples.subarray(
-    startSec * sampleRate,
-    (startSec + durationSec) * sampleRate,
+    (ONSET_DELAY_SEC + startSec) * sampleRate,
+    (ONSET_DELAY_SEC + startSec + durationSec) * sampleRate,
   );
   const correlateWith = wave =>
     noteSamples.reduce(
