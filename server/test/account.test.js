@@ -2,7 +2,9 @@ import {randomBytes} from 'node:crypto';
 import {eq, sql} from 'drizzle-orm';
 import {describe, expect, it} from 'vitest';
 import {users} from '../src/db/schema/accounts.js';
+import {records} from '../src/db/schema/records.js';
 import {deleteDueAccounts} from '../src/modules/me/deletionJob.js';
+import {RECORD_CASES} from './permissions/recordTypes.js';
 import {removeMember, requestDeletion} from './support/adminRequests.js';
 import {buildOrgCreation, buildRecord} from './support/factories.js';
 import {
@@ -14,7 +16,8 @@ import {
 } from './support/requests.js';
 import {assertSuccess, setUpServer} from './support/testServer.js';
 
-const {backend, createOrgFixture, createUser, grantDriveAccess} = setUpServer();
+const server = setUpServer();
+const {backend, createOrgFixture, createUser, grantDriveAccess} = server;
 
 const getUser = user => user.sendRequest('GET', '/me');
 
@@ -157,6 +160,46 @@ describe('the deletion job', () => {
     expect(backend.google.fileStore.listFiles(org.driveFolderId)).toHaveLength(
       1,
     );
+  });
+
+  const isDeletedWithAuthor = async type => {
+    const fixture = await createOrgFixture();
+    const author = fixture.member;
+    const fields = await RECORD_CASES[type].arrangeFields({
+      ...fixture,
+      server,
+      author,
+    });
+    const {id} = await createRecord(fixture.org, author, {type, ...fields});
+    await deleteAccount(author);
+    const [row] = await backend.context.db
+      .select()
+      .from(records)
+      .where(eq(records.id, id));
+    return row.isDeleted;
+  };
+
+  it.each([
+    'comment',
+    'message',
+    'reaction',
+    'poll_vote',
+    'acknowledgement',
+    'rsvp',
+    'gallery_item',
+    'photo_submission',
+  ])("deletes the member's %s", async type => {
+    expect(await isDeletedWithAuthor(type)).toBe(true);
+  });
+
+  it.each([
+    'attendance',
+    'leave_request',
+    'event',
+    'game_result',
+    'report_note',
+  ])("keeps the member's %s", async type => {
+    expect(await isDeletedWithAuthor(type)).toBe(false);
   });
 
   it('deletes posts in an organisation that the member has left', async () => {

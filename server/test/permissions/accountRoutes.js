@@ -1,0 +1,81 @@
+import {
+  buildInvite,
+  buildOrgCreation,
+  buildRedemption,
+  generateBase64,
+} from '../support/factories.js';
+import {assertSuccess} from '../support/testServer.js';
+import {ANY_USER, expectForAll} from './actors.js';
+
+const buildFlowRequest = () => ({
+  redirectUri: 'ourfold://auth',
+  codeChallenge: 'c'.repeat(43),
+});
+
+const buildIdentity = () => ({
+  publicKey: generateBase64(32),
+  wrappedPrivateKey: generateBase64(60),
+});
+
+export const arrangeInvite = async ({org, owner}) => {
+  const invite = buildInvite(org);
+  assertSuccess(
+    await owner.sendRequest('POST', `/orgs/${org.id}/invites`, invite),
+  );
+  return {invite, inviteId: invite.id};
+};
+
+// A removal revokes the invite.
+const INVITE_HOLDERS = {...ANY_USER, removedMember: 'invite_not_found'};
+
+/** The routes that need no membership. */
+export const ACCOUNT_ROUTE_CASES = {
+  'GET /health': {expected: ANY_USER},
+  'GET /app-requirements': {expected: ANY_USER},
+  'POST /auth/flows': {expected: ANY_USER, buildBody: buildFlowRequest},
+  'GET /auth/google/callback': {
+    expected: expectForAll('invalid_request'),
+    query: {state: 'unknown'},
+  },
+  'POST /auth/session': {
+    expected: ANY_USER,
+    buildBody: async ({server, actor}) => ({
+      ...(await server.authorizeAccount('/auth/flows', {
+        email: actor.email,
+        name: actor.displayName,
+      })),
+      ageConfirmed: true,
+    }),
+  },
+  'DELETE /session': {expected: ANY_USER},
+  'GET /me': {expected: ANY_USER},
+  'PUT /me/identity': {expected: ANY_USER, buildBody: buildIdentity},
+  'POST /me/identity/reset': {expected: ANY_USER, buildBody: buildIdentity},
+  'DELETE /me/other-sessions': {expected: ANY_USER},
+  'POST /me/drive/flows': {expected: ANY_USER, buildBody: buildFlowRequest},
+  'PUT /me/drive': {
+    expected: ANY_USER,
+    sendRequest: ({server, actor}) => server.grantDriveAccess(actor),
+  },
+  'DELETE /me/drive': {expected: ANY_USER},
+  'POST /me/deletion': {expected: ANY_USER, buildBody: () => ({})},
+  'DELETE /me/deletion': {expected: ANY_USER},
+  'GET /orgs': {expected: ANY_USER},
+  'POST /orgs': {
+    expected: ANY_USER,
+    sendRequest: async ({server, actor}) => {
+      await server.grantDriveAccess(actor);
+      return actor.sendRequest('POST', '/orgs', buildOrgCreation());
+    },
+  },
+  'POST /invites/lookup': {
+    expected: INVITE_HOLDERS,
+    arrange: arrangeInvite,
+    buildBody: ({invite}) => ({lookupToken: invite.lookupToken}),
+  },
+  'POST /invites/redemption': {
+    expected: {...INVITE_HOLDERS, pausedMember: 'org_paused'},
+    arrange: arrangeInvite,
+    buildBody: ({org, invite}) => buildRedemption(org, invite),
+  },
+};

@@ -1,0 +1,69 @@
+import {expect, it} from 'vitest';
+import {setUpServer} from '../support/testServer.js';
+import {ACCOUNT_ROUTE_CASES} from './accountRoutes.js';
+import {ALLOWED, ANY_USER, attemptAsEachActor} from './actors.js';
+import {CHAT_EVENT_CASES, CHAT_ROUTE_CASES} from './chatRoutes.js';
+import {GAME_EVENT_CASES, GAME_ROUTE_CASES} from './gameRoutes.js';
+import {ORG_ROUTE_CASES} from './orgRoutes.js';
+
+const server = setUpServer();
+
+/**
+ * `METHOD path`, with the path as in openapi.json, to `{expected, arrange?, query?, buildBody?, sendRequest?}`.
+ * Path parameters other than `orgId` come from the result of `arrange`.
+ */
+const ROUTE_CASES = {
+  ...ACCOUNT_ROUTE_CASES,
+  ...ORG_ROUTE_CASES,
+  ...CHAT_ROUTE_CASES,
+  ...GAME_ROUTE_CASES,
+};
+
+/** The type of a WebSocket event that clients send, to `{expected, arrange?, buildPayload}`. */
+const EVENT_CASES = {
+  ping: {expected: ANY_USER, buildPayload: () => ({})},
+  ...CHAT_EVENT_CASES,
+  ...GAME_EVENT_CASES,
+};
+
+const sendJsonRequest = async (route, {query, buildBody}, fixture) => {
+  const [method, pathPattern] = route.split(' ');
+  const params = {orgId: fixture.org.id, ...fixture};
+  const path = pathPattern.replace(/\{(\w+)\}/g, (_, name) => params[name]);
+  return fixture.actor.sendRequest(
+    method,
+    `${path}?${new URLSearchParams(query)}`,
+    await buildBody?.(fixture),
+  );
+};
+
+it.each(Object.entries(ROUTE_CASES))(
+  'authorizes %s',
+  async (route, routeCase) => {
+    const {arrange, sendRequest, expected} = routeCase;
+    const attempt = async fixture => {
+      const {status, body} = await (sendRequest?.(fixture) ??
+        sendJsonRequest(route, routeCase, fixture));
+      return status < 300 ? ALLOWED : body.code;
+    };
+
+    expect(await attemptAsEachActor(server, {arrange, attempt})).toEqual(
+      expected,
+    );
+  },
+);
+
+it.each(Object.entries(EVENT_CASES))(
+  'authorizes the event %s',
+  async (type, {arrange, buildPayload, expected}) => {
+    const attempt = async fixture => {
+      const {sendFrame} = await fixture.actor.connectSocket();
+      const answer = await sendFrame(type, buildPayload(fixture));
+      return answer.type === 'ack' ? ALLOWED : answer.payload.code;
+    };
+
+    expect(await attemptAsEachActor(server, {arrange, attempt})).toEqual(
+      expected,
+    );
+  },
+);
