@@ -56,6 +56,9 @@ test('the demo events', async ({openAs}) => {
   await captureScreen(page, 'events/detail-past');
   await getButton(page, /^See all/).click();
   await captureScreen(page, 'events/gallery');
+  await getButton(page, 'Add').click();
+  await captureScreen(page, 'events/gallery-add');
+  await getButton(page, 'Close').click();
   await getButton(page, 'Photo by Priya Nair').click();
   await captureScreen(page, 'events/viewer');
   await getButton(page, 'More options').click();

@@ -12,6 +12,7 @@ import OrgStatusBanner from '../../components/OrgStatusBanner';
 import Screen from '../../components/Screen';
 import {GUTTER, SPACING} from '../../constants/theme';
 import {selectCoverName} from '../../domain/events/details';
+import {hasEventEnded} from '../../domain/events/schedule';
 import {useServerTime} from '../../hooks/useServerTime';
 import EventResults from '../games/components/EventResults';
 import ActivitySection from './components/ActivitySection';
@@ -42,6 +43,7 @@ const EventDetail = ({event}) => {
       }
     },
   );
+  const hasEnded = hasEventEnded(event.data, nowMs);
   const hasLightCover = LIGHT_COVER_NAMES.includes(selectCoverName(event.id));
   const coverStatusBarStyle = hasLightCover ? 'dark-content' : 'light-content';
 
@@ -65,9 +67,10 @@ const EventDetail = ({event}) => {
             <EventSummary event={event} nowMs={nowMs} />
             <RsvpSection event={event} nowMs={nowMs} />
           </View>
-          <ActivitySection event={event} />
+          {!hasEnded && <ActivitySection event={event} />}
           <EventResults eventId={event.id} />
           <GallerySection eventId={event.id} />
+          {hasEnded && <ActivitySection event={event} />}
         </View>
       </ScrollViewContainer>
     </Screen>

@@ -42,7 +42,7 @@ const buildRows = ({upcomingEvents, pastEvents}, nowMs) => [
     event,
     nowMs,
   })),
-  {type: 'season'},
+  {type: 'season', style: styles.season},
   ...(pastEvents.length > 0 ? [{type: 'pastHeader'}] : []),
   ...pastEvents.map(event => ({type: 'past', event, nowMs})),
 ];
@@ -137,6 +137,7 @@ const EventsScreen = ({navigation}) => {
 };
 
 const styles = StyleSheet.create({
+  season: {paddingTop: SPACING.lg, paddingBottom: SPACING.sm},
   listContent: {paddingHorizontal: GUTTER, paddingBottom: SPACING.lg},
 });
 

@@ -1,6 +1,8 @@
 import {useEffect, useMemo, useState} from 'react';
+import {StyleSheet} from 'react-native';
 import MediaPager from '../../components/MediaPager';
 import MemberAvatar from '../../components/MemberAvatar';
+import {SPACING} from '../../constants/theme';
 import {selectViewerItems} from '../../domain/events/gallery';
 import {useMemberNames} from '../../hooks/useMembers';
 import {useServerTime} from '../../hooks/useServerTime';
@@ -33,7 +35,13 @@ const GalleryViewerScreen = ({navigation, route}) => {
   const getHeader = index => ({
     title: getMemberName(items[index].authorId),
     subtitle: formatRelativeTime(items[index].createdAt, nowMs),
-    leading: <MemberAvatar userId={items[index].authorId} size={36} />,
+    leading: (
+      <MemberAvatar
+        userId={items[index].authorId}
+        size={36}
+        style={styles.avatar}
+      />
+    ),
   });
 
   const prefetchItems = index => {
@@ -57,5 +65,7 @@ const GalleryViewerScreen = ({navigation, route}) => {
     )
   );
 };
+
+const styles = StyleSheet.create({avatar: {marginRight: SPACING.sm}});
 
 export default GalleryViewerScreen;

@@ -58,7 +58,7 @@ export const formatEventPeriod = (eventData, nowMs) => {
   if (!lastsUnderOneDay(eventData)) {
     return [startsAt, endsAt]
       .map(timestamp => `${formatDate(timestamp)}, ${formatTime(timestamp)}`)
-      .join(' – ');
+      .join(' –\n');
   }
   const start = DateTime.fromISO(startsAt);
   const day = start.toFormat(
@@ -68,6 +68,18 @@ export const formatEventPeriod = (eventData, nowMs) => {
   );
   return `${day}, ${formatTime(startsAt)}–${formatTime(endsAt)}`;
 };
+
+/** "The Boathouse" for "The Boathouse, Clevedon". */
+export const formatVenue = location => location.split(',')[0];
+
+/** "31 going · The Boathouse". */
+export const formatAttendance = ({isCancelled, location}, goingCount) =>
+  joinDetails(
+    !isCancelled &&
+      goingCount > 0 &&
+      i18next.t('events.rsvp.goingCount', {count: goingCount}),
+    formatVenue(location),
+  );
 
 /** "Going · 31", or "Going" while `count` is unknown. */
 export const formatResponse = (response, count) => {

@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, StyleSheet} from 'react-native';
 import {Gesture} from 'react-native-gesture-handler';
@@ -6,6 +6,7 @@ import {
   NestedReorderableList,
   reorderItems,
 } from 'react-native-reorderable-list';
+import {scheduleOnRN} from 'react-native-worklets';
 import {GUTTER, MIN_TOUCH_SIZE, SPACING} from '../../../constants/theme';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useAdapters} from '../../../hooks/useClient';
@@ -29,6 +30,7 @@ const ActivityList = ({event, activities, canHost}) => {
   const {haptics} = useAdapters();
   const {showActionSheet} = useOverlays();
   const panGesture = useMemo(createPanGesture, []);
+  const [dropCount, setDropCount] = useState(0);
   const canReorder =
     useCanManage(event) &&
     event.syncState !== 'failed' &&
@@ -47,6 +49,20 @@ const ActivityList = ({event, activities, canHost}) => {
       }),
     );
   });
+
+  // The list skips `onReorder`, and leaves its rows displaced, when a row is released exactly on its new offset.
+  // So a drop is committed from `onDragEnd`, and the list is remounted.
+  const commitDrop = move => {
+    if (move.from !== move.to) {
+      moveActivity(move);
+      setDropCount(count => count + 1);
+    }
+  };
+
+  const handleDragEnd = move => {
+    'worklet';
+    scheduleOnRN(commitDrop, move);
+  };
 
   const showMoveActions = index =>
     showActionSheet({
@@ -68,6 +84,7 @@ const ActivityList = ({event, activities, canHost}) => {
 
   return (
     <NestedReorderableList
+      key={dropCount}
       role="list"
       aria-label={t('events.activities.title')}
       data={activities}
@@ -85,7 +102,8 @@ const ActivityList = ({event, activities, canHost}) => {
       shouldUpdateActiveItem
       cellAnimations={CELL_ANIMATIONS}
       panGesture={panGesture}
-      onReorder={moveActivity}
+      onDragEnd={handleDragEnd}
+      onReorder={() => {}}
       style={styles.list}
       contentContainerStyle={styles.listContent}
     />

@@ -30,7 +30,7 @@ const EventRow = ({
           {media ? (
             <MediaImage item={media} style={styles.fill} />
           ) : (
-            <EventCover eventId={event.id} />
+            <EventCover isThumbnail eventId={event.id} />
           )}
         </View>
         <View style={styles.fill}>

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {DateTime} from 'luxon';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import AvatarStack from '../../../components/AvatarStack';
 import FoldedCorner from '../../../components/FoldedCorner';
@@ -8,7 +7,7 @@ import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import {LIGHT_THEME, RADII, SPACING} from '../../../constants/theme';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
-import {formatUpcomingTime, joinDetails} from '../eventFormatters';
+import {formatAttendance, formatUpcomingTime} from '../eventFormatters';
 import {useGuests} from '../hooks/useGuests';
 import EventCover from './EventCover';
 import EventStatusTag, {getEventStatus} from './EventStatusTag';
@@ -19,7 +18,6 @@ const COVER_HEIGHT = 182;
 const BADGE_COLORS = LIGHT_THEME.colors;
 
 const FeaturedEventCard = ({event, nowMs}) => {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const styles = useThemedStyles(createStyles);
   const {guestIds, ownRsvp} = useGuests(event.id);
@@ -60,11 +58,7 @@ const FeaturedEventCard = ({event, nowMs}) => {
             color="onSurfaceVariant"
             numberOfLines={1}
             style={styles.summary}>
-            {joinDetails(
-              goingCount > 0 &&
-                t('events.rsvp.goingCount', {count: goingCount}),
-              event.data.location,
-            )}
+            {formatAttendance(event.data, goingCount)}
           </Text>
           <EventStatusTag status={getEventStatus(event, ownRsvp)} />
         </View>

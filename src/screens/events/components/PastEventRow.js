@@ -1,5 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {formatEventDays} from '../eventFormatters';
+import {useRecordQuery} from '../../../hooks/useRecordQuery';
+import {formatWinners} from '../../games/gameText';
+import {formatEventDays, formatVenue, joinDetails} from '../eventFormatters';
 import {useGallery, useGallerySummary} from '../hooks/useGallery';
 import EventRow from './EventRow';
 import EventStatusTag, {getEventStatus} from './EventStatusTag';
@@ -9,6 +11,16 @@ const PastEventRow = ({event, nowMs}) => {
   const {t} = useTranslation();
   const gallery = useGallery(event.id, {pageSize: 1});
   const itemCount = useGallerySummary(gallery)?.itemCount;
+  const lastResult = useRecordQuery({
+    type: 'game_result',
+    parentId: event.id,
+    includeChildren: false,
+    limit: 1,
+  }).records.at(-1);
+  const highlights = joinDetails(
+    lastResult && formatWinners(lastResult.data.teams, 'past'),
+    itemCount > 0 && t('events.gallery.itemCount', {count: itemCount}),
+  );
   const status = getEventStatus(event);
 
   return (
@@ -17,11 +29,7 @@ const PastEventRow = ({event, nowMs}) => {
       hasChevron={!status}
       media={gallery.items[0]?.data.media}
       time={formatEventDays(event.data, nowMs)}
-      summary={
-        itemCount > 0
-          ? t('events.gallery.itemCount', {count: itemCount})
-          : event.data.location
-      }>
+      summary={highlights || formatVenue(event.data.location)}>
       <EventStatusTag status={status} />
     </EventRow>
   );
