@@ -32,19 +32,6 @@ export const isEmojiOnly = body =>
   body.length <= MAX_LARGE_EMOJI_LENGTH &&
   largeEmojiSchema.safeParse(body).success;
 
-/** Returns `{emoji, userIds}` groups, the most used first. */
-export const groupMessageReactions = reactions => {
-  const userIdsByEmoji = new Map();
-  for (const {authorId, data} of reactions) {
-    const userIds = userIdsByEmoji.get(data.emoji) ?? [];
-    userIds.push(authorId);
-    userIdsByEmoji.set(data.emoji, userIds);
-  }
-  return [...userIdsByEmoji]
-    .map(([emoji, userIds]) => ({emoji, userIds}))
-    .sort((first, second) => second.userIds.length - first.userIds.length);
-};
-
 /**
  * Adds `relayedMessages` to `messages`; both are oldest first. Relayed messages have no sequence yet, so they
  * follow the committed ones and the user's own messages that were queued before they arrived.

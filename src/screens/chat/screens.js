@@ -1,1 +1,11 @@
-export const CHAT_SCREENS = {};
+import {REPORT_SCREENS} from '../reports/screens';
+import ConversationScreen from './ConversationScreen';
+import MessageSearchScreen from './MessageSearchScreen';
+import NewChatScreen from './NewChatScreen';
+
+export const CHAT_SCREENS = {
+  Conversation: {component: ConversationScreen},
+  MessageSearch: {component: MessageSearchScreen},
+  NewChat: {component: NewChatScreen},
+  ...REPORT_SCREENS,
+};

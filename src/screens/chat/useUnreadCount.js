@@ -1,1 +1,5 @@
-export const useUnreadCount = () => 0;
+import {countUnreadMessages} from '../../domain/chat/conversationState';
+import {useChatState} from './hooks/useChatState';
+
+export const useUnreadCount = () =>
+  useChatState(state => countUnreadMessages(state.conversationsById));

@@ -1,1 +1,5 @@
-export const useOpenReportCount = () => 0;
+import {useStore} from 'zustand';
+import {useOrg} from '../../hooks/useOrg';
+
+export const useOpenReportCount = () =>
+  useStore(useOrg().reports.store, state => state.openCount);

@@ -25,8 +25,8 @@ export const createKeyring = ({
 }) => {
   const keysByWrappedKey = new Map();
   const requestedKeyIds = new Set();
-  const keyCreationHooks = [];
   const enqueueRotation = createSerialQueue();
+  let resolveKeyHolders = async () => null;
 
   const findGrant = keyId => getGrants().find(grant => grant.keyId === keyId);
 
@@ -101,8 +101,9 @@ export const createKeyring = ({
   };
 
   const createNextKey = async scopeId => {
-    await Promise.all(keyCreationHooks.map(runHook => runHook(scopeId)));
-    const {userIds} = await api.getKeyHolders(orgId, scopeId);
+    const userIds =
+      (await resolveKeyHolders(scopeId)) ??
+      (await api.getKeyHolders(orgId, scopeId)).userIds;
     const key = {keyId: generateId(), scopeId};
     const wrapped = await wrapKeyForMembers(
       {...key, keyBytes: generateRandomBytes(KEY_BYTES)},
@@ -142,8 +143,10 @@ export const createKeyring = ({
   return {
     getKey,
     wrapKeyForMembers,
-    /** `hook(scopeId)` is awaited before this phone creates a key, so that it can create the scope. */
-    onBeforeKeyCreation: hook => keyCreationHooks.push(hook),
+    /** `resolver(scopeId)` resolves to the ids of the members who receive a new key, or to null to ask the server. */
+    setKeyHolderResolver: resolver => {
+      resolveKeyHolders = resolver;
+    },
     getCurrentKey: async scopeId =>
       (await findCurrentKey(scopeId)) ??
       enqueueRotation(() => rotateKey(scopeId)),

@@ -18,11 +18,14 @@ export const createChatStore = org => {
     )?.[0];
 
   // A direct conversation is created when its first message leaves the outbox and needs a key.
-  org.keyring.onBeforeKeyCreation(async scopeId => {
-    const peerId = !getConversation(scopeId) && findPeerId(scopeId);
-    if (peerId) {
-      await api.createDirectConversation(orgId, peerId);
+  // The phone names the two holders itself, so that the server cannot add a third.
+  org.keyring.setKeyHolderResolver(async scopeId => {
+    const peerId = getConversation(scopeId)?.peerId ?? findPeerId(scopeId);
+    if (!peerId) {
+      return null;
     }
+    await api.createDirectConversation(orgId, peerId);
+    return [org.userId, peerId];
   });
 
   return {

@@ -1,0 +1,246 @@
+import {
+  commitDirectMessage,
+  commitMessage,
+  createTeamChat,
+  getDirectId,
+  listMessageBodies,
+} from '../test/support/chat';
+import {
+  chooseMenuAction,
+  chooseSheetAction,
+  getChatRow,
+  getComposer,
+  getMessage,
+  longPressMessage,
+  openChat,
+  openOwnReports,
+  openReportQueue,
+  sendText,
+} from './support/chat';
+import {expect, fakeGoogle, test as baseTest} from './support/fixtures';
+import {chooseFiles, confirmDialog, getButton, openTab} from './support/flows';
+
+const NAMES = ['Maya Okafor', 'Tom Whitlock', 'Dan Kerr'];
+// Android shrinks the layout by about this much for the keyboard.
+const KEYBOARD_HEIGHT = 290;
+
+const test = baseTest.extend({
+  /** Tom's page, open on his conversation with Maya, the only admin, who has written "Lunch?". */
+  chat: async ({openAs, createOrgPhones}, provide) => {
+    const [maya, tom] = await createOrgPhones(...NAMES.slice(0, 2));
+    const {parentId} = await commitDirectMessage(maya, tom, 'Lunch?');
+    const page = await openAs(tom.account);
+    await openChat(page, 'Maya Okafor');
+    await getMessage(page, 'Lunch?').waitFor();
+    await provide({page, maya, tom, conversationId: parentId});
+  },
+});
+
+const getTicks = (page, text, status) =>
+  getMessage(page, text).getByRole('img', {name: status, exact: true});
+
+const listDriveFileIds = async ({account}) =>
+  (await fakeGoogle.get(`/accounts/${account.email}/folders`)).data[0].fileIds;
+
+test("acceptance 5: others' direct chat is not listed for the admin, and its drive file is ciphertext", async ({
+  openAs,
+  createOrgPhones,
+}) => {
+  const [maya, tom, dan] = await createOrgPhones(...NAMES);
+  const earlierFileIds = await listDriveFileIds(maya);
+  await commitDirectMessage(tom, dan, 'Surprise party on Friday');
+  const fileId = (await listDriveFileIds(maya)).find(
+    id => !earlierFileIds.includes(id),
+  );
+  const page = await openAs(maya.account);
+
+  await openTab(page, 'Chats');
+
+  await expect(page.getByText('No chats yet')).toBeVisible();
+  const {data: file} = await fakeGoogle.get(`/files/${fileId}`);
+  expect(Object.keys(file)).toEqual(['formatVersion', 'iv', 'ciphertext']);
+  expect(Buffer.from(file.ciphertext, 'base64').includes('Surprise')).toBe(
+    false,
+  );
+});
+
+test('acceptance 6: the admin reads a reported chat, and the reporter sees the outcome', async ({
+  openAs,
+  createOrgPhones,
+}) => {
+  const [maya, tom, dan] = await createOrgPhones(...NAMES);
+  await commitDirectMessage(dan, tom, 'You can’t ignore me');
+  const page = await openAs(tom.account);
+  await openChat(page, 'Dan Kerr');
+
+  await chooseMenuAction(page, 'Report conversation');
+  await page.getByRole('radio', {name: 'Bullying or harassment'}).click();
+  await getButton(page, 'Report and share with admins').click();
+  await page.getByText('Report sent').waitFor();
+  await commitDirectMessage(dan, tom, 'Written later');
+
+  const adminPage = await openAs(maya.account);
+  await openReportQueue(adminPage);
+  await getButton(adminPage, /Bullying or harassment/).click();
+  await getButton(adminPage, /^Read the conversation/).click();
+  await expect(adminPage.getByTestId('message')).toHaveText([
+    /You can’t ignore me/,
+  ]);
+
+  await getButton(adminPage, 'Back').click();
+  await getButton(adminPage, 'Close report').click();
+  await adminPage.getByLabel('Outcome').fill('We spoke to Dan');
+  await getButton(adminPage, 'Close and tell the reporter').click();
+  await getButton(page, 'Back').click();
+  await openOwnReports(page);
+  await getButton(page, /Closed.*Bullying or harassment/).click();
+  await expect(page.getByText('We spoke to Dan')).toBeVisible();
+});
+
+test('a first message typed offline goes from sending to delivered to read', async ({
+  openAs,
+  createOrgPhones,
+}) => {
+  const [maya, tom] = await createOrgPhones(...NAMES);
+  const page = await openAs(tom.account);
+  await openTab(page, 'Chats');
+  await getButton(page, 'Start a chat').click();
+  await page.context().setOffline(true);
+  await page.getByRole('textbox', {name: 'Search people'}).fill('okaf');
+  await getButton(page, /^Maya Okafor/).click();
+  await expect(page.getByText('Say hello to Maya')).toBeVisible();
+
+  await sendText(page, 'Hello');
+
+  await expect(getTicks(page, 'Hello', 'Sending')).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(getTicks(page, 'Hello', 'Delivered')).toBeVisible();
+  maya.org.chat.activateConversation(getDirectId(maya, tom));
+  await expect(getTicks(page, 'Hello', 'Read')).toBeVisible();
+});
+
+test('a long press reacts, replies, edits and deletes', async ({chat}) => {
+  const {page, maya, conversationId} = chat;
+  const listBodies = () => listMessageBodies(maya, conversationId);
+
+  await longPressMessage(page, 'Lunch?');
+  await page.getByRole('dialog').getByText('👍').click();
+  await expect(getButton(page, '1 reaction: 👍')).toBeVisible();
+
+  await longPressMessage(page, 'Lunch?');
+  await chooseSheetAction(page, 'Reply');
+  await getButton(page, 'Cancel reply').waitFor();
+  await sendText(page, 'At noon');
+  await expect(getMessage(page, 'At noon')).toContainText('Lunch?');
+
+  await longPressMessage(page, 'At noon');
+  await chooseSheetAction(page, 'Edit');
+  await expect(getComposer(page)).toHaveValue('At noon');
+  await getComposer(page).fill('At one');
+  await getButton(page, 'Save').click();
+  await expect.poll(listBodies).toEqual(['Lunch?', 'At one']);
+
+  await longPressMessage(page, 'At one');
+  await chooseSheetAction(page, 'Delete');
+  await confirmDialog(page, 'Delete');
+  await expect.poll(listBodies).toEqual(['Lunch?']);
+});
+
+test('a failed photo message is sent by Retry', async ({chat}) => {
+  const {page, maya} = chat;
+  const setDriveFull = isFull =>
+    fakeGoogle.patch(`/accounts/${maya.account.email}`, {isFull});
+  await setDriveFull(true);
+  await chooseFiles(page, 'Add photos', ['food-espresso.jpg']);
+  await getButton(page, 'Remove photo 1').waitFor();
+  await sendText(page, 'Coffee first');
+  await expect(getMessage(page, 'Coffee first')).toContainText('Not sent');
+  await setDriveFull(false);
+
+  await getButton(page, 'Retry').click();
+
+  await expect(getTicks(page, 'Coffee first', 'Delivered')).toBeVisible();
+  await expect(
+    getMessage(page, 'Coffee first').locator('img[src^="blob:"]'),
+  ).toBeVisible();
+});
+
+test('a draft of 4 lines and Send fit above the keyboard at 360x640, and the draft is kept', async ({
+  chat: {page},
+}) => {
+  const text = 'one\ntwo\nthree\nfour';
+  await page.setViewportSize({width: 360, height: 640 - KEYBOARD_HEIGHT});
+
+  await getComposer(page).fill(text);
+
+  await expect(getComposer(page)).toBeInViewport({ratio: 1});
+  await expect(getButton(page, 'Send')).toBeInViewport({ratio: 1});
+  expect(
+    await getComposer(page).evaluate(
+      input => input.scrollHeight - input.clientHeight,
+    ),
+  ).toBe(0);
+  await getButton(page, 'Back').click();
+  await getChatRow(page, 'Draft: one two three four').click();
+  await expect(getComposer(page)).toHaveValue(text);
+});
+
+test('a team chat opens at its first unread message, and holds its position as messages arrive', async ({
+  openAs,
+  createOrgPhones,
+}) => {
+  const [maya, tom] = await createOrgPhones(...NAMES.slice(0, 2));
+  const {conversationId} = await createTeamChat(maya, [maya, tom]);
+  for (let lap = 1; lap <= 60; lap++) {
+    await commitMessage(maya, conversationId, `Lap ${lap}.`);
+  }
+  const page = await openAs(tom.account);
+  await expect(page.getByRole('tab', {name: 'Chats, 60 new'})).toBeVisible();
+
+  await openChat(page, 'Coaches');
+
+  await expect(page.getByText('60 unread messages')).toBeInViewport();
+  const latest = await commitMessage(maya, conversationId, 'Finished');
+  await expect
+    .poll(() => maya.org.chat.getConversation(conversationId).peerReadSequence)
+    .toBe(latest.createdSequence);
+  await expect(getMessage(page, 'Lap 1.')).toBeInViewport();
+  await getButton(page, 'Go to the latest message').click();
+  await expect(getMessage(page, 'Finished')).toBeInViewport();
+  await commitMessage(maya, conversationId, 'Well\ndone\nall\nof\nyou\ntoday');
+  await expect(getMessage(page, 'Well')).toBeInViewport({ratio: 0.99});
+
+  await chooseMenuAction(page, 'Search this chat');
+  await page.getByLabel('Search messages').fill('lap 17');
+  await getButton(page, /Lap 17/).click();
+  await expect(getMessage(page, 'Lap 17.')).toBeInViewport();
+});
+
+test('the typing indicator shows until the message arrives', async ({chat}) => {
+  const {page, maya, conversationId} = chat;
+  const indicator = page.getByRole('status', {name: 'Maya Okafor is typing…'});
+
+  await expect(async () => {
+    maya.org.chat.typing.notifyTyping(conversationId);
+    expect(await indicator.isVisible()).toBe(true);
+  }).toPass();
+  await commitMessage(maya, conversationId, 'Or dinner?');
+
+  await expect(getMessage(page, 'Or dinner?')).toBeVisible();
+  await expect(indicator).toBeHidden();
+});
+
+test('the only admin can be blocked, and reporting them warns first', async ({
+  chat: {page, maya, tom},
+}) => {
+  await chooseMenuAction(page, 'Block Maya');
+  await confirmDialog(page, 'Block');
+  await getButton(page, 'Unblock').waitFor();
+
+  await chooseMenuAction(page, 'Report conversation');
+
+  await expect(page.getByText('Maya is the only admin')).toBeVisible();
+  await expect(commitDirectMessage(maya, tom, 'Hello?')).rejects.toMatchObject({
+    code: 'recipient_unavailable',
+  });
+});

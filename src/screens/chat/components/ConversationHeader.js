@@ -1,0 +1,67 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import AppBar from '../../../components/AppBar';
+import IconButton from '../../../components/IconButton';
+import IconLabel from '../../../components/IconLabel';
+import {SPACING} from '../../../constants/theme';
+import {useThemedStyles} from '../../../hooks/useThemedStyles';
+import {useConversationMenu} from '../hooks/useConversationMenu';
+import ConversationAvatar from './ConversationAvatar';
+import ConversationTitle from './ConversationTitle';
+
+const ConversationHeader = ({conversation, onReport}) => {
+  const {team, peerId, title, isMuted} = conversation;
+  const {t} = useTranslation();
+  const styles = useThemedStyles(createStyles);
+  const openMenu = useConversationMenu(conversation, onReport);
+
+  const identity = (
+    <View style={styles.identity}>
+      <ConversationAvatar team={team} peerId={peerId} size={40} />
+      <View style={styles.titles}>
+        <ConversationTitle
+          role="heading"
+          variant="titleMedium"
+          title={title}
+          isMuted={isMuted}
+        />
+        <IconLabel
+          icon="lock-outline"
+          label={
+            team
+              ? t('common.memberCount', {count: team.memberIds.length})
+              : t('chat.directSubtitle')
+          }
+        />
+      </View>
+    </View>
+  );
+
+  return (
+    <View style={styles.header}>
+      <AppBar leading={identity}>
+        <IconButton
+          icon="dots-horizontal"
+          label={t('common.moreOptions')}
+          onPress={openMenu}
+          style={styles.menuButton}
+        />
+      </AppBar>
+    </View>
+  );
+};
+
+const createStyles = ({colors}) =>
+  StyleSheet.create({
+    header: {borderBottomWidth: 1, borderBottomColor: colors.outlineVariant},
+    identity: {
+      flexShrink: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.md,
+    },
+    titles: {flexShrink: 1},
+    menuButton: {marginRight: -10},
+  });
+
+export default ConversationHeader;

@@ -1,0 +1,96 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useRef, useState} from 'react';
+import OrgStatusBanner from '../../../components/OrgStatusBanner';
+import Screen from '../../../components/Screen';
+import {useMember} from '../../../hooks/useMembers';
+import {useCanWrite, useOrg} from '../../../hooks/useOrg';
+import ReportSheet from '../../reports/components/ReportSheet';
+import {useChatState} from '../hooks/useChatState';
+import ConversationHeader from './ConversationHeader';
+import ConversationTimeline from './ConversationTimeline';
+import MessageComposer from './MessageComposer';
+import MessageSheet from './MessageSheet';
+import ReadOnlyNotice from './ReadOnlyNotice';
+
+/** Returns why the user cannot write in the conversation, or null when they can. */
+const useReadOnlyReason = ({peerId}) => {
+  const canWrite = useCanWrite();
+  const peer = useMember(peerId);
+  const isBlocked = useChatState(state =>
+    state.blockedUserIds.includes(peerId),
+  );
+  if (peerId && peer.status !== 'active') {
+    return 'removed';
+  }
+  if (isBlocked) {
+    return 'blocked';
+  }
+  if (peerId && !peer.hasKeys) {
+    return 'missingKeys';
+  }
+  return canWrite ? null : 'paused';
+};
+
+const ConversationView = ({conversation, target}) => {
+  const {id} = conversation;
+  const {chat} = useOrg();
+  const readOnlyReason = useReadOnlyReason(conversation);
+  const timelineRef = useRef(null);
+  const composerRef = useRef(null);
+  const [selection, setSelection] = useState(null);
+  const [reportTarget, setReportTarget] = useState(null);
+
+  useFocusEffect(useCallback(() => chat.activateConversation(id), [chat, id]));
+
+  const startReply = useCallback(
+    message => composerRef.current?.startReply(message),
+    [],
+  );
+
+  return (
+    <Screen>
+      <ConversationHeader
+        conversation={conversation}
+        onReport={() => setReportTarget({userId: conversation.peerId})}
+      />
+      <OrgStatusBanner />
+      <ConversationTimeline
+        ref={timelineRef}
+        conversation={conversation}
+        target={target}
+        selectedId={selection?.message.id}
+        isReadOnly={readOnlyReason !== null}
+        onSelect={setSelection}
+        onReply={startReply}
+      />
+      {readOnlyReason ? (
+        <ReadOnlyNotice reason={readOnlyReason} conversation={conversation} />
+      ) : (
+        <MessageComposer
+          ref={composerRef}
+          conversationId={id}
+          onSend={() => timelineRef.current.scrollToNewest()}
+        />
+      )}
+      {selection && (
+        <MessageSheet
+          selection={selection}
+          isReadOnly={readOnlyReason !== null}
+          onReply={startReply}
+          onEdit={message => composerRef.current?.startEdit(message)}
+          onReport={message => setReportTarget({userId: message.authorId})}
+          onDismiss={() => setSelection(null)}
+        />
+      )}
+      {reportTarget && (
+        <ReportSheet
+          conversation={conversation}
+          initialUserId={reportTarget.userId}
+          onDismiss={() => setReportTarget(null)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default ConversationView;

@@ -1,0 +1,48 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import Button from '../../../components/Button';
+import Text from '../../../components/Text';
+import {GUTTER, SPACING} from '../../../constants/theme';
+import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useOrg} from '../../../hooks/useOrg';
+import {useThemedStyles} from '../../../hooks/useThemedStyles';
+
+/** Replaces the composer. `reason` is `blocked`, `removed`, `missingKeys` or `paused`. */
+const ReadOnlyNotice = ({reason, conversation}) => {
+  const {t} = useTranslation();
+  const {chat} = useOrg();
+  const styles = useThemedStyles(createStyles);
+  const [unblockPeer, isUnblocking] = useAsyncAction(() =>
+    chat.unblockMember(conversation.peerId),
+  );
+
+  return (
+    <View style={styles.notice}>
+      <Text variant="bodySmall" color="onSurfaceVariant" isCentered>
+        {t(`chat.readOnly.${reason}`, {name: conversation.title})}
+      </Text>
+      {reason === 'blocked' && (
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('chat.block.unblock')}
+          isLoading={isUnblocking}
+          onPress={unblockPeer}
+        />
+      )}
+    </View>
+  );
+};
+
+const createStyles = ({colors}) =>
+  StyleSheet.create({
+    notice: {
+      alignItems: 'center',
+      gap: SPACING.sm,
+      padding: GUTTER,
+      borderTopWidth: 1,
+      borderTopColor: colors.outlineVariant,
+    },
+  });
+
+export default ReadOnlyNotice;

@@ -1,0 +1,39 @@
+import i18next from 'i18next';
+import {DateTime} from 'luxon';
+import {formatDate, formatTime} from '../../i18n/formatters';
+
+const DAYS_PER_WEEK = 7;
+
+const countDaysAgo = (timeMs, nowMs) =>
+  DateTime.fromMillis(nowMs)
+    .startOf('day')
+    .diff(DateTime.fromMillis(timeMs).startOf('day'), 'days').days;
+
+export const formatDayDivider = (timeMs, nowMs) => {
+  const dayCount = countDaysAgo(timeMs, nowMs);
+  if (dayCount <= 1) {
+    return i18next.t(
+      dayCount < 1 ? 'common.time.today' : 'common.time.yesterday',
+    );
+  }
+  return formatDate(timeMs);
+};
+
+/** The time today, then "Yesterday", the weekday, and the date. `time` is an ISO string. */
+export const formatRowTime = (time, nowMs) => {
+  const dateTime = DateTime.fromISO(time);
+  const dayCount = countDaysAgo(dateTime.toMillis(), nowMs);
+  if (dayCount <= 1) {
+    return dayCount < 1 ? formatTime(time) : i18next.t('common.time.yesterday');
+  }
+  if (dayCount < DAYS_PER_WEEK) {
+    return dateTime.toFormat('ccc');
+  }
+  const isThisYear = dateTime.hasSame(DateTime.fromMillis(nowMs), 'year');
+  return dateTime.toFormat(isThisYear ? 'd LLL' : 'd LLL yyyy');
+};
+
+/** One line that stands for a message. */
+export const formatMessageSummary = ({body, media}) =>
+  body.replace(/\s+/g, ' ') ||
+  i18next.t('chat.photoCount', {count: media.length});

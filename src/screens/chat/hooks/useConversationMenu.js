@@ -1,0 +1,73 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {getFirstName} from '../../../domain/names';
+import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useMember} from '../../../hooks/useMembers';
+import {useOrg} from '../../../hooks/useOrg';
+import {useOverlays} from '../../../hooks/useOverlays';
+import {useChatState} from './useChatState';
+
+/** Returns the function that opens the conversation's menu. */
+export const useConversationMenu = (conversation, onReport) => {
+  const {id, peerId, teamId, title, isMuted, isNew} = conversation;
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {chat} = useOrg();
+  const {confirmAction, showActionSheet} = useOverlays();
+  const isPeerActive = useMember(peerId).status === 'active';
+  const isBlocked = useChatState(state =>
+    state.blockedUserIds.includes(peerId),
+  );
+  const name = getFirstName(title);
+
+  const [toggleMute] = useAsyncAction(() => chat.setMuted(id, !isMuted));
+  const [unblockPeer] = useAsyncAction(() => chat.unblockMember(peerId));
+  const [blockPeer] = useAsyncAction(async () => {
+    const isConfirmed = await confirmAction({
+      title: t('chat.block.title', {name}),
+      body: t('chat.block.body', {name}),
+      confirmLabel: t('chat.block.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await chat.blockMember(peerId);
+    }
+  });
+
+  const actions = [
+    isPeerActive && {
+      icon: 'account-outline',
+      label: t('chat.menu.profile'),
+      onPress: () => navigation.navigate('MemberProfile', {userId: peerId}),
+    },
+    teamId && {
+      icon: 'account-group-outline',
+      label: t('chat.menu.members'),
+      onPress: () => navigation.navigate('NewChat', {teamId}),
+    },
+    !isNew && {
+      icon: 'magnify',
+      label: t('chat.menu.search'),
+      onPress: () => navigation.navigate('MessageSearch', {conversationId: id}),
+    },
+    !isNew && {
+      icon: isMuted ? 'bell-outline' : 'bell-off-outline',
+      label: t(isMuted ? 'chat.menu.unmute' : 'chat.menu.mute'),
+      onPress: toggleMute,
+    },
+    isPeerActive && {
+      icon: 'cancel',
+      label: t(isBlocked ? 'chat.menu.unblock' : 'chat.menu.block', {name}),
+      isDestructive: !isBlocked,
+      onPress: isBlocked ? unblockPeer : blockPeer,
+    },
+    !isNew && {
+      icon: 'flag-outline',
+      label: t('reports.form.titles.conversation'),
+      isDestructive: true,
+      onPress: onReport,
+    },
+  ];
+
+  return () => showActionSheet({title, actions});
+};

@@ -1,0 +1,76 @@
+import {useMemo, useState} from 'react';
+import {useStore} from 'zustand';
+import {mergeRelayedMessages} from '../../../domain/chat/messages';
+import {buildTimeline} from '../../../domain/chat/timeline';
+import {useOrg} from '../../../hooks/useOrg';
+import {useRecordQuery} from '../../../hooks/useRecordQuery';
+import {useRecordSelector} from '../../../hooks/useRecords';
+import {useRelayedMessages} from './useChatState';
+
+const PAGE_SIZE = 50;
+
+/** A new conversation has no earlier messages, so it counts as loaded, also offline. */
+const useMessageQuery = ({id, isNew}) => {
+  const query = useRecordQuery({
+    type: 'message',
+    parentId: id,
+    limit: PAGE_SIZE,
+  });
+  return isNew
+    ? {...query, isLoaded: true, isLoading: false, errorCode: null}
+    : query;
+};
+
+const useKeyChanges = ({peerId, team}) => {
+  const {chat, userId: ownUserId} = useOrg();
+  const knownKeys = useStore(chat.publicKeys.store);
+  return useMemo(
+    () =>
+      (team?.memberIds ?? [peerId])
+        .map(userId => ({userId, timeMs: knownKeys[userId]?.changedAtMs}))
+        .filter(({userId, timeMs}) => timeMs && userId !== ownUserId)
+        .sort((first, second) => first.timeMs - second.timeMs),
+    [knownKeys, ownUserId, peerId, team],
+  );
+};
+
+/** The loaded messages, oldest first, with those that cannot be decrypted and those that are only relayed. */
+const useMessages = (conversationId, {records, hasMore}) => {
+  const relayedMessages = useRelayedMessages(conversationId);
+  const allUnreadable = useRecordSelector(store =>
+    store.listUnreadableRecords('message'),
+  );
+  return useMemo(() => {
+    const unreadable = allUnreadable.filter(
+      ({parentId, createdSequence}) =>
+        parentId === conversationId &&
+        !(hasMore && createdSequence < records[0]?.createdSequence),
+    );
+    const messages = [...records, ...unreadable].sort(
+      (first, second) => first.createdSequence - second.createdSequence,
+    );
+    return mergeRelayedMessages(messages, relayedMessages);
+  }, [allUnreadable, conversationId, hasMore, records, relayedMessages]);
+};
+
+/** Returns `{items, query, hasUnread}`, with the newest item first. The unread divider stays where it was on opening. */
+export const useTimeline = conversation => {
+  const query = useMessageQuery(conversation);
+  const messages = useMessages(conversation.id, query);
+  const keyChanges = useKeyChanges(conversation);
+  const [unread] = useState(() => {
+    const {unreadSequences: sequences} = conversation;
+    return sequences.length > 0
+      ? {firstSequence: sequences.at(-1), count: sequences.length}
+      : null;
+  });
+
+  const items = useMemo(
+    () =>
+      messages.length > 0
+        ? buildTimeline(messages, {unread, keyChanges}).reverse()
+        : [],
+    [keyChanges, messages, unread],
+  );
+  return {items, query, hasUnread: unread !== null};
+};

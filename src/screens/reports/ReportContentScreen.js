@@ -1,0 +1,42 @@
+import {useTranslation} from 'react-i18next';
+import AppBar from '../../components/AppBar';
+import Screen from '../../components/Screen';
+import SectionHeader from '../../components/SectionHeader';
+import StateView from '../../components/StateView';
+import {useRecord} from '../../hooks/useRecords';
+import ContentPreview from './components/ContentPreview';
+import ReportForm from './components/ReportForm';
+import {useReportForm} from './hooks/useReportForm';
+
+/** Reports the post, comment or gallery item `recordId`. */
+const ReportContentScreen = ({navigation, route}) => {
+  const {recordId} = route.params;
+  const {t} = useTranslation();
+  const record = useRecord(recordId);
+  const title = record && t(`reports.form.titles.${record.type}`);
+  const form = useReportForm(
+    {recordId, reportedUserId: record?.authorId},
+    () => navigation.isFocused() && navigation.goBack(),
+  );
+
+  return (
+    <Screen isScrollable header={<AppBar isModal title={title} />}>
+      {record ? (
+        <>
+          <ContentPreview record={record} numberOfLines={3} />
+          <SectionHeader title={t('reports.form.reason')} />
+          <ReportForm kind="content" form={form} />
+        </>
+      ) : (
+        <StateView
+          isInline
+          illustration="empty-feed"
+          title={t('reports.empty.content.title')}
+          body={t('reports.empty.content.body')}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default ReportContentScreen;
