@@ -59,13 +59,22 @@ const toAttendanceEntry = (record, child) => {
   };
 };
 
+// Zone conversions are slow, and an admin's list is joined again for every check-in that arrives.
+const entriesByRecord = new WeakMap();
+
+const getCachedEntry = (record, child) => {
+  const entry = entriesByRecord.get(record);
+  if (!entry || entry.correction !== child) {
+    entriesByRecord.set(record, toAttendanceEntry(record, child));
+  }
+  return entriesByRecord.get(record);
+};
+
 /** Applies admins' corrections to attendance records. Returns entries ordered by check-in. */
 export const joinAttendanceRecords = (records, corrections) => {
   const correctionsByEntryId = indexByParentId(corrections);
   return records
-    .map(record =>
-      toAttendanceEntry(record, correctionsByEntryId.get(record.id)),
-    )
+    .map(record => getCachedEntry(record, correctionsByEntryId.get(record.id)))
     .sort(
       (first, second) =>
         Date.parse(first.checkInAt) - Date.parse(second.checkInAt),

@@ -1,18 +1,15 @@
 import {getEntryState} from './attendance';
-import {getDateInZone} from './calendarDates';
+import {endsOnLaterDate} from './calendarDates';
 import {listApprovedLeave} from './leave';
 import {groupByUserId} from './workCollections';
 
 export const PRESENCE_STATUSES = ['in', 'out', 'leave', 'absent'];
 
 /** "Today" is in the member's own zone, and includes the end of a night's work. */
-const findTodaysEntry = (entries, nowMs) =>
-  entries.findLast(entry =>
-    entry.checkOutAt
-      ? getDateInZone(entry.checkOutAt, entry.zone) ===
-        getDateInZone(nowMs, entry.zone)
-      : getEntryState(entry, nowMs) === 'open',
-  );
+const isTodaysEntry = (entry, nowMs) =>
+  entry.checkOutAt
+    ? !endsOnLaterDate(entry.checkOutAt, nowMs, entry.zone)
+    : getEntryState(entry, nowMs) === 'open';
 
 const getStatus = (entry, isOnLeave) => {
   if (entry) {
@@ -34,10 +31,11 @@ export const listPresence = ({
     listApprovedLeave(leaveRequests, {startDate: today, endDate: today}),
   );
   const presences = members.map(member => {
-    const entry = findTodaysEntry(
-      entriesByUserId.get(member.userId) ?? [],
-      nowMs,
-    );
+    const latestEntry = entriesByUserId.get(member.userId)?.at(-1);
+    const entry =
+      latestEntry && isTodaysEntry(latestEntry, nowMs)
+        ? latestEntry
+        : undefined;
     return {
       member,
       entry,

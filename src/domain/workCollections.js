@@ -6,6 +6,10 @@ export const indexByParentId = records =>
 export const findUnsyncedRecord = records =>
   records.find(record => record && record.syncState !== 'synced');
 
+/** Undefined for an unsent write, whose version is only a prediction. */
+export const getCommittedVersion = ({syncState, version}) =>
+  syncState === 'synced' ? version : undefined;
+
 export const groupByUserId = items => {
   const itemsByUserId = new Map();
   for (const item of items) {

@@ -17,7 +17,11 @@ import {selectSettings} from '../../stores/work/selectors';
 
 // Each hook returns the result of `useRecordQuery` plus its records as domain objects.
 // Totals need every record, so each query is bounded and loads all of its pages.
-const useCompleteQuery = query => useRecordQuery(query, {loadsAllPages: true});
+const useCompleteQuery = queryFields => {
+  const query = useRecordQuery(queryFields, {loadsAllPages: true});
+  // Another screen may have completed the query since it failed here.
+  return {...query, errorCode: query.isLoaded ? null : query.errorCode};
+};
 
 export const useAttendance = (period, userId) => {
   const query = useCompleteQuery(buildAttendanceQuery(period, userId));

@@ -7,6 +7,7 @@ import {
 } from '../../domain/calendarDates';
 import {listLeaveDays} from '../../domain/leave';
 import {deriveRecordId} from '../../domain/records';
+import {getCommittedVersion} from '../../domain/workCollections';
 import {runInBackground} from '../../services/concurrency';
 import {matchesQuery} from '../../services/sync/recordQuery';
 import {
@@ -15,6 +16,8 @@ import {
   buildPeriodLeaveQuery,
 } from './queries';
 import {selectAttendance, selectLeave, selectSettings} from './selectors';
+
+const CONFLICT_CODES = ['version_conflict', 'already_checked_out'];
 
 export const createAttendanceActions = org => {
   const {client, records} = org;
@@ -31,7 +34,8 @@ export const createAttendanceActions = org => {
     records
       .waitUntilSynced(id)
       .catch(
-        error => error.code === 'version_conflict' && records.discardRecord(id),
+        error =>
+          CONFLICT_CODES.includes(error.code) && records.discardRecord(id),
       );
 
   // An offline time can differ from the other phone's by hours, so its conflict stays visible.
@@ -71,7 +75,6 @@ export const createAttendanceActions = org => {
       {
         type: 'attendance',
         id: record.id,
-        expectedVersion: record.version,
         data: {...record.data, checkOutAt: instant, checkOutSource: source},
       },
       source,
@@ -82,7 +85,9 @@ export const createAttendanceActions = org => {
       type: 'attendance_correction',
       parentId: entry.id,
       authorId: entry.userId,
-      expectedVersion: entry.correction?.version ?? 0,
+      expectedVersion: entry.correction
+        ? getCommittedVersion(entry.correction)
+        : 0,
       data: correction,
     });
 

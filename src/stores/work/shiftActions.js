@@ -9,7 +9,7 @@ import {
   hasSameTimes,
   planWeekCopy,
 } from '../../domain/shifts';
-import {groupByUserId} from '../../domain/workCollections';
+import {getCommittedVersion, groupByUserId} from '../../domain/workCollections';
 import {buildPeriodLeaveQuery, buildShiftQuery} from './queries';
 import {selectLeave, selectShifts} from './selectors';
 
@@ -38,7 +38,7 @@ export const createShiftActions = ({records}) => {
     records.saveRecord({
       type: 'shift',
       id: shift.id,
-      expectedVersion: shift.syncState === 'synced' ? shift.version : undefined,
+      expectedVersion: getCommittedVersion(shift),
       effectiveAt: start,
       data: {
         start,

@@ -19,11 +19,13 @@ import {combineQueries, useAttendance, usePeriodLeave} from '../useWorkQueries';
 import ExportButton from './components/ExportButton';
 import PresenceRow from './components/PresenceRow';
 
+const REFRESH_INTERVAL_MS = 60_000;
+
 const renderPresence = ({item}) => <PresenceRow presence={item} />;
 
 const TeamAttendanceScreen = () => {
   const {t} = useTranslation();
-  const {nowMs, today} = useToday();
+  const {nowMs, today} = useToday(REFRESH_INTERVAL_MS);
   const members = useMembers();
   const [searchText, setSearchText] = useState('');
   const period = {startDate: today, endDate: today};

@@ -126,7 +126,10 @@ const LeaveScreen = ({navigation}) => {
         renderItem={renderItem}
         maintainVisibleContentPosition={{disabled: true}}
         ListEmptyComponent={
-          <QueryFallback query={query} blockHeights={[140, 56, 56, 56]} />
+          <QueryFallback
+            query={combineQueries(query, upcomingLeave)}
+            blockHeights={[140, 56, 56, 56]}
+          />
         }
         ListFooterComponent={query.isLoaded ? footer : null}
         contentContainerStyle={styles.content}

@@ -4,6 +4,7 @@ import {
   formatPeriod,
   formatShift,
 } from '../../../i18n/workFormatters';
+import {selectLeave} from '../../work/selectors';
 
 const SHIFT_RULE = {area: 'work', recordType: 'shift', tone: 'indigo'};
 
@@ -20,6 +21,11 @@ const describeParentLeave = async ({parentId}, {records}) => {
   const request = records.getRecord(parentId);
   return request?.data && describeLeave(request);
 };
+
+const matchNewRequest = ({record, previous}, {records}) =>
+  !previous &&
+  selectLeave(records, {id: record.id})[0]?.status === 'pending' &&
+  describeLeave(record);
 
 const matchDecision =
   status =>
@@ -64,8 +70,7 @@ export const WORK_NOTIFICATION_RULES = [
     recordType: 'leave_request',
     icon: 'clipboard-check-outline',
     tone: 'yellow',
-    matchChange: ({record, previous}) =>
-      record.data && !previous && describeLeave(record),
+    matchChange: matchNewRequest,
   },
   {
     area: 'work',

@@ -11,7 +11,7 @@ import {
 } from './workRules.js';
 
 const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
-const MAX_QUEUED_CHECK_IN_AGE_MS = 31 * DAY_MS;
+const MAX_QUEUED_CHECK_IN_AGE_MS = 35 * DAY_MS;
 
 const assertDateInRange = write => {
   const {effectiveAt} = write.record;

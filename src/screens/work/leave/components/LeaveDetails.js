@@ -36,7 +36,7 @@ const LeaveDetails = ({request}) => {
   const dayCountLabel = useDayCountLabel(request);
   const [note, setNote] = useState('');
   const isPending = request.status === 'pending';
-  const canDecide = isPending && isAdmin;
+  const canDecide = isPending && isAdmin && !request.unsyncedRecord;
   const canEdit = isPending && canWrite && request.userId === userId;
   const hasFailedWrite = request.unsyncedRecord?.syncState === 'failed';
   const canCancel =
