@@ -8,7 +8,7 @@ import {
   goBack,
   scrollFeed,
 } from '../support/feedFlows';
-import {ORG_NAME, test} from '../support/fixtures';
+import {ORG_NAME, expect, test} from '../support/fixtures';
 import {
   DEMO_ORG_NAME,
   chooseFiles,
@@ -99,7 +99,8 @@ test('composer', async ({openAs}) => {
   await page.locator('video').waitFor();
   await captureScreen(page, 'feed/media-viewer-video');
   await closeScreen(page);
-  await page.getByLabel('Post text').fill('Thank you @');
+  await page.getByLabel('Post text').fill('Thank you ');
+  await page.keyboard.type('@');
   await captureScreen(page, 'feed/composer-mention');
 });
 
@@ -156,4 +157,40 @@ test('feed offline, paused and deleted', async ({openAs, createOrgPhones}) => {
   await owner.org.records.deleteRecord(post.id);
   await page.getByText('This post is no longer here').waitFor();
   await captureScreen(page, 'feed/post-detail-deleted');
+});
+
+test('new posts and a long thread', async ({openAs, createOrgPhones}) => {
+  const [owner, member] = await createOrgPhones('Tom Whitlock', 'Maya Okafor');
+  for (let week = 1; week <= 8; week++) {
+    await commitPost(owner, `The plan for week ${week} is up.`);
+  }
+  const page = await openAs(member.account);
+  await getPost(page, 'week 8').waitFor();
+  await scrollFeed(page, 300);
+  await page.getByTestId('ad-slot').waitFor();
+  const post = await commitPost(
+    owner,
+    'Track is closed tonight. How far shall we run?',
+  );
+  for (let distance = 1; distance <= 15; distance++) {
+    await commitRecord(member, {
+      type: 'comment',
+      parentId: post.id,
+      data: {body: `${distance} km?`},
+    });
+  }
+  await captureScreen(page, 'feed/new-posts');
+  await getButton(page, '1 new post').click();
+  await getButton(page, '15 comments').click();
+  await page.getByLabel('Comment text').fill('Or the pub');
+  await getButton(page, 'Send comment').click();
+  await expect(
+    page.getByTestId('comment-synced').getByText('Or the pub'),
+  ).toBeInViewport();
+  await getButton(
+    page.getByTestId('comment-synced').filter({hasText: 'Or the pub'}),
+    'Comment options',
+  ).click();
+  await getButton(getSheet(page), 'Edit').click();
+  await captureScreen(page, 'feed/comment-edit');
 });

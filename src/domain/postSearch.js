@@ -1,6 +1,6 @@
 import {createSearchMatcher, normalizeSearchText} from './search';
 
-const LEADING_WORD_COUNT = 6;
+const LEADING_WORD_COUNT = 8;
 const EXCERPT_WORD_COUNT = 40;
 
 const getPostText = ({body, pollOptions = []}) =>

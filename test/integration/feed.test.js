@@ -140,6 +140,17 @@ describe('notification rules', () => {
     expect(await findKind(member, editedPost, post)).toBe(expectedKind);
   });
 
+  it('ignore an edit of an old post that is not on the phone', async () => {
+    const {member, post} = await createPostFixture();
+    const editedPost = {
+      ...post,
+      version: 2,
+      createdAt: '2020-01-01T09:00:00.000Z',
+    };
+
+    expect(await findKind(member, editedPost)).toBeNull();
+  });
+
   it("report a comment to the post's author only", async () => {
     const [owner, member, otherMember] = await createOrgPhones(
       'Ada',

@@ -1,11 +1,13 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View, useWindowDimensions} from 'react-native';
 import Chip from '../../../components/Chip';
 import Text from '../../../components/Text';
 import {MAX_POST_LENGTH, MAX_POST_MEDIA_COUNT} from '../../../constants/limits';
 import {GUTTER, MIN_TOUCH_SIZE, SPACING} from '../../../constants/theme';
 import {useOverlays} from '../../../hooks/useOverlays';
 import LengthCounter from './LengthCounter';
+
+const MIN_WIDTH_FOR_FULL_LABELS = 375;
 
 const ToolChip = ({isEnabled, ...props}) => (
   <Chip
@@ -24,6 +26,7 @@ const ComposerToolbar = ({
 }) => {
   const {t} = useTranslation();
   const {showActionSheet} = useOverlays();
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_FULL_LABELS;
 
   const chooseCameraMode = () =>
     showActionSheet({
@@ -62,7 +65,10 @@ const ComposerToolbar = ({
           contentContainerStyle={styles.toolsContent}>
           <ToolChip
             icon="image-multiple-outline"
-            label={t('feed.composer.library')}
+            aria-label={t('feed.composer.library')}
+            label={t(
+              isNarrow ? 'feed.composer.libraryShort' : 'feed.composer.library',
+            )}
             isEnabled={canAddMedia}
             onPress={() => onAddMedia('library')}
           />
@@ -92,7 +98,7 @@ const styles = StyleSheet.create({
   },
   tools: {marginHorizontal: -GUTTER},
   toolsContent: {flexGrow: 1, gap: SPACING.sm, paddingHorizontal: GUTTER},
-  chip: {flexGrow: 1, minHeight: MIN_TOUCH_SIZE},
+  chip: {flexGrow: 1, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 10},
   disabled: {opacity: 0.45},
 });
 

@@ -15,7 +15,15 @@ const PostSkeleton = ({hasMedia = false}) => (
       <SkeletonBlock width="95%" />
       <SkeletonBlock width="60%" />
     </View>
-    {hasMedia && <SkeletonBlock height={228} radius={RADII.card} />}
+    {hasMedia && (
+      <View style={styles.mosaic}>
+        <SkeletonBlock width="65%" height={228} radius={0} />
+        <View style={styles.sideTiles}>
+          <SkeletonBlock height={112} radius={0} />
+          <SkeletonBlock height={113} radius={0} />
+        </View>
+      </View>
+    )}
     <View style={styles.reactions}>
       <SkeletonBlock width={60} height={34} />
       <SkeletonBlock width={60} height={34} />
@@ -37,6 +45,13 @@ const styles = StyleSheet.create({
   skeleton: {flex: 1, overflow: 'hidden'},
   post: {gap: SPACING.lg, padding: GUTTER},
   header: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+  mosaic: {
+    flexDirection: 'row',
+    gap: 3,
+    overflow: 'hidden',
+    borderRadius: RADII.card,
+  },
+  sideTiles: {flex: 1, gap: 3},
   reactions: {flexDirection: 'row', alignItems: 'center', gap: 6},
   commentCount: {marginLeft: 'auto'},
   lines: {gap: SPACING.sm},

@@ -61,7 +61,7 @@ const AnnouncementCard = ({announcement}) => {
         )}
       </Touchable>
       <AnnouncementActions announcement={announcement} />
-      <FoldedCorner size={38} />
+      <FoldedCorner size={38} flapColor="primaryFixedFlap" />
     </View>
   );
 };

@@ -10,7 +10,7 @@ import {useIsOffline} from '../../../hooks/useClient';
 import {useMember} from '../../../hooks/useMembers';
 import {useServerTime} from '../../../hooks/useServerTime';
 import {
-  formatDate,
+  formatDay,
   formatRelativeTime,
   formatTime,
 } from '../../../i18n/formatters';
@@ -25,7 +25,7 @@ const PostHeader = ({post, showsExactTime = false, children}) => {
   const isPending = post.syncState === 'pending';
   const time = showsExactTime
     ? t('feed.postedAt', {
-        date: formatDate(post.createdAt),
+        date: formatDay(post.createdAt, nowMs),
         time: formatTime(post.createdAt),
       })
     : formatRelativeTime(post.createdAt, nowMs);

@@ -1,5 +1,12 @@
+const MAX_NEW_RECORD_AGE_MS = 24 * 60 * 60_000;
+
+// A record that is not on the phone is either new, perhaps edited since, or older than the loaded pages.
 const isCreation = ({record, previous}) =>
-  Boolean(record.data) && !previous?.data;
+  Boolean(record.data) &&
+  !previous?.data &&
+  (record.version === 1 ||
+    Date.parse(record.updatedAt) - Date.parse(record.createdAt) <
+      MAX_NEW_RECORD_AGE_MS);
 
 const hasMention = (record, userId) =>
   Boolean(record?.data?.mentions?.some(mention => mention.userId === userId));
