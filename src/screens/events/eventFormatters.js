@@ -1,24 +1,17 @@
 import i18next from 'i18next';
 import {DateTime} from 'luxon';
 import {isEventInProgress} from '../../domain/events/schedule';
-import {formatDate, formatTime} from '../../i18n/formatters';
+import {formatDate, formatDay, formatTime} from '../../i18n/formatters';
 
 export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
 
 const lastsUnderOneDay = ({startsAt, endsAt}) =>
   DateTime.fromISO(endsAt) < DateTime.fromISO(startsAt).plus({days: 1});
 
-const isSameDay = (timestamp, dateTime) =>
-  DateTime.fromISO(timestamp).hasSame(dateTime, 'day');
-
-const formatUpcomingDay = (timestamp, now) => {
-  if (isSameDay(timestamp, now)) {
-    return i18next.t('common.time.today');
-  }
-  return isSameDay(timestamp, now.plus({days: 1}))
+const formatUpcomingDay = (timestamp, now) =>
+  DateTime.fromISO(timestamp).hasSame(now.plus({days: 1}), 'day')
     ? i18next.t('events.time.tomorrow')
-    : formatDate(timestamp);
-};
+    : formatDay(timestamp, now.toMillis());
 
 /** "Tomorrow · 17:00", or "On now · Until 21:00". */
 export const formatUpcomingTime = (eventData, nowMs) => {

@@ -30,7 +30,7 @@ const GallerySection = ({eventId}) => {
         />
       );
     }
-    return gallery.errorCode ? (
+    return !gallery.isLoaded ? (
       <PagingFooter query={gallery} />
     ) : (
       <EmptySection
