@@ -17,27 +17,24 @@ import {
 } from './fakeGoogle/index.js';
 import {FAKE_STORE_CLIENTS} from './fakeStoreClients.js';
 
-const listenOnLoopback = async port => {
+export const listenOnLoopback = async port => {
   const httpServer = createServer();
   await once(httpServer.listen(port, '127.0.0.1'), 'listening');
   return {httpServer, url: `http://localhost:${httpServer.address().port}`};
 };
 
-/** Starts the production server with its Google clients pointed at the fake. Port 0 selects a free port. */
-export const startBackend = async ({
+/** Starts the production server with its Google clients pointed at the fake at `googleUrl`. */
+export const startDevServer = async ({
   databaseUrl,
-  dataDirectory,
+  googleUrl,
   apiPort = 0,
-  googlePort = 0,
   previewUrl,
-  accounts,
   environment,
   logDestination,
   storeClients = FAKE_STORE_CLIENTS,
   shouldRunJobs = false,
 }) => {
   const api = await listenOnLoopback(apiPort);
-  const fake = await listenOnLoopback(googlePort);
   const config = parseConfig({
     DATABASE_URL: databaseUrl,
     PUBLIC_URL: api.url,
@@ -51,15 +48,36 @@ export const startBackend = async ({
     LOG_LEVEL: 'warn',
     ...environment,
   });
-  const {app, context, stopServer} = await startServer({
+  // A request that arrives before the server has attached its listeners would never be answered.
+  const refuseConnection = socket => socket.destroy();
+  api.httpServer.on('connection', refuseConnection);
+  const server = await startServer({
     config,
     logger: createLogger(config.LOG_LEVEL, logDestination),
     clients: {
-      ...createGoogleClients(config, buildFakeEndpoints(fake.url)),
+      ...createGoogleClients(config, buildFakeEndpoints(googleUrl)),
       storeClients,
     },
     httpServer: api.httpServer,
     shouldRunJobs,
+  });
+  api.httpServer.off('connection', refuseConnection);
+  return {...server, apiUrl: api.url};
+};
+
+/** Starts the server and the fake Google in this process. Port 0 selects a free port. */
+export const startBackend = async ({
+  databaseUrl,
+  dataDirectory,
+  googlePort = 0,
+  accounts,
+  ...serverOptions
+}) => {
+  const fake = await listenOnLoopback(googlePort);
+  const {apiUrl, app, context, stopServer} = await startDevServer({
+    ...serverOptions,
+    databaseUrl,
+    googleUrl: fake.url,
   });
   const google = await createFakeGoogle({dataDirectory, accounts});
   google.app.route('/', createDevRoutes({context, dataDirectory}));
@@ -71,7 +89,7 @@ export const startBackend = async ({
   };
 
   return {
-    apiUrl: api.url,
+    apiUrl,
     googleUrl: fake.url,
     databaseUrl,
     dataDirectory,
