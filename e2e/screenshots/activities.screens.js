@@ -77,6 +77,16 @@ test('building a custom activity', async ({openAs, createOrgPhones}) => {
   await captureScreen(page, 'activities/custom-at-limit');
 });
 
+test('waiting for a round', async ({openAs, createOrgPhones}) => {
+  const [owner] = await createOrgPhones('Maya Okafor');
+  await commitEvent(owner, 'Quiz night');
+  const page = await openAs(owner.account);
+  await page.route(/type=game_result/, () => {});
+  await openBuilder(page, 'Quiz night');
+  await chooseTemplate(page, 'Trivia Quiz');
+  await captureScreen(page, 'activities/round-loading');
+});
+
 test('an activity’s detail', async ({openAs, createOrgPhones}) => {
   const [owner, member] = await createOrgPhones('Maya Okafor', 'Tom Whitlock');
   const {id: eventId} = await commitEvent(owner, 'Summer party');

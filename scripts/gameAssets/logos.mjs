@@ -14,7 +14,7 @@ const SLUGS_BY_SECTOR = {
   food: 'mcdonalds starbucks tacobell deliveroo justeat doordash',
   airlines:
     'lufthansa qantas ryanair britishairways americanairlines turkishairlines singaporeairlines',
-  travel: 'airbnb tripadvisor expedia duolingo',
+  travelApps: 'airbnb tripadvisor expedia duolingo',
   finance: 'mastercard paypal hsbc barclays chase deutschebank',
   software: 'dropbox github figma trello evernote asana',
   electronics: 'huawei motorola nvidia vodafone blackberry',

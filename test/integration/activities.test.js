@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {describe, expect, it} from 'vitest';
+import {loadPack} from '../../src/domain/questionPacks';
 import {
   MAX_ANSWER_LENGTH,
   MAX_CLUE_LENGTH,
@@ -9,6 +10,7 @@ import {
 import {commitRound} from '../support/activities';
 import {setUpBackend} from '../support/backend';
 import {commitEvent} from '../support/eventActions';
+import {commitRecord} from '../support/orgActions';
 import {PHOTO_PATH} from '../support/posts';
 
 const {createOrgPhones} = setUpBackend();
@@ -42,7 +44,45 @@ const buildLargestQuestions = media => {
   }));
 };
 
+const commitGameResult = async (host, eventId, sourceIds) => {
+  const {parentId: activityId} = await commitRound(host, {
+    eventId,
+    template: 'song',
+  });
+  const {id: gameId} = await host.client.api.createGame(
+    host.org.orgId,
+    activityId,
+  );
+  return commitRecord(host, {
+    type: 'game_result',
+    parentId: eventId,
+    effectiveAt: new Date().toISOString(),
+    attributes: {gameId},
+    data: {
+      gameId,
+      activityId,
+      sourceIds,
+      title: 'Songs',
+      template: 'song',
+      questionCount: sourceIds.length,
+      teams: ['fox', 'owl'].map(id => ({id, score: 0, memberIds: []})),
+    },
+  });
+};
+
 describe('drawing a round', () => {
+  it('avoids the questions of a game that another member hosted', async () => {
+    const {author, member, eventId} = await createEventFixture();
+    const songIds = loadPack('song').entries.map(entry => entry.id);
+    await commitGameResult(member, eventId, songIds.slice(8));
+
+    const questionSet = await commitRound(author, {eventId, template: 'song'});
+
+    expect(new Set(listSourceIds(questionSet))).toEqual(
+      new Set(songIds.slice(0, 8)),
+    );
+  });
+
   it('avoids the questions of another activity in the event', async () => {
     const {author, eventId} = await createEventFixture();
 
@@ -134,4 +174,21 @@ describe('saving a draft', () => {
 
     expect(questionSet.data.hasAuthorSeenAnswers).toBe(true);
   });
+});
+
+it('asks the other members for their photo when Whose Baby Photo is added', async () => {
+  const {author, member, eventId} = await createEventFixture();
+
+  const {parentId: activityId} = await commitRound(author, {
+    eventId,
+    template: 'baby_photo',
+  });
+
+  await expect
+    .poll(() =>
+      member.org.notifications.store
+        .getState()
+        .entries.map(entry => entry.route),
+    )
+    .toContainEqual({name: 'ActivityDetail', params: {activityId}});
 });

@@ -78,6 +78,7 @@ const QuestionEditorScreen = ({navigation, route}) => {
   return (
     <Screen
       isScrollable
+      contentStyle={styles.content}
       header={
         <AppBar
           isModal
@@ -149,6 +150,7 @@ const QuestionEditorScreen = ({navigation, route}) => {
 };
 
 const styles = StyleSheet.create({
+  content: {paddingTop: SPACING.sm},
   input: {minHeight: 54},
   answerTypes: {marginHorizontal: -GUTTER, marginVertical: -SPACING.sm},
 });

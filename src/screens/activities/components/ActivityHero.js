@@ -7,6 +7,9 @@ import {RADII, SPACING} from '../../../constants/theme';
 import {getTemplateColors} from '../templateArtwork';
 import TemplateIcon from './TemplateIcon';
 
+const MAX_HEADLINE_LENGTH = 24;
+const CORNER_SIZE = 40;
+
 /** `activity` is the data of an `activity` record. */
 const ActivityHero = ({activity}) => {
   const {template, title, questionCount, timeLimitSec} = activity;
@@ -21,9 +24,14 @@ const ActivityHero = ({activity}) => {
 
   return (
     <View style={[styles.hero, {backgroundColor: background}]}>
-      <TemplateIcon template={template} size={96} />
+      <TemplateIcon template={template} size={88} />
       <View style={styles.titles}>
-        <Text role="heading" variant="headlineSmall" color={foreground}>
+        <Text
+          role="heading"
+          variant={
+            title.length > MAX_HEADLINE_LENGTH ? 'titleMedium' : 'headlineSmall'
+          }
+          color={foreground}>
           {title.trim() || t(`activities.templates.${template}.name`)}
         </Text>
         <Text variant="labelMedium" color={foreground}>
@@ -32,7 +40,7 @@ const ActivityHero = ({activity}) => {
             : size}
         </Text>
       </View>
-      <FoldedCorner size={40} />
+      <FoldedCorner size={CORNER_SIZE} />
     </View>
   );
 };
@@ -44,7 +52,7 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     paddingVertical: SPACING.lg,
     paddingLeft: SPACING.sm,
-    paddingRight: SPACING.xxl,
+    paddingRight: CORNER_SIZE,
     borderRadius: RADII.hero,
   },
   titles: {flex: 1, gap: SPACING.xs},

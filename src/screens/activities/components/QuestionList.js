@@ -1,7 +1,5 @@
-import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Gesture} from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
@@ -11,18 +9,15 @@ import {GUTTER, SPACING} from '../../../constants/theme';
 import {hasPack} from '../../../domain/questionPacks';
 import {MAX_QUESTION_COUNT} from '../../../domain/records/activities';
 import {useOverlays} from '../../../hooks/useOverlays';
-import QuestionRow, {DRAG_DELAY_MS} from './QuestionRow';
-
-// Later than a row's long press, so that it takes no touch from scrolling or the back swipe.
-const createPanGesture = () =>
-  Gesture.Pan().activateAfterLongPress(DRAG_DELAY_MS + 20);
+import {useDragReorder} from '../hooks/useDragReorder';
+import QuestionRow from './QuestionRow';
 
 /** The editor's scrolling content: `children`, then the draft's questions. */
 const QuestionList = ({draft, actions, children}) => {
   const {template, questions, hasAuthorSeenAnswers} = draft;
   const {t} = useTranslation();
   const {showActionSheet} = useOverlays();
-  const panGesture = useMemo(createPanGesture, []);
+  const reorderProps = useDragReorder(questions, actions.moveQuestion);
 
   const showQuestionMenu = (question, index) =>
     showActionSheet({
@@ -41,12 +36,12 @@ const QuestionList = ({draft, actions, children}) => {
         index > 0 && {
           icon: 'arrow-up',
           label: t('activities.editor.moveUp'),
-          onPress: () => actions.moveQuestion({from: index, to: index - 1}),
+          onPress: () => actions.moveQuestion(question, index - 1),
         },
         index < questions.length - 1 && {
           icon: 'arrow-down',
           label: t('activities.editor.moveDown'),
-          onPress: () => actions.moveQuestion({from: index, to: index + 1}),
+          onPress: () => actions.moveQuestion(question, index + 1),
         },
         {
           icon: 'trash-can-outline',
@@ -63,7 +58,8 @@ const QuestionList = ({draft, actions, children}) => {
       {!hasAuthorSeenAnswers && (
         <Notice
           icon="eye-off-outline"
-          title={t('activities.editor.hiddenNotice')}>
+          title={t('activities.editor.hiddenTitle')}
+          body={t('activities.editor.hiddenBody')}>
           <Button
             isCompact
             variant="outlined"
@@ -105,8 +101,7 @@ const QuestionList = ({draft, actions, children}) => {
 
   return (
     <ReorderableList
-      data={questions}
-      keyExtractor={question => question.id}
+      {...reorderProps}
       renderItem={({item, index}) => (
         <QuestionRow
           question={item}
@@ -120,8 +115,6 @@ const QuestionList = ({draft, actions, children}) => {
       ListFooterComponent={footer}
       initialNumToRender={MAX_QUESTION_COUNT}
       keyboardShouldPersistTaps="handled"
-      panGesture={panGesture}
-      onReorder={actions.moveQuestion}
       contentContainerStyle={styles.content}
     />
   );

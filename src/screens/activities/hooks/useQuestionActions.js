@@ -87,7 +87,13 @@ export const useQuestionActions = draftName => {
     swapPackQuestions: () => swapQuestions(draft.questions.filter(isFromPack)),
     addPackQuestion: () =>
       editQuestions(questions => [...questions, ...drawQuestions(1)]),
-    moveQuestion: ({from, to}) =>
-      editQuestions(questions => reorderItems(questions, from, to)),
+    moveQuestion: (question, index) =>
+      editQuestions(questions =>
+        reorderItems(
+          questions,
+          questions.findIndex(({id}) => id === question.id),
+          index,
+        ),
+      ),
   };
 };
