@@ -42,6 +42,8 @@ module.exports = defineConfig({
         '--disable-component-update',
         '--disable-sync',
         '--disable-quic',
+        // canvas.toBlob otherwise waits for idle time, which takes seconds per photo on a busy machine.
+        '--enable-blink-features=NoIdleEncodingForWebTests',
       ],
     },
   },
