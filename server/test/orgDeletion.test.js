@@ -88,6 +88,14 @@ describe('recreating an organisation', () => {
     expect(await listOrgIds(fixture.member)).toEqual([]);
   });
 
+  it('rejects the id of the organisation that it replaces', async () => {
+    const fixture = await createOrgFixture();
+
+    expect(
+      (await recreateOrg(fixture, buildOrgCreation(fixture.org.id))).status,
+    ).toBe(400);
+  });
+
   it('is idempotent', async () => {
     const fixture = await createOrgFixture();
     const creation = buildOrgCreation();

@@ -22,17 +22,17 @@ const ACTOR_FACTORIES = {
 };
 
 /**
- * Resolves to the result of `attempt(fixture)` by actor name, each in a new organisation. `arrange(fixture)`
+ * Resolves to the result of `makeAttempt(fixture)` by actor name, each in a new organisation. `arrange(fixture)`
  * runs first, while `member` is an ordinary member, and its result is merged into the fixture with `actor`.
  */
-export const attemptAsEachActor = async (server, {arrange, attempt}) =>
+export const attemptAsEachActor = async (server, {arrange, makeAttempt}) =>
   Object.fromEntries(
     await Promise.all(
       Object.entries(ACTOR_FACTORIES).map(async ([name, createActor]) => {
         const fixture = {server, ...(await server.createOrgFixture())};
         const values = await arrange?.(fixture);
         const actor = await createActor(fixture);
-        return [name, await attempt({...fixture, ...values, actor})];
+        return [name, await makeAttempt({...fixture, ...values, actor})];
       }),
     ),
   );

@@ -122,6 +122,18 @@ export const ORG_ROUTE_CASES = {
     arrange: arrangeOwnMedia,
   },
 
+  'GET /orgs/{orgId}/events/{eventId}/gallery-summary': {
+    expected: MEMBERS,
+    arrange: async ({org, owner}) => ({
+      eventId: (
+        await createRecord(org, owner, {
+          type: 'event',
+          effectiveAt: new Date().toISOString(),
+        })
+      ).id,
+    }),
+  },
+
   'GET /orgs/{orgId}/subscription': {expected: ADMINS},
   'POST /orgs/{orgId}/subscription': {
     expected: ADMINS,

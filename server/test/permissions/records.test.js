@@ -58,7 +58,7 @@ describe.each(Object.entries(RECORD_CASES))(
         arrange: async fixture => ({
           routing: await arrangeRouting(fixture, fixture.member),
         }),
-        attempt: async ({actor, org, routing}) =>
+        makeAttempt: async ({actor, org, routing}) =>
           isAllowed(await putRecord(actor, buildRecord(org, actor, routing))),
       });
 
@@ -76,7 +76,7 @@ describe.each(Object.entries(RECORD_CASES))(
             await arrangeRouting(fixture, fixture.owner),
           ),
         }),
-        attempt: listAllowedOperations,
+        makeAttempt: listAllowedOperations,
       });
 
       expect(results).toEqual({

@@ -41,13 +41,13 @@ it.each(Object.entries(ROUTE_CASES))(
   'authorizes %s',
   async (route, routeCase) => {
     const {arrange, sendRequest, expected} = routeCase;
-    const attempt = async fixture => {
+    const makeAttempt = async fixture => {
       const {status, body} = await (sendRequest?.(fixture) ??
         sendJsonRequest(route, routeCase, fixture));
       return status < 300 ? ALLOWED : body.code;
     };
 
-    expect(await attemptAsEachActor(server, {arrange, attempt})).toEqual(
+    expect(await attemptAsEachActor(server, {arrange, makeAttempt})).toEqual(
       expected,
     );
   },
@@ -56,13 +56,13 @@ it.each(Object.entries(ROUTE_CASES))(
 it.each(Object.entries(EVENT_CASES))(
   'authorizes the event %s',
   async (type, {arrange, buildPayload, expected}) => {
-    const attempt = async fixture => {
+    const makeAttempt = async fixture => {
       const {sendFrame} = await fixture.actor.connectSocket();
       const answer = await sendFrame(type, buildPayload(fixture));
       return answer.type === 'ack' ? ALLOWED : answer.payload.code;
     };
 
-    expect(await attemptAsEachActor(server, {arrange, attempt})).toEqual(
+    expect(await attemptAsEachActor(server, {arrange, makeAttempt})).toEqual(
       expected,
     );
   },

@@ -2,7 +2,7 @@ import {eq} from 'drizzle-orm';
 import {orgs} from '../../db/schema/orgs.js';
 import {unreferencedFiles} from '../../db/schema/records.js';
 import {toDriveApiError} from '../../drive/orgStorage.js';
-import {createForbiddenError} from '../../errors.js';
+import {createForbiddenError, createInvalidRequestError} from '../../errors.js';
 import {
   createNotMemberError,
   findMember,
@@ -83,6 +83,9 @@ export const deleteOrg = async (context, orgId, userId) => {
  * so the ownership limit does not apply. Idempotent on `request.id`.
  */
 export const recreateOrg = async (context, orgId, userId, request) => {
+  if (request.id === orgId) {
+    throw createInvalidRequestError(`id must differ from orgId ${orgId}`);
+  }
   if (await findMember(context.db, request.id, userId)) {
     return;
   }

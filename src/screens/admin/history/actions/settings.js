@@ -26,8 +26,8 @@ const describeDisconnection = input => ({
   ),
 });
 
-// A renewal or an expiry comes from the store, and has no actor.
-const describePlan = ({entry, t}) => ({
+// An upgrade that a recheck of the store finds has no actor.
+const describeUpgrade = ({entry, t}) => ({
   text: t(`admin.history.actions.${entry.action}`, {
     context: entry.actorId ? 'actor' : undefined,
   }),
@@ -59,7 +59,7 @@ export const SETTINGS_HISTORY_ACTIONS = {
   'plan.upgraded': defineAction(
     'star-four-points-outline',
     'primary',
-    describePlan,
+    describeUpgrade,
   ),
-  'plan.expired': defineAction('star-off-outline', 'yellow', describePlan),
+  'plan.expired': defineAction('star-off-outline', 'yellow'),
 };

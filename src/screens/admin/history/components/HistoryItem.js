@@ -1,26 +1,14 @@
-import {DateTime} from 'luxon';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useStore} from 'zustand';
 import SectionHeader from '../../../../components/SectionHeader';
 import {SPACING} from '../../../../constants/theme';
+import {useClient} from '../../../../hooks/useClient';
 import {useOrg} from '../../../../hooks/useOrg';
 import {useRecordQuery} from '../../../../hooks/useRecordQuery';
-import {formatDate} from '../../../../i18n/formatters';
+import {formatDay} from '../../../../i18n/formatters';
 import {getHistoryAction} from '../actions';
 import HistoryRow from './HistoryRow';
-
-const formatDay = (t, time) => {
-  const day = DateTime.fromISO(time);
-  const now = DateTime.now();
-  if (day.hasSame(now, 'day')) {
-    return t('common.time.today');
-  }
-  return day.hasSame(now.minus({days: 1}), 'day')
-    ? t('common.time.yesterday')
-    : formatDate(time);
-};
 
 const RecordHistoryRow = props => {
   const {entry, action} = props;
@@ -37,7 +25,7 @@ const RecordHistoryRow = props => {
 
 /** An entry, under its day's heading when it is the first of that day. */
 const HistoryItem = ({entry, isFirstOfDay, isLastOfDay}) => {
-  const {t} = useTranslation();
+  const {getServerTimeMs} = useClient();
   const action = getHistoryAction(entry.action);
   const Row =
     action.recordType && entry.targetRef ? RecordHistoryRow : HistoryRow;
@@ -45,7 +33,10 @@ const HistoryItem = ({entry, isFirstOfDay, isLastOfDay}) => {
   return (
     <>
       {isFirstOfDay && (
-        <SectionHeader title={formatDay(t, entry.at)} style={styles.heading} />
+        <SectionHeader
+          title={formatDay(entry.at, getServerTimeMs())}
+          style={styles.heading}
+        />
       )}
       <Row entry={entry} action={action} hasConnector={!isLastOfDay} />
     </>
