@@ -196,3 +196,16 @@ test('search reaches a post that was not on the phone', async ({
     'The café opens at seven',
   );
 });
+
+test("Report opens the report form for a colleague's post", async ({
+  createOrgPhones,
+  openAs,
+}) => {
+  const [owner, member] = await createOrgPhones('Maya Okafor', 'Tom Whitlock');
+  await commitPost(owner, POST_BODY);
+  const page = await openAs(member.account);
+
+  await choosePostAction(page, POST_BODY, 'Report post');
+
+  await expect(page.getByRole('heading', {name: 'Report post'})).toBeVisible();
+});
