@@ -21,8 +21,13 @@ const ADMIN_REQUESTS = /\/(history|storage-usage|invites)(\?|$)/;
 
 const captureAdminScreen = (page, name) => captureScreen(page, `admin/${name}`);
 
+// A sheet stays half closed when the viewport is resized during its closing animation.
+const waitForSheetToClose = (page, name) =>
+  page.getByRole('dialog', {name}).waitFor({state: 'detached'});
+
 const captureDialog = async (page, name, buttonLabel = 'Cancel') => {
   await page.getByRole('alertdialog').waitFor();
+  await waitForSheetToClose(page);
   await captureAdminScreen(page, name);
   await confirmDialog(page, buttonLabel);
 };
@@ -72,8 +77,10 @@ test('teams and history', async ({openAs}) => {
   await getButton(page, 'People').click();
   await getButton(page, 'Any time').click();
   await getButton(page, 'Choose dates').click();
+  await waitForSheetToClose(page, 'When');
   await captureAdminScreen(page, 'history-dates');
   await getButton(page, 'Show changes').click();
+  await waitForSheetToClose(page);
   await captureAdminScreen(page, 'history-filtered');
   await getButton(page, 'Back').click();
   await pressRow(page, 'Teams');
