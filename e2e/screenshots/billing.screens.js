@@ -20,6 +20,9 @@ test('upgrading', async ({openAs, createOrgPhones}) => {
   await setBillingOutcome(page, 'success');
   await getButton(page, 'Try again').click();
   await captureScreen(page, 'billing/offer');
+  await page.context().setOffline(true);
+  await captureScreen(page, 'billing/offline');
+  await page.context().setOffline(false);
   for (const outcome of ['cancel', 'failure', 'pending']) {
     await setBillingOutcome(page, outcome);
     await getButton(page, 'Upgrade to Pro').click();

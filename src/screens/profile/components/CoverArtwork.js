@@ -10,7 +10,8 @@ const Artwork = ({style}) => (
     name="cover-aurora"
     width="auto"
     height={COVER_HEIGHT + useSafeAreaInsets().top}
-    preserveAspectRatio="xMidYMin slice"
+    viewBox="0 0 390 190"
+    preserveAspectRatio="none"
     style={style}
   />
 );
