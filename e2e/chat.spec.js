@@ -214,6 +214,10 @@ test('a team chat opens at its first unread message, and holds its position as m
   await page.getByLabel('Search messages').fill('lap 17');
   await getButton(page, /Lap 17/).click();
   await expect(getMessage(page, 'Lap 17.')).toBeInViewport();
+  await chooseMenuAction(page, 'Team members');
+  await page.getByRole('textbox', {name: 'Search people'}).waitFor();
+  await getButton(page, 'Back').click();
+  await expect(getMessage(page, 'Lap 17.')).toBeInViewport();
 });
 
 test('the typing indicator shows until the message arrives', async ({chat}) => {

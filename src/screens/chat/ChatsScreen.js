@@ -28,8 +28,7 @@ const PREDICATE_BY_FILTER = {
 };
 
 /** The matching conversations. A search also lists, as `{member}`, the matching members who have none. */
-const useVisibleRows = (filter, searchText) => {
-  const allRows = useConversationRows();
+const useVisibleRows = (allRows, filter, searchText) => {
   const members = useMemberSearch(searchText);
 
   return useMemo(() => {
@@ -55,7 +54,9 @@ const ChatsScreen = ({navigation}) => {
   const [refreshChats, isRefreshing] = useAsyncAction(useOrg().synchronize);
   const [filter, setFilter] = useState('all');
   const [searchText, setSearchText] = useState('');
-  const rows = useVisibleRows(filter, searchText);
+  const allRows = useConversationRows();
+  const hasNoChats = isLoaded && allRows.length === 0 && filter === 'all';
+  const rows = useVisibleRows(allRows, filter, searchText);
   const listRef = useRef(null);
   useScrollToTop(listRef);
 
@@ -87,16 +88,18 @@ const ChatsScreen = ({navigation}) => {
         onChangeText={setSearchText}
         style={styles.search}
       />
-      <ChipSelector
-        label={t('chat.list.filter')}
-        options={Object.keys(PREDICATE_BY_FILTER).map(value => ({
-          value,
-          label: t(`chat.list.filters.${value}`),
-        }))}
-        value={filter}
-        onChange={setFilter}
-        style={styles.filters}
-      />
+      {!hasNoChats && (
+        <ChipSelector
+          label={t('chat.list.filter')}
+          options={Object.keys(PREDICATE_BY_FILTER).map(value => ({
+            value,
+            label: t(`chat.list.filters.${value}`),
+          }))}
+          value={filter}
+          onChange={setFilter}
+          style={styles.filters}
+        />
+      )}
       {isLoaded && rows.length > 0 ? (
         <FlashList
           ref={listRef}

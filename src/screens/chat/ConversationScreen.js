@@ -44,7 +44,7 @@ const MissingConversation = () => {
   );
 };
 
-/** Takes `conversationId` or the other member's `userId`, and optionally `target: {messageId}` to scroll to. */
+/** Takes `conversationId` or the other member's `userId`, and optionally `target: {messageId, key}`: each new key opens at that message. */
 const ConversationScreen = ({route}) => {
   const {conversationId, userId, target} = route.params;
   const id = useChatState(

@@ -65,7 +65,10 @@ const MessageSearchScreen = ({navigation, route}) => {
   }, [query.records, searchText]);
 
   const showMessage = messageId =>
-    navigation.popTo('Conversation', {conversationId, target: {messageId}});
+    navigation.popTo('Conversation', {
+      conversationId,
+      target: {messageId, key: route.key},
+    });
 
   return (
     <SearchScreenFrame

@@ -1,6 +1,6 @@
 import i18next from 'i18next';
 import {DateTime} from 'luxon';
-import {formatDate, formatTime} from '../../i18n/formatters';
+import {formatTime} from '../../i18n/formatters';
 
 const DAYS_PER_WEEK = 7;
 
@@ -8,16 +8,6 @@ const countDaysAgo = (timeMs, nowMs) =>
   DateTime.fromMillis(nowMs)
     .startOf('day')
     .diff(DateTime.fromMillis(timeMs).startOf('day'), 'days').days;
-
-export const formatDayDivider = (timeMs, nowMs) => {
-  const dayCount = countDaysAgo(timeMs, nowMs);
-  if (dayCount <= 1) {
-    return i18next.t(
-      dayCount < 1 ? 'common.time.today' : 'common.time.yesterday',
-    );
-  }
-  return formatDate(timeMs);
-};
 
 /** The time today, then "Yesterday", the weekday, and the date. `time` is an ISO string. */
 export const formatRowTime = (time, nowMs) => {

@@ -1,4 +1,4 @@
-import {useEffect, useImperativeHandle} from 'react';
+import {useImperativeHandle} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import IconButton from '../../../components/IconButton';
@@ -31,7 +31,7 @@ const EmptyConversation = ({conversation: {team, title}}) => {
 const ConversationTimeline = ({
   ref,
   conversation,
-  target,
+  initialMessageId,
   selectedId,
   ...messageProps
 }) => {
@@ -42,16 +42,10 @@ const ConversationTimeline = ({
     useTimelineScroll({
       items,
       query,
-      initialItemId: hasUnread ? UNREAD_DIVIDER_ID : null,
+      initialItemId: initialMessageId ?? (hasUnread ? UNREAD_DIVIDER_ID : null),
     });
 
   useImperativeHandle(ref, () => ({scrollToNewest}), [scrollToNewest]);
-
-  useEffect(() => {
-    if (target) {
-      scrollToItem(target.messageId);
-    }
-  }, [scrollToItem, target]);
 
   const getStatus = message =>
     message?.authorId === userId

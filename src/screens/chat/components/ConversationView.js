@@ -55,9 +55,10 @@ const ConversationView = ({conversation, target}) => {
       />
       <OrgStatusBanner />
       <ConversationTimeline
+        key={target?.key}
         ref={timelineRef}
         conversation={conversation}
-        target={target}
+        initialMessageId={target?.messageId}
         selectedId={selection?.message.id}
         isReadOnly={readOnlyReason !== null}
         onSelect={setSelection}

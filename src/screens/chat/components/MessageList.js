@@ -1,5 +1,4 @@
-import {FlashList} from '@shopify/flash-list';
-import {StyleSheet} from 'react-native';
+import {FlatList, StyleSheet} from 'react-native';
 import ErrorState from '../../../components/ErrorState';
 import PagingFooter from '../../../components/PagingFooter';
 import {SPACING} from '../../../constants/theme';
@@ -7,14 +6,13 @@ import MessagesSkeleton from './MessagesSkeleton';
 import TimelineMarker from './TimelineMarker';
 
 // In an inverted list the "top" is the newest message.
-const SCROLL_ANCHORING = {autoscrollToTopThreshold: 24};
-
-const getItemType = ({kind, message}) =>
-  message?.data?.media.length > 0 ? 'photos' : kind;
+const SCROLL_ANCHORING = {minIndexForVisible: 0, autoscrollToTopThreshold: 24};
+const RENDER_BATCH_SIZE = 20;
 
 /**
  * Timeline `items`, newest first, with the loading and error states of `query`. The list is inverted, so an
  * older page is appended and cannot move what is on screen, and the keyboard keeps the newest message in view.
+ * It is not a FlashList, because version 2.3 leaves rows blank when inverted in the preview, where it is tested.
  */
 const MessageList = ({items, query, renderMessage, emptyState, ...props}) => {
   if (items.length === 0 && query.isLoading) {
@@ -28,12 +26,14 @@ const MessageList = ({items, query, renderMessage, emptyState, ...props}) => {
     );
   }
   return (
-    <FlashList
+    <FlatList
       inverted
       testID="message-list"
       data={items}
       keyExtractor={item => item.id}
-      getItemType={getItemType}
+      initialNumToRender={RENDER_BATCH_SIZE}
+      maxToRenderPerBatch={RENDER_BATCH_SIZE}
+      windowSize={9}
       renderItem={({item, index}) =>
         item.message ? (
           renderMessage(item, index)
@@ -43,7 +43,6 @@ const MessageList = ({items, query, renderMessage, emptyState, ...props}) => {
       }
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
-      showsVerticalScrollIndicator={false}
       onEndReached={query.errorCode ? undefined : query.loadMore}
       onEndReachedThreshold={1}
       ListFooterComponent={<PagingFooter query={query} />}

@@ -6,11 +6,11 @@ import {GUTTER, SPACING} from '../../../constants/theme';
 import {useMember} from '../../../hooks/useMembers';
 import {useServerTime} from '../../../hooks/useServerTime';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
-import {formatDayDivider} from '../formatters';
+import {formatDay} from '../../../i18n/formatters';
 
 const DayDivider = ({timeMs}) => (
   <Text role="heading" variant="labelSmall" color="onSurfaceVariant" isCentered>
-    {formatDayDivider(timeMs, useServerTime())}
+    {formatDay(timeMs, useServerTime())}
   </Text>
 );
 

@@ -3,6 +3,7 @@ import {useCallback, useEffect, useRef, useState} from 'react';
 // Within this distance of the newest message, the list follows new ones.
 const FOLLOW_THRESHOLD_DP = 120;
 const HIGHLIGHT_DURATION_MS = 1600;
+const SCROLL_RETRY_INTERVAL_MS = 60;
 
 /** Scrolls an inverted list of `items`. `scrollToItem(id)` loads older pages of `query` until it finds the item. */
 export const useTimelineScroll = ({items, query, initialItemId}) => {
@@ -10,14 +11,14 @@ export const useTimelineScroll = ({items, query, initialItemId}) => {
   const listRef = useRef(null);
   const isFollowingRef = useRef(true);
   const [isFollowing, setIsFollowing] = useState(true);
-  const [isMeasured, setIsMeasured] = useState(false);
+  const hasScrollFailedRef = useRef(false);
   const [targetId, setTargetId] = useState(initialItemId);
   const [highlightedId, setHighlightedId] = useState(null);
   const newestId = items[0]?.id;
 
   const scrollToNewest = useCallback(() => {
     isFollowingRef.current = true;
-    listRef.current?.scrollToTop({animated: false});
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
   }, []);
 
   useEffect(() => {
@@ -27,20 +28,33 @@ export const useTimelineScroll = ({items, query, initialItemId}) => {
   }, [newestId, scrollToNewest]);
 
   useEffect(() => {
-    if (!targetId || !isMeasured || !(isLoaded || errorCode)) {
-      return;
+    if (!targetId || !(isLoaded || errorCode)) {
+      return undefined;
     }
     const index = items.findIndex(item => item.id === targetId);
-    if (index < 0 && hasMore && !errorCode) {
-      loadMore();
-      return;
+    if (index < 0) {
+      if (hasMore && !errorCode) {
+        loadMore();
+      } else {
+        setTargetId(null);
+      }
+      return undefined;
     }
-    if (index >= 0) {
-      listRef.current.scrollToIndex({index, viewPosition: 0.7});
-      setHighlightedId(targetId);
-    }
-    setTargetId(null);
-  }, [errorCode, hasMore, isLoaded, isMeasured, items, loadMore, targetId]);
+    // The list scrolls only to a measured row. Each failed attempt moves closer, which renders more rows.
+    const timer = setInterval(() => {
+      hasScrollFailedRef.current = false;
+      listRef.current.scrollToIndex({
+        index,
+        viewPosition: 0.8,
+        animated: false,
+      });
+      if (!hasScrollFailedRef.current) {
+        setHighlightedId(targetId);
+        setTargetId(null);
+      }
+    }, SCROLL_RETRY_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [errorCode, hasMore, isLoaded, items, loadMore, targetId]);
 
   useEffect(() => {
     const timer = setTimeout(setHighlightedId, HIGHLIGHT_DURATION_MS, null);
@@ -52,6 +66,12 @@ export const useTimelineScroll = ({items, query, initialItemId}) => {
     setIsFollowing(isFollowingRef.current);
   };
 
+  const handleScrollFailure = ({index, averageItemLength}) => {
+    hasScrollFailedRef.current = true;
+    const offset = index * averageItemLength;
+    listRef.current.scrollToOffset({offset, animated: false});
+  };
+
   return {
     isFollowing,
     highlightedId,
@@ -59,7 +79,7 @@ export const useTimelineScroll = ({items, query, initialItemId}) => {
     scrollToItem: setTargetId,
     listProps: {
       ref: listRef,
-      onLoad: () => setIsMeasured(true),
+      onScrollToIndexFailed: handleScrollFailure,
       onScroll: handleScroll,
       onScrollBeginDrag: () => setTargetId(null),
     },

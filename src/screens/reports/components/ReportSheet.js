@@ -83,7 +83,7 @@ const ReportSheet = ({conversation, initialUserId, onDismiss}) => {
 
 const styles = StyleSheet.create({
   authors: {gap: SPACING.xs},
-  chips: {marginHorizontal: -GUTTER},
+  chips: {marginLeft: -GUTTER, marginRight: -SPACING.xl},
 });
 
 export default ReportSheet;
