@@ -47,3 +47,13 @@ export const formatRelativeTime = (time, nowMs) => {
 /** Returns the sentence that the user sees for an error `code`. */
 export const formatError = code =>
   i18next.t([`errors.${code}`, 'errors.unknown']);
+
+/** Joins the truthy `details` into one line of metadata. */
+export const joinDetails = (...details) => details.filter(Boolean).join(' · ');
+
+/** Joins the truthy `lines`. */
+export const joinLines = (...lines) => lines.filter(Boolean).join('\n');
+
+/** Joins the truthy `paragraphs` of a dialog's body. */
+export const joinParagraphs = (...paragraphs) =>
+  paragraphs.filter(Boolean).join('\n\n');

@@ -19,6 +19,7 @@ import {
   LEGAL_SCREENS,
   PROFILE_SCREENS,
 } from '../screens/profile/screens';
+import {REPORT_SCREENS} from '../screens/reports/screens';
 import {WORK_SCREENS} from '../screens/work/screens';
 import OrgHome from './OrgHome';
 
@@ -50,6 +51,7 @@ export const SCREENS_BY_STAGE = {
     ...ACTIVITIES_SCREENS,
     ...ADMIN_SCREENS,
     ...CHAT_SCREENS,
+    ...REPORT_SCREENS,
     ...EVENTS_SCREENS,
     ...GAMES_SCREENS,
     ...MEDIA_SCREENS,

@@ -1,5 +1,5 @@
 import ChatsScreen from '../screens/chat/ChatsScreen';
-import {useUnreadCount} from '../screens/chat/useUnreadCount';
+import {useUnreadCount} from '../screens/chat/hooks/useUnreadCount';
 import EventsScreen from '../screens/events/EventsScreen';
 import FeedScreen from '../screens/feed/FeedScreen';
 import ProfileScreen from '../screens/profile/ProfileScreen';

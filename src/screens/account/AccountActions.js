@@ -1,17 +1,17 @@
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
+import CommandRow from '../../components/CommandRow';
 import ListGroup from '../../components/ListGroup';
 import {useClient, useUser} from '../../hooks/useClient';
 import {useOrg} from '../../hooks/useOrg';
 import {useSignOut} from '../../hooks/useSignOut';
-import CommandRow from './components/CommandRow';
 import DeletionNotice from './components/DeletionNotice';
 import {
   useEndOtherSessions,
   useRequestDeletion,
   useRevokeDriveAccess,
-} from './useAccountCommands';
-import {useLeaveOrg} from './useOrgCommands';
+} from './hooks/useAccountCommands';
+import {useLeaveOrg} from './hooks/useOrgCommands';
 
 /** The last group of Profile. It needs a signed-in user, but no open organisation. */
 const AccountActions = () => {

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import Notice from '../../components/Notice';
+import {useOrgSummary} from '../../hooks/useOrgSummary';
 import PlanLayout from './components/PlanLayout';
 import PlanOffer from './components/PlanOffer';
 import SubscriptionDetails from './components/SubscriptionDetails';
-import {useOrgSummary} from './useOrgSummary';
 
 /** `params.orgId` defaults to the open organisation. */
 const UpgradeScreen = ({route}) => {

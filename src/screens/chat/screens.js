@@ -1,4 +1,3 @@
-import {REPORT_SCREENS} from '../reports/screens';
 import ConversationScreen from './ConversationScreen';
 import MessageSearchScreen from './MessageSearchScreen';
 import NewChatScreen from './NewChatScreen';
@@ -7,5 +6,4 @@ export const CHAT_SCREENS = {
   Conversation: {component: ConversationScreen},
   MessageSearch: {component: MessageSearchScreen},
   NewChat: {component: NewChatScreen},
-  ...REPORT_SCREENS,
 };

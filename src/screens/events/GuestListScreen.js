@@ -13,9 +13,10 @@ import StateView from '../../components/StateView';
 import Tag from '../../components/Tag';
 import {GUTTER, RADII, SPACING} from '../../constants/theme';
 import {useMember} from '../../hooks/useMembers';
+import {joinDetails} from '../../i18n/formatters';
 import {RowsSkeleton} from './components/EventSkeletons';
 import EventUnavailable from './components/EventUnavailable';
-import {formatResponse, joinDetails} from './eventFormatters';
+import {formatResponse} from './eventFormatters';
 import {useEvent} from './hooks/useEvent';
 import {useGuests} from './hooks/useGuests';
 

@@ -1,9 +1,12 @@
 import i18next from 'i18next';
 import {DateTime} from 'luxon';
 import {isEventInProgress} from '../../domain/events/schedule';
-import {formatDate, formatDay, formatTime} from '../../i18n/formatters';
-
-export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
+import {
+  formatDate,
+  formatDay,
+  formatTime,
+  joinDetails,
+} from '../../i18n/formatters';
 
 const lastsUnderOneDay = ({startsAt, endsAt}) =>
   DateTime.fromISO(endsAt) < DateTime.fromISO(startsAt).plus({days: 1});

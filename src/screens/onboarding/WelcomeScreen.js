@@ -10,12 +10,12 @@ import GradientFill from '../../components/GradientFill';
 import Illustration from '../../components/Illustration';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
+import SmallPrint from '../../components/SmallPrint';
 import Text from '../../components/Text';
 import {BRAND_COLORS, DARK_THEME, SPACING} from '../../constants/theme';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useClient} from '../../hooks/useClient';
 import {useOverlays} from '../../hooks/useOverlays';
-import SmallPrint from '../legal/components/SmallPrint';
 import WelcomeArtwork from './components/WelcomeArtwork';
 
 // Below this width, the large headline would wrap onto a third line.

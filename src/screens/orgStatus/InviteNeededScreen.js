@@ -6,7 +6,7 @@ import Screen from '../../components/Screen';
 import StateView from '../../components/StateView';
 import {useMembers} from '../../hooks/useMembers';
 import {useOrg, useSnapshot} from '../../hooks/useOrg';
-import {useRecreateOrg} from '../account/useOrgCommands';
+import {useRecreateOrg} from '../account/hooks/useOrgCommands';
 import ContactRow from './components/ContactRow';
 import OrgStatusHeader from './components/OrgStatusHeader';
 

@@ -9,7 +9,7 @@ import {useOrg} from '../../hooks/useOrg';
 import {useRecordQuery} from '../../hooks/useRecordQuery';
 import {AVATAR_FIELD_SIZE} from './components/AvatarField';
 import ProfileForm from './components/ProfileForm';
-import {useOwnProfile} from './useOwnProfile';
+import {useOwnProfile} from './hooks/useOwnProfile';
 
 /** Waits for the stored profile, so that saving cannot drop a photo that had not loaded. */
 const EditProfileScreen = () => {

@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import AppBar from '../../components/AppBar';
+import MemberRow from '../../components/MemberRow';
 import OrgStatusBanner from '../../components/OrgStatusBanner';
 import Screen from '../../components/Screen';
+import SearchableMemberList from '../../components/SearchableMemberList';
 import Tag from '../../components/Tag';
 import {useMembers} from '../../hooks/useMembers';
-import MemberRow from '../admin/components/MemberRow';
-import SearchableMemberList from '../admin/components/SearchableMemberList';
 
 const MemberDirectoryScreen = ({navigation}) => {
   const {t} = useTranslation();

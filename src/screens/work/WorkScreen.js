@@ -16,8 +16,8 @@ import CheckInCard from './components/CheckInCard';
 import MissingCheckOutNotice from './components/MissingCheckOutNotice';
 import WeekSummary from './components/WeekSummary';
 import WorkLinks from './components/WorkLinks';
-import {useToday} from './useToday';
-import {useAttendance, useMemberLeave, useShifts} from './useWorkQueries';
+import {useToday} from './hooks/useToday';
+import {useAttendance, useMemberLeave, useShifts} from './hooks/useWorkQueries';
 
 const WorkScreen = () => {
   const {t} = useTranslation();

@@ -3,13 +3,13 @@ import {StyleSheet} from 'react-native';
 import IconLabel from '../../../components/IconLabel';
 import ListGroup from '../../../components/ListGroup';
 import ListRow from '../../../components/ListRow';
+import OrgAppBar from '../../../components/OrgAppBar';
 import OrgAvatar from '../../../components/OrgAvatar';
 import Screen from '../../../components/Screen';
 import Tag from '../../../components/Tag';
 import {useTeams} from '../../../hooks/useMembers';
 import {useSnapshot} from '../../../hooks/useOrg';
-import {useOpenReportCount} from '../../reports/useOpenReportCount';
-import AdminHeader from '../components/AdminHeader';
+import {useOpenReportCount} from '../../reports/hooks/useOpenReportCount';
 import HeroCard from '../components/HeroCard';
 import OrgDetailsGroup from './components/OrgDetailsGroup';
 import OrgRulesGroup from './components/OrgRulesGroup';
@@ -24,7 +24,7 @@ const AdminConsoleScreen = ({navigation}) => {
   return (
     <Screen
       isScrollable
-      header={<AdminHeader title={t('admin.console.title')} />}>
+      header={<OrgAppBar title={t('admin.console.title')} />}>
       <HeroCard leading={<OrgAvatar name={name} size={48} />} title={name}>
         <PlanSummary />
       </HeroCard>

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Button from '../../../components/Button';
+import OrgAppBar from '../../../components/OrgAppBar';
 import OrgAvatar from '../../../components/OrgAvatar';
 import Screen from '../../../components/Screen';
 import TextField from '../../../components/TextField';
@@ -12,7 +13,6 @@ import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useDiscardGuard} from '../../../hooks/useDiscardGuard';
 import {useOrg, useSnapshot} from '../../../hooks/useOrg';
 import {formatError} from '../../../i18n/formatters';
-import AdminHeader from '../components/AdminHeader';
 
 const RenameOrgScreen = ({navigation}) => {
   const {t} = useTranslation();
@@ -44,7 +44,7 @@ const RenameOrgScreen = ({navigation}) => {
   return (
     <Screen
       isScrollable
-      header={<AdminHeader title={t('admin.rename.title')} />}
+      header={<OrgAppBar title={t('admin.rename.title')} />}
       footer={
         <Button
           label={t('common.save')}

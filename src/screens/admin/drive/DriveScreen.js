@@ -4,7 +4,9 @@ import Button from '../../../components/Button';
 import FeatureRow from '../../../components/FeatureRow';
 import ListGroup from '../../../components/ListGroup';
 import ListRow from '../../../components/ListRow';
+import MemberRow from '../../../components/MemberRow';
 import Notice from '../../../components/Notice';
+import OrgAppBar from '../../../components/OrgAppBar';
 import Screen from '../../../components/Screen';
 import {DRIVE_QUOTA_URL, buildDriveFolderUrl} from '../../../config/driveLinks';
 import {SPACING} from '../../../constants/theme';
@@ -12,8 +14,6 @@ import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useAdapters} from '../../../hooks/useClient';
 import {useMember} from '../../../hooks/useMembers';
 import {useOrg, useSnapshot} from '../../../hooks/useOrg';
-import AdminHeader from '../components/AdminHeader';
-import MemberRow from '../components/MemberRow';
 import StorageUsageCard from './components/StorageUsageCard';
 
 const DriveScreen = ({navigation}) => {
@@ -26,9 +26,7 @@ const DriveScreen = ({navigation}) => {
   const isOwner = ownerId === userId;
 
   return (
-    <Screen
-      isScrollable
-      header={<AdminHeader title={t('admin.drive.title')} />}>
+    <Screen isScrollable header={<OrgAppBar title={t('admin.drive.title')} />}>
       <StorageUsageCard />
       {disconnectReason && (
         <Notice tone="error" title={t('admin.drive.unreachable')}>

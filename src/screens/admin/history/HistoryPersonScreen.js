@@ -1,11 +1,11 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
+import MemberRow from '../../../components/MemberRow';
+import OrgAppBar from '../../../components/OrgAppBar';
 import Screen from '../../../components/Screen';
+import SearchableMemberList from '../../../components/SearchableMemberList';
 import {useOrg} from '../../../hooks/useOrg';
-import AdminHeader from '../components/AdminHeader';
-import MemberRow from '../components/MemberRow';
-import SearchableMemberList from '../components/SearchableMemberList';
 
 /** Sets History's person filter. Removed members follow the active ones. */
 const HistoryPersonScreen = ({navigation}) => {
@@ -21,7 +21,7 @@ const HistoryPersonScreen = ({navigation}) => {
 
   return (
     <Screen
-      header={<AdminHeader isModal title={t('admin.history.searchPeople')} />}>
+      header={<OrgAppBar isModal title={t('admin.history.searchPeople')} />}>
       <SearchableMemberList
         members={allMembers}
         renderRow={member => (

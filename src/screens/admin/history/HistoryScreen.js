@@ -5,18 +5,18 @@ import {StyleSheet} from 'react-native';
 import Button from '../../../components/Button';
 import ErrorState from '../../../components/ErrorState';
 import IconButton from '../../../components/IconButton';
+import OrgAppBar from '../../../components/OrgAppBar';
 import PagingFooter from '../../../components/PagingFooter';
 import Screen from '../../../components/Screen';
 import StateView from '../../../components/StateView';
 import {GUTTER} from '../../../constants/theme';
 import {markDayBoundaries} from '../../../domain/history';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
-import AdminHeader from '../components/AdminHeader';
 import HistoryFilters from './components/HistoryFilters';
 import HistoryItem from './components/HistoryItem';
 import HistorySkeleton from './components/HistorySkeleton';
 import RetentionBar from './components/RetentionBar';
-import {useHistoryEntries} from './useHistoryEntries';
+import {useHistoryEntries} from './hooks/useHistoryEntries';
 
 const NO_FILTERS = {
   dateRange: undefined,
@@ -84,13 +84,13 @@ const HistoryScreen = ({navigation, route}) => {
     <Screen
       edges={['top']}
       header={
-        <AdminHeader title={t('admin.history.title')}>
+        <OrgAppBar title={t('admin.history.title')}>
           <IconButton
             icon="magnify"
             label={t('admin.history.searchPeople')}
             onPress={() => navigation.navigate('HistoryPerson')}
           />
-        </AdminHeader>
+        </OrgAppBar>
       }>
       <HistoryFilters filters={filters} onChange={navigation.setParams} />
       {renderContent()}

@@ -1,12 +1,12 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import MemberRow from '../../../components/MemberRow';
+import OrgAppBar from '../../../components/OrgAppBar';
 import Screen from '../../../components/Screen';
+import SearchableMemberList from '../../../components/SearchableMemberList';
+import {useConfirmedAction} from '../../../hooks/useConfirmedAction';
 import {useMembers} from '../../../hooks/useMembers';
 import {useOrg} from '../../../hooks/useOrg';
-import {useConfirmedAction} from '../../account/useConfirmedAction';
-import AdminHeader from '../components/AdminHeader';
-import MemberRow from '../components/MemberRow';
-import SearchableMemberList from '../components/SearchableMemberList';
 
 /** An admin who holds no key promotes a member who does, and who can then create an invite. */
 const ChooseAdminScreen = ({navigation}) => {
@@ -30,7 +30,7 @@ const ChooseAdminScreen = ({navigation}) => {
   }));
 
   return (
-    <Screen header={<AdminHeader title={t('admin.chooseAdmin.title')} />}>
+    <Screen header={<OrgAppBar title={t('admin.chooseAdmin.title')} />}>
       <SearchableMemberList
         members={candidates}
         renderRow={member => (

@@ -2,16 +2,16 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import Icon from '../../../components/Icon';
 import IconButton from '../../../components/IconButton';
+import MemberRow from '../../../components/MemberRow';
+import OrgAppBar from '../../../components/OrgAppBar';
 import Screen from '../../../components/Screen';
+import SearchableMemberList from '../../../components/SearchableMemberList';
 import Tag from '../../../components/Tag';
+import {useFocusRequest} from '../../../hooks/useFocusRequest';
 import {useMembers} from '../../../hooks/useMembers';
 import {useOrg, useSnapshot} from '../../../hooks/useOrg';
-import AdminHeader from '../components/AdminHeader';
-import MemberRow from '../components/MemberRow';
-import SearchableMemberList from '../components/SearchableMemberList';
-import {useFocusRequest} from '../useFocusRequest';
 import MembersListHeader from './components/MembersListHeader';
-import {useMemberMenu} from './useMemberMenu';
+import {useMemberMenu} from './hooks/useMemberMenu';
 
 const listAdminsFirst = members => [
   ...members.filter(member => member.role === 'admin'),
@@ -55,13 +55,13 @@ const MembersScreen = ({navigation}) => {
   return (
     <Screen
       header={
-        <AdminHeader title={t('admin.members.title')}>
+        <OrgAppBar title={t('admin.members.title')}>
           <IconButton
             icon="account-plus-outline"
             label={t('onboarding.invite.open')}
             onPress={() => navigation.navigate('Invite')}
           />
-        </AdminHeader>
+        </OrgAppBar>
       }>
       <SearchableMemberList
         members={sortedMembers}

@@ -2,21 +2,21 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Button from '../../../components/Button';
 import FailedWriteNotice from '../../../components/FailedWriteNotice';
+import GroupedList from '../../../components/GroupedList';
 import IconButton from '../../../components/IconButton';
+import MemberRow from '../../../components/MemberRow';
 import Notice from '../../../components/Notice';
+import OrgAppBar from '../../../components/OrgAppBar';
 import Screen from '../../../components/Screen';
+import SyncTag from '../../../components/SyncTag';
 import TeamAvatar from '../../../components/TeamAvatar';
 import Text from '../../../components/Text';
 import {SPACING} from '../../../constants/theme';
+import {useConfirmedAction} from '../../../hooks/useConfirmedAction';
 import {useMembers} from '../../../hooks/useMembers';
 import {useOrg} from '../../../hooks/useOrg';
 import {useRecord} from '../../../hooks/useRecords';
-import {useConfirmedAction} from '../../account/useConfirmedAction';
-import AdminHeader from '../components/AdminHeader';
-import GroupedList from '../components/GroupedList';
-import MemberRow from '../components/MemberRow';
 import DeletedTeamState from './components/DeletedTeamState';
-import TeamSyncTag from './components/TeamSyncTag';
 
 const TeamDetailScreen = ({navigation, route}) => {
   const {t} = useTranslation();
@@ -55,7 +55,7 @@ const TeamDetailScreen = ({navigation, route}) => {
         <Text color="onSurfaceVariant">
           {t('common.memberCount', {count: members.length})}
         </Text>
-        {record.syncState === 'pending' && <TeamSyncTag syncState="pending" />}
+        {record.syncState === 'pending' && <SyncTag syncState="pending" />}
       </View>
       {record.syncState === 'failed' && <FailedWriteNotice record={record} />}
     </View>
@@ -64,7 +64,7 @@ const TeamDetailScreen = ({navigation, route}) => {
   return (
     <Screen
       header={
-        <AdminHeader>
+        <OrgAppBar>
           <IconButton
             icon="pencil-outline"
             label={t('admin.teams.edit')}
@@ -75,7 +75,7 @@ const TeamDetailScreen = ({navigation, route}) => {
             label={t('admin.teams.delete')}
             onPress={deleteTeam}
           />
-        </AdminHeader>
+        </OrgAppBar>
       }
       footer={
         <Button

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Button from '../../../components/Button';
+import OrgAppBar from '../../../components/OrgAppBar';
 import Screen from '../../../components/Screen';
 import TeamAvatar from '../../../components/TeamAvatar';
 import TextField from '../../../components/TextField';
@@ -14,7 +15,6 @@ import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useDiscardGuard} from '../../../hooks/useDiscardGuard';
 import {useTeams} from '../../../hooks/useMembers';
 import {useOrg} from '../../../hooks/useOrg';
-import AdminHeader from '../components/AdminHeader';
 import {HuePicker, IconPicker} from './components/AppearancePickers';
 
 /** Creates a team, or edits `params.teamId`. */
@@ -62,7 +62,7 @@ const TeamFormScreen = ({navigation, route}) => {
     <Screen
       isScrollable
       header={
-        <AdminHeader
+        <OrgAppBar
           isModal
           title={t(teamId ? 'admin.teams.edit' : 'admin.teams.new')}
         />

@@ -2,15 +2,15 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '../../../components/Button';
 import {CheckboxMark} from '../../../components/Checkbox';
+import MemberRow from '../../../components/MemberRow';
+import OrgAppBar from '../../../components/OrgAppBar';
 import Screen from '../../../components/Screen';
+import SearchableMemberList from '../../../components/SearchableMemberList';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useDiscardGuard} from '../../../hooks/useDiscardGuard';
 import {useMembers} from '../../../hooks/useMembers';
 import {useOrg} from '../../../hooks/useOrg';
 import {useRecord} from '../../../hooks/useRecords';
-import AdminHeader from '../components/AdminHeader';
-import MemberRow from '../components/MemberRow';
-import SearchableMemberList from '../components/SearchableMemberList';
 import DeletedTeamState from './components/DeletedTeamState';
 
 const TeamMembersScreen = ({navigation, route}) => {
@@ -56,7 +56,7 @@ const TeamMembersScreen = ({navigation, route}) => {
   return (
     <Screen
       header={
-        <AdminHeader
+        <OrgAppBar
           isModal
           title={record.data.name}
           subtitle={t('admin.teams.selectedCount', {
@@ -72,7 +72,7 @@ const TeamMembersScreen = ({navigation, route}) => {
             )}
             onPress={toggleEveryone}
           />
-        </AdminHeader>
+        </OrgAppBar>
       }
       footer={
         <Button

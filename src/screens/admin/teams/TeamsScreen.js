@@ -1,14 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import Button from '../../../components/Button';
 import ErrorState from '../../../components/ErrorState';
+import GroupedList from '../../../components/GroupedList';
+import OrgAppBar from '../../../components/OrgAppBar';
 import Screen from '../../../components/Screen';
 import Skeleton, {SkeletonBlock} from '../../../components/Skeleton';
 import StateView from '../../../components/StateView';
 import {RADII} from '../../../constants/theme';
 import {useTeams} from '../../../hooks/useMembers';
 import {useRecordQuery} from '../../../hooks/useRecordQuery';
-import AdminHeader from '../components/AdminHeader';
-import GroupedList from '../components/GroupedList';
 import TeamRow from './components/TeamRow';
 
 const TeamsScreen = ({navigation}) => {
@@ -45,7 +45,7 @@ const TeamsScreen = ({navigation}) => {
 
   return (
     <Screen
-      header={<AdminHeader title={t('admin.teams.title')} />}
+      header={<OrgAppBar title={t('admin.teams.title')} />}
       footer={
         <Button
           icon="plus"

@@ -3,12 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
+import SmallPrint from '../../../components/SmallPrint';
 import {YEARLY_PRODUCT_ID} from '../../../domain/billing';
 import {useClient, useIsOffline} from '../../../hooks/useClient';
+import {useFocusRequest} from '../../../hooks/useFocusRequest';
 import {formatError} from '../../../i18n/formatters';
-import {useFocusRequest} from '../../admin/useFocusRequest';
-import SmallPrint from '../../legal/components/SmallPrint';
-import {usePurchase} from '../usePurchase';
+import {usePurchase} from '../hooks/usePurchase';
 import PlanLayout from './PlanLayout';
 import ProductSelector from './ProductSelector';
 

@@ -8,8 +8,8 @@ import Skeleton, {SkeletonBlock} from '../../../components/Skeleton';
 import {RADII} from '../../../constants/theme';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useClient, useUser} from '../../../hooks/useClient';
+import {useFocusRequest} from '../../../hooks/useFocusRequest';
 import {formatDate, formatError} from '../../../i18n/formatters';
-import {useFocusRequest} from '../../admin/useFocusRequest';
 
 const MANAGEMENT_URL_BY_STORE = {
   app_store: 'https://apps.apple.com/account/subscriptions',

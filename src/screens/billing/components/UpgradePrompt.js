@@ -12,8 +12,8 @@ import {
   PRO_OWNED_ORG_LIMIT,
 } from '../../../constants/limits';
 import {RADII, SPACING} from '../../../constants/theme';
+import {useOrgSummary} from '../../../hooks/useOrgSummary';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
-import {useOrgSummary} from '../useOrgSummary';
 
 const FREE_LIMITS = {
   events: FREE_UPCOMING_EVENT_LIMIT,

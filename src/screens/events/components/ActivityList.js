@@ -9,10 +9,10 @@ import {
 import {scheduleOnRN} from 'react-native-worklets';
 import {GUTTER, MIN_TOUCH_SIZE, SPACING} from '../../../constants/theme';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useCanManage} from '../../../hooks/useCanManage';
 import {useAdapters} from '../../../hooks/useClient';
 import {useOrg} from '../../../hooks/useOrg';
 import {useOverlays} from '../../../hooks/useOverlays';
-import {useCanManage} from '../hooks/useCanManage';
 import ActivityRow, {DRAG_DELAY_MS} from './ActivityRow';
 
 // The row styles its own dragged state.

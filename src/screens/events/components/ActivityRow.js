@@ -10,8 +10,8 @@ import Touchable from '../../../components/Touchable';
 import {FLOATING_SHADOW, RADII, SPACING} from '../../../constants/theme';
 import {useAdapters} from '../../../hooks/useClient';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
+import {joinDetails} from '../../../i18n/formatters';
 import TemplateIcon from '../../activities/components/TemplateIcon';
-import {joinDetails} from '../eventFormatters';
 import EventStatusTag from './EventStatusTag';
 
 export const DRAG_DELAY_MS = 200;

@@ -2,9 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import IconButton from '../../../components/IconButton';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useCanManage} from '../../../hooks/useCanManage';
 import {useOrg} from '../../../hooks/useOrg';
 import {useOverlays} from '../../../hooks/useOverlays';
-import {useCanManage} from '../hooks/useCanManage';
 
 const GalleryItemMenu = ({item}) => {
   const {t} = useTranslation();

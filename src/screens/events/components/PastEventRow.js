@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {useRecordQuery} from '../../../hooks/useRecordQuery';
+import {joinDetails} from '../../../i18n/formatters';
 import {formatWinners} from '../../games/gameText';
-import {formatEventDays, formatVenue, joinDetails} from '../eventFormatters';
+import {formatEventDays, formatVenue} from '../eventFormatters';
 import {useGallery, useGallerySummary} from '../hooks/useGallery';
 import EventRow from './EventRow';
 import EventStatusTag, {getEventStatus} from './EventStatusTag';

@@ -2,10 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {hasEventEnded, isEventActive} from '../../../domain/events/schedule';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useCanManage} from '../../../hooks/useCanManage';
 import {useOrg} from '../../../hooks/useOrg';
 import {useOverlays} from '../../../hooks/useOverlays';
 import {formatError} from '../../../i18n/formatters';
-import {useCanManage} from './useCanManage';
 import {useEventQuota} from './useEventQuota';
 
 /** Returns the action sheet rows that manage `event`. There are none for a user who cannot. */

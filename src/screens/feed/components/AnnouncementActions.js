@@ -10,8 +10,8 @@ import {SPACING} from '../../../constants/theme';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useAdapters} from '../../../hooks/useClient';
 import {useCanWrite, useIsAdmin, useOrg} from '../../../hooks/useOrg';
+import {useOwnRecord} from '../../../hooks/useOwnRecord';
 import {useAudience} from '../hooks/useAudience';
-import {useOwnRecord} from '../hooks/useOwnRecord';
 
 const AudienceLink = ({announcement}) => {
   const {t} = useTranslation();

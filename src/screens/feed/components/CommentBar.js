@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import BodyInput from '../../../components/BodyInput';
 import IconButton from '../../../components/IconButton';
 import IconLabel from '../../../components/IconLabel';
 import {MAX_COMMENT_LENGTH} from '../../../constants/limits';
@@ -16,7 +17,6 @@ import {useDraft} from '../../../hooks/useDraft';
 import {useOrg} from '../../../hooks/useOrg';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
 import {useMentionInput} from '../hooks/useMentionInput';
-import BodyInput from './BodyInput';
 import LengthCounter from './LengthCounter';
 import MentionSuggestions from './MentionSuggestions';
 import TextAction from './TextAction';

@@ -9,8 +9,8 @@ import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useAdapters} from '../../../hooks/useClient';
 import {useMembers} from '../../../hooks/useMembers';
 import {useCanWrite, useOrg} from '../../../hooks/useOrg';
+import {useOwnRecord} from '../../../hooks/useOwnRecord';
 import {useRecords} from '../../../hooks/useRecords';
-import {useOwnRecord} from '../hooks/useOwnRecord';
 import PollOption from './PollOption';
 import TextAction from './TextAction';
 

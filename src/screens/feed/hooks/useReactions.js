@@ -3,8 +3,8 @@ import {groupReactions} from '../../../domain/reactions';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useAdapters} from '../../../hooks/useClient';
 import {useOrg} from '../../../hooks/useOrg';
+import {useOwnRecord} from '../../../hooks/useOwnRecord';
 import {useRecords} from '../../../hooks/useRecords';
-import {useOwnRecord} from './useOwnRecord';
 
 /** The reactions to a post or a comment, and `toggleReaction(emoji)`. */
 export const useReactions = recordId => {

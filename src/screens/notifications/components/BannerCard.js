@@ -7,7 +7,7 @@ import IconButton from '../../../components/IconButton';
 import Touchable from '../../../components/Touchable';
 import {FLOATING_SHADOW, RADII, SPACING} from '../../../constants/theme';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
-import {useEntryText} from '../useEntryText';
+import {useEntryText} from '../hooks/useEntryText';
 import EntrySummary from './EntrySummary';
 
 const DISPLAY_DURATION_MS = 6000;

@@ -5,7 +5,7 @@ import MemberAvatar from '../../../components/MemberAvatar';
 import Text from '../../../components/Text';
 import {RADII, SPACING} from '../../../constants/theme';
 import {findRule} from '../../../stores/notifications/entries';
-import {useEntryText} from '../useEntryText';
+import {useEntryText} from '../hooks/useEntryText';
 
 /** Who did what. `backgroundRole` is the theme role of what is behind it. */
 const EntrySummary = ({entry, caption, backgroundRole}) => {

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import Button from '../../../components/Button';
+import MemberRow from '../../../components/MemberRow';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useAdapters} from '../../../hooks/useClient';
-import MemberRow from '../../admin/components/MemberRow';
 
 /** A member who can help, with a button that opens an email to them. */
 const ContactRow = ({member, subtitle}) => {

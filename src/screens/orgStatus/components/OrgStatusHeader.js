@@ -4,7 +4,7 @@ import IconButton from '../../../components/IconButton';
 import OrgHeader from '../../../components/OrgHeader';
 import {useOrg, useSnapshot} from '../../../hooks/useOrg';
 import {useOverlays} from '../../../hooks/useOverlays';
-import {useDeleteOrg, useLeaveOrg} from '../../account/useOrgCommands';
+import {useDeleteOrg, useLeaveOrg} from '../../account/hooks/useOrgCommands';
 
 /** The header of a screen that replaces the tabs. Its menu holds the actions that Profile would. */
 const OrgStatusHeader = () => {

@@ -6,7 +6,7 @@ import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useClient} from '../../../hooks/useClient';
 import {useOrg, useSnapshot} from '../../../hooks/useOrg';
 import {useOverlays} from '../../../hooks/useOverlays';
-import {useRecreateOrg} from '../../account/useOrgCommands';
+import {useRecreateOrg} from '../../account/hooks/useOrgCommands';
 
 /** The two buttons of a disconnected organisation. The owner's depend on the cause. */
 const StorageActions = () => {

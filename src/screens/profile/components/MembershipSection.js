@@ -10,8 +10,8 @@ import Tag from '../../../components/Tag';
 import {RADII, SPACING} from '../../../constants/theme';
 import {useMember} from '../../../hooks/useMembers';
 import {useIsAdmin, useOrg, useSnapshot} from '../../../hooks/useOrg';
-import {useOpenReportCount} from '../../reports/useOpenReportCount';
-import {useOwnProfile} from '../useOwnProfile';
+import {useOpenReportCount} from '../../reports/hooks/useOpenReportCount';
+import {useOwnProfile} from '../hooks/useOwnProfile';
 import EditProfileButton from './EditProfileButton';
 import ProfileCover from './ProfileCover';
 

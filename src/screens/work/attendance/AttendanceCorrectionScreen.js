@@ -18,8 +18,8 @@ import {formatCalendarDate, formatZoneName} from '../../../i18n/workFormatters';
 import ClockTimeField from '../components/ClockTimeField';
 import DurationHint from '../components/DurationHint';
 import FieldRow from '../components/FieldRow';
-import {useGuardedForm} from '../useGuardedForm';
-import {useToday} from '../useToday';
+import {useGuardedForm} from '../hooks/useGuardedForm';
+import {useToday} from '../hooks/useToday';
 
 const buildInitialValues = (
   {checkInAt, checkOutAt, zone, correction},

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import OrgAppBar from '../../../components/OrgAppBar';
 import Screen from '../../../components/Screen';
 import Skeleton, {SkeletonBlock} from '../../../components/Skeleton';
 import {RADII, SPACING} from '../../../constants/theme';
@@ -12,14 +13,13 @@ import {useIsAdmin, useOrg} from '../../../hooks/useOrg';
 import {formatDuration} from '../../../i18n/workFormatters';
 import QueryFallback from '../components/QueryFallback';
 import StatRow from '../components/StatRow';
-import WorkAppBar from '../components/WorkAppBar';
-import {useToday} from '../useToday';
+import {useToday} from '../hooks/useToday';
 import {
   combineQueries,
   useAttendance,
   useMemberLeave,
   useWorkSettings,
-} from '../useWorkQueries';
+} from '../hooks/useWorkQueries';
 import EntryList from './components/EntryList';
 import EntrySheet from './components/EntrySheet';
 import MonthCalendar from './components/MonthCalendar';
@@ -65,7 +65,7 @@ const AttendanceScreen = ({navigation, route}) => {
       isScrollable
       contentStyle={styles.content}
       header={
-        <WorkAppBar
+        <OrgAppBar
           title={t('work.attendance.title')}
           subtitle={userId !== org.userId && member.name}
         />

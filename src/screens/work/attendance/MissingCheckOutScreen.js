@@ -11,7 +11,7 @@ import {useOrg} from '../../../hooks/useOrg';
 import {formatLongDate, formatZonedTime} from '../../../i18n/workFormatters';
 import ClockTimeField from '../components/ClockTimeField';
 import DurationHint from '../components/DurationHint';
-import {useToday} from '../useToday';
+import {useToday} from '../hooks/useToday';
 
 const SUGGESTED_DURATION_MS = 8 * 60 * 60_000;
 

@@ -2,6 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import OrgAppBar from '../../../components/OrgAppBar';
 import Screen from '../../../components/Screen';
 import SearchField from '../../../components/SearchField';
 import Text from '../../../components/Text';
@@ -13,9 +14,12 @@ import {useMembers} from '../../../hooks/useMembers';
 import {formatLongDate} from '../../../i18n/workFormatters';
 import QueryFallback from '../components/QueryFallback';
 import StatRow from '../components/StatRow';
-import WorkAppBar from '../components/WorkAppBar';
-import {useToday} from '../useToday';
-import {combineQueries, useAttendance, usePeriodLeave} from '../useWorkQueries';
+import {useToday} from '../hooks/useToday';
+import {
+  combineQueries,
+  useAttendance,
+  usePeriodLeave,
+} from '../hooks/useWorkQueries';
 import ExportButton from './components/ExportButton';
 import PresenceRow from './components/PresenceRow';
 
@@ -65,11 +69,11 @@ const TeamAttendanceScreen = () => {
   return (
     <Screen
       header={
-        <WorkAppBar
+        <OrgAppBar
           title={t('work.teamAttendance.title')}
           subtitle={formatLongDate(today)}>
           <ExportButton today={today} />
-        </WorkAppBar>
+        </OrgAppBar>
       }>
       <FlashList
         data={

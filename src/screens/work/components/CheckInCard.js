@@ -15,7 +15,7 @@ import {
   formatTimeRange,
   formatZonedTime,
 } from '../../../i18n/workFormatters';
-import {useCheckOut} from '../useCheckOut';
+import {useCheckOut} from '../hooks/useCheckOut';
 import CheckInClock from './CheckInClock';
 import EntryTags from './EntryTags';
 

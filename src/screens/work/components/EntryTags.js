@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Tag from '../../../components/Tag';
 import {SPACING} from '../../../constants/theme';
-import SyncTag from './SyncTag';
+import WorkSyncTag from './WorkSyncTag';
 
 export const FLAG_APPEARANCE = {
   offline: {icon: 'cloud-off-outline', tone: 'neutral'},
@@ -27,7 +27,7 @@ const EntryTags = ({entry, style}) => {
         />
       ))}
       {entry.unsyncedRecord && (
-        <SyncTag syncState={entry.unsyncedRecord.syncState} />
+        <WorkSyncTag syncState={entry.unsyncedRecord.syncState} />
       )}
     </View>
   );

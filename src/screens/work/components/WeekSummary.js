@@ -16,7 +16,7 @@ import {
 } from '../../../domain/calendarDates';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
 import {formatDuration} from '../../../i18n/workFormatters';
-import {useWorkSettings} from '../useWorkQueries';
+import {useWorkSettings} from '../hooks/useWorkQueries';
 
 const BAR_HEIGHT = 58;
 const MIN_FILL_HEIGHT = 6;

@@ -9,8 +9,8 @@ import {
   formatTimeRange,
   formatUpcomingDate,
 } from '../../../i18n/workFormatters';
-import {useNameList} from '../useNameList';
-import {useApprovalQueue} from '../useWorkQueries';
+import {useNameList} from '../hooks/useNameList';
+import {useApprovalQueue} from '../hooks/useWorkQueries';
 
 const ApprovalLink = () => {
   const {t} = useTranslation();

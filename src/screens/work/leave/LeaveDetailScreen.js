@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
+import OrgAppBar from '../../../components/OrgAppBar';
 import Screen from '../../../components/Screen';
 import StateView from '../../../components/StateView';
 import QueryFallback from '../components/QueryFallback';
-import WorkAppBar from '../components/WorkAppBar';
-import {useLeave} from '../useWorkQueries';
+import {useLeave} from '../hooks/useWorkQueries';
 import LeaveDetails from './components/LeaveDetails';
 
 const LeaveDetailScreen = ({route}) => {
@@ -17,7 +17,7 @@ const LeaveDetailScreen = ({route}) => {
   return (
     <Screen
       isScrollable
-      header={<WorkAppBar title={t('work.leave.detailTitle')} />}>
+      header={<OrgAppBar title={t('work.leave.detailTitle')} />}>
       {query.isLoaded ? (
         <StateView
           isInline

@@ -1,8 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Button from '../../../components/Button';
+import CalendarDateField from '../../../components/CalendarDateField';
 import IconLabel from '../../../components/IconLabel';
 import Notice from '../../../components/Notice';
+import OrgAppBar from '../../../components/OrgAppBar';
 import Screen from '../../../components/Screen';
 import TextField from '../../../components/TextField';
 import {SPACING} from '../../../constants/theme';
@@ -17,12 +19,10 @@ import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useCanWrite, useOrg} from '../../../hooks/useOrg';
 import {formatError} from '../../../i18n/formatters';
 import {formatPeriod} from '../../../i18n/workFormatters';
-import CalendarDateField from '../components/CalendarDateField';
 import FieldRow from '../components/FieldRow';
-import WorkAppBar from '../components/WorkAppBar';
-import {useGuardedForm} from '../useGuardedForm';
-import {useToday} from '../useToday';
-import {useMemberLeave, useWorkSettings} from '../useWorkQueries';
+import {useGuardedForm} from '../hooks/useGuardedForm';
+import {useToday} from '../hooks/useToday';
+import {useMemberLeave, useWorkSettings} from '../hooks/useWorkQueries';
 import BalanceForecast from './components/BalanceForecast';
 import LeaveTypePicker from './components/LeaveTypePicker';
 
@@ -68,7 +68,7 @@ const LeaveRequestScreen = ({route}) => {
     <Screen
       isScrollable
       header={
-        <WorkAppBar
+        <OrgAppBar
           isModal
           title={t(
             editedRequest ? 'work.leaveForm.editTitle' : 'work.leave.request',

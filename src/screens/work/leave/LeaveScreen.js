@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Button from '../../../components/Button';
 import CountBadge from '../../../components/CountBadge';
+import OrgAppBar from '../../../components/OrgAppBar';
 import PagingFooter from '../../../components/PagingFooter';
 import Screen from '../../../components/Screen';
 import SectionHeader from '../../../components/SectionHeader';
@@ -11,15 +12,14 @@ import {GUTTER, SPACING} from '../../../constants/theme';
 import {useCanWrite, useOrg} from '../../../hooks/useOrg';
 import AppBarAction from '../components/AppBarAction';
 import QueryFallback from '../components/QueryFallback';
-import WorkAppBar from '../components/WorkAppBar';
-import {useToday} from '../useToday';
+import {useToday} from '../hooks/useToday';
 import {
   combineQueries,
   useApprovalQueue,
   useMemberLeave,
   usePeriodLeave,
   useWorkSettings,
-} from '../useWorkQueries';
+} from '../hooks/useWorkQueries';
 import ApprovalCard from './components/ApprovalCard';
 import LeaveBalance from './components/LeaveBalance';
 import LeaveRow from './components/LeaveRow';
@@ -108,7 +108,7 @@ const LeaveScreen = ({navigation}) => {
   return (
     <Screen
       header={
-        <WorkAppBar title={t('work.leave.title')}>
+        <OrgAppBar title={t('work.leave.title')}>
           {canWrite && (
             <AppBarAction
               variant="secondary"
@@ -117,7 +117,7 @@ const LeaveScreen = ({navigation}) => {
               onPress={openForm}
             />
           )}
-        </WorkAppBar>
+        </OrgAppBar>
       }>
       <FlashList
         data={query.isLoaded ? items : []}

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
+import OrgAppBar from '../../../components/OrgAppBar';
 import Screen from '../../../components/Screen';
 import TextField from '../../../components/TextField';
 import {SPACING} from '../../../constants/theme';
@@ -10,9 +11,8 @@ import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useOrg} from '../../../hooks/useOrg';
 import QueryFallback from '../components/QueryFallback';
 import WeekdayPicker from '../components/WeekdayPicker';
-import WorkAppBar from '../components/WorkAppBar';
-import {useGuardedForm} from '../useGuardedForm';
-import {useWorkSettings} from '../useWorkQueries';
+import {useGuardedForm} from '../hooks/useGuardedForm';
+import {useWorkSettings} from '../hooks/useWorkQueries';
 
 const LeaveSettingsScreen = () => {
   const {t} = useTranslation();
@@ -37,7 +37,7 @@ const LeaveSettingsScreen = () => {
     <Screen
       isScrollable
       contentStyle={styles.content}
-      header={<WorkAppBar isModal title={t('work.settings.title')} />}
+      header={<OrgAppBar isModal title={t('work.settings.title')} />}
       footer={
         <Button
           label={t('common.save')}

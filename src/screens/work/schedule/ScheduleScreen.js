@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import ChipSelector from '../../../components/ChipSelector';
+import OrgAppBar from '../../../components/OrgAppBar';
 import Screen from '../../../components/Screen';
 import {GUTTER, SPACING} from '../../../constants/theme';
 import {containsDate, getPeriod} from '../../../domain/calendarDates';
@@ -11,15 +12,14 @@ import {useIsAdmin, useOrg} from '../../../hooks/useOrg';
 import AppBarAction from '../components/AppBarAction';
 import PeriodStepper from '../components/PeriodStepper';
 import QueryFallback from '../components/QueryFallback';
-import WorkAppBar from '../components/WorkAppBar';
-import {useToday} from '../useToday';
+import {useToday} from '../hooks/useToday';
 import EmptySchedule from './components/EmptySchedule';
 import FailedShiftsNotice from './components/FailedShiftsNotice';
 import NextShiftCard from './components/NextShiftCard';
 import OwnShiftList from './components/OwnShiftList';
 import ShiftGrid from './components/ShiftGrid';
 import ShiftList from './components/ShiftList';
-import {useWeekSchedule} from './useWeekSchedule';
+import {useWeekSchedule} from './hooks/useWeekSchedule';
 
 const OWN_SHIFTS = 'own';
 // The grid's narrowest width at the default text size.
@@ -91,7 +91,7 @@ const ScheduleScreen = ({navigation, route}) => {
   return (
     <Screen
       header={
-        <WorkAppBar title={t('work.schedule.title')}>
+        <OrgAppBar title={t('work.schedule.title')}>
           {canAddShifts && (
             <AppBarAction
               icon="plus"
@@ -99,7 +99,7 @@ const ScheduleScreen = ({navigation, route}) => {
               onPress={addShift}
             />
           )}
-        </WorkAppBar>
+        </OrgAppBar>
       }
       footer={
         isGrid &&

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import Button from '../../../components/Button';
 import IconButton from '../../../components/IconButton';
+import OrgAppBar from '../../../components/OrgAppBar';
 import Screen from '../../../components/Screen';
 import {getClockTime} from '../../../domain/calendarDates';
 import {buildShiftDrafts} from '../../../domain/shifts';
@@ -8,11 +9,10 @@ import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useTeams} from '../../../hooks/useMembers';
 import {useOrg} from '../../../hooks/useOrg';
 import {useOverlays} from '../../../hooks/useOverlays';
-import WorkAppBar from '../components/WorkAppBar';
-import {useGuardedForm} from '../useGuardedForm';
+import {useGuardedForm} from '../hooks/useGuardedForm';
 import AssigneeList from './components/AssigneeList';
 import ShiftFields from './components/ShiftFields';
-import {useConflictWarnings} from './useConflictWarnings';
+import {useConflictWarnings} from './hooks/useConflictWarnings';
 
 const buildInitialValues = ({teamId, userId, date, start, end}) => ({
   teamId,
@@ -68,7 +68,7 @@ const ShiftEditorScreen = ({route}) => {
   return (
     <Screen
       header={
-        <WorkAppBar
+        <OrgAppBar
           isModal
           title={t(
             shift ? 'work.shiftForm.editTitle' : 'work.shiftForm.addTitle',
@@ -82,7 +82,7 @@ const ShiftEditorScreen = ({route}) => {
               onPress={deleteShift}
             />
           )}
-        </WorkAppBar>
+        </OrgAppBar>
       }
       footer={
         <Button

@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import CommandRow from '../../../../components/CommandRow';
 import ListGroup from '../../../../components/ListGroup';
 import ListRow from '../../../../components/ListRow';
 import {useOrg, useSnapshot} from '../../../../hooks/useOrg';
-import CommandRow from '../../../account/components/CommandRow';
-import {useDeleteOrg} from '../../../account/useOrgCommands';
+import {useDeleteOrg} from '../../../account/hooks/useOrgCommands';
 
 const OrgDetailsGroup = () => {
   const {t} = useTranslation();

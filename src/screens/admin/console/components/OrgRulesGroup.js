@@ -3,9 +3,9 @@ import ListGroup from '../../../../components/ListGroup';
 import ListRow from '../../../../components/ListRow';
 import SwitchRow from '../../../../components/SwitchRow';
 import {useAsyncAction} from '../../../../hooks/useAsyncAction';
+import {useConfirmedAction} from '../../../../hooks/useConfirmedAction';
 import {useOrg, useSnapshot} from '../../../../hooks/useOrg';
-import {useConfirmedAction} from '../../../account/useConfirmedAction';
-import {useRetentionPicker} from '../../useRetentionPicker';
+import {useRetentionPicker} from '../../hooks/useRetentionPicker';
 
 /** History retention and the pause switch. */
 const OrgRulesGroup = () => {

@@ -7,11 +7,11 @@ import Notice from '../../../../components/Notice';
 import Skeleton, {SkeletonBlock} from '../../../../components/Skeleton';
 import Text from '../../../../components/Text';
 import {RADII, SPACING} from '../../../../constants/theme';
+import {useFocusRequest} from '../../../../hooks/useFocusRequest';
 import {useOrg} from '../../../../hooks/useOrg';
 import {useThemedStyles} from '../../../../hooks/useThemedStyles';
 import {formatError} from '../../../../i18n/formatters';
 import HeroCard from '../../components/HeroCard';
-import {useFocusRequest} from '../../useFocusRequest';
 
 const FILE_KINDS = ['media', 'records'];
 

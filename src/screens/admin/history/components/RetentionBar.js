@@ -6,7 +6,7 @@ import Text from '../../../../components/Text';
 import {GUTTER, SPACING} from '../../../../constants/theme';
 import {useSnapshot} from '../../../../hooks/useOrg';
 import {useThemedStyles} from '../../../../hooks/useThemedStyles';
-import {useRetentionPicker} from '../../useRetentionPicker';
+import {useRetentionPicker} from '../../hooks/useRetentionPicker';
 
 const RetentionBar = () => {
   const {t} = useTranslation();

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import CommandRow from '../../../../components/CommandRow';
 import ListGroup from '../../../../components/ListGroup';
 import ListRow from '../../../../components/ListRow';
 import Skeleton, {SkeletonBlock} from '../../../../components/Skeleton';
@@ -10,7 +11,6 @@ import {formatInviteCode} from '../../../../domain/inviteCode';
 import {useAsyncAction} from '../../../../hooks/useAsyncAction';
 import {useOrg} from '../../../../hooks/useOrg';
 import {formatDate} from '../../../../i18n/formatters';
-import CommandRow from '../../../account/components/CommandRow';
 
 /** The open invites, then the heading of the member list. `invitesRequest` is a result of `useFocusRequest`. */
 const MembersListHeader = ({invitesRequest, memberCount}) => {

@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
+import OrgAppBar from '../../../../components/OrgAppBar';
 import Screen from '../../../../components/Screen';
 import StateView from '../../../../components/StateView';
-import AdminHeader from '../../components/AdminHeader';
 
 const DeletedTeamState = () => {
   const {t} = useTranslation();
 
   return (
-    <Screen header={<AdminHeader />}>
+    <Screen header={<OrgAppBar />}>
       <StateView illustration="empty-chats" title={t('admin.teams.deleted')} />
     </Screen>
   );

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import AvatarStack from '../../../../components/AvatarStack';
 import ListRow from '../../../../components/ListRow';
+import SyncTag from '../../../../components/SyncTag';
 import TeamAvatar from '../../../../components/TeamAvatar';
 import {useRecord} from '../../../../hooks/useRecords';
-import TeamSyncTag from './TeamSyncTag';
 
 const TeamRow = ({team, onPress}) => {
   const {t} = useTranslation();
@@ -18,7 +18,7 @@ const TeamRow = ({team, onPress}) => {
         syncState === 'synced' ? (
           <AvatarStack userIds={team.memberIds} borderColor="surface" />
         ) : (
-          <TeamSyncTag syncState={syncState} />
+          <SyncTag syncState={syncState} />
         )
       }
       onPress={onPress}

@@ -21,7 +21,7 @@ import {
 import DateBadge from '../../components/DateBadge';
 import DividedRow from '../../components/DividedRow';
 import EntryTags from '../../components/EntryTags';
-import {useCheckOut} from '../../useCheckOut';
+import {useCheckOut} from '../../hooks/useCheckOut';
 
 const EntryRow = ({entry, nowMs, onPress}) => {
   const {t} = useTranslation();

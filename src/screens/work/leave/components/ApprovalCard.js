@@ -10,7 +10,7 @@ import {RADII, SPACING} from '../../../../constants/theme';
 import {useMember} from '../../../../hooks/useMembers';
 import {useThemedStyles} from '../../../../hooks/useThemedStyles';
 import {formatPeriod} from '../../../../i18n/workFormatters';
-import {useDayCountLabel} from '../useDayCountLabel';
+import {useDayCountLabel} from '../hooks/useDayCountLabel';
 import DecisionButtons from './DecisionButtons';
 import LeaveImpact from './LeaveImpact';
 

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import IconLabel from '../../../../components/IconLabel';
 import {forecastLeaveBalances} from '../../../../domain/leave';
-import {useWorkSettings} from '../../useWorkQueries';
+import {useWorkSettings} from '../../hooks/useWorkQueries';
 
 /** The allowance that would remain if `request` were approved. `requests` are all of its member's. */
 const BalanceForecast = ({request, requests}) => {

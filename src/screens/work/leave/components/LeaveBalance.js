@@ -9,7 +9,7 @@ import {calculateLeaveBalance} from '../../../../domain/leave';
 import {useIsAdmin} from '../../../../hooks/useOrg';
 import {useThemedStyles} from '../../../../hooks/useThemedStyles';
 import StatRow from '../../components/StatRow';
-import {useWorkSettings} from '../../useWorkQueries';
+import {useWorkSettings} from '../../hooks/useWorkQueries';
 
 /** The viewer's annual leave this year, against the allowance if there is one. */
 const LeaveBalance = ({requests, today}) => {

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Button from '../../../../components/Button';
 import FailedWriteNotice from '../../../../components/FailedWriteNotice';
+import OrgAppBar from '../../../../components/OrgAppBar';
 import Screen from '../../../../components/Screen';
 import Text from '../../../../components/Text';
 import TextField from '../../../../components/TextField';
@@ -16,9 +17,8 @@ import {useCanWrite, useIsAdmin, useOrg} from '../../../../hooks/useOrg';
 import {useOverlays} from '../../../../hooks/useOverlays';
 import {formatPeriod} from '../../../../i18n/workFormatters';
 import AppBarAction from '../../components/AppBarAction';
-import WorkAppBar from '../../components/WorkAppBar';
-import {useToday} from '../../useToday';
-import {useDayCountLabel} from '../useDayCountLabel';
+import {useToday} from '../../hooks/useToday';
+import {useDayCountLabel} from '../hooks/useDayCountLabel';
 import DecisionButtons from './DecisionButtons';
 import LeaveImpact from './LeaveImpact';
 import LeaveStatusTag from './LeaveStatusTag';
@@ -62,7 +62,7 @@ const LeaveDetails = ({request}) => {
     <Screen
       isScrollable
       header={
-        <WorkAppBar title={t('work.leave.detailTitle')}>
+        <OrgAppBar title={t('work.leave.detailTitle')}>
           {canEdit && (
             <AppBarAction
               variant="secondary"
@@ -71,7 +71,7 @@ const LeaveDetails = ({request}) => {
               onPress={() => navigation.navigate('LeaveRequest', {request})}
             />
           )}
-        </WorkAppBar>
+        </OrgAppBar>
       }
       footer={canDecide && <DecisionButtons request={request} note={note} />}>
       <View style={styles.summary}>

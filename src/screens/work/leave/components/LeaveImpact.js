@@ -14,13 +14,13 @@ import {
 import {getShiftPeriod} from '../../../../domain/shifts';
 import {useMemberNames} from '../../../../hooks/useMembers';
 import {formatPeriod, formatShift} from '../../../../i18n/workFormatters';
-import {useNameList} from '../../useNameList';
+import {useNameList} from '../../hooks/useNameList';
 import {
   combineQueries,
   useMemberLeave,
   usePeriodLeave,
   useShifts,
-} from '../../useWorkQueries';
+} from '../../hooks/useWorkQueries';
 import BalanceForecast from './BalanceForecast';
 
 const MAX_SUMMARY_SHIFT_COUNT = 2;

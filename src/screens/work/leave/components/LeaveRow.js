@@ -5,7 +5,7 @@ import {useMember} from '../../../../hooks/useMembers';
 import {useOrg} from '../../../../hooks/useOrg';
 import {formatLeave, formatPeriod} from '../../../../i18n/workFormatters';
 import DividedRow from '../../components/DividedRow';
-import {useDayCountLabel} from '../useDayCountLabel';
+import {useDayCountLabel} from '../hooks/useDayCountLabel';
 import LeaveStatusTag from './LeaveStatusTag';
 import LeaveTypeIcon from './LeaveTypeIcon';
 

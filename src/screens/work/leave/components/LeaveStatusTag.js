@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import Tag from '../../../../components/Tag';
-import SyncTag from '../../components/SyncTag';
+import WorkSyncTag from '../../components/WorkSyncTag';
 
 export const STATUS_APPEARANCE = {
   pending: {tone: 'warning', icon: 'clock-outline'},
@@ -12,7 +12,7 @@ export const STATUS_APPEARANCE = {
 const LeaveStatusTag = ({request: {status, unsyncedRecord}}) => {
   const {t} = useTranslation();
   return unsyncedRecord ? (
-    <SyncTag syncState={unsyncedRecord.syncState} />
+    <WorkSyncTag syncState={unsyncedRecord.syncState} />
   ) : (
     <Tag
       {...STATUS_APPEARANCE[status]}

@@ -15,7 +15,7 @@ import {toggleItem} from '../../../../domain/workCollections';
 import {useMemberNames, useMembers} from '../../../../hooks/useMembers';
 import {formatTimeRange} from '../../../../i18n/workFormatters';
 import DividedRow from '../../components/DividedRow';
-import {useConflictFinder} from '../useConflictFinder';
+import {useConflictFinder} from '../hooks/useConflictFinder';
 
 const MIN_MEMBER_COUNT_FOR_SEARCH = 10;
 

@@ -4,7 +4,7 @@ import {useAsyncAction} from '../../../../hooks/useAsyncAction';
 import {useOrg} from '../../../../hooks/useOrg';
 import {useOverlays} from '../../../../hooks/useOverlays';
 import {formatPeriod} from '../../../../i18n/workFormatters';
-import {useConflictWarnings} from '../useConflictWarnings';
+import {useConflictWarnings} from '../hooks/useConflictWarnings';
 
 const CopyWeekButton = ({team, week, ...buttonProps}) => {
   const {t} = useTranslation();

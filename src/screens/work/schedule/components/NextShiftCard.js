@@ -8,7 +8,7 @@ import {
   formatTimeRange,
   formatUpcomingDate,
 } from '../../../../i18n/workFormatters';
-import {useNameList} from '../../useNameList';
+import {useNameList} from '../../hooks/useNameList';
 
 // The card is dark in both themes.
 const {colors} = DARK_THEME;

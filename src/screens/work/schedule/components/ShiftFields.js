@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
+import CalendarDateField from '../../../../components/CalendarDateField';
 import {
   addToDate,
   getWeekday,
   resolveTimeRange,
 } from '../../../../domain/calendarDates';
-import CalendarDateField from '../../components/CalendarDateField';
 import ClockTimeField from '../../components/ClockTimeField';
 import DurationHint from '../../components/DurationHint';
 import FieldRow from '../../components/FieldRow';

@@ -4,7 +4,7 @@ import Text from '../../../../components/Text';
 import {endsOnLaterDate} from '../../../../domain/calendarDates';
 import {formatDuration, formatTimeRange} from '../../../../i18n/workFormatters';
 import DividedRow from '../../components/DividedRow';
-import SyncTag from '../../components/SyncTag';
+import WorkSyncTag from '../../components/WorkSyncTag';
 
 /** `name` is that of the shift's member or team. */
 const ShiftRow = ({shift, name, leading, conflict, onEdit}) => {
@@ -31,7 +31,9 @@ const ShiftRow = ({shift, name, leading, conflict, onEdit}) => {
           label={t(`work.conflicts.tags.${conflict.kind}`)}
         />
       )}
-      {shift.syncState !== 'synced' && <SyncTag syncState={shift.syncState} />}
+      {shift.syncState !== 'synced' && (
+        <WorkSyncTag syncState={shift.syncState} />
+      )}
     </DividedRow>
   );
 };

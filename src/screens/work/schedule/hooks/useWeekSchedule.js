@@ -1,0 +1,31 @@
+import {useMemo} from 'react';
+import {padPeriod} from '../../../../domain/calendarDates';
+import {listApprovedLeave} from '../../../../domain/leave';
+import {useOrg} from '../../../../hooks/useOrg';
+import {
+  combineQueries,
+  usePeriodLeave,
+  useShifts,
+} from '../../hooks/useWorkQueries';
+import {useConflictFinder} from './useConflictFinder';
+
+/** The week of `team`, or without one, the viewer's own. */
+export const useWeekSchedule = ({week, team, today}) => {
+  const {userId} = useOrg();
+  const shiftQuery = useShifts(week, team ? {teamId: team.id} : {userId});
+  const leaveQuery = usePeriodLeave(padPeriod(week));
+  const approvedLeave = useMemo(
+    () => listApprovedLeave(leaveQuery.requests, week),
+    [leaveQuery.requests, week],
+  );
+
+  return {
+    ...combineQueries(shiftQuery, leaveQuery),
+    week,
+    team,
+    today,
+    approvedLeave,
+    shifts: shiftQuery.shifts,
+    findConflict: useConflictFinder(week.startDate),
+  };
+};
