@@ -58,13 +58,26 @@ test('hosting', async ({createOrgPhones, openAs}) => {
     'Hana Sato',
   );
   const questions = buildRound('flag', 10);
-  await commitActivity(maya, {
+  const activity = await commitActivity(maya, {
     template: 'flag',
     title: 'Guess the Flag',
     questions,
   });
+  await commitActivity(maya, {
+    eventId: activity.parentId,
+    template: 'baby_photo',
+    title: 'Whose Baby Photo',
+    questions: [],
+    questionCount: 12,
+  });
+  for (const name of ['Brand', 'Product']) {
+    await commitRecord(maya, {type: 'team', data: {name}});
+  }
   const page = await openAs(maya.account);
   await openEvent(page);
+  await getButton(page, 'Host Whose Baby Photo').click();
+  await captureState(page, getButton(page, 'Try again'), 'error');
+  await getButton(page, 'Close').click();
   await hostActivity(page, 'Guess the Flag');
   await captureScreen(page, 'games-lobby-empty');
   for (const phone of others) {

@@ -24,15 +24,19 @@ export const getPlayerInPhase = async (phone, phase) => {
   return getPlayerView(view, playerIndex);
 };
 
-/** Runs a backend whose clock, which the phones share, moves only through `advanceClock`. */
-export const setUpGames = () => {
-  const backendTools = setUpBackend();
+/** The clock, which the server and the phones share, then moves only through `advanceClock`. */
+export const setUpFixedClock = () => {
   beforeEach(() => {
     vi.setSystemTime(Date.now());
   });
   afterEach(() => {
     vi.useRealTimers();
   });
+};
+
+export const setUpGames = () => {
+  const backendTools = setUpBackend();
+  setUpFixedClock();
 
   /** The host wrote the questions and only watches. Tom plays for the foxes and Priya for the owls. */
   const createLobby = async activityFields => {

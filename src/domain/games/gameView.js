@@ -37,7 +37,7 @@ export const gameViewSchema = z.object({
       answerType: z.enum(['choice', 'text']),
       choices: z.array(z.string()).max(4).optional(),
       timeLimitSec: z.int().positive(),
-      answer: z.string().optional(),
+      answer: z.string().default(''),
     })
     .optional(),
   correctCount: z.int().optional(),

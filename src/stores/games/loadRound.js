@@ -1,6 +1,6 @@
 import {AppError} from '../../domain/appError';
 import {buildBabyPhotoQuestions} from '../../domain/babyPhotoQuestions';
-import {generateRound, hasPack} from '../../domain/questionPacks';
+import {hasPack} from '../../domain/questionPacks';
 import {deriveRecordId} from '../../domain/records';
 import {decryptRecord} from '../../services/sync/decryptRecord';
 
@@ -45,16 +45,6 @@ const buildPhotoRound = async (org, {id, data}) =>
     timeLimitSec: data.timeLimitSec,
   });
 
-const drawUnplayedQuestions = (org, template, questions) =>
-  generateRound({
-    template,
-    questionCount: questions.length,
-    timeLimitSec: questions[0].timeLimitSec,
-    recentSourceIds: org.records
-      .listRecords('game_result')
-      .flatMap(result => result.data.sourceIds),
-  });
-
 /** Resolves to `{activity, questions, canHostPlay}`. A rematch of a round of pack questions draws new ones. */
 export const loadRound = async (org, activityId, {isRematch}) => {
   const [[activityRecord], questionSet] = await Promise.all([
@@ -79,7 +69,12 @@ export const loadRound = async (org, activityId, {isRematch}) => {
   ) {
     return {
       activity,
-      questions: drawUnplayedQuestions(org, activity.template, questions),
+      questions: org.activities.drawQuestions({
+        eventId: activityRecord.parentId,
+        template: activity.template,
+        questionCount: questions.length,
+        timeLimitSec: questions[0].timeLimitSec,
+      }),
       canHostPlay: true,
     };
   }

@@ -42,7 +42,7 @@ const ResultRow = ({record: {id, data, syncState}}) => {
 };
 
 /** The event's finished games, newest first. It renders nothing until there is one. */
-const EventResults = ({eventId, style}) => {
+const EventResults = ({eventId}) => {
   const {t} = useTranslation();
   const {records} = useRecordQuery(
     {type: 'game_result', parentId: eventId, includeChildren: false},
@@ -51,7 +51,7 @@ const EventResults = ({eventId, style}) => {
 
   return (
     records.length > 0 && (
-      <View style={style}>
+      <View>
         <SectionHeader title={t('games.results.title')} style={styles.header} />
         {[...records].reverse().map(record => (
           <ResultRow key={record.id} record={record} />

@@ -28,7 +28,7 @@ const GameFrame = ({
             variant="titleSmall"
             color="onGame"
             isCentered
-            numberOfLines={1}
+            numberOfLines={2}
             style={styles.title}>
             {title}
           </Text>

@@ -11,7 +11,7 @@ import SeasonRow from './SeasonRow';
 const LEADER_COUNT = 3;
 
 /** The season's leaders and the member's own row. It renders nothing until a game has been won. */
-const SeasonTable = ({style}) => {
+const SeasonTable = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {userId} = useOrg();
@@ -21,7 +21,7 @@ const SeasonTable = ({style}) => {
     return null;
   }
   return (
-    <View style={[styles.section, style]}>
+    <View style={styles.section}>
       <SectionHeader
         title={t('games.season.title')}
         action={{
@@ -40,6 +40,8 @@ const SeasonTable = ({style}) => {
   );
 };
 
-const styles = StyleSheet.create({section: {gap: SPACING.md}});
+const styles = StyleSheet.create({
+  section: {gap: SPACING.md, marginTop: SPACING.lg},
+});
 
 export default SeasonTable;

@@ -48,6 +48,7 @@ const FinalStage = () => {
           <View style={styles.buttons}>
             <GameButton
               variant={hasRematch ? 'raised' : 'outlined'}
+              isDisabled={!hasRematch && !record}
               label={t(
                 hasRematch
                   ? 'games.podium.joinRematch'

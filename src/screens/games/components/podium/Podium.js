@@ -32,6 +32,7 @@ const Podium = ({result: {teams, topPlayer}}) => {
   const {t} = useTranslation();
   const {haptics} = useAdapters();
   const getMemberName = useMemberNames();
+  const isShortScreen = useIsShortScreen();
   const rankedTeams = rankTeams(teams);
   const blockTeams = rankedTeams
     .filter(team => team.rank <= PODIUM_RANK_COUNT)
@@ -44,7 +45,7 @@ const Podium = ({result: {teams, topPlayer}}) => {
   const winnerDelayMs = getDelayMs(1) + RISE_INTERVAL_MS;
   const headline = formatWinners(teams, 'present');
   const isLarge =
-    !useIsShortScreen() && headline.length <= MAX_LARGE_HEADLINE_LENGTH;
+    !isShortScreen && headline.length <= MAX_LARGE_HEADLINE_LENGTH;
 
   const progress = useEntranceProgress({
     durationMs: 300,
@@ -80,7 +81,7 @@ const Podium = ({result: {teams, topPlayer}}) => {
       <View role="list" style={styles.standings}>
         <View style={styles.blocks}>
           <Confetti
-            count={30}
+            count={isShortScreen ? 18 : 28}
             bandPercent={32}
             delayMs={winnerDelayMs}
             style={styles.confetti}
@@ -134,7 +135,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.xs,
   },
-  confetti: {top: 0, bottom: '62%'},
+  confetti: {top: 0, bottom: '72%'},
   rank: {minWidth: 20},
 });
 

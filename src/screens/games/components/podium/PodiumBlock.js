@@ -16,11 +16,11 @@ import TeamMascot from '../TeamMascot';
 const RISE_DURATION_MS = 500;
 const RISE_DISTANCE = 440;
 const FOLD_SIZE = 28;
-const COMPACT_SCALE = 0.62;
+const COMPACT_SCALE = 0.7;
 const SIZES_BY_RANK = {
-  1: {height: 250, mascot: 96, numeral: 88},
-  2: {height: 176, mascot: 72, numeral: 56},
-  3: {height: 136, mascot: 64, numeral: 44},
+  1: {height: 226, mascot: 96, numeral: 88},
+  2: {height: 166, mascot: 72, numeral: 56},
+  3: {height: 130, mascot: 64, numeral: 44},
 };
 
 /** The top edge of a block. The background is not a flat colour, so the folded corner is cut out instead of covered. */

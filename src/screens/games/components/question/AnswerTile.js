@@ -13,8 +13,6 @@ const SHAPES = [
   {hue: 'yellow', path: 'M3 16A13 13 0 1 0 29 16A13 13 0 1 0 3 16Z'},
   {hue: 'teal', path: 'M4.5 4.5H27.5V27.5H4.5Z'},
 ];
-const MAX_LARGE_LABEL_LENGTH = 22;
-const LONG_WORD_PATTERN = /\S{12}/;
 
 const Shape = ({path, color, size, style}) => (
   <View aria-hidden style={style}>
@@ -30,18 +28,10 @@ const Shape = ({path, color, size, style}) => (
   </View>
 );
 
-const getLabelVariant = (label, isCompact) => {
-  const isLong =
-    label.length > MAX_LARGE_LABEL_LENGTH || LONG_WORD_PATTERN.test(label);
-  if (isCompact) {
-    return isLong ? 'labelMedium' : 'labelLarge';
-  }
-  return isLong ? 'labelLarge' : 'titleLarge';
-};
-
 const AnswerTile = ({
   index,
   label,
+  labelVariant,
   height,
   isCompact,
   isSelected,
@@ -93,7 +83,7 @@ const AnswerTile = ({
         )}
       </View>
       <Text
-        variant={getLabelVariant(label, isCompact)}
+        variant={labelVariant}
         color={isDimmed ? 'onGameVariant' : 'onPrimaryFixed'}>
         {label}
       </Text>

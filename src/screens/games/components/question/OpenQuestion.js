@@ -1,38 +1,18 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View, useWindowDimensions} from 'react-native';
-import {useKeyboardState} from 'react-native-keyboard-controller';
+import {StyleSheet, View} from 'react-native';
 import Text from '../../../../components/Text';
 import {SPACING} from '../../../../constants/theme';
 import {useAsyncAction} from '../../../../hooks/useAsyncAction';
 import {useAdapters} from '../../../../hooks/useClient';
 import QuestionVisual from '../../../activities/components/QuestionVisual';
-import {useIsShortScreen} from '../../useIsShortScreen';
+import TemplateIcon from '../../../activities/components/TemplateIcon';
 import {useLiveGame} from '../../useLiveGame';
 import {useSecondsLeft} from '../../useSecondsLeft';
 import AnswerTile from './AnswerTile';
 import CountdownRow from './CountdownRow';
 import SongDisc from './SongDisc';
 import TypedAnswerForm from './TypedAnswerForm';
-
-const MAX_LARGE_PROMPT_LENGTH = 44;
-
-/** `visualFraction` is of the window's height. */
-const LAYOUTS = {
-  full: {
-    ringSize: 96,
-    tileHeight: 136,
-    visualFraction: 0.25,
-    prompt: 'headlineLarge',
-    longPrompt: 'headlineSmall',
-  },
-  compact: {
-    ringSize: 64,
-    tileHeight: 76,
-    visualFraction: 0.24,
-    prompt: 'titleLarge',
-    longPrompt: 'titleMedium',
-  },
-};
+import {useQuestionLayout} from './useQuestionLayout';
 
 const OpenQuestion = ({clip}) => {
   const {t} = useTranslation();
@@ -40,14 +20,10 @@ const OpenQuestion = ({clip}) => {
   const {game, view, player, answer, submitAnswer} = useLiveGame();
   const {question} = view;
   const secondsLeft = useSecondsLeft(game.deadlineMs, question.timeLimitSec);
-  const isShortScreen = useIsShortScreen();
-  const keyboardHeight = useKeyboardState(state =>
-    state.isVisible ? state.height : 0,
+  const hasVisual = Boolean(
+    question.media || question.assetId || question.clue,
   );
-  const isCompact = isShortScreen || keyboardHeight > 0;
-  const layout = LAYOUTS[isCompact ? 'compact' : 'full'];
-  const visualHeight =
-    (useWindowDimensions().height - keyboardHeight) * layout.visualFraction;
+  const layout = useQuestionLayout(question, hasVisual);
   const isOpen = game.phase === 'question' && secondsLeft > 0;
   const canAnswer = isOpen && player !== null && answer === null;
 
@@ -59,19 +35,20 @@ const OpenQuestion = ({clip}) => {
   return (
     <>
       <View style={styles.clue}>
+        {!hasVisual && !layout.isCompact && (
+          <View style={styles.templateIcon}>
+            <TemplateIcon template={view.template} size={72} />
+          </View>
+        )}
         <Text
           role="heading"
-          variant={
-            question.prompt.length > MAX_LARGE_PROMPT_LENGTH
-              ? layout.longPrompt
-              : layout.prompt
-          }
+          variant={layout.promptVariant}
           color="onGame"
           isCentered>
           {question.prompt}
         </Text>
-        <QuestionVisual question={question} maxHeight={visualHeight} />
-        {clip && <SongDisc clip={clip} size={visualHeight * 0.9} />}
+        <QuestionVisual question={question} maxHeight={layout.visualHeight} />
+        {clip && <SongDisc clip={clip} size={layout.visualHeight * 0.9} />}
       </View>
       <CountdownRow
         secondsLeft={secondsLeft}
@@ -86,7 +63,8 @@ const OpenQuestion = ({clip}) => {
               index={index}
               label={choice}
               height={layout.tileHeight}
-              isCompact={isCompact}
+              labelVariant={layout.choiceVariant}
+              isCompact={layout.isCompact}
               isSelected={answer?.text === choice}
               isDimmed={answer ? answer.text !== choice : !isOpen}
               isDisabled={!canAnswer}
@@ -117,6 +95,7 @@ const OpenQuestion = ({clip}) => {
 
 const styles = StyleSheet.create({
   clue: {flexGrow: 1, justifyContent: 'center', gap: SPACING.lg},
+  templateIcon: {alignSelf: 'center', transform: [{rotate: '-6deg'}]},
   tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
   typing: {paddingVertical: SPACING.xl},
 });

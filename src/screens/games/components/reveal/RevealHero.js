@@ -17,6 +17,9 @@ import CloseGameButton from '../CloseGameButton';
 import Confetti from '../Confetti';
 import Sunburst from './Sunburst';
 
+// A longer answer is usually a phrase, which is ungrammatical after the prefix.
+const MAX_PREFIXED_ANSWER_LENGTH = 20;
+
 const EarnedPoints = ({points}) => (
   <Text
     variant="displayLarge"
@@ -32,6 +35,7 @@ const RevealHero = ({outcome, icon, color}) => {
   const {t} = useTranslation();
   const {view, player, answer} = useLiveGame();
   const isShortScreen = useIsShortScreen();
+  const expectedAnswer = view.question.answer;
   const isCorrect = outcome === 'correct';
   const isAnswerKnown = answer !== null && answer.status !== 'duplicate';
 
@@ -39,9 +43,18 @@ const RevealHero = ({outcome, icon, color}) => {
     <View style={styles.hero}>
       <Sunburst color={color} />
       {isCorrect && (
-        <Confetti count={12} bandPercent={9} style={styles.confetti} />
+        <Confetti
+          count={12}
+          bandPercent={isShortScreen ? 4 : 9}
+          style={styles.confetti}
+        />
       )}
-      <View role="alert" style={styles.outcome}>
+      <View
+        role="alert"
+        style={[
+          styles.outcome,
+          !isCorrect && !isShortScreen && styles.spacedOutcome,
+        ]}>
         <View style={styles.titleRow}>
           <Icon
             name={icon}
@@ -78,7 +91,9 @@ const RevealHero = ({outcome, icon, color}) => {
             variant={isCorrect ? 'titleSmall' : 'titleLarge'}
             color="onPrimaryFixed"
             style={styles.shrinkable}>
-            {t('games.reveal.answer', {answer: view.question.answer})}
+            {expectedAnswer.length > MAX_PREFIXED_ANSWER_LENGTH
+              ? expectedAnswer
+              : t('games.reveal.answer', {answer: expectedAnswer})}
           </Text>
         </View>
       </View>
@@ -97,6 +112,7 @@ const styles = StyleSheet.create({
   confetti: {top: 56, bottom: 36},
   close: {position: 'absolute', top: 6, left: GUTTER},
   outcome: {alignItems: 'center'},
+  spacedOutcome: {minHeight: 216, justifyContent: 'center'},
   titleRow: {
     minHeight: 44,
     flexDirection: 'row',

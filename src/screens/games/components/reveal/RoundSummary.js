@@ -9,6 +9,7 @@ import {useOrg} from '../../../../hooks/useOrg';
 import {useLiveGame} from '../../useLiveGame';
 
 const MIN_STREAK_LENGTH = 2;
+const MAX_FACT_COUNT = 3;
 
 /** Facts about the question and this player, under the scoreboard. */
 const RoundSummary = () => {
@@ -35,7 +36,7 @@ const RoundSummary = () => {
       icon: 'bullseye-arrow',
       label: t('games.reveal.correctCount', {count: correctCount}),
     },
-    player && {
+    player?.score > 0 && {
       icon: 'star',
       label: t('games.reveal.ownScore', {score: player.score}),
     },
@@ -43,14 +44,17 @@ const RoundSummary = () => {
 
   return (
     <View style={styles.facts}>
-      {facts.filter(Boolean).map(({icon, label}) => (
-        <View key={icon} style={styles.fact}>
-          <Icon name={icon} size={18} color="gameAccent" />
-          <Text variant="labelMedium" color="onGame" style={styles.label}>
-            {label}
-          </Text>
-        </View>
-      ))}
+      {facts
+        .filter(Boolean)
+        .slice(0, MAX_FACT_COUNT)
+        .map(({icon, label}) => (
+          <View key={icon} style={styles.fact}>
+            <Icon name={icon} size={18} color="gameAccent" />
+            <Text variant="labelMedium" color="onGame" style={styles.label}>
+              {label}
+            </Text>
+          </View>
+        ))}
     </View>
   );
 };
