@@ -30,7 +30,7 @@ export const createGameStore = org => {
   });
 
   const startHosting = hostedGame => {
-    store.getState().hostSession?.stop();
+    store.getState().hostSession?.stopSession();
     store.setState({
       hostSession: createHostSession(org, hostedGame, () =>
         store.setState({hostSession: null}),
@@ -40,7 +40,7 @@ export const createGameStore = org => {
 
   /** A hosted game keeps running. */
   const leaveGame = () => {
-    store.getState().playerSession?.leave();
+    store.getState().playerSession?.leaveGame();
     store.setState({playerSession: null});
   };
 
@@ -51,7 +51,7 @@ export const createGameStore = org => {
       store.setState({playerSession: createPlayerSession(org, gameId)});
     }
     const {playerSession} = store.getState();
-    await playerSession.join();
+    await playerSession.joinGame();
     return playerSession;
   };
 
@@ -97,8 +97,8 @@ export const createGameStore = org => {
     }));
   });
   org.onClose(() => {
-    store.getState().hostSession?.stop();
-    store.getState().playerSession?.stop();
+    store.getState().hostSession?.stopSession();
+    store.getState().playerSession?.stopSession();
   });
 
   return {

@@ -127,7 +127,7 @@ export const createHostPublisher = ({
       publishedStep && isSameStep(publishedStep, getState())
         ? publishedStep
         : null,
-    stop: () => {
+    stopPublishing: () => {
       isStopped = true;
     },
   };

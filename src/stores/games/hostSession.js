@@ -101,10 +101,10 @@ export const createHostSession = (org, {state, answers = []}, onEnd) => {
     applyTransition(updatePlayers, players);
   };
 
-  const stop = () => {
+  const stopSession = () => {
     clearInterval(tickTimer);
     channel.close();
-    publisher.stop();
+    publisher.stopPublishing();
   };
 
   const publisher = createHostPublisher({
@@ -114,7 +114,7 @@ export const createHostSession = (org, {state, answers = []}, onEnd) => {
     answersByUserId,
     onAnswersMissing: fetchMissedFrames,
     onEnd: () => {
-      stop();
+      stopSession();
       onEnd();
     },
   });
@@ -124,10 +124,10 @@ export const createHostSession = (org, {state, answers = []}, onEnd) => {
     publisher.publishIfDue();
   }, TICK_INTERVAL_MS);
 
-  const resume = () =>
+  const resumeHosting = () =>
     Promise.all([fetchMissedFrames(), publisher.publishState()]);
 
-  channel.subscribeToConnection('open', resume);
+  channel.subscribeToConnection('open', resumeHosting);
   channel.subscribeToPush('game.player', ({player}) =>
     applyTransition(updatePlayers, [player]),
   );
@@ -139,7 +139,7 @@ export const createHostSession = (org, {state, answers = []}, onEnd) => {
     await Promise.all(frame.answers.map(receiveAnswer));
     checkProgress();
   });
-  runInBackground(resume());
+  runInBackground(resumeHosting());
 
   return {
     ...mapValues(
@@ -150,6 +150,6 @@ export const createHostSession = (org, {state, answers = []}, onEnd) => {
     ),
     gameId,
     store,
-    stop,
+    stopSession,
   };
 };

@@ -112,7 +112,7 @@ export const createPlayerSession = (org, gameId) => {
     }
   };
 
-  const join = async () => {
+  const joinGame = async () => {
     const {game, playerIndex} = await channel.sendRequest('game.join');
     store.setState({playerIndex});
     await enqueueUpdate(() => applyRouting(game));
@@ -127,7 +127,7 @@ export const createPlayerSession = (org, gameId) => {
       }
     }),
   );
-  channel.subscribeToConnection('open', join);
+  channel.subscribeToConnection('open', joinGame);
   channel.subscribeToPush('game.resend', sendAnswer);
   channel.subscribeToPush('game.state', frame =>
     enqueueUpdate(() => applyStateFrame(frame)),
@@ -140,10 +140,10 @@ export const createPlayerSession = (org, gameId) => {
   return {
     gameId,
     store,
-    join,
+    joinGame,
     submitAnswer,
-    stop: channel.close,
-    leave: () => {
+    stopSession: channel.close,
+    leaveGame: () => {
       channel.close();
       runInBackground(channel.sendRequest('game.leave'));
     },

@@ -8,6 +8,7 @@ import {useThemedStyles} from '../../../../hooks/useThemedStyles';
 import QuestionPicture from '../../../activities/components/QuestionPicture';
 import TemplateIcon from '../../../activities/components/TemplateIcon';
 import {useEntranceProgress} from '../../gameMotion';
+import {useIsShortScreen} from '../../useIsShortScreen';
 import {useLiveGame} from '../../useLiveGame';
 
 const ICON_ENTRANCE = {durationMs: 500, easing: Easing.out(Easing.back(2))};
@@ -18,6 +19,7 @@ const QuestionIntro = () => {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
   const {game, view} = useLiveGame();
+  const isShortScreen = useIsShortScreen();
   const iconProgress = useEntranceProgress(ICON_ENTRANCE);
   const barProgress = useEntranceProgress(BAR_ENTRANCE);
   const iconStyle = useAnimatedStyle(() => ({
@@ -41,14 +43,17 @@ const QuestionIntro = () => {
         />
       </View>
       <Animated.View style={iconStyle}>
-        <TemplateIcon template={view.template} size={112} />
+        <TemplateIcon
+          template={view.template}
+          size={isShortScreen ? 80 : 112}
+        />
       </Animated.View>
       <Text variant="titleLarge" color="gameAccent" isCentered>
         {t(isLastQuestion ? 'games.question.last' : 'games.question.getReady')}
       </Text>
       <Text
         role="heading"
-        variant="headlineLarge"
+        variant={isShortScreen ? 'headlineSmall' : 'headlineLarge'}
         color="onGame"
         isCentered
         style={styles.prompt}>
