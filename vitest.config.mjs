@@ -2,7 +2,8 @@ import {defineConfig} from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['test/integration/**/*.test.js'],
+    // `--dir` selects test/faults or test/cluster instead.
+    dir: 'test/integration',
     testTimeout: 90_000,
     hookTimeout: 120_000,
     expect: {poll: {timeout: 30_000, interval: 20}},

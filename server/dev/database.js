@@ -48,6 +48,25 @@ export const dropDatabase = databaseUrl =>
     client.query(`drop database if exists ${identifier} with (force)`),
   );
 
+/** Runs one statement on a connection of its own, and resolves to its rows. */
+export const queryDatabase = async (databaseUrl, text, values) => {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  try {
+    return (await client.query(text, values)).rows;
+  } finally {
+    await client.end();
+  }
+};
+
+/** Ends every other client's connection to this one database. */
+export const terminateConnections = databaseUrl =>
+  queryDatabase(
+    databaseUrl,
+    `select pg_terminate_backend(pid) from pg_stat_activity
+     where datname = current_database() and backend_type = 'client backend' and pid <> pg_backend_pid()`,
+  );
+
 /** Creates an empty database on the development PostgreSQL server and returns its URL. */
 export const createTemporaryDatabase = async () => {
   const databaseUrl = replaceDatabaseName(

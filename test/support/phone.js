@@ -17,7 +17,7 @@ export const createNetworkError = () =>
 
 /**
  * The app's real client on a simulated phone. `interceptRequest(config, sendRequest)` may be
- * replaced to delay, drop or observe its REST calls.
+ * replaced to delay, drop or observe its REST calls, and `shouldDropFrame(data)` to lose incoming WebSocket frames.
  */
 export const startPhone = async ({
   apiUrl,
@@ -34,6 +34,12 @@ export const startPhone = async ({
       if (!network.getValue()) {
         queueMicrotask(() => this.terminate());
       }
+    }
+
+    emit(eventName, ...args) {
+      const isDropped =
+        eventName === 'message' && phone.shouldDropFrame(args[0]);
+      return !isDropped && super.emit(eventName, ...args);
     }
   }
 
@@ -55,6 +61,7 @@ export const startPhone = async ({
     directory,
     adapters: {...nodeAdapters, WebSocket: PhoneWebSocket, ...adapterOverrides},
     interceptRequest: (config, sendRequest) => sendRequest(),
+    shouldDropFrame: () => false,
     get org() {
       return phone.client.orgList.store.getState().activeOrg;
     },

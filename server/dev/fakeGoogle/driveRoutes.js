@@ -102,10 +102,15 @@ export const createDriveRoutes = ({
       grant.email,
       getOperation(c.req),
     );
-    if (!failure || failure.isAfterApply) {
+    if (failure?.barrier) {
+      // Hono caches the body, which is unreadable after the caller disconnects.
+      await c.req.arrayBuffer();
+      await failure.barrier;
+    }
+    if (!failure?.status || failure.isAfterApply) {
       await next();
     }
-    if (failure) {
+    if (failure?.status) {
       throw createDriveException(failure);
     }
   };

@@ -5,7 +5,10 @@ const createDefaults = () => ({
   /** Writes per second before 403 `userRateLimitExceeded`; null disables the limit. */
   writeLimit: null,
   isFull: false,
-  /** `{status, reason, operation?, isAfterApply?}` answers, each used once, in order. */
+  /**
+   * `{status, reason, operation?, isAfterApply?}` answers, each used once, in order.
+   * `{barrier, operation?}` instead applies the call once that promise resolves, even if its caller has timed out.
+   */
   failures: [],
   /** A promise that every write waits for. */
   writeBarrier: null,
