@@ -1,3 +1,5 @@
+import {isConnectionError} from './db/connection.js';
+
 /** An error that is safe to return to the client as `{code, message}`. */
 export class ApiError extends Error {
   constructor(status, code, message, {retryAfterSec} = {}) {
@@ -30,6 +32,15 @@ export const createNotFoundError = (parameterName, value) =>
 export const toApiError = (error, logger) => {
   if (error instanceof ApiError) {
     return error;
+  }
+  if (isConnectionError(error)) {
+    logger.warn({err: error}, 'database unavailable');
+    return new ApiError(
+      503,
+      'database_unavailable',
+      'PostgreSQL is unreachable',
+      {retryAfterSec: 2},
+    );
   }
   logger.error({err: error}, 'unhandled error');
   return new ApiError(500, 'internal_error', 'Internal server error');

@@ -18,17 +18,19 @@ const KIND_BY_STATUS = {
   // The file is shorter than the requested range, so it was altered.
   416: 'inaccessible',
   429: 'throttled',
+  504: 'timeout',
 };
 
 /**
- * A failed Drive call. `kind` is a value of the tables above, or `unavailable`
- * when the outcome is unknown (5xx, timeout, network error).
+ * A failed Drive call. `kind` is a value of the tables above, or `unavailable` after another 5xx or a
+ * network error. After a `timeout`, Drive may still apply the call. `status` is set when Drive answered.
  */
 export class DriveError extends Error {
-  constructor(kind, message) {
+  constructor(kind, message, status) {
     super(message);
     this.name = 'DriveError';
     this.kind = kind;
+    this.status = status;
   }
 }
 
@@ -42,5 +44,6 @@ export const parseDriveError = async response => {
   return new DriveError(
     kind,
     `Drive answered status ${response.status}, reason ${reason}`,
+    response.status,
   );
 };

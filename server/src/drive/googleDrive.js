@@ -41,7 +41,10 @@ const sendRequest = async (
   } catch (error) {
     throw error instanceof DriveError
       ? error
-      : new DriveError('unavailable', `Drive request failed: ${error.message}`);
+      : new DriveError(
+          error.name === 'TimeoutError' ? 'timeout' : 'unavailable',
+          `Drive request failed: ${error.message}`,
+        );
   }
 };
 

@@ -16,7 +16,10 @@ const RETRY_OPTIONS = {
   randomize: true,
   maxRetryTime: 7000,
 };
-const RETRYABLE_KINDS = ['throttled', 'unavailable', 'token_expired'];
+// A write is not retried after a timeout. If the retry were committed and later deleted, the first attempt
+// could still create the file. Failing leaves the reservation, whose expiry deletes it.
+const RETRYABLE_WRITE_KINDS = ['throttled', 'unavailable', 'token_expired'];
+const RETRYABLE_READ_KINDS = [...RETRYABLE_WRITE_KINDS, 'timeout'];
 
 async function* splitIntoChunks(stream, chunkBytes) {
   let parts = [];
@@ -47,13 +50,13 @@ const createOwnerDrive = ({
   const unusedIds = [];
   let idBatchRequest = null;
 
-  const callWithRetry = call =>
+  const callWithRetry = (call, retryableKinds) =>
     pRetry(
       async attemptNumber =>
         call(await accessTokens.fetch(ownerId), attemptNumber),
       {
         ...RETRY_OPTIONS,
-        shouldRetry: error => RETRYABLE_KINDS.includes(error.kind),
+        shouldRetry: error => retryableKinds.includes(error.kind),
         onFailedAttempt: error => {
           if (error.kind === 'token_expired') {
             accessTokens.delete(ownerId);
@@ -61,9 +64,13 @@ const createOwnerDrive = ({
         },
       },
     );
-  const runRead = call => queue.enqueueRead(() => callWithRetry(call));
+  const runRead = call =>
+    queue.enqueueRead(() => callWithRetry(call, RETRYABLE_READ_KINDS));
   const runWrite = (call, priority = WRITE_PRIORITY.record) =>
-    queue.enqueueWrite(() => callWithRetry(call), priority);
+    queue.enqueueWrite(
+      () => callWithRetry(call, RETRYABLE_WRITE_KINDS),
+      priority,
+    );
 
   const getMetadata = fileId =>
     runRead(token => driveStorage.getMetadata(token, fileId));

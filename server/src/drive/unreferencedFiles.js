@@ -21,14 +21,12 @@ export const reserveUpload = async ({db, getOwnerDrive}, ownerId) => {
 /** Writes an uncommitted file to the organisation's folder and returns its index columns. Throws `DriveError`. */
 export const uploadContent = async (context, org, content, priority) => {
   const driveFileId = await reserveUpload(context, org.ownerId);
-  await context
-    .getOwnerDrive(org.ownerId)
-    .createFile({
-      fileId: driveFileId,
-      folderId: org.driveFolderId,
-      content,
-      priority,
-    });
+  await context.getOwnerDrive(org.ownerId).createFile({
+    fileId: driveFileId,
+    folderId: org.driveFolderId,
+    content,
+    priority,
+  });
   return {
     driveFileId,
     contentHash: computeSha256(content),
@@ -95,7 +93,8 @@ export const createFileCleaner = ({db, getOwnerDrive, logger}) => {
     try {
       await getOwnerDrive(ownerId).deleteFile(driveFileId);
     } catch (error) {
-      if (error.kind !== 'inaccessible') {
+      // Only a 404 shows that the file is gone. A 403 may be temporary.
+      if (error.status !== 404) {
         logger.info({err: error, driveFileId}, 'file deletion postponed');
         return;
       }
