@@ -1,0 +1,228 @@
+import {randomUUID} from 'node:crypto';
+import {once} from 'node:events';
+import fc from 'fast-check';
+import {expect, it} from 'vitest';
+import openApiDocument from '../../openapi.json';
+import {EVENTS} from '../../src/modules/index.js';
+import {ACCOUNT_ROUTE_CASES} from '../permissions/accountRoutes.js';
+import {CHAT_EVENT_CASES, CHAT_ROUTE_CASES} from '../permissions/chatRoutes.js';
+import {GAME_EVENT_CASES, GAME_ROUTE_CASES} from '../permissions/gameRoutes.js';
+import {ORG_ROUTE_CASES} from '../permissions/orgRoutes.js';
+import {RECORD_CASES} from '../permissions/recordTypes.js';
+import {setRole} from '../support/adminRequests.js';
+import {buildRecord} from '../support/factories.js';
+import {putRecord} from '../support/requests.js';
+import {setUpServer} from '../support/testServer.js';
+import {checkMutations} from './mutations.js';
+
+const server = setUpServer({environment: {REQUESTS_PER_MINUTE: 1_000_000}});
+
+// The permission cases supply a valid request for each route and event.
+const ROUTE_CASES = {
+  ...ACCOUNT_ROUTE_CASES,
+  ...ORG_ROUTE_CASES,
+  ...CHAT_ROUTE_CASES,
+  ...GAME_ROUTE_CASES,
+};
+const EVENT_CASES = {...CHAT_EVENT_CASES, ...GAME_EVENT_CASES};
+
+const ROUTES = Object.entries(openApiDocument.paths).flatMap(
+  ([pathPattern, operations]) =>
+    Object.entries(operations).map(([method, operation]) => [
+      method.toUpperCase(),
+      pathPattern,
+      operation,
+    ]),
+);
+
+/** `users` are the owner and an admin, so that few requests stop at a permission check. */
+const createFixture = async arrange => {
+  const fixture = {server, ...(await server.createOrgFixture())};
+  const {org, owner, member} = fixture;
+  const values = await arrange?.(fixture);
+  await setRole(owner, org, member, 'admin');
+  return {
+    ...fixture,
+    ...values,
+    orgId: org.id,
+    actor: member,
+    users: [member, owner],
+  };
+};
+
+/** Resolves to the JSON body of the case's request, without sending it. */
+const buildValidBody = async ({buildBody, sendRequest}, method, fixture) => {
+  const {actor} = fixture;
+  let body = await buildBody?.(fixture);
+  const captureRequest = (requestMethod, path, requestBody) => {
+    if (requestMethod !== method) {
+      return actor.sendRequest(requestMethod, path, requestBody);
+    }
+    body = requestBody;
+  };
+  await sendRequest?.({
+    ...fixture,
+    actor: {...actor, sendRequest: captureRequest},
+  });
+  return body;
+};
+
+/** Has a field for every declared parameter and body property, undefined where the valid request omits it. */
+const buildValidInput = async (routeCase, method, operation, fixture) => {
+  const selectValues = (names, values) =>
+    Object.fromEntries(names.map(name => [name, values?.[name]]));
+  const listParameterNames = location =>
+    (operation.parameters ?? [])
+      .filter(parameter => parameter.in === location)
+      .map(parameter => parameter.name);
+  const schema = operation.requestBody?.content['application/json']?.schema;
+  const {properties = {}} =
+    openApiDocument.components.schemas[schema?.$ref?.split('/').at(-1)] ??
+    schema ??
+    {};
+  return {
+    params: selectValues(listParameterNames('path'), fixture),
+    query: selectValues(listParameterNames('query'), routeCase.query),
+    ...(schema && {
+      body: {
+        ...selectValues(Object.keys(properties)),
+        ...(await buildValidBody(routeCase, method, fixture)),
+      },
+    }),
+  };
+};
+
+const formatParameter = value =>
+  typeof value === 'string' ? value.toWellFormed() : JSON.stringify(value);
+
+const buildPath = (pathPattern, {params, query}) => {
+  const path = pathPattern.replace(/\{(\w+)\}/g, (match, name) =>
+    encodeURIComponent(formatParameter(params?.[name])),
+  );
+  const queryEntries = Object.entries({...query})
+    .filter(([, value]) => value !== undefined)
+    .map(([name, value]) => [name, formatParameter(value)]);
+  return `${path}?${typeof query === 'string' ? query : new URLSearchParams(queryEntries)}`;
+};
+
+it.each(ROUTES)(
+  'answers near-valid input to %s %s without a 5xx',
+  async (method, pathPattern, operation) => {
+    const routeCase = ROUTE_CASES[`${method} ${pathPattern}`] ?? {};
+    const fixture = await createFixture(routeCase.arrange);
+
+    await checkMutations(
+      await buildValidInput(routeCase, method, operation, fixture),
+      fixture,
+      async (input, user) => {
+        const path = buildPath(pathPattern, input);
+        const {status} = await user.sendRequest(method, path, input.body);
+        expect(status).toBeLessThan(500);
+      },
+    );
+  },
+);
+
+it.each(Object.entries(RECORD_CASES))(
+  'answers near-valid routing fields of a %s without a 5xx',
+  async (type, {arrangeFields}) => {
+    const fixture = await createFixture();
+    const {org, owner} = fixture;
+    const fields = await arrangeFields?.({...fixture, author: owner});
+
+    await checkMutations(
+      {authorId: owner.id, effectiveAt: null, ...fields},
+      fixture,
+      async input => {
+        const validRecord = buildRecord(org, owner, {type, ...fields});
+        const {status} = await putRecord(owner, {...validRecord, ...input});
+        expect(status).toBeLessThan(500);
+      },
+    );
+  },
+);
+
+it.each(EVENTS.map(event => event.type))(
+  'answers a near-valid %s event without a 5xx',
+  async type => {
+    const {arrange, buildPayload} = EVENT_CASES[type] ?? {};
+    const fixture = await createFixture(arrange);
+    const socketsByUser = new Map();
+    for (const user of fixture.users) {
+      socketsByUser.set(user, await user.connectSocket());
+    }
+
+    await checkMutations(
+      {payload: buildPayload?.(fixture) ?? {}},
+      fixture,
+      async ({payload}, user) => {
+        const answer = await socketsByUser.get(user).sendFrame(type, payload);
+        const status = answer.type === 'error' ? answer.payload.status : 200;
+        expect(status).toBeLessThan(500);
+      },
+    );
+  },
+);
+
+it('answers a frame of arbitrary bytes or JSON with 400', async () => {
+  const {socket} = await (await server.createUser()).connectSocket();
+
+  await fc.assert(
+    fc.asyncProperty(fc.oneof(fc.uint8Array(), fc.json()), async data => {
+      socket.send(data);
+      const [answer] = await once(socket, 'message');
+      expect(JSON.parse(answer).payload.status).toBe(400);
+    }),
+    {seed: 1},
+  );
+});
+
+const postRawBody = async (user, path, contentType, body) => {
+  const response = await fetch(server.backend.apiUrl + path, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${user.token}`,
+      'content-type': contentType,
+    },
+    body,
+  });
+  await response.arrayBuffer();
+  return response.status;
+};
+
+const generatePrefix = text =>
+  fc.nat(text.length - 1).map(length => text.slice(0, length));
+
+it('answers truncated JSON with 400', async () => {
+  const user = await server.createUser();
+
+  await fc.assert(
+    fc.asyncProperty(generatePrefix('{"lookupToken": "AAAA"}'), async body => {
+      expect(
+        await postRawBody(user, '/invites/lookup', 'application/json', body),
+      ).toBe(400);
+    }),
+    {seed: 1, numRuns: 30},
+  );
+});
+
+it('answers a multipart body that ends before its closing boundary with 400', async () => {
+  const {org, member} = await server.createOrgFixture();
+  const content = 'x'.repeat(32);
+  const multipartBody = `--edge\r\nContent-Disposition: form-data; name="file"; filename="blob"\r\n\r\n${content}\r\n--edge`;
+  const uploadBody = body =>
+    postRawBody(
+      member,
+      `/media?orgId=${org.id}&mediaRef=${randomUUID()}&byteLength=${content.length}`,
+      'multipart/form-data; boundary=edge',
+      body,
+    );
+
+  expect(await uploadBody(`${multipartBody}--\r\n`)).toBe(200);
+  await fc.assert(
+    fc.asyncProperty(generatePrefix(multipartBody), async body => {
+      expect(await uploadBody(body)).toBe(400);
+    }),
+    {seed: 1, endOnFailure: true},
+  );
+});
