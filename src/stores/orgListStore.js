@@ -5,9 +5,14 @@ import {
   buildOrgCreation,
   resolveInvite,
 } from '../services/auth/enrollment';
-import {coalesceCalls, createSerialQueue} from '../services/concurrency';
+import {
+  coalesceCalls,
+  createSerialQueue,
+  runInBackground,
+} from '../services/concurrency';
 import {generateId} from '../services/crypto/primitives';
 import {getUploadDirectory} from '../services/media/uploadQueue';
+import {createBackgroundOrgs} from './org/backgroundOrgs';
 import {openOrgClient} from './org/orgClient';
 
 const findRemovedOrg = (previousOrgs, orgs) =>
@@ -26,6 +31,7 @@ export const createOrgListStore = client => {
     removedOrgName: null,
   }));
   const enqueueSwitch = createSerialQueue();
+  const backgroundOrgs = createBackgroundOrgs(client);
   let userCache;
 
   const getUser = () => client.session.store.getState().user;
@@ -36,9 +42,22 @@ export const createOrgListStore = client => {
     store.setState({activeOrg: null});
   };
 
+  /** Sends the writes that are queued in organisations other than the open one. */
+  const resumeOtherOutboxes = () =>
+    enqueueSwitch(async () => {
+      const {orgs, activeOrg} = store.getState();
+      for (const {id} of orgs ?? []) {
+        if (id !== activeOrg?.orgId) {
+          await backgroundOrgs.resumeOutbox(id);
+        }
+      }
+    });
+
   const switchOrg = orgId =>
     enqueueSwitch(async () => {
       store.getState().activeOrg?.close();
+      backgroundOrgs.closeOrg(orgId);
+      runInBackground(resumeOtherOutboxes());
       try {
         const activeOrg = await openOrgClient(client, orgId);
         store.setState({activeOrg, removedOrgName: null});
@@ -56,6 +75,7 @@ export const createOrgListStore = client => {
       if (store.getState().activeOrg?.orgId === orgId) {
         closeActiveOrg();
       }
+      backgroundOrgs.closeOrg(orgId);
       await Promise.all([
         userCache.getNamespace(orgId).clear(),
         getUserStorage().getNamespace(orgId).clear(),
@@ -93,6 +113,7 @@ export const createOrgListStore = client => {
             findRemovedOrg(state.orgs, orgs)?.name ?? state.removedOrgName,
         }));
         await applyOrgs(orgs);
+        runInBackground(resumeOtherOutboxes());
       }
     } catch (error) {
       if (isSameSession()) {

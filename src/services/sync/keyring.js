@@ -142,6 +142,7 @@ export const createKeyring = ({
 
   return {
     getKey,
+    hasGrant: keyId => Boolean(findGrant(keyId)),
     wrapKeyForMembers,
     /** `resolver(scopeId)` resolves to the ids of the members who receive a new key, or to null to ask the server. */
     setKeyHolderResolver: resolver => {

@@ -1,3 +1,4 @@
+import {AppError} from '../../domain/appError';
 import {runInBackground} from '../concurrency';
 import {evaluateFailure, selectSendableEntries} from './outboxRules';
 
@@ -8,15 +9,19 @@ const INITIAL_ATTEMPT_STATE = {
   errorCode: null,
 };
 
+const compareByPosition = (first, second) => first.position - second.position;
+
 /**
  * The durable queue of writes. An entry is `{mutationId, id, type, parentId, data, expectedVersion, ...}`;
  * `data` is null for a deletion, and `errorCode` is set once the entry has failed.
+ * `isUnsent` is true only while no attempt can have reached the server.
  */
 export const createOutbox = ({
   storage,
   sendEntry,
   canSend,
   isOffline,
+  getCommittedVersion,
   onChange,
   onRemove,
 }) => {
@@ -34,8 +39,11 @@ export const createOutbox = ({
 
   const addEntry = entry => {
     entries.push(entry);
+    if (entry.position < nextPosition) {
+      entries.sort(compareByPosition);
+    }
     entriesByRecordId.set(entry.id, [...listRecordEntries(entry.id), entry]);
-    nextPosition = entry.position + 1;
+    nextPosition = Math.max(nextPosition, entry.position + 1);
   };
 
   const cancelRetry = entry => {
@@ -101,11 +109,18 @@ export const createOutbox = ({
     await storeEntry(entry);
   };
 
+  const submitEntry = async entry => {
+    if (entry.isUnsent) {
+      await storeEntry(Object.assign(entry, {isUnsent: false}));
+    }
+    return sendEntry(entry);
+  };
+
   const attemptEntry = async entry => {
     busyEntries.add(entry);
     sendCount += 1;
     try {
-      await sendEntry(entry).then(
+      await submitEntry(entry).then(
         committedRecord => completeEntry(entry, committedRecord),
         error => recordFailure(entry, error),
       );
@@ -126,16 +141,33 @@ export const createOutbox = ({
       .forEach(entry => runInBackground(attemptEntry(entry)));
   };
 
-  /** Resolves once the write is stored on the phone. It replaces the record's failed writes. */
+  /** Resolves once the write is stored on the phone. It replaces the record's failed writes, ahead of their children. */
   const enqueueWrite = async write => {
+    if (isStopped) {
+      throw new AppError(
+        'unknown',
+        `Cannot queue ${write.type} ${write.id}: the outbox is stopped`,
+      );
+    }
     const earlierEntries = listRecordEntries(write.id);
     const replacedEntries = earlierEntries[0]?.errorCode ? earlierEntries : [];
-    const entry = {...write, ...INITIAL_ATTEMPT_STATE, position: nextPosition};
+    const entry = {
+      ...write,
+      ...INITIAL_ATTEMPT_STATE,
+      position: replacedEntries[0]?.position ?? nextPosition,
+      isUnsent: earlierEntries.length === 0 && !canSend(),
+    };
     addEntry(entry);
     busyEntries.add(entry);
     onChange([entry.id]);
     try {
-      await storeEntry(entry);
+      // One transaction, so that a killed app never finds both the entry and those that it replaces.
+      await storage.setMany({
+        ...Object.fromEntries(
+          replacedEntries.map(({mutationId}) => [mutationId, null]),
+        ),
+        [entry.mutationId]: entry,
+      });
     } catch (error) {
       detachEntries([entry]);
       throw error;
@@ -146,6 +178,14 @@ export const createOutbox = ({
       await removeEntries(replacedEntries);
     }
     sendNextEntries();
+  };
+
+  /** A retry after a conflict is the member's decision to overwrite the version that caused it. */
+  const resetEntry = entry => {
+    if (entry.errorCode === 'version_conflict') {
+      entry.expectedVersion = getCommittedVersion(entry.id);
+    }
+    return storeEntry(Object.assign(entry, INITIAL_ATTEMPT_STATE));
   };
 
   const listEntriesWithDescendants = recordId => {
@@ -160,11 +200,14 @@ export const createOutbox = ({
     enqueueWrite,
     listRecordEntries,
     listEntries: () => entries,
+    /** Whether the server cannot have the record, so that discarding its writes deletes it. */
+    isRecordUnsent: recordId => {
+      const [entry] = listRecordEntries(recordId);
+      return Boolean(entry?.isUnsent) && entry.expectedVersion === 0;
+    },
     load: async () => {
       const storedEntries = await storage.getAllValues();
-      storedEntries
-        .sort((first, second) => first.position - second.position)
-        .forEach(addEntry);
+      storedEntries.filter(Boolean).sort(compareByPosition).forEach(addEntry);
     },
     /** Completes the entry that produced `committedRecord`, for when its acknowledgement is lost or late. */
     acknowledgeRecord: async committedRecord => {
@@ -177,11 +220,7 @@ export const createOutbox = ({
       const failedEntries = listRecordEntries(recordId).filter(
         entry => entry.errorCode,
       );
-      await Promise.all(
-        failedEntries.map(entry =>
-          storeEntry(Object.assign(entry, INITIAL_ATTEMPT_STATE)),
-        ),
-      );
+      await Promise.all(failedEntries.map(resetEntry));
       onChange([recordId]);
       sendNextEntries();
     },

@@ -7,6 +7,10 @@ const createEmptyProgress = () => ({
   queries: {},
 });
 
+// A message's `parentId` names its key scope, not a record.
+const hasParentRecord = ({parentId, scopeId}) =>
+  Boolean(parentId) && parentId !== scopeId;
+
 /**
  * The committed records on this phone, in memory and in storage pages, with the sync `progress` that
  * describes them. Tombstones stay in memory only, where they stop a late response from restoring a record.
@@ -14,6 +18,7 @@ const createEmptyProgress = () => ({
 export const createRecordCache = storage => {
   const recordsById = new Map();
   const pageIndexById = new Map();
+  const childIdsByParentId = new Map();
   const dirtyPageIndexes = new Set();
   let pages = [];
   let progress = createEmptyProgress();
@@ -24,8 +29,21 @@ export const createRecordCache = storage => {
     pageIndexById.set(id, pageIndex);
   };
 
-  const putRecord = record => {
+  const indexRecord = record => {
     recordsById.set(record.id, record);
+    if (hasParentRecord(record)) {
+      const childIds = childIdsByParentId.get(record.parentId) ?? new Set();
+      childIdsByParentId.set(record.parentId, childIds.add(record.id));
+    }
+  };
+
+  const isDeletedWithParent = record => {
+    const parent = hasParentRecord(record) && recordsById.get(record.parentId);
+    return Boolean(parent?.isDeleted) && record.sequence < parent.sequence;
+  };
+
+  const putRecord = record => {
+    indexRecord(record);
     if (!pageIndexById.has(record.id)) {
       if (record.isDeleted) {
         return;
@@ -39,6 +57,20 @@ export const createRecordCache = storage => {
     }
     dirtyPageIndexes.add(pageIndexById.get(record.id));
   };
+
+  /**
+   * Deletes the descendants of a cached tombstone and returns their ids. They keep their version,
+   * so that their own tombstones, which only the change feed delivers, still count as changes.
+   */
+  const deleteDescendants = ({id, sequence}) =>
+    [...(childIdsByParentId.get(id) ?? [])]
+      .map(childId => recordsById.get(childId))
+      .filter(child => !child.isDeleted && isDeletedWithParent(child))
+      .flatMap(child => {
+        const tombstone = {...child, isDeleted: true, sequence};
+        putRecord(tombstone);
+        return [child.id, ...deleteDescendants(tombstone)];
+      });
 
   /** Stores the changed pages and the progress in one transaction. */
   const saveChanges = async () => {
@@ -66,7 +98,14 @@ export const createRecordCache = storage => {
   return {
     putRecord,
     saveChanges,
+    deleteDescendants,
+    isDeletedWithParent,
     getRecord: id => recordsById.get(id),
+    /** The `expectedVersion` of a write to the record: 0 when it is deleted or not cached. */
+    getVersion: id => {
+      const record = recordsById.get(id);
+      return record && !record.isDeleted ? record.version : 0;
+    },
     listIds: () => [...recordsById.keys()],
     countStoredRecords: () => pageIndexById.size,
     getProgress: () => progress,
@@ -79,7 +118,7 @@ export const createRecordCache = storage => {
         .getNamespace('pages')
         .getAllValues()) {
         for (const record of records) {
-          recordsById.set(record.id, record);
+          indexRecord(record);
           assignToPage(record.id, pageIndex);
         }
       }
@@ -87,6 +126,7 @@ export const createRecordCache = storage => {
     clear: () => {
       recordsById.clear();
       pageIndexById.clear();
+      childIdsByParentId.clear();
       dirtyPageIndexes.clear();
       pages = [];
       progress = createEmptyProgress();

@@ -1,3 +1,4 @@
+import partition from 'lodash/partition';
 import {MAX_CACHED_RECORD_COUNT} from '../../constants/limits';
 import {coalesceCalls} from '../concurrency';
 import {decryptRecord} from './decryptRecord';
@@ -9,7 +10,7 @@ const MAX_CATCH_UP_PAGE_COUNT = 8;
 
 /**
  * Keeps the cache consistent with the server. A query's pages are fetched once; the change feed then
- * keeps them current. `onApply(changes, source)` receives `{record, previous}` items.
+ * keeps them current. `onApply(changes, source, deletedDescendantIds)` receives `{record, previous}` items.
  */
 export const createRecordSync = ({
   api,
@@ -24,6 +25,8 @@ export const createRecordSync = ({
   const pageRequests = new Map();
   // Incremented by a reset, which invalidates the responses in flight.
   let generation = 0;
+  // The cursor started here, so the changes up to this sequence were never applied.
+  let skippedSequence = 0;
   let hasCheckedCacheSize = false;
 
   const isNewer = record => {
@@ -45,17 +48,26 @@ export const createRecordSync = ({
   const storeRecords = (records, source) => {
     const changes = records
       .filter(isNewer)
+      .filter(record => record.isDeleted || !cache.isDeletedWithParent(record))
       .map(record => ({record, previous: cache.getRecord(record.id)}));
     changes.forEach(({record}) => cache.putRecord(record));
-    onApply(changes, source);
+    const deletedDescendantIds = changes
+      .filter(({record}) => record.isDeleted)
+      .flatMap(({record}) => cache.deleteDescendants(record));
+    onApply(changes, source, deletedDescendantIds);
     return cache.saveChanges();
   };
 
-  const resetCache = () => {
+  const startCursorAtSnapshot = () => {
     const {sequence, accessVersion} = getSnapshot();
+    skippedSequence = sequence;
+    cache.updateProgress({cursor: sequence, accessVersion});
+  };
+
+  const resetCache = () => {
     generation += 1;
     const cleared = cache.clear();
-    cache.updateProgress({cursor: sequence, accessVersion});
+    startCursorAtSnapshot();
     onReset();
     return Promise.all([cleared, cache.saveChanges()]);
   };
@@ -66,8 +78,7 @@ export const createRecordSync = ({
       await refreshSnapshot();
     }
     if (cache.getProgress().cursor === null) {
-      const {sequence, accessVersion} = getSnapshot();
-      cache.updateProgress({cursor: sequence, accessVersion});
+      startCursorAtSnapshot();
     }
   };
 
@@ -140,12 +151,41 @@ export const createRecordSync = ({
     await pageRequests.get(pageKey);
   };
 
+  /** Fetches the current version of one record, whether or not it is cached. */
+  const reloadRecord = async ({id, type}, source = 'page') => {
+    await initializeCursor();
+    const {cursor} = cache.getProgress();
+    const page = await api.listRecords(orgId, {
+      type,
+      id,
+      includeChildren: false,
+    });
+    await applyRecords(page.records, source, cursor);
+  };
+
+  /**
+   * Applies records from a push, an acknowledgement (both `live`) or a response that was current at
+   * `readSequence`. The cursor does not advance. A record that a skipped change may have replaced is fetched again.
+   */
+  const applyRecords = async (apiRecords, source, readSequence) => {
+    const getReadSequence = record =>
+      readSequence ?? (source === 'live' ? record.sequence : Infinity);
+    await initializeCursor();
+    const [currentRecords, uncertainRecords] = partition(
+      await decryptNewRecords(apiRecords),
+      record => record.isDeleted || getReadSequence(record) >= skippedSequence,
+    );
+    await Promise.all([
+      storeRecords(currentRecords, source),
+      ...uncertainRecords.map(record => reloadRecord(record, source)),
+    ]);
+  };
+
   return {
     pullChanges,
     getQueryProgress,
     loadNextPage,
-    /** Applies records from a push or an acknowledgement. The cursor does not advance. */
-    applyRecords: async (apiRecords, source) =>
-      storeRecords(await decryptNewRecords(apiRecords), source),
+    reloadRecord,
+    applyRecords,
   };
 };

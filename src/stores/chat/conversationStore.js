@@ -70,7 +70,7 @@ export const createConversationStore = org => {
       mergeConversation(remote, getConversation(remote.id), list.sequence),
     ]);
     store.setState({conversationsById: Object.fromEntries(entries)});
-    await records.applyRecords(list.lastMessages, 'page');
+    await records.applyRecords(list.lastMessages, 'page', list.sequence);
 
     const contacts = {conversationIdsByPeerId, blockedUserIds, isLoaded: true};
     store.setState({...contacts, errorCode: null});

@@ -1,15 +1,5 @@
-import {isCommitted} from '../../domain/chat/messages';
-
 /** Writes to conversations. Each resolves once it is in the outbox, so each works offline. */
-export const createMessageActions = ({client, userId, records}, relay) => {
-  /** True when no attempt to send the message can have reached the server. */
-  const isUnsent = id =>
-    !isCommitted(records.getRecord(id)) &&
-    !client.connection.store.getState().hasNetwork &&
-    records
-      .listOutboxEntries()
-      .every(entry => entry.id !== id || entry.attemptCount === 0);
-
+export const createMessageActions = ({userId, records}, relay) => {
   const findOwnReaction = messageId =>
     records
       .listRecords('reaction', messageId)
@@ -26,7 +16,7 @@ export const createMessageActions = ({client, userId, records}, relay) => {
       records.saveRecord({type: 'message', id, data: {...data, body}}),
 
     deleteMessage: id =>
-      records.getRecord(id) && isUnsent(id)
+      records.isRecordUnsent(id)
         ? records.discardRecord(id)
         : records.deleteRecord(id),
 

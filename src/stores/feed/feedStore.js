@@ -16,7 +16,7 @@ export const isUncommitted = record =>
   record.createdSequence >= UNCOMMITTED_SEQUENCE;
 
 export const createFeedStore = org => {
-  const {client, records, userId} = org;
+  const {records, userId} = org;
   const getMembers = () => org.members.store.getState().members;
 
   /** An edit of a synced record fails if another phone changed it since the form opened. */
@@ -67,13 +67,12 @@ export const createFeedStore = org => {
           mentions: resolveMentions(draft, getMembers()),
         },
       }),
-    /** A post or comment that is not being sent is dropped from the outbox, so that nobody is notified of it. */
+    /** A post or comment that the server does not have is dropped from the outbox, so that nobody is notified of it. */
     deleteContent: async id => {
       const record = records.getRecord(id);
-      const isIdle =
-        record?.syncState === 'failed' ||
-        client.connection.store.getState().isOffline;
-      await (record && isIdle && isUncommitted(record)
+      const isRejected =
+        record?.syncState === 'failed' && isUncommitted(record);
+      await (isRejected || records.isRecordUnsent(id)
         ? records.discardRecord(id)
         : records.deleteRecord(id));
     },

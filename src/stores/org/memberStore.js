@@ -84,6 +84,7 @@ export const createMemberStore = org => {
     loadPublicKeys: async () => {
       await org.snapshot.refreshSnapshot();
       await records.pullChanges();
+      await records.reloadUnreadableRecords();
       await records.loadAllPages(PROFILE_QUERY);
       // After an identity reset, the profile holds the lost key until its member redeems an invite.
       const keyHolders = store

@@ -8,7 +8,11 @@ import {createSnapshotStore} from './snapshotStore';
 import {createSyncScheduler} from './syncScheduler';
 
 /** Builds the stores of one organisation, loads them from the phone and starts syncing in the background. */
-export const openOrgClient = async (client, orgId) => {
+export const openOrgClient = async (
+  client,
+  orgId,
+  featureFactories = ORG_FEATURES,
+) => {
   const {api, adapters, realtime, storage} = client;
   const userId = client.session.store.getState().user.id;
   const closeCallbacks = [];
@@ -62,10 +66,10 @@ export const openOrgClient = async (client, orgId) => {
     loadPublicKeys: () => org.members.loadPublicKeys(),
   });
   org.records = createRecordStore(org);
-  for (const [name, createFeature] of Object.entries(ORG_FEATURES)) {
+  for (const [name, createFeature] of Object.entries(featureFactories)) {
     org[name] = createFeature(org);
   }
-  const features = Object.keys(ORG_FEATURES).map(name => org[name]);
+  const features = Object.keys(featureFactories).map(name => org[name]);
 
   await org.snapshot.load();
   await org.records.load();

@@ -9,6 +9,7 @@ import {createRecordCache} from '../../services/sync/recordCache';
 import {createRecordIndex} from '../../services/sync/recordIndex';
 import {createRecordSync} from '../../services/sync/recordSync';
 import {buildRecordView} from '../../services/sync/recordView';
+import {createUnreadableRecordReloader} from '../../services/sync/unreadableRecords';
 import {createRecordWriter} from './recordWriter';
 
 /**
@@ -54,12 +55,18 @@ export const createRecordStore = org => {
     keyring,
     getSnapshot,
     refreshSnapshot,
-    onReset: rebuildViews,
-    onApply: (changes, source) => {
+    onReset: () => {
+      rebuildViews();
+      emitter.emit('reset');
+    },
+    onApply: (changes, source, deletedDescendantIds) => {
       changes.forEach(({record}) =>
         runInBackground(outbox.acknowledgeRecord(record)),
       );
-      updateViews(changes.map(({record}) => record.id));
+      updateViews([
+        ...changes.map(({record}) => record.id),
+        ...deletedDescendantIds,
+      ]);
       if (changes.length > 0) {
         emitter.emit('commit', changes, source);
       }
@@ -96,12 +103,19 @@ export const createRecordStore = org => {
   const outbox = createOutbox({
     storage: org.durableStorage.getNamespace('outbox'),
     sendEntry: async entry => {
-      const apiRecord = await sendEntry(entry);
+      const apiRecord = await sendEntry(entry).catch(async error => {
+        // Retry and Discard both need the version that caused the conflict.
+        if (error.code === 'version_conflict') {
+          await sync.reloadRecord(entry, 'changes');
+        }
+        throw error;
+      });
       await sync.applyRecords(apiRecord ? [apiRecord] : [], 'live');
       return apiRecord;
     },
     canSend: () => connection.store.getState().hasNetwork && org.isAvailable(),
     isOffline: () => !connection.store.getState().isConnected,
+    getCommittedVersion: cache.getVersion,
     onChange: updateViews,
     onRemove: removeUnusedUploads,
   });
@@ -128,6 +142,11 @@ export const createRecordStore = org => {
       checkEntries();
     });
 
+  const subscribeToEvent = (eventName, listener) => {
+    emitter.on(eventName, listener);
+    org.onClose(() => emitter.off(eventName, listener));
+  };
+
   org.onClose(outbox.stop);
 
   return {
@@ -139,10 +158,16 @@ export const createRecordStore = org => {
     listUnreadableRecords: index.listUnreadableRecords,
     retryRecord: outbox.retryRecord,
     discardRecord: outbox.discardRecord,
+    isRecordUnsent: outbox.isRecordUnsent,
     listOutboxEntries: outbox.listEntries,
     flushOutbox: outbox.flush,
     pullChanges: sync.pullChanges,
     applyRecords: sync.applyRecords,
+    reloadUnreadableRecords: createUnreadableRecordReloader({
+      index,
+      keyring,
+      reloadRecord: sync.reloadRecord,
+    }),
     getQueryProgress: sync.getQueryProgress,
     loadNextPage: sync.loadNextPage,
     loadAllPages: async query => {
@@ -151,10 +176,9 @@ export const createRecordStore = org => {
       }
     },
     /** `listener(changes, source)`: `{record, previous}` items, from `live`, `changes` or `page`. Ends when the organisation closes. */
-    subscribeToCommits: listener => {
-      emitter.on('commit', listener);
-      org.onClose(() => emitter.off('commit', listener));
-    },
+    subscribeToCommits: listener => subscribeToEvent('commit', listener),
+    /** `listener()` runs after the cache was emptied. */
+    subscribeToResets: listener => subscribeToEvent('reset', listener),
     load: async () => {
       // The cache can be fetched again, so an unreadable one is dropped.
       await cache.load().catch(cache.clear);

@@ -13,9 +13,9 @@ export const createRecordWriter = ({org, outbox, cache, index}) => {
   const getExpectedVersion = id => {
     const record = index.getRecord(id);
     // A new write replaces failed ones, so it is based on the committed version.
-    const baseRecord =
-      record?.syncState === 'failed' ? cache.getRecord(id) : record;
-    return baseRecord && !baseRecord.isDeleted ? baseRecord.version : 0;
+    return record?.syncState === 'failed'
+      ? cache.getVersion(id)
+      : (record?.version ?? 0);
   };
 
   const enqueueWrite = write =>

@@ -3,6 +3,8 @@ import {coalesceCalls, runInBackground} from '../../services/concurrency';
 
 // Pushes do not advance the cursor, so a catch-up follows them.
 const CATCH_UP_DELAY_MS = 15_000;
+// An instance that fails between a commit and its push leaves other instances' sockets open.
+const IDLE_CATCH_UP_INTERVAL_MS = 60_000;
 
 /** Catches up on every reconnect and `org.changed`, retrying with backoff. Returns `synchronize()`. */
 export const createSyncScheduler = (org, features) => {
@@ -10,12 +12,14 @@ export const createSyncScheduler = (org, features) => {
   let failureCount = 0;
   let retryTimer;
   let catchUpTimer = null;
+  let idleTimer = null;
 
   const fetchChanges = async () => {
     await org.snapshot.refreshSnapshot();
     if (org.isAvailable()) {
       org.records.flushOutbox();
       await org.records.pullChanges();
+      await org.records.reloadUnreadableRecords();
       await Promise.all(features.map(feature => feature.synchronize?.()));
     }
   };
@@ -28,6 +32,7 @@ export const createSyncScheduler = (org, features) => {
     try {
       await fetchChanges();
       failureCount = 0;
+      startIdleTimer();
     } catch (error) {
       failureCount += 1;
       if (realtime.isOpen() && !org.isClosed) {
@@ -46,12 +51,24 @@ export const createSyncScheduler = (org, features) => {
     }, CATCH_UP_DELAY_MS);
   };
 
+  const startIdleTimer = () => {
+    if (!org.isClosed) {
+      idleTimer ??= setInterval(
+        () => realtime.isOpen() && scheduleCatchUp(),
+        IDLE_CATCH_UP_INTERVAL_MS,
+      );
+    }
+  };
+
+  // Features load their records again after a reset.
+  org.records.subscribeToResets(requestSync);
   org.onClose(realtime.subscribe('open', requestSync));
   org.subscribeToPush('org.changed', requestSync);
   org.subscribeToPush('record.changed', scheduleCatchUp);
   org.onClose(() => {
     clearTimeout(retryTimer);
     clearTimeout(catchUpTimer);
+    clearInterval(idleTimer);
   });
 
   return synchronize;
