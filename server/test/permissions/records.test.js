@@ -1,4 +1,5 @@
 import {describe, expect, it} from 'vitest';
+import {RECORD_POLICIES} from '../../src/modules/records/policies/index.js';
 import {buildRecord, buildUpdate} from '../support/factories.js';
 import {
   createRecord,
@@ -44,6 +45,12 @@ const listAllowedOperations = async ({actor, org, record}) =>
     isAllowed(await putRecord(actor, buildUpdate(record))) && 'update',
     isAllowed(await deleteRecord(actor, record)) && 'delete',
   ].filter(Boolean);
+
+it('has a case for every record type', () => {
+  expect(Object.keys(RECORD_CASES).sort()).toEqual(
+    Object.keys(RECORD_POLICIES).sort(),
+  );
+});
 
 describe.each(Object.entries(RECORD_CASES))(
   'a record of type %s',

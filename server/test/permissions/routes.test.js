@@ -1,4 +1,6 @@
+import {readFileSync} from 'node:fs';
 import {expect, it} from 'vitest';
+import {EVENTS} from '../../src/modules/index.js';
 import {setUpServer} from '../support/testServer.js';
 import {ACCOUNT_ROUTE_CASES} from './accountRoutes.js';
 import {ALLOWED, ANY_USER, attemptAsEachActor} from './actors.js';
@@ -36,6 +38,23 @@ const sendJsonRequest = async (route, {query, buildBody}, fixture) => {
     await buildBody?.(fixture),
   );
 };
+
+it('has a case for every route', () => {
+  const {paths} = JSON.parse(
+    readFileSync(new URL('../../openapi.json', import.meta.url)),
+  );
+  const routes = Object.entries(paths).flatMap(([path, operations]) =>
+    Object.keys(operations).map(method => `${method.toUpperCase()} ${path}`),
+  );
+
+  expect(Object.keys(ROUTE_CASES).sort()).toEqual(routes.sort());
+});
+
+it('has a case for every event that a client can send', () => {
+  const types = EVENTS.filter(event => event.handle).map(event => event.type);
+
+  expect(Object.keys(EVENT_CASES).sort()).toEqual(types.sort());
+});
 
 it.each(Object.entries(ROUTE_CASES))(
   'authorizes %s',
