@@ -1,11 +1,18 @@
 import {defineConfig} from 'vitest/config';
 
-export default defineConfig({
+// `--mode` selects the suite. Vitest's default mode is `test`.
+const DIRECTORY_BY_MODE = {
+  test: 'integration',
+  faults: 'faults',
+  'faults-long': 'faults',
+  cluster: 'cluster',
+};
+
+export default defineConfig(({mode}) => ({
   test: {
-    // `--dir` selects test/faults or test/cluster instead.
-    dir: 'test/integration',
+    include: [`test/${DIRECTORY_BY_MODE[mode]}/**/*.test.js`],
     testTimeout: 90_000,
     hookTimeout: 120_000,
     expect: {poll: {timeout: 30_000, interval: 20}},
   },
-});
+}));

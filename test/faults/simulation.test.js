@@ -8,7 +8,7 @@ const LONG_RUN = {operationCount: 11_000, timeoutMs: 20 * 60_000};
 
 // Vitest sets MODE from `--mode`.
 const {operationCount, timeoutMs} =
-  process.env.MODE === 'long' ? LONG_RUN : QUICK_RUN;
+  process.env.MODE === 'faults-long' ? LONG_RUN : QUICK_RUN;
 const seed = Number(process.env.SEED ?? 1);
 
 it(
