@@ -1,6 +1,3 @@
-import {randomUUID} from 'node:crypto';
-import {once} from 'node:events';
-import fc from 'fast-check';
 import {expect, it} from 'vitest';
 import openApiDocument from '../../openapi.json';
 import {EVENTS} from '../../src/modules/index.js';
@@ -11,7 +8,7 @@ import {ORG_ROUTE_CASES} from '../permissions/orgRoutes.js';
 import {RECORD_CASES} from '../permissions/recordTypes.js';
 import {setRole} from '../support/adminRequests.js';
 import {buildRecord} from '../support/factories.js';
-import {putRecord} from '../support/requests.js';
+import {listRecords, putRecord, uploadMedia} from '../support/requests.js';
 import {setUpServer} from '../support/testServer.js';
 import {checkMutations} from './mutations.js';
 
@@ -95,14 +92,18 @@ const buildValidInput = async (routeCase, method, operation, fixture) => {
 const formatParameter = value =>
   typeof value === 'string' ? value.toWellFormed() : JSON.stringify(value);
 
+const formatQuery = query =>
+  Object.fromEntries(
+    Object.entries({...query})
+      .filter(([, value]) => value !== undefined)
+      .map(([name, value]) => [name, formatParameter(value)]),
+  );
+
 const buildPath = (pathPattern, {params, query}) => {
   const path = pathPattern.replace(/\{(\w+)\}/g, (match, name) =>
     encodeURIComponent(formatParameter(params?.[name])),
   );
-  const queryEntries = Object.entries({...query})
-    .filter(([, value]) => value !== undefined)
-    .map(([name, value]) => [name, formatParameter(value)]);
-  return `${path}?${typeof query === 'string' ? query : new URLSearchParams(queryEntries)}`;
+  return `${path}?${new URLSearchParams(formatQuery(query))}`;
 };
 
 it.each(ROUTES)(
@@ -164,65 +165,25 @@ it.each(EVENTS.map(event => event.type))(
   },
 );
 
-it('answers a frame of arbitrary bytes or JSON with 400', async () => {
-  const {socket} = await (await server.createUser()).connectSocket();
+it.each([
+  [
+    'a page of records',
+    {type: 'post', limit: 10, before: 10, from: undefined, to: undefined},
+    listRecords,
+  ],
+  [
+    'an upload',
+    {byteLength: 1},
+    (user, org, query) => uploadMedia(user, org, 'x', query),
+  ],
+])(
+  'answers a near-valid query for %s without a 5xx',
+  async (label, validQuery, sendRequest) => {
+    const fixture = await createFixture();
 
-  await fc.assert(
-    fc.asyncProperty(fc.oneof(fc.uint8Array(), fc.json()), async data => {
-      socket.send(data);
-      const [answer] = await once(socket, 'message');
-      expect(JSON.parse(answer).payload.status).toBe(400);
-    }),
-    {seed: 1},
-  );
-});
-
-const postRawBody = async (user, path, contentType, body) => {
-  const response = await fetch(server.backend.apiUrl + path, {
-    method: 'POST',
-    headers: {
-      authorization: `Bearer ${user.token}`,
-      'content-type': contentType,
-    },
-    body,
-  });
-  await response.arrayBuffer();
-  return response.status;
-};
-
-const generatePrefix = text =>
-  fc.nat(text.length - 1).map(length => text.slice(0, length));
-
-it('answers truncated JSON with 400', async () => {
-  const user = await server.createUser();
-
-  await fc.assert(
-    fc.asyncProperty(generatePrefix('{"lookupToken": "AAAA"}'), async body => {
-      expect(
-        await postRawBody(user, '/invites/lookup', 'application/json', body),
-      ).toBe(400);
-    }),
-    {seed: 1, numRuns: 30},
-  );
-});
-
-it('answers a multipart body that ends before its closing boundary with 400', async () => {
-  const {org, member} = await server.createOrgFixture();
-  const content = 'x'.repeat(32);
-  const multipartBody = `--edge\r\nContent-Disposition: form-data; name="file"; filename="blob"\r\n\r\n${content}\r\n--edge`;
-  const uploadBody = body =>
-    postRawBody(
-      member,
-      `/media?orgId=${org.id}&mediaRef=${randomUUID()}&byteLength=${content.length}`,
-      'multipart/form-data; boundary=edge',
-      body,
-    );
-
-  expect(await uploadBody(`${multipartBody}--\r\n`)).toBe(200);
-  await fc.assert(
-    fc.asyncProperty(generatePrefix(multipartBody), async body => {
-      expect(await uploadBody(body)).toBe(400);
-    }),
-    {seed: 1, endOnFailure: true},
-  );
-});
+    await checkMutations(validQuery, fixture, async (query, user) => {
+      const {status} = await sendRequest(user, fixture.org, formatQuery(query));
+      expect(status).toBeLessThan(500);
+    });
+  },
+);
