@@ -1,7 +1,7 @@
 import {TextInput} from 'react-native';
 import {useTheme} from 'react-native-paper';
 
-/** The borderless multiline input of a post or a comment. */
+/** The borderless multiline input of a post, a comment or a message. */
 const BodyInput = ({style, ...props}) => {
   const {colors, dark} = useTheme();
   return (

@@ -1,3 +1,4 @@
+import {joinDetails} from '../i18n/formatters';
 import ListRow from './ListRow';
 import MemberAvatar from './MemberAvatar';
 
@@ -5,7 +6,7 @@ const MemberRow = ({member, avatarSize = 40, ...rowProps}) => (
   <ListRow
     leading={<MemberAvatar userId={member.userId} size={avatarSize} />}
     title={member.name}
-    subtitle={member.teamNames.join(' · ') || member.email}
+    subtitle={joinDetails(...member.teamNames) || member.email}
     subtitleLineCount={1}
     hasChevron={false}
     {...rowProps}

@@ -1,19 +1,23 @@
 import {useTranslation} from 'react-i18next';
 import Tag from './Tag';
 
-const TAG_PROPS_BY_SYNC_STATE = {
+const APPEARANCE_BY_SYNC_STATE = {
   pending: {tone: 'warning', icon: 'clock-outline'},
   failed: {tone: 'error', icon: 'alert-circle-outline'},
 };
 
-const SyncTag = ({syncState}) => {
+/** Renders nothing unless `syncState` is `pending` or `failed`. `tagProps` override the defaults. */
+const SyncTag = ({syncState, ...tagProps}) => {
   const {t} = useTranslation();
-
+  const appearance = APPEARANCE_BY_SYNC_STATE[syncState];
   return (
-    <Tag
-      {...TAG_PROPS_BY_SYNC_STATE[syncState]}
-      label={t(`common.sync.${syncState}`)}
-    />
+    appearance && (
+      <Tag
+        {...appearance}
+        label={t(`common.sync.${syncState}`)}
+        {...tagProps}
+      />
+    )
   );
 };
 

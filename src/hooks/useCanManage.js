@@ -4,5 +4,5 @@ import {useCanWrite, useIsAdmin, useOrg} from './useOrg';
 export const useCanManage = record => {
   const {userId} = useOrg();
   const isAdmin = useIsAdmin();
-  return useCanWrite() && (isAdmin || record.authorId === userId);
+  return useCanWrite() && (isAdmin || record?.authorId === userId);
 };

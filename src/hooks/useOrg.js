@@ -13,6 +13,11 @@ export const useSnapshot = (selector = snapshot => snapshot) =>
 export const useIsAdmin = () =>
   useSnapshot(snapshot => snapshot.role === 'admin');
 
+export const useIsOwner = () => {
+  const {userId} = useOrg();
+  return useSnapshot(snapshot => snapshot.ownerId === userId);
+};
+
 /** False for a member of a paused organisation. */
 export const useCanWrite = () =>
   useSnapshot(snapshot => !snapshot.isPaused || snapshot.role === 'admin');

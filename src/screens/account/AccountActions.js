@@ -1,9 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'zustand';
 import CommandRow from '../../components/CommandRow';
 import ListGroup from '../../components/ListGroup';
-import {useClient, useUser} from '../../hooks/useClient';
-import {useOrg} from '../../hooks/useOrg';
+import {useUser} from '../../hooks/useClient';
+import {useOrgSummary} from '../../hooks/useOrgSummary';
 import {useSignOut} from '../../hooks/useSignOut';
 import DeletionNotice from './components/DeletionNotice';
 import {
@@ -17,10 +16,7 @@ import {useLeaveOrg} from './hooks/useOrgCommands';
 const AccountActions = () => {
   const {t} = useTranslation();
   const user = useUser();
-  const orgId = useOrg()?.orgId;
-  const summary = useStore(useClient().orgList.store, state =>
-    state.orgs?.find(org => org.id === orgId),
-  );
+  const summary = useOrgSummary();
   const signOut = useSignOut();
   const [endOtherSessions, isEndingSessions] = useEndOtherSessions();
   const [leaveOrg, isLeaving] = useLeaveOrg(summary);

@@ -14,14 +14,14 @@ import {RECENT_RESULTS_QUERY} from '../../stores/activities/activityStore';
 import UpgradePrompt from '../billing/components/UpgradePrompt';
 import BuilderHeader from './components/BuilderHeader';
 import TemplateGrid from './components/TemplateGrid';
-import {useActivityLimit} from './hooks/useActivityLimit';
+import {useEventActivities} from './hooks/useEventActivities';
 
 const ActivityBuilderScreen = ({navigation, route}) => {
   const {eventId} = route.params;
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
   const canWrite = useCanWrite();
-  const isAtLimit = useActivityLimit(eventId);
+  const isAtLimit = useEventActivities(eventId).quota.isExhausted;
   const [selectedTemplate, setSelectedTemplate] = useState('trivia');
   // Loaded now, so that the next screen can draw its round without waiting.
   useRecordQuery(RECENT_RESULTS_QUERY);

@@ -16,7 +16,7 @@ import GameRules from './components/GameRules';
 import QuestionList from './components/QuestionList';
 import RoundSettings from './components/RoundSettings';
 import {useActivityDraft, useDraftLifecycle} from './hooks/useActivityDraft';
-import {useActivityLimit} from './hooks/useActivityLimit';
+import {useEventActivities} from './hooks/useEventActivities';
 import {useQuestionActions} from './hooks/useQuestionActions';
 
 const BUILDER_STEP_COUNT = 2;
@@ -28,7 +28,8 @@ const ActivityForm = ({draftName, isNew}) => {
   const canWrite = useCanWrite();
   const [draft, editDraft] = useActivityDraft(draftName);
   const actions = useQuestionActions(draftName);
-  const isAtLimit = useActivityLimit(draft.eventId, draft.activityId) && isNew;
+  const {quota} = useEventActivities(draft.eventId, draft.activityId);
+  const isAtLimit = isNew && quota.isExhausted;
   const markSaved = useDiscardGuard(Boolean(draft.isEdited));
   const activity = summarizeDraft(draft);
   const hasTitle = draft.title.trim() !== '';

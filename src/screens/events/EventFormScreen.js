@@ -1,11 +1,10 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import AppBar from '../../components/AppBar';
 import Button from '../../components/Button';
 import Icon from '../../components/Icon';
 import Notice from '../../components/Notice';
-import OrgStatusBanner from '../../components/OrgStatusBanner';
+import OrgAppBar from '../../components/OrgAppBar';
 import Screen from '../../components/Screen';
 import TextField from '../../components/TextField';
 import {SPACING} from '../../constants/theme';
@@ -94,15 +93,12 @@ const EventFormScreen = ({navigation, route}) => {
     <Screen
       isScrollable
       header={
-        <>
-          <AppBar
-            isModal
-            title={t(
-              baseEvent ? 'events.form.editTitle' : 'events.form.createTitle',
-            )}
-          />
-          <OrgStatusBanner />
-        </>
+        <OrgAppBar
+          isModal
+          title={t(
+            baseEvent ? 'events.form.editTitle' : 'events.form.createTitle',
+          )}
+        />
       }
       footer={
         exceedsQuota && !isBusy ? (

@@ -3,14 +3,13 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import AppBar from '../../components/AppBar';
 import Button from '../../components/Button';
 import ChipSelector from '../../components/ChipSelector';
 import ErrorState from '../../components/ErrorState';
 import FloatingButton, {
   FLOATING_BUTTON_INSET,
 } from '../../components/FloatingButton';
-import OrgStatusBanner from '../../components/OrgStatusBanner';
+import OrgAppBar from '../../components/OrgAppBar';
 import PagingFooter from '../../components/PagingFooter';
 import Screen from '../../components/Screen';
 import StateView from '../../components/StateView';
@@ -76,8 +75,7 @@ const Gallery = ({event}) => {
   return (
     <Screen
       edges={['top']}
-      header={<AppBar title={event.data.title} subtitle={subtitle} />}>
-      <OrgStatusBanner />
+      header={<OrgAppBar title={event.data.title} subtitle={subtitle} />}>
       <ChipSelector
         label={t('events.gallery.filter')}
         options={GALLERY_FILTERS.map(value => ({

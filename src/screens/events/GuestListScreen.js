@@ -2,44 +2,21 @@ import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import AppBar from '../../components/AppBar';
 import ChipSelector from '../../components/ChipSelector';
 import ErrorState from '../../components/ErrorState';
-import ListRow from '../../components/ListRow';
-import MemberAvatar from '../../components/MemberAvatar';
-import OrgStatusBanner from '../../components/OrgStatusBanner';
+import MemberLinkRow from '../../components/MemberLinkRow';
+import OrgAppBar from '../../components/OrgAppBar';
 import Screen from '../../components/Screen';
 import StateView from '../../components/StateView';
 import Tag from '../../components/Tag';
-import {GUTTER, RADII, SPACING} from '../../constants/theme';
-import {useMember} from '../../hooks/useMembers';
-import {joinDetails} from '../../i18n/formatters';
+import {GUTTER, SPACING} from '../../constants/theme';
 import {RowsSkeleton} from './components/EventSkeletons';
 import EventUnavailable from './components/EventUnavailable';
 import {formatResponse} from './eventFormatters';
 import {useEvent} from './hooks/useEvent';
 import {useGuests} from './hooks/useGuests';
 
-const GuestRow = ({userId, isOrganiser, onPress}) => {
-  const {t} = useTranslation();
-  const {name, teamNames} = useMember(userId);
-  return (
-    <ListRow
-      leading={<MemberAvatar userId={userId} />}
-      title={name}
-      subtitle={joinDetails(...teamNames)}
-      trailing={
-        isOrganiser && (
-          <Tag tone="primary" label={t('events.guests.organiser')} />
-        )
-      }
-      onPress={onPress}
-      style={styles.row}
-    />
-  );
-};
-
-const GuestListScreen = ({navigation, route}) => {
+const GuestListScreen = ({route}) => {
   const {t} = useTranslation();
   const eventQuery = useEvent(route.params.eventId);
   const guests = useGuests(route.params.eventId);
@@ -52,9 +29,7 @@ const GuestListScreen = ({navigation, route}) => {
 
   const renderGuests = () => {
     if (guests.isLoading) {
-      return (
-        <RowsSkeleton size={40} radius={RADII.pill} style={styles.skeleton} />
-      );
+      return <RowsSkeleton imageSize={40} style={styles.skeleton} />;
     }
     if (guests.errorCode) {
       return (
@@ -72,10 +47,13 @@ const GuestListScreen = ({navigation, route}) => {
         data={guests.guestIds[response]}
         keyExtractor={userId => userId}
         renderItem={({item: userId}) => (
-          <GuestRow
+          <MemberLinkRow
             userId={userId}
-            isOrganiser={userId === event.authorId}
-            onPress={() => navigation.navigate('MemberProfile', {userId})}
+            trailing={
+              userId === event.authorId && (
+                <Tag tone="primary" label={t('events.guests.organiser')} />
+              )
+            }
           />
         )}
       />
@@ -85,9 +63,11 @@ const GuestListScreen = ({navigation, route}) => {
   return (
     <Screen
       header={
-        <AppBar title={t('events.guests.title')} subtitle={event.data.title} />
+        <OrgAppBar
+          title={t('events.guests.title')}
+          subtitle={event.data.title}
+        />
       }>
-      <OrgStatusBanner />
       <ChipSelector
         label={t('events.guests.filter')}
         options={Object.entries(guests.guestIds).map(([value, userIds]) => ({
@@ -108,7 +88,6 @@ const GuestListScreen = ({navigation, route}) => {
 
 const styles = StyleSheet.create({
   filters: {marginVertical: 6},
-  row: {paddingHorizontal: GUTTER},
   skeleton: {paddingHorizontal: GUTTER, paddingTop: SPACING.sm},
 });
 

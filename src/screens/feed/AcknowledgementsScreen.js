@@ -1,8 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import AppBar from '../../components/AppBar';
 import ChipSelector from '../../components/ChipSelector';
-import OrgStatusBanner from '../../components/OrgStatusBanner';
+import OrgAppBar from '../../components/OrgAppBar';
 import Screen from '../../components/Screen';
 import StateView from '../../components/StateView';
 import {useRecord} from '../../hooks/useRecords';
@@ -48,8 +47,7 @@ const AcknowledgementsScreen = ({route}) => {
   const announcement = useRecord(route.params.announcementId);
 
   return (
-    <Screen header={<AppBar title={t('feed.announcement.audienceTitle')} />}>
-      <OrgStatusBanner />
+    <Screen header={<OrgAppBar title={t('feed.announcement.audienceTitle')} />}>
       {announcement ? (
         <AudienceList announcement={announcement} />
       ) : (

@@ -2,10 +2,9 @@ import {FlashList} from '@shopify/flash-list';
 import {useCallback, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import AppBar from '../../components/AppBar';
 import Button from '../../components/Button';
 import ErrorState from '../../components/ErrorState';
-import OrgStatusBanner from '../../components/OrgStatusBanner';
+import OrgAppBar from '../../components/OrgAppBar';
 import PagingFooter from '../../components/PagingFooter';
 import Screen from '../../components/Screen';
 import StateView from '../../components/StateView';
@@ -55,11 +54,10 @@ const PostDetailScreen = ({navigation, route}) => {
   return (
     <Screen
       header={
-        <AppBar title={t('feed.detailTitle')}>
+        <OrgAppBar title={t('feed.detailTitle')}>
           {post && <PostMenuButton post={post} onDeleted={navigation.goBack} />}
-        </AppBar>
+        </OrgAppBar>
       }>
-      <OrgStatusBanner />
       {post ? (
         <FlashList
           ref={listRef}

@@ -2,8 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 import {useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import AppBar from '../../components/AppBar';
-import OrgStatusBanner from '../../components/OrgStatusBanner';
+import OrgAppBar from '../../components/OrgAppBar';
 import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
 import StateView from '../../components/StateView';
@@ -27,8 +26,7 @@ const PostSearchScreen = () => {
   );
 
   return (
-    <Screen header={<AppBar title={t('feed.search.title')} />}>
-      <OrgStatusBanner />
+    <Screen header={<OrgAppBar title={t('feed.search.title')} />}>
       <SearchField
         autoFocus
         placeholder={t('feed.search.placeholder')}

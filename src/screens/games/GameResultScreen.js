@@ -3,10 +3,10 @@ import {StyleSheet, View} from 'react-native';
 import Text from '../../components/Text';
 import {SPACING} from '../../constants/theme';
 import {rankTeams} from '../../domain/scoring';
-import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useCanManage} from '../../hooks/useCanManage';
+import {useConfirmedAction} from '../../hooks/useConfirmedAction';
 import {useMemberNames} from '../../hooks/useMembers';
-import {useCanWrite, useIsAdmin, useOrg} from '../../hooks/useOrg';
-import {useOverlays} from '../../hooks/useOverlays';
+import {useCanWrite, useOrg} from '../../hooks/useOrg';
 import {useRecord} from '../../hooks/useRecords';
 import GameFrame from './components/GameFrame';
 import GameIconButton from './components/GameIconButton';
@@ -20,25 +20,21 @@ import {getTeamName} from './gameText';
 /** The podium and line-ups of a past game. Route params: `{resultId}`. */
 const GameResultScreen = ({navigation, route}) => {
   const {t} = useTranslation();
-  const {records, userId} = useOrg();
-  const {confirmAction} = useOverlays();
+  const {records} = useOrg();
   const getMemberName = useMemberNames();
   const canWrite = useCanWrite();
-  const isAdmin = useIsAdmin();
   const record = useRecord(route.params.resultId);
+  const canManage = useCanManage(record);
 
-  const [deleteResult] = useAsyncAction(async () => {
-    const isConfirmed = await confirmAction({
-      title: t('games.results.deleteTitle'),
-      body: t('games.results.deleteBody'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+  const [deleteResult] = useConfirmedAction(() => ({
+    title: t('games.results.deleteTitle'),
+    body: t('games.results.deleteBody'),
+    confirmLabel: t('common.delete'),
+    onConfirm: async () => {
       navigation.goBack();
       await records.deleteRecord(record.id);
-    }
-  });
+    },
+  }));
 
   if (!record) {
     return (
@@ -52,8 +48,7 @@ const GameResultScreen = ({navigation, route}) => {
       result={record.data}
       record={record}
       trailing={
-        canWrite &&
-        (isAdmin || record.authorId === userId) && (
+        canManage && (
           <GameIconButton
             icon="trash-can-outline"
             label={t('games.results.delete')}

@@ -1,15 +1,8 @@
 import MediaPager from '../../components/MediaPager';
 
-/** Route params are `{items, initialIndex?, title?}`. */
-const MediaViewerScreen = ({route}) => {
-  const {items, initialIndex, title} = route.params;
-  return (
-    <MediaPager
-      items={items}
-      initialIndex={initialIndex}
-      getHeader={() => ({title})}
-    />
-  );
-};
+/** Route params are `{items, initialIndex?}`. */
+const MediaViewerScreen = ({route: {params}}) => (
+  <MediaPager items={params.items} initialIndex={params.initialIndex} />
+);
 
 export default MediaViewerScreen;

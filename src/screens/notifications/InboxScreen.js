@@ -3,10 +3,9 @@ import {useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useStore} from 'zustand';
-import AppBar from '../../components/AppBar';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
-import OrgStatusBanner from '../../components/OrgStatusBanner';
+import OrgAppBar from '../../components/OrgAppBar';
 import Screen from '../../components/Screen';
 import SectionHeader from '../../components/SectionHeader';
 import StateView from '../../components/StateView';
@@ -63,16 +62,15 @@ const InboxScreen = ({navigation}) => {
   return (
     <Screen
       header={
-        <AppBar title={t('notifications.title')}>
+        <OrgAppBar title={t('notifications.title')}>
           <IconButton
             icon="cog-outline"
             label={t('notifications.settings.open')}
             onPress={openSettings}
             style={styles.settingsButton}
           />
-        </AppBar>
+        </OrgAppBar>
       }>
-      <OrgStatusBanner />
       {items.length === 0 ? (
         <StateView
           illustration="empty-chats"

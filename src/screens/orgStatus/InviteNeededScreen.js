@@ -5,7 +5,7 @@ import ListGroup from '../../components/ListGroup';
 import Screen from '../../components/Screen';
 import StateView from '../../components/StateView';
 import {useMembers} from '../../hooks/useMembers';
-import {useOrg, useSnapshot} from '../../hooks/useOrg';
+import {useIsOwner, useOrg, useSnapshot} from '../../hooks/useOrg';
 import {useRecreateOrg} from '../account/hooks/useOrgCommands';
 import ContactRow from './components/ContactRow';
 import OrgStatusHeader from './components/OrgStatusHeader';
@@ -28,13 +28,14 @@ const InviteNeededScreen = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {userId} = useOrg();
-  const {name, role, ownerId} = useSnapshot();
+  const {name, role} = useSnapshot();
+  const isOwner = useIsOwner();
   const [recreateOrg, isRecreating] = useRecreateOrg();
   const keyHolders = useMembers().filter(
     member => member.hasKeys && member.userId !== userId,
   );
   const admins = keyHolders.filter(member => member.role === 'admin');
-  const remedy = selectRemedy({role, isOwner: ownerId === userId, keyHolders});
+  const remedy = selectRemedy({role, isOwner, keyHolders});
 
   const join = {
     icon: 'ticket-confirmation-outline',

@@ -3,16 +3,14 @@ import ErrorState from '../../components/ErrorState';
 import OrgHeader from '../../components/OrgHeader';
 import Screen from '../../components/Screen';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
-import {useClient} from '../../hooks/useClient';
 import {useOrg} from '../../hooks/useOrg';
+import {useOrgSummary} from '../../hooks/useOrgSummary';
 import FeedSkeleton from '../feed/components/FeedSkeleton';
 
 /** Shown until an organisation's first snapshot arrives. */
 const OrgLoadingScreen = () => {
   const org = useOrg();
-  const summary = useStore(useClient().orgList.store, state =>
-    state.orgs?.find(({id}) => id === org.orgId),
-  );
+  const summary = useOrgSummary(org.orgId);
   const errorCode = useStore(org.snapshot.store, state => state.errorCode);
   const [retryLoad, isRetrying] = useAsyncAction(org.synchronize);
 

@@ -4,7 +4,7 @@ import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import StateView from '../../components/StateView';
 import {useMember} from '../../hooks/useMembers';
-import {useOrg, useSnapshot} from '../../hooks/useOrg';
+import {useIsOwner, useSnapshot} from '../../hooks/useOrg';
 import {useRecordSelector} from '../../hooks/useRecords';
 import ContactRow from './components/ContactRow';
 import OrgStatusHeader from './components/OrgStatusHeader';
@@ -13,13 +13,12 @@ import StorageActions from './components/StorageActions';
 /** The owner sees the cause. Everyone else is pointed to the owner. */
 const StorageUnavailableScreen = () => {
   const {t} = useTranslation();
-  const {userId} = useOrg();
   const {name, ownerId, disconnectReason} = useSnapshot();
   const owner = useMember(ownerId);
   const unsentCount = useRecordSelector(
     records => records.listOutboxEntries().length,
   );
-  const isOwner = ownerId === userId;
+  const isOwner = useIsOwner();
 
   return (
     <Screen

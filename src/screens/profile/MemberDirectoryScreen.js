@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import AppBar from '../../components/AppBar';
 import MemberRow from '../../components/MemberRow';
-import OrgStatusBanner from '../../components/OrgStatusBanner';
+import OrgAppBar from '../../components/OrgAppBar';
 import Screen from '../../components/Screen';
 import SearchableMemberList from '../../components/SearchableMemberList';
 import Tag from '../../components/Tag';
@@ -30,12 +29,11 @@ const MemberDirectoryScreen = ({navigation}) => {
   return (
     <Screen
       header={
-        <AppBar
+        <OrgAppBar
           title={t('profile.directory.title')}
           subtitle={t('common.memberCount', {count: members.length})}
         />
       }>
-      <OrgStatusBanner />
       <SearchableMemberList members={members} renderRow={renderRow} />
     </Screen>
   );

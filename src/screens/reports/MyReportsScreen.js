@@ -1,14 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import AppBar from '../../components/AppBar';
-import OrgStatusBanner from '../../components/OrgStatusBanner';
+import OrgAppBar from '../../components/OrgAppBar';
 import Screen from '../../components/Screen';
 import ReportList from './components/ReportList';
 
 const MyReportsScreen = () => {
   const {t} = useTranslation();
   return (
-    <Screen header={<AppBar title={t('reports.ownTitle')} />}>
-      <OrgStatusBanner />
+    <Screen header={<OrgAppBar title={t('reports.ownTitle')} />}>
       <ReportList role="reporter" />
     </Screen>
   );

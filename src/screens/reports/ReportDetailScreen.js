@@ -1,14 +1,13 @@
 import {useTranslation} from 'react-i18next';
-import AppBar from '../../components/AppBar';
 import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
-import OrgStatusBanner from '../../components/OrgStatusBanner';
+import OrgAppBar from '../../components/OrgAppBar';
 import Screen from '../../components/Screen';
 import {useIsAdmin} from '../../hooks/useOrg';
-import ReportProgressNotice from './components/ReportProgressNotice';
-import ReportSummary from './components/ReportSummary';
 import ReportedContent from './components/ReportedContent';
+import ReportProgressNotice from './components/ReportProgressNotice';
 import ReportsPlaceholder from './components/ReportsPlaceholder';
+import ReportSummary from './components/ReportSummary';
 import ReviewActions from './components/ReviewActions';
 import {useReports} from './hooks/useReports';
 
@@ -18,12 +17,7 @@ const ReportDetailScreen = ({navigation, route}) => {
   const isAdmin = useIsAdmin();
   const query = useReports({id: route.params.reportId});
   const [report] = query.items;
-  const header = (
-    <>
-      <AppBar title={t('reports.detail.title')} />
-      <OrgStatusBanner />
-    </>
-  );
+  const header = <OrgAppBar title={t('reports.detail.title')} />;
 
   if (!report) {
     return (

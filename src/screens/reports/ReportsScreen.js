@@ -1,9 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import AppBar from '../../components/AppBar';
 import ChipSelector from '../../components/ChipSelector';
-import OrgStatusBanner from '../../components/OrgStatusBanner';
+import OrgAppBar from '../../components/OrgAppBar';
 import Screen from '../../components/Screen';
 import {SPACING} from '../../constants/theme';
 import ReportList from './components/ReportList';
@@ -16,8 +15,7 @@ const ReportsScreen = () => {
   const [status, setStatus] = useState('open');
 
   return (
-    <Screen header={<AppBar title={t('reports.title')} />}>
-      <OrgStatusBanner />
+    <Screen header={<OrgAppBar title={t('reports.title')} />}>
       <ChipSelector
         label={t('reports.status')}
         options={STATUSES.map(value => ({

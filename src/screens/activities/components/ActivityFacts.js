@@ -5,7 +5,7 @@ import FailedWriteNotice from '../../../components/FailedWriteNotice';
 import ListGroup from '../../../components/ListGroup';
 import ListRow from '../../../components/ListRow';
 import MemberAvatar from '../../../components/MemberAvatar';
-import Tag from '../../../components/Tag';
+import SyncTag from '../../../components/SyncTag';
 import {useMember} from '../../../hooks/useMembers';
 import {useCanWrite, useOrg} from '../../../hooks/useOrg';
 import {useRecords} from '../../../hooks/useRecords';
@@ -46,11 +46,7 @@ const ActivityFacts = ({activity, event, areChildrenLoaded}) => {
           }
           trailing={
             unsyncedRecord?.syncState === 'pending' && (
-              <Tag
-                tone="warning"
-                icon="clock-outline"
-                label={t('common.sync.pending')}
-              />
+              <SyncTag syncState="pending" />
             )
           }
         />

@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import IconButton from '../../../components/IconButton';
-import Illustration from '../../../components/Illustration';
 import Text from '../../../components/Text';
 import TextField from '../../../components/TextField';
 import {RADII, SPACING} from '../../../constants/theme';
@@ -11,18 +10,12 @@ import {
   MAX_ANSWER_LENGTH,
   MIN_CHOICE_COUNT,
 } from '../../../domain/records/activities';
-
-const CHOICE_MARKS = [
-  {shape: 'triangle', hue: 'red'},
-  {shape: 'diamond', hue: 'blue'},
-  {shape: 'circle', hue: 'yellow'},
-  {shape: 'square', hue: 'teal'},
-];
+import AnswerShape, {ANSWER_SHAPES} from './AnswerShape';
 
 const ChoiceFields = ({form, error, onChange}) => {
   const {choices, correctIndex} = form;
   const {t} = useTranslation();
-  const {teamColors} = useTheme();
+  const {colors, teamColors} = useTheme();
 
   return (
     <View style={styles.fields}>
@@ -32,9 +25,9 @@ const ChoiceFields = ({form, error, onChange}) => {
         color={error ? 'error' : 'onSurfaceVariant'}>
         {error || t('activities.question.choicesHint')}
       </Text>
-      {CHOICE_MARKS.map(({shape, hue}, index) => (
+      {ANSWER_SHAPES.map(({hue, path}, index) => (
         <TextField
-          key={shape}
+          key={hue}
           label={t('activities.question.choice', {position: index + 1})}
           placeholder={
             index < MIN_CHOICE_COUNT
@@ -49,7 +42,11 @@ const ChoiceFields = ({form, error, onChange}) => {
           leading={
             <View
               style={[styles.mark, {backgroundColor: teamColors[hue].base}]}>
-              <Illustration name={`answer-${shape}`} width={16} height={16} />
+              <AnswerShape
+                path={path}
+                color={colors.onPrimaryFixed}
+                size={16}
+              />
             </View>
           }
           trailing={

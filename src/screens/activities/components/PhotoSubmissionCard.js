@@ -4,40 +4,25 @@ import Button from '../../../components/Button';
 import FailedWriteNotice from '../../../components/FailedWriteNotice';
 import IconCircle from '../../../components/IconCircle';
 import MediaImage from '../../../components/MediaImage';
+import SyncTag from '../../../components/SyncTag';
 import Tag from '../../../components/Tag';
 import Text from '../../../components/Text';
 import {RADII, SPACING} from '../../../constants/theme';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useCanWrite, useOrg} from '../../../hooks/useOrg';
-import {useRecords} from '../../../hooks/useRecords';
+import {useOwnRecord} from '../../../hooks/useOwnRecord';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
 import {useConfirmation} from '../hooks/useConfirmation';
 import {usePhotoChooser} from '../hooks/usePhotoChooser';
-
-const STATUS_TAGS = {
-  pending: {
-    tone: 'warning',
-    icon: 'clock-outline',
-    labelKey: 'common.sync.pending',
-  },
-  synced: {
-    tone: 'success',
-    icon: 'check',
-    labelKey: 'activities.submission.sent',
-  },
-};
 
 /** The user's own photo for Whose Baby Photo. */
 const PhotoSubmissionCard = ({activityId}) => {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const {activities, records, userId} = useOrg();
+  const {activities, records} = useOrg();
   const canWrite = useCanWrite();
   const confirmStep = useConfirmation();
-  const submission = useRecords('photo_submission', activityId).find(
-    ({authorId}) => authorId === userId,
-  );
-  const statusTag = STATUS_TAGS[submission?.syncState];
+  const submission = useOwnRecord('photo_submission', activityId);
 
   const [choosePhoto, isSubmitting] = usePhotoChooser(asset =>
     activities.submitPhoto(activityId, asset),
@@ -62,11 +47,14 @@ const PhotoSubmissionCard = ({activityId}) => {
             <IconCircle icon="baby-face-outline" tone="red" size={64} />
           )}
           <View style={styles.texts}>
-            {statusTag && (
+            {submission?.syncState === 'pending' && (
+              <SyncTag syncState="pending" />
+            )}
+            {submission?.syncState === 'synced' && (
               <Tag
-                tone={statusTag.tone}
-                icon={statusTag.icon}
-                label={t(statusTag.labelKey)}
+                tone="success"
+                icon="check"
+                label={t('activities.submission.sent')}
               />
             )}
             <Text variant="titleMedium">

@@ -1,5 +1,7 @@
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {Gesture} from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
@@ -8,15 +10,20 @@ import Text from '../../../components/Text';
 import {GUTTER, SPACING} from '../../../constants/theme';
 import {hasPack} from '../../../domain/questionPacks';
 import {MAX_QUESTION_COUNT} from '../../../domain/records/activities';
+import {useDragReorder} from '../../../hooks/useDragReorder';
 import {useOverlays} from '../../../hooks/useOverlays';
-import {useDragReorder} from '../hooks/useDragReorder';
-import QuestionRow from './QuestionRow';
+import QuestionRow, {DRAG_DELAY_MS} from './QuestionRow';
+
+// Later than a row's long press, so that it takes no touch from scrolling or the back swipe.
+const createPanGesture = () =>
+  Gesture.Pan().activateAfterLongPress(DRAG_DELAY_MS + 20);
 
 /** The editor's scrolling content: `children`, then the draft's questions. */
 const QuestionList = ({draft, actions, children}) => {
   const {template, questions, hasAuthorSeenAnswers} = draft;
   const {t} = useTranslation();
   const {showActionSheet} = useOverlays();
+  const panGesture = useMemo(createPanGesture, []);
   const reorderProps = useDragReorder(questions, actions.moveQuestion);
 
   const showQuestionMenu = (question, index) =>
@@ -102,6 +109,7 @@ const QuestionList = ({draft, actions, children}) => {
   return (
     <ReorderableList
       {...reorderProps}
+      panGesture={panGesture}
       renderItem={({item, index}) => (
         <QuestionRow
           question={item}

@@ -8,8 +8,9 @@ import Touchable from '../../../components/Touchable';
 import {RADII, SPACING} from '../../../constants/theme';
 import {useAdapters} from '../../../hooks/useClient';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
-import {DRAG_DELAY_MS} from '../hooks/useDragReorder';
 import QuestionPicture from './QuestionPicture';
+
+export const DRAG_DELAY_MS = 350;
 
 /** A long press starts a drag. */
 const QuestionRow = ({

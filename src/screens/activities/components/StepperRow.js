@@ -1,43 +1,22 @@
-import {StyleSheet, View} from 'react-native';
-import IconButton from '../../../components/IconButton';
+import {StyleSheet} from 'react-native';
 import ListRow from '../../../components/ListRow';
-import Text from '../../../components/Text';
+import Stepper from '../../../components/Stepper';
 
-const BUTTON_SIZE = 36;
+const BUTTON_PROPS = {tone: 'neutral', size: 36};
 
-/** `decrement` and `increment` are `{label, isDisabled, onPress}`. */
-const StepperRow = ({title, valueLabel, decrement, increment}) => (
+const StepperRow = ({title, ...stepperProps}) => (
   <ListRow
     title={title}
     trailing={
-      <View style={styles.stepper}>
-        <IconButton
-          icon="minus"
-          tone="neutral"
-          size={BUTTON_SIZE}
-          {...decrement}
-        />
-        <Text
-          aria-live="polite"
-          variant="titleSmall"
-          isCentered
-          style={styles.value}>
-          {valueLabel}
-        </Text>
-        <IconButton
-          icon="plus"
-          tone="neutral"
-          size={BUTTON_SIZE}
-          {...increment}
-        />
-      </View>
+      <Stepper
+        {...stepperProps}
+        buttonProps={BUTTON_PROPS}
+        valueStyle={styles.value}
+      />
     }
   />
 );
 
-const styles = StyleSheet.create({
-  stepper: {flexDirection: 'row', alignItems: 'center'},
-  value: {minWidth: 66},
-});
+const styles = StyleSheet.create({value: {minWidth: 66}});
 
 export default StepperRow;

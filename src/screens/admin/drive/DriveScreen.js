@@ -13,17 +13,16 @@ import {SPACING} from '../../../constants/theme';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useAdapters} from '../../../hooks/useClient';
 import {useMember} from '../../../hooks/useMembers';
-import {useOrg, useSnapshot} from '../../../hooks/useOrg';
+import {useIsOwner, useSnapshot} from '../../../hooks/useOrg';
 import StorageUsageCard from './components/StorageUsageCard';
 
 const DriveScreen = ({navigation}) => {
   const {t} = useTranslation();
   const {links} = useAdapters();
-  const {userId} = useOrg();
   const {ownerId, driveFolderId, disconnectReason} = useSnapshot();
   const owner = useMember(ownerId);
   const [openUrl] = useAsyncAction(links.openUrl);
-  const isOwner = ownerId === userId;
+  const isOwner = useIsOwner();
 
   return (
     <Screen isScrollable header={<OrgAppBar title={t('admin.drive.title')} />}>

@@ -1,15 +1,14 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import Button from '../../../components/Button';
+import ErrorNotice from '../../../components/ErrorNotice';
 import ListGroup from '../../../components/ListGroup';
 import ListRow from '../../../components/ListRow';
-import Notice from '../../../components/Notice';
 import Skeleton, {SkeletonBlock} from '../../../components/Skeleton';
 import {RADII} from '../../../constants/theme';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useClient, useUser} from '../../../hooks/useClient';
 import {useFocusRequest} from '../../../hooks/useFocusRequest';
-import {formatDate, formatError} from '../../../i18n/formatters';
+import {formatDate} from '../../../i18n/formatters';
 
 const MANAGEMENT_URL_BY_STORE = {
   app_store: 'https://apps.apple.com/account/subscriptions',
@@ -52,14 +51,10 @@ const SubscriptionDetails = ({orgId}) => {
   }
   if (request.errorCode) {
     return (
-      <Notice tone="error" body={formatError(request.errorCode)}>
-        <Button
-          isCompact
-          variant="danger"
-          label={t('common.tryAgain')}
-          onPress={request.repeatRequest}
-        />
-      </Notice>
+      <ErrorNotice
+        errorCode={request.errorCode}
+        onRetry={request.repeatRequest}
+      />
     );
   }
   return (

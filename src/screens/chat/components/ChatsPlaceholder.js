@@ -7,7 +7,7 @@ import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useIsOffline} from '../../../hooks/useClient';
 import {useCanWrite, useOrg} from '../../../hooks/useOrg';
 import {useChatState} from '../hooks/useChatState';
-import AvatarRowsSkeleton from './AvatarRowsSkeleton';
+import ChatsSkeleton from './ChatsSkeleton';
 
 /** The loading, error and empty states of the Chats list. `emptyKind` is a filter's name or `search`. */
 const ChatsPlaceholder = ({emptyKind}) => {
@@ -27,7 +27,7 @@ const ChatsPlaceholder = ({emptyKind}) => {
         onRetry={retryLoad}
       />
     ) : (
-      <AvatarRowsSkeleton />
+      <ChatsSkeleton />
     );
   }
   return (

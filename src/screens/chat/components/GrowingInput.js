@@ -1,5 +1,5 @@
-import {StyleSheet, TextInput, View} from 'react-native';
-import {useTheme} from 'react-native-paper';
+import {StyleSheet, View} from 'react-native';
+import BodyInput from '../../../components/BodyInput';
 import Text from '../../../components/Text';
 import {TYPOGRAPHY} from '../../../constants/theme';
 
@@ -10,27 +10,16 @@ const MAX_LINE_COUNT = 5;
  * height, so it also shrinks when `value` is cleared without a keystroke.
  */
 const GrowingInput = ({value, placeholder, ...inputProps}) => {
-  const {colors, dark} = useTheme();
   return (
     <View style={styles.frame}>
       <Text aria-hidden numberOfLines={MAX_LINE_COUNT} style={styles.sizer}>
         {`${value}\u200B`}
       </Text>
-      <TextInput
-        multiline
+      <BodyInput
         aria-label={placeholder}
         value={value}
         placeholder={placeholder}
-        placeholderTextColor={colors.onSurfaceVariant}
-        cursorColor={colors.primary}
-        selectionColor={colors.primaryFixed}
-        keyboardAppearance={dark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={2}
-        style={[
-          StyleSheet.absoluteFill,
-          styles.input,
-          {color: colors.onSurface},
-        ]}
+        style={[StyleSheet.absoluteFill, styles.input]}
         {...inputProps}
       />
     </View>

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {getFirstName} from '../../../domain/names';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useConfirmedAction} from '../../../hooks/useConfirmedAction';
 import {useMember} from '../../../hooks/useMembers';
 import {useOrg} from '../../../hooks/useOrg';
 import {useOverlays} from '../../../hooks/useOverlays';
@@ -13,7 +14,7 @@ export const useConversationMenu = (conversation, onReport) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {chat} = useOrg();
-  const {confirmAction, showActionSheet} = useOverlays();
+  const {showActionSheet} = useOverlays();
   const isPeerActive = useMember(peerId).status === 'active';
   const isBlocked = useChatState(state =>
     state.blockedUserIds.includes(peerId),
@@ -22,17 +23,12 @@ export const useConversationMenu = (conversation, onReport) => {
 
   const [toggleMute] = useAsyncAction(() => chat.setMuted(id, !isMuted));
   const [unblockPeer] = useAsyncAction(() => chat.unblockMember(peerId));
-  const [blockPeer] = useAsyncAction(async () => {
-    const isConfirmed = await confirmAction({
-      title: t('chat.block.title', {name}),
-      body: t('chat.block.body', {name}),
-      confirmLabel: t('chat.block.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await chat.blockMember(peerId);
-    }
-  });
+  const [blockPeer] = useConfirmedAction(() => ({
+    title: t('chat.block.title', {name}),
+    body: t('chat.block.body', {name}),
+    confirmLabel: t('chat.block.confirm'),
+    onConfirm: () => chat.blockMember(peerId),
+  }));
 
   const actions = [
     isPeerActive && {

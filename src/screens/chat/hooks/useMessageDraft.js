@@ -5,6 +5,7 @@ import {useDraft} from '../../../hooks/useDraft';
 import {useMediaPicker} from '../../../hooks/useMediaPicker';
 import {useOrg} from '../../../hooks/useOrg';
 import {useRecord} from '../../../hooks/useRecords';
+import {joinLines} from '../../../i18n/formatters';
 
 const EMPTY_DRAFT = {body: '', media: []};
 
@@ -12,8 +13,6 @@ export const getDraftName = conversationId => `message:${conversationId}`;
 
 const isEmptyDraft = ({body, media, replyToId, editedId}) =>
   body === '' && media.length === 0 && !replyToId && !editedId;
-
-const joinLines = (...texts) => texts.filter(Boolean).join('\n');
 
 /**
  * The composer's state. The stored draft is `{body, media, replyToId?, editedId?, editedBody?}`:

@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, StyleSheet} from 'react-native';
 import {Gesture} from 'react-native-gesture-handler';
@@ -6,11 +6,11 @@ import {
   NestedReorderableList,
   reorderItems,
 } from 'react-native-reorderable-list';
-import {scheduleOnRN} from 'react-native-worklets';
 import {GUTTER, MIN_TOUCH_SIZE, SPACING} from '../../../constants/theme';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useCanManage} from '../../../hooks/useCanManage';
 import {useAdapters} from '../../../hooks/useClient';
+import {useDragReorder} from '../../../hooks/useDragReorder';
 import {useOrg} from '../../../hooks/useOrg';
 import {useOverlays} from '../../../hooks/useOverlays';
 import ActivityRow, {DRAG_DELAY_MS} from './ActivityRow';
@@ -30,39 +30,27 @@ const ActivityList = ({event, activities, canHost}) => {
   const {haptics} = useAdapters();
   const {showActionSheet} = useOverlays();
   const panGesture = useMemo(createPanGesture, []);
-  const [dropCount, setDropCount] = useState(0);
   const canReorder =
     useCanManage(event) &&
     event.syncState !== 'failed' &&
     activities.length > 1;
 
-  const [moveActivity] = useAsyncAction(async ({from, to}) => {
+  const [moveActivity] = useAsyncAction(async ({id}, index) => {
+    const ids = activities.map(activity => activity.id);
     haptics.playFeedback('light');
     await events.setActivityOrder(
       event.id,
-      reorderItems(activities, from, to).map(activity => activity.id),
+      reorderItems(ids, ids.indexOf(id), index),
     );
     AccessibilityInfo.announceForAccessibility(
       t('events.activities.position', {
-        position: to + 1,
+        position: index + 1,
         count: activities.length,
       }),
     );
   });
 
-  // The list skips `onReorder`, and leaves its rows displaced, when a row is released exactly on its new offset.
-  // So a drop is committed from `onDragEnd`, and the list is remounted.
-  const commitDrop = move => {
-    if (move.from !== move.to) {
-      moveActivity(move);
-      setDropCount(count => count + 1);
-    }
-  };
-
-  const handleDragEnd = move => {
-    'worklet';
-    scheduleOnRN(commitDrop, move);
-  };
+  const reorderProps = useDragReorder(activities, moveActivity);
 
   const showMoveActions = index =>
     showActionSheet({
@@ -72,23 +60,21 @@ const ActivityList = ({event, activities, canHost}) => {
         index > 0 && {
           icon: 'arrow-up',
           label: t('events.activities.moveUp'),
-          onPress: () => moveActivity({from: index, to: index - 1}),
+          onPress: () => moveActivity(activities[index], index - 1),
         },
         index < activities.length - 1 && {
           icon: 'arrow-down',
           label: t('events.activities.moveDown'),
-          onPress: () => moveActivity({from: index, to: index + 1}),
+          onPress: () => moveActivity(activities[index], index + 1),
         },
       ],
     });
 
   return (
     <NestedReorderableList
-      key={dropCount}
+      {...reorderProps}
       role="list"
       aria-label={t('events.activities.title')}
-      data={activities}
-      keyExtractor={activity => activity.id}
       renderItem={({item, index}) => (
         <ActivityRow
           activity={item}
@@ -102,8 +88,6 @@ const ActivityList = ({event, activities, canHost}) => {
       shouldUpdateActiveItem
       cellAnimations={CELL_ANIMATIONS}
       panGesture={panGesture}
-      onDragEnd={handleDragEnd}
-      onReorder={() => {}}
       style={styles.list}
       contentContainerStyle={styles.listContent}
     />

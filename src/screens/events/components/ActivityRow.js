@@ -5,6 +5,7 @@ import {useIsActive, useReorderableDrag} from 'react-native-reorderable-list';
 import Button from '../../../components/Button';
 import FailedWriteNotice from '../../../components/FailedWriteNotice';
 import IconButton from '../../../components/IconButton';
+import SyncTag from '../../../components/SyncTag';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import {FLOATING_SHADOW, RADII, SPACING} from '../../../constants/theme';
@@ -12,7 +13,6 @@ import {useAdapters} from '../../../hooks/useClient';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
 import {joinDetails} from '../../../i18n/formatters';
 import TemplateIcon from '../../activities/components/TemplateIcon';
-import EventStatusTag from './EventStatusTag';
 
 export const DRAG_DELAY_MS = 200;
 export const TEMPLATE_ICON_SIZE = 44;
@@ -54,9 +54,7 @@ const ActivityRow = ({activity, canHost, canReorder, onHandlePress}) => {
             </Text>
           </View>
         </Touchable>
-        {activity.syncState === 'pending' && (
-          <EventStatusTag status="pending" />
-        )}
+        {activity.syncState === 'pending' && <SyncTag syncState="pending" />}
         {canHost && activity.syncState === 'synced' && (
           <Button
             isCompact

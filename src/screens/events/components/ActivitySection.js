@@ -8,8 +8,8 @@ import Text from '../../../components/Text';
 import {FREE_ACTIVITY_LIMIT} from '../../../constants/limits';
 import {RADII, SPACING} from '../../../constants/theme';
 import {sortActivities} from '../../../domain/events/activityOrder';
-import {useCanWrite, useSnapshot} from '../../../hooks/useOrg';
-import {useRecordQuery} from '../../../hooks/useRecordQuery';
+import {useCanWrite} from '../../../hooks/useOrg';
+import {useEventActivities} from '../../activities/hooks/useEventActivities';
 import UpgradePrompt from '../../billing/components/UpgradePrompt';
 import ActivityList from './ActivityList';
 import {TEMPLATE_ICON_SIZE} from './ActivityRow';
@@ -19,26 +19,23 @@ import {RowsSkeleton} from './EventSkeletons';
 const ActivitySection = ({event}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const isLimited = useSnapshot(snapshot => snapshot.plan === 'free');
   const isEditable = useCanWrite() && !event.data.isCancelled;
-  const query = useRecordQuery(
-    {type: 'activity', parentId: event.id, includeChildren: false},
-    {loadsAllPages: true},
-  );
+  const {query, quota} = useEventActivities(event.id);
   const activities = useMemo(
     () => sortActivities(query.records, event.data.activityIds),
     [event.data.activityIds, query.records],
   );
-  const usedCount = activities.filter(
-    activity => activity.errorCode !== 'activity_limit_reached',
-  ).length;
-  const isAtLimit = isLimited && usedCount >= FREE_ACTIVITY_LIMIT;
   const openBuilder = () =>
     navigation.navigate('ActivityBuilder', {eventId: event.id});
 
   const renderEmptyState = () => {
     if (query.isLoading) {
-      return <RowsSkeleton size={TEMPLATE_ICON_SIZE} radius={RADII.control} />;
+      return (
+        <RowsSkeleton
+          imageSize={TEMPLATE_ICON_SIZE}
+          imageRadius={RADII.control}
+        />
+      );
     }
     return query.errorCode ? (
       <PagingFooter query={query} />
@@ -59,17 +56,17 @@ const ActivitySection = ({event}) => {
         title={t('events.activities.title')}
         action={
           isEditable &&
-          !isAtLimit && {
+          !quota.isExhausted && {
             icon: 'plus',
             label: t('events.activities.add'),
             'aria-label': t('events.activities.addLabel'),
             onPress: openBuilder,
           }
         }>
-        {isLimited && usedCount > 0 && (
+        {quota.isLimited && quota.usedCount > 0 && (
           <Text variant="bodySmall" color="onSurfaceVariant">
             {t('events.activities.quota', {
-              count: usedCount,
+              count: quota.usedCount,
               limit: FREE_ACTIVITY_LIMIT,
             })}
           </Text>
@@ -84,7 +81,7 @@ const ActivitySection = ({event}) => {
       ) : (
         renderEmptyState()
       )}
-      {isEditable && isAtLimit && <UpgradePrompt limit="activities" />}
+      {isEditable && quota.isExhausted && <UpgradePrompt limit="activities" />}
     </View>
   );
 };

@@ -1,25 +1,16 @@
 import {StyleSheet, View} from 'react-native';
 import Skeleton, {SkeletonBlock} from '../../../components/Skeleton';
+import SkeletonRows from '../../../components/SkeletonRows';
 import {GUTTER, RADII, SPACING} from '../../../constants/theme';
+import {MOSAIC_COLUMN_COUNT} from '../../../domain/events/gallery';
 import {THUMBNAIL_SIZE} from './EventRow';
 
-const INDEXES = [0, 1, 2];
+const ROW_COUNT = 3;
 
-const PlaceholderRows = ({size, radius}) =>
-  INDEXES.map(index => (
-    <View key={index} style={styles.row}>
-      <SkeletonBlock width={size} height={size} radius={radius} />
-      <View style={styles.lines}>
-        <SkeletonBlock width="65%" height={14} />
-        <SkeletonBlock width="40%" />
-      </View>
-    </View>
-  ));
-
-/** `size` and `radius` are those of the image that leads each loaded row. */
+/** Takes the props of `SkeletonRows`. */
 export const RowsSkeleton = ({style, ...props}) => (
   <Skeleton style={[styles.column, style]}>
-    <PlaceholderRows {...props} />
+    <SkeletonRows rowCount={ROW_COUNT} {...props} />
   </Skeleton>
 );
 
@@ -27,7 +18,11 @@ export const EventListSkeleton = () => (
   <Skeleton style={[styles.column, styles.screen]}>
     <SkeletonBlock width={110} height={16} />
     <SkeletonBlock height={290} radius={RADII.hero} />
-    <PlaceholderRows size={THUMBNAIL_SIZE} radius={RADII.card} />
+    <SkeletonRows
+      rowCount={ROW_COUNT}
+      imageSize={THUMBNAIL_SIZE}
+      imageRadius={RADII.card}
+    />
   </Skeleton>
 );
 
@@ -38,7 +33,11 @@ export const EventDetailSkeleton = () => (
     <SkeletonBlock width="75%" />
     <SkeletonBlock width="50%" />
     <SkeletonBlock height={48} />
-    <PlaceholderRows size={44} radius={RADII.control} />
+    <SkeletonRows
+      rowCount={ROW_COUNT}
+      imageSize={44}
+      imageRadius={RADII.control}
+    />
   </Skeleton>
 );
 
@@ -46,7 +45,7 @@ export const TilesSkeleton = ({rowCount, gap, height, radius}) => (
   <Skeleton style={{gap}}>
     {Array.from({length: rowCount}, (_, rowIndex) => (
       <View key={rowIndex} style={[styles.row, {gap}]}>
-        {INDEXES.map(index => (
+        {Array.from({length: MOSAIC_COLUMN_COUNT}, (__, index) => (
           <SkeletonBlock
             key={index}
             height={height}
@@ -63,6 +62,5 @@ const styles = StyleSheet.create({
   screen: {paddingHorizontal: GUTTER, paddingTop: SPACING.md},
   column: {gap: SPACING.md},
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
-  lines: {flex: 1, gap: SPACING.sm},
   tile: {flex: 1},
 });

@@ -1,17 +1,8 @@
 import {useTranslation} from 'react-i18next';
+import SyncTag from '../../../components/SyncTag';
 import Tag from '../../../components/Tag';
 
 const TAG_BY_STATUS = {
-  failed: {
-    labelKey: 'common.sync.failed',
-    icon: 'alert-circle-outline',
-    tone: 'error',
-  },
-  pending: {
-    labelKey: 'common.sync.pending',
-    icon: 'clock-outline',
-    tone: 'warning',
-  },
   cancelled: {labelKey: 'events.cancelled', tone: 'error'},
   yes: {labelKey: 'events.rsvp.yes', icon: 'check', tone: 'success'},
   maybe: {labelKey: 'events.rsvp.maybe', tone: 'info'},
@@ -25,19 +16,19 @@ export const getEventStatus = (event, ownRsvp) =>
       event.syncState === syncState || ownRsvp?.syncState === syncState,
   ) ?? (event.data.isCancelled ? 'cancelled' : ownRsvp?.data.response);
 
-/** Renders nothing for a `status` that has no tag, such as `synced`. */
+/** `status` is a result of `getEventStatus`. */
 const EventStatusTag = ({status, style}) => {
   const {t} = useTranslation();
   const tag = TAG_BY_STATUS[status];
-  return (
-    tag && (
-      <Tag
-        label={t(tag.labelKey)}
-        icon={tag.icon}
-        tone={tag.tone}
-        style={style}
-      />
-    )
+  return tag ? (
+    <Tag
+      label={t(tag.labelKey)}
+      icon={tag.icon}
+      tone={tag.tone}
+      style={style}
+    />
+  ) : (
+    <SyncTag syncState={status} style={style} />
   );
 };
 

@@ -4,6 +4,7 @@ import FailedWriteNotice from '../../../components/FailedWriteNotice';
 import Icon from '../../../components/Icon';
 import LinkedText from '../../../components/LinkedText';
 import Notice from '../../../components/Notice';
+import SyncTag from '../../../components/SyncTag';
 import Tag from '../../../components/Tag';
 import Text from '../../../components/Text';
 import {SPACING} from '../../../constants/theme';
@@ -11,7 +12,6 @@ import {isEventInProgress} from '../../../domain/events/schedule';
 import UpgradePrompt from '../../billing/components/UpgradePrompt';
 import {formatEventPeriod} from '../eventFormatters';
 import {useEventQuota} from '../hooks/useEventQuota';
-import EventStatusTag from './EventStatusTag';
 
 const EventSummary = ({event, nowMs}) => {
   const {t} = useTranslation();
@@ -33,7 +33,7 @@ const EventSummary = ({event, nowMs}) => {
           <Text role="heading" variant="headlineLarge" style={styles.fill}>
             {title}
           </Text>
-          {event.syncState === 'pending' && <EventStatusTag status="pending" />}
+          {event.syncState === 'pending' && <SyncTag syncState="pending" />}
         </View>
         <View style={styles.row}>
           <Icon name="clock-outline" size={20} color="primary" />

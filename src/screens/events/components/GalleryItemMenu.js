@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import IconButton from '../../../components/IconButton';
-import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useCanManage} from '../../../hooks/useCanManage';
+import {useConfirmedAction} from '../../../hooks/useConfirmedAction';
 import {useOrg} from '../../../hooks/useOrg';
 import {useOverlays} from '../../../hooks/useOverlays';
 
@@ -10,20 +10,15 @@ const GalleryItemMenu = ({item}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {records, userId} = useOrg();
-  const {confirmAction, showActionSheet} = useOverlays();
+  const {showActionSheet} = useOverlays();
   const canDelete = useCanManage(item);
 
-  const [deleteItem] = useAsyncAction(async () => {
-    const isConfirmed = await confirmAction({
-      title: t(`events.gallery.deleteTitle.${item.data.media.kind}`),
-      body: t('events.gallery.deleteBody'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await records.deleteRecord(item.id);
-    }
-  });
+  const [deleteItem] = useConfirmedAction(() => ({
+    title: t(`events.gallery.deleteTitle.${item.data.media.kind}`),
+    body: t('events.gallery.deleteBody'),
+    confirmLabel: t('common.delete'),
+    onConfirm: () => records.deleteRecord(item.id),
+  }));
 
   const actions = [
     item.authorId !== userId && {

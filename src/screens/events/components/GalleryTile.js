@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import MediaTile from '../../../components/MediaTile';
 import MemberAvatar from '../../../components/MemberAvatar';
+import SyncTag from '../../../components/SyncTag';
 import Text from '../../../components/Text';
 import {BRAND_COLORS, RADII, SPACING} from '../../../constants/theme';
 import {getFirstName} from '../../../domain/names';
 import {useMember} from '../../../hooks/useMembers';
-import EventStatusTag from './EventStatusTag';
 
 /** Opens the viewer on the items that match `filter`. */
 const GalleryTile = ({item, filter, showsAuthor = false, style}) => {
@@ -40,7 +40,7 @@ const GalleryTile = ({item, filter, showsAuthor = false, style}) => {
           </Text>
         </View>
       )}
-      <EventStatusTag status={item.syncState} style={styles.status} />
+      <SyncTag syncState={item.syncState} style={styles.status} />
     </MediaTile>
   );
 };

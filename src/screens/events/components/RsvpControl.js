@@ -1,36 +1,21 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import Icon from '../../../components/Icon';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import {RADII, SPACING} from '../../../constants/theme';
 import {RSVP_RESPONSES} from '../../../domain/records/events';
+import {usePulse} from '../../../hooks/usePulse';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
 import {formatResponse} from '../eventFormatters';
 
-const PULSE_SCALE = 1.25;
-const PULSE_TIMING = {duration: 120};
-
 const RsvpOption = ({label, icon, isSelected, isDisabled, onPress}) => {
   const styles = useThemedStyles(createStyles);
-  const scale = useSharedValue(1);
-  const animatedStyle = useAnimatedStyle(() => ({
-    transform: [{scale: scale.get()}],
-  }));
+  const [pulseStyle, startPulse] = usePulse();
 
   const selectOption = () => {
-    scale.set(
-      withSequence(
-        withTiming(PULSE_SCALE, PULSE_TIMING),
-        withTiming(1, PULSE_TIMING),
-      ),
-    );
+    startPulse();
     onPress();
   };
 
@@ -43,7 +28,7 @@ const RsvpOption = ({label, icon, isSelected, isDisabled, onPress}) => {
       hitSlop={{top: SPACING.xs, bottom: SPACING.xs}}
       onPress={selectOption}
       style={[styles.option, isSelected && styles.selectedOption]}>
-      <Animated.View style={[styles.content, animatedStyle]}>
+      <Animated.View style={[styles.content, pulseStyle]}>
         {isSelected && <Icon name={icon} size={18} color="onPrimaryFixed" />}
         <Text
           variant="labelMedium"

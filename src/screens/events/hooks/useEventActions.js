@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {hasEventEnded, isEventActive} from '../../../domain/events/schedule';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useCanManage} from '../../../hooks/useCanManage';
+import {useConfirmedAction} from '../../../hooks/useConfirmedAction';
 import {useOrg} from '../../../hooks/useOrg';
 import {useOverlays} from '../../../hooks/useOverlays';
 import {formatError} from '../../../i18n/formatters';
@@ -13,24 +14,21 @@ export const useEventActions = (event, nowMs) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {events, records} = useOrg();
-  const {confirmAction, showSnackbar} = useOverlays();
+  const {showSnackbar} = useOverlays();
   const canManage = useCanManage(event);
   const quota = useEventQuota(nowMs);
 
-  const confirmDestructiveAction = actionName =>
-    confirmAction({
-      title: t(`events.detail.${actionName}Title`),
-      body: t(`events.detail.${actionName}Body`),
-      confirmLabel: t(`events.detail.${actionName}`),
-      cancelLabel: t('events.detail.keep'),
-      isDestructive: true,
-    });
-
-  const [cancelEvent] = useAsyncAction(async () => {
-    if (await confirmDestructiveAction('cancel')) {
-      await events.setCancelled(event.id, true);
-    }
+  const getDialogText = actionName => ({
+    title: t(`events.detail.${actionName}Title`),
+    body: t(`events.detail.${actionName}Body`),
+    confirmLabel: t(`events.detail.${actionName}`),
+    cancelLabel: t('events.detail.keep'),
   });
+
+  const [cancelEvent] = useConfirmedAction(() => ({
+    ...getDialogText('cancel'),
+    onConfirm: () => events.setCancelled(event.id, true),
+  }));
 
   const [restoreEvent] = useAsyncAction(() =>
     quota.isExhausted
@@ -38,13 +36,14 @@ export const useEventActions = (event, nowMs) => {
       : events.setCancelled(event.id, false),
   );
 
-  const [deleteEvent] = useAsyncAction(async () => {
-    if (await confirmDestructiveAction('delete')) {
+  const [deleteEvent] = useConfirmedAction(() => ({
+    ...getDialogText('delete'),
+    onConfirm: async () => {
       navigation.goBack();
       await records.deleteRecord(event.id);
-      showSnackbar(t('events.detail.deleted'));
-    }
-  });
+    },
+    successMessage: t('events.detail.deleted'),
+  }));
 
   if (!canManage) {
     return [];

@@ -14,7 +14,7 @@ import {useMember} from '../../../hooks/useMembers';
 import {useCanWrite} from '../../../hooks/useOrg';
 import {useOverlays} from '../../../hooks/useOverlays';
 import {useServerTime} from '../../../hooks/useServerTime';
-import {formatRelativeTime} from '../../../i18n/formatters';
+import {formatRelativeTime, joinDetails} from '../../../i18n/formatters';
 import {useContentActions} from '../hooks/useContentActions';
 import {useReactions} from '../hooks/useReactions';
 import CommentLikeButton from './CommentLikeButton';
@@ -39,8 +39,10 @@ const CommentByline = ({comment}) => {
         />
       ) : (
         <Text variant="bodySmall" color="onSurfaceVariant">
-          {formatRelativeTime(comment.createdAt, nowMs)}
-          {comment.version > 1 && ` · ${t('feed.edited')}`}
+          {joinDetails(
+            formatRelativeTime(comment.createdAt, nowMs),
+            comment.version > 1 && t('feed.edited'),
+          )}
         </Text>
       )}
     </View>

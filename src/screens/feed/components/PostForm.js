@@ -1,12 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import AppBar from '../../../components/AppBar';
 import BodyInput from '../../../components/BodyInput';
 import Button from '../../../components/Button';
 import IconLabel from '../../../components/IconLabel';
 import MemberAvatar from '../../../components/MemberAvatar';
-import OrgStatusBanner from '../../../components/OrgStatusBanner';
+import OrgAppBar from '../../../components/OrgAppBar';
 import Screen from '../../../components/Screen';
 import Text from '../../../components/Text';
 import {SPACING, TYPOGRAPHY} from '../../../constants/theme';
@@ -53,24 +52,21 @@ const PostForm = ({title, submitLabel, original, draft, setDraft, onSaved}) => {
       isScrollable
       contentStyle={styles.content}
       header={
-        <>
-          <AppBar isModal title={title}>
-            <Button
-              isCompact
-              label={submitLabel}
-              isDisabled={
-                !canWrite ||
-                attachments.isPreparing ||
-                draft === original?.data ||
-                !isDraftValid(draft)
-              }
-              isLoading={isSubmitting}
-              onPress={submitPost}
-              style={styles.submitButton}
-            />
-          </AppBar>
-          <OrgStatusBanner />
-        </>
+        <OrgAppBar isModal title={title}>
+          <Button
+            isCompact
+            label={submitLabel}
+            isDisabled={
+              !canWrite ||
+              attachments.isPreparing ||
+              draft === original?.data ||
+              !isDraftValid(draft)
+            }
+            isLoading={isSubmitting}
+            onPress={submitPost}
+            style={styles.submitButton}
+          />
+        </OrgAppBar>
       }
       footer={
         suggestionProps.members.length > 0 ? (

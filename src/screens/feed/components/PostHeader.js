@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import MemberAvatar from '../../../components/MemberAvatar';
-import Tag from '../../../components/Tag';
+import SyncTag from '../../../components/SyncTag';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import {SPACING} from '../../../constants/theme';
@@ -13,6 +13,7 @@ import {
   formatDay,
   formatRelativeTime,
   formatTime,
+  joinDetails,
 } from '../../../i18n/formatters';
 
 /** `children` follow the author. */
@@ -31,9 +32,11 @@ const PostHeader = ({post, showsExactTime = false, children}) => {
     : formatRelativeTime(post.createdAt, nowMs);
   const subtitle = isPending
     ? t(isOffline ? 'feed.postsWhenOnline' : 'feed.posting')
-    : [author.teamNames[0], time, post.version > 1 && t('feed.edited')]
-        .filter(Boolean)
-        .join(' · ');
+    : joinDetails(
+        author.teamNames[0],
+        time,
+        post.version > 1 && t('feed.edited'),
+      );
 
   return (
     <View style={styles.header}>
@@ -54,13 +57,7 @@ const PostHeader = ({post, showsExactTime = false, children}) => {
           </Text>
         </View>
       </Touchable>
-      {isPending && (
-        <Tag
-          tone="warning"
-          icon="clock-outline"
-          label={t('common.sync.pending')}
-        />
-      )}
+      {isPending && <SyncTag syncState="pending" />}
       {children}
     </View>
   );

@@ -1,21 +1,16 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import Icon from '../../../components/Icon';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import {MIN_TOUCH_SIZE, RADII} from '../../../constants/theme';
 import {LIKE_EMOJI} from '../../../domain/reactions';
 import {useCanWrite} from '../../../hooks/useOrg';
+import {usePulse} from '../../../hooks/usePulse';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
 
 export const CHIP_HEIGHT = 34;
-const PULSE_TIMING = {duration: 120};
 
 /** One emoji with its count. `onToggle(emoji)` adds or removes the member's reaction. */
 const ReactionChip = ({
@@ -26,15 +21,10 @@ const ReactionChip = ({
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
   const canWrite = useCanWrite();
-  const scale = useSharedValue(1);
-  const pulseStyle = useAnimatedStyle(() => ({
-    transform: [{scale: scale.get()}],
-  }));
+  const [pulseStyle, startPulse] = usePulse();
 
   const handlePress = () => {
-    scale.set(
-      withSequence(withTiming(1.25, PULSE_TIMING), withTiming(1, PULSE_TIMING)),
-    );
+    startPulse();
     onToggle(emoji);
   };
 

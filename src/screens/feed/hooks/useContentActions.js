@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useCanManage} from '../../../hooks/useCanManage';
+import {useConfirmedAction} from '../../../hooks/useConfirmedAction';
 import {useCopyText} from '../../../hooks/useCopyText';
-import {useCanWrite, useIsAdmin, useOrg} from '../../../hooks/useOrg';
-import {useOverlays} from '../../../hooks/useOverlays';
+import {useCanWrite, useOrg} from '../../../hooks/useOrg';
 import {useRecordSelector} from '../../../hooks/useRecords';
 
 /** Returns the `ActionRow` props of what the member may do with a post or a comment. */
@@ -11,28 +11,24 @@ export const useContentActions = (record, {onEdit, onDeleted}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {feed, userId} = useOrg();
-  const {confirmAction} = useOverlays();
   const copyText = useCopyText();
   const canWrite = useCanWrite();
-  const isAdmin = useIsAdmin();
+  const canDelete = useCanManage(record);
   const hasReactions = useRecordSelector(
     records => records.listRecords('reaction', record.id).length > 0,
   );
   const isOwn = record.authorId === userId;
   const deletionKey = `feed.${isOwn ? 'delete' : 'remove'}.${record.type}`;
 
-  const [deleteContent] = useAsyncAction(async () => {
-    const isConfirmed = await confirmAction({
-      title: t(`${deletionKey}.title`),
-      body: t(`${deletionKey}.body`),
-      confirmLabel: t(`${deletionKey}.action`),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+  const [deleteContent] = useConfirmedAction(() => ({
+    title: t(`${deletionKey}.title`),
+    body: t(`${deletionKey}.body`),
+    confirmLabel: t(`${deletionKey}.action`),
+    onConfirm: async () => {
       await feed.deleteContent(record.id);
       onDeleted?.();
-    }
-  });
+    },
+  }));
 
   return [
     isOwn &&
@@ -58,7 +54,7 @@ export const useContentActions = (record, {onEdit, onDeleted}) => {
       onPress: () =>
         navigation.navigate('ReportContent', {recordId: record.id}),
     },
-    (isAdmin || (isOwn && canWrite)) && {
+    canDelete && {
       icon: 'trash-can-outline',
       label: t(`${deletionKey}.action`),
       isDestructive: true,

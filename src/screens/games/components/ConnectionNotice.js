@@ -2,10 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import Button from '../../../components/Button';
 import {isHostAway} from '../../../domain/games/timing';
-import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useClient} from '../../../hooks/useClient';
+import {useConfirmedAction} from '../../../hooks/useConfirmedAction';
 import {useCanWrite, useIsAdmin, useOrg} from '../../../hooks/useOrg';
-import {useOverlays} from '../../../hooks/useOverlays';
 import {useServerTime} from '../../../hooks/useServerTime';
 import {useLiveGame} from '../useLiveGame';
 import GameNotice from './GameNotice';
@@ -15,18 +14,12 @@ const CHECK_INTERVAL_MS = 1000;
 const CancelGameButton = ({gameId}) => {
   const {t} = useTranslation();
   const {games} = useOrg();
-  const {confirmAction} = useOverlays();
-  const [cancelGame] = useAsyncAction(async () => {
-    const isConfirmed = await confirmAction({
-      title: t('games.host.endTitle'),
-      body: t('games.host.endDetail'),
-      confirmLabel: t('games.host.end'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await games.cancelGame(gameId);
-    }
-  });
+  const [cancelGame] = useConfirmedAction(() => ({
+    title: t('games.host.endTitle'),
+    body: t('games.host.endDetail'),
+    confirmLabel: t('games.host.end'),
+    onConfirm: () => games.cancelGame(gameId),
+  }));
   return (
     <Button
       isCompact

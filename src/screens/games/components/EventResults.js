@@ -3,17 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import ListRow from '../../../components/ListRow';
 import SectionHeader from '../../../components/SectionHeader';
-import Tag from '../../../components/Tag';
+import SyncTag from '../../../components/SyncTag';
 import {SPACING} from '../../../constants/theme';
 import {rankTeams} from '../../../domain/scoring';
 import {useRecordQuery} from '../../../hooks/useRecordQuery';
 import {formatWinners} from '../gameText';
 import TeamMascot from './TeamMascot';
-
-const SYNC_TAGS = {
-  pending: {tone: 'warning', icon: 'clock-outline'},
-  failed: {tone: 'error', icon: 'alert-circle-outline'},
-};
 
 const ResultRow = ({record: {id, data, syncState}}) => {
   const {t} = useTranslation();
@@ -27,14 +22,7 @@ const ResultRow = ({record: {id, data, syncState}}) => {
         title: data.title,
         score: winner.score,
       })}
-      trailing={
-        SYNC_TAGS[syncState] && (
-          <Tag
-            {...SYNC_TAGS[syncState]}
-            label={t(`common.sync.${syncState}`)}
-          />
-        )
-      }
+      trailing={<SyncTag syncState={syncState} />}
       onPress={() => navigation.navigate('GameResult', {resultId: id})}
       style={styles.row}
     />

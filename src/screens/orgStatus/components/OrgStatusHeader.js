@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import IconButton from '../../../components/IconButton';
 import OrgHeader from '../../../components/OrgHeader';
-import {useOrg, useSnapshot} from '../../../hooks/useOrg';
+import {useIsOwner, useSnapshot} from '../../../hooks/useOrg';
 import {useOverlays} from '../../../hooks/useOverlays';
 import {useDeleteOrg, useLeaveOrg} from '../../account/hooks/useOrgCommands';
 
@@ -11,23 +11,22 @@ const OrgStatusHeader = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {showActionSheet} = useOverlays();
-  const {userId} = useOrg();
   const snapshot = useSnapshot();
+  const isOwner = useIsOwner();
   const [leaveOrg] = useLeaveOrg(snapshot);
   const [deleteOrg] = useDeleteOrg();
 
-  const exitAction =
-    snapshot.ownerId === userId
-      ? {
-          icon: 'trash-can-outline',
-          label: t('account.deleteOrg.action'),
-          onPress: deleteOrg,
-        }
-      : {
-          icon: 'door-open',
-          label: t('account.leave.action'),
-          onPress: leaveOrg,
-        };
+  const exitAction = isOwner
+    ? {
+        icon: 'trash-can-outline',
+        label: t('account.deleteOrg.action'),
+        onPress: deleteOrg,
+      }
+    : {
+        icon: 'door-open',
+        label: t('account.leave.action'),
+        onPress: leaveOrg,
+      };
 
   const openMenu = () =>
     showActionSheet({

@@ -4,7 +4,7 @@ import Button from '../../../components/Button';
 import {DRIVE_TRASH_URL} from '../../../config/driveLinks';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useClient} from '../../../hooks/useClient';
-import {useOrg, useSnapshot} from '../../../hooks/useOrg';
+import {useIsOwner, useOrg, useSnapshot} from '../../../hooks/useOrg';
 import {useOverlays} from '../../../hooks/useOverlays';
 import {useRecreateOrg} from '../../account/hooks/useOrgCommands';
 
@@ -15,8 +15,8 @@ const StorageActions = () => {
   const {adapters, session} = useClient();
   const {showSnackbar} = useOverlays();
   const org = useOrg();
-  const {ownerId, disconnectReason} = useSnapshot();
-  const isOwner = ownerId === org.userId;
+  const {disconnectReason} = useSnapshot();
+  const isOwner = useIsOwner();
 
   const [recreateOrg, isRecreating] = useRecreateOrg();
   const [openTrash] = useAsyncAction(() =>

@@ -6,10 +6,11 @@ import FailedWriteNotice from '../../../components/FailedWriteNotice';
 import ListGroup from '../../../components/ListGroup';
 import ListRow from '../../../components/ListRow';
 import OrgStatusBanner from '../../../components/OrgStatusBanner';
-import Tag from '../../../components/Tag';
+import SyncTag from '../../../components/SyncTag';
 import {RADII, SPACING} from '../../../constants/theme';
 import {useMember} from '../../../hooks/useMembers';
 import {useIsAdmin, useOrg, useSnapshot} from '../../../hooks/useOrg';
+import {joinDetails} from '../../../i18n/formatters';
 import {useOpenReportCount} from '../../reports/hooks/useOpenReportCount';
 import {useOwnProfile} from '../hooks/useOwnProfile';
 import EditProfileButton from './EditProfileButton';
@@ -29,13 +30,12 @@ const MembershipSection = () => {
     <View style={styles.section}>
       <ProfileCover
         member={member}
-        caption={[...member.teamNames, member.email].join(' · ')}
+        caption={joinDetails(...member.teamNames, member.email)}
         action={<EditProfileButton />}
       />
       {profile?.syncState === 'pending' && (
-        <Tag
-          tone="warning"
-          icon="clock-outline"
+        <SyncTag
+          syncState="pending"
           label={t('profile.edit.pending')}
           style={styles.pendingTag}
         />

@@ -1,9 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import AppBar from '../../../components/AppBar';
 import Button from '../../../components/Button';
-import OrgStatusBanner from '../../../components/OrgStatusBanner';
+import OrgAppBar from '../../../components/OrgAppBar';
 import Screen from '../../../components/Screen';
 import TextField from '../../../components/TextField';
 import {MAX_NAME_LENGTH} from '../../../constants/limits';
@@ -49,12 +48,7 @@ const ProfileForm = () => {
   return (
     <Screen
       isScrollable
-      header={
-        <>
-          <AppBar isModal title={t('profile.edit.title')} />
-          <OrgStatusBanner />
-        </>
-      }
+      header={<OrgAppBar isModal title={t('profile.edit.title')} />}
       footer={
         <Button
           label={t('common.save')}

@@ -1,13 +1,11 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import FailedWriteNotice from '../../../components/FailedWriteNotice';
 import ListGroup from '../../../components/ListGroup';
-import Tag from '../../../components/Tag';
+import SyncTag from '../../../components/SyncTag';
 import Text from '../../../components/Text';
 import {SPACING} from '../../../constants/theme';
 
 const NoteCard = ({title, note}) => {
-  const {t} = useTranslation();
   return (
     <>
       {note.data.body !== '' && (
@@ -15,12 +13,7 @@ const NoteCard = ({title, note}) => {
           <View style={styles.content}>
             <Text selectable>{note.data.body}</Text>
             {note.syncState === 'pending' && (
-              <Tag
-                tone="warning"
-                icon="clock-outline"
-                label={t('common.sync.pending')}
-                style={styles.tag}
-              />
+              <SyncTag syncState="pending" style={styles.tag} />
             )}
           </View>
         </ListGroup>

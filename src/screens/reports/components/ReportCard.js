@@ -10,7 +10,7 @@ import {GUTTER, SPACING} from '../../../constants/theme';
 import {useMemberNames} from '../../../hooks/useMembers';
 import {useOrg} from '../../../hooks/useOrg';
 import {useServerTime} from '../../../hooks/useServerTime';
-import {formatRelativeTime} from '../../../i18n/formatters';
+import {formatRelativeTime, joinDetails} from '../../../i18n/formatters';
 import {useReportNotes} from '../hooks/useReports';
 import ReportStatusTag from './ReportStatusTag';
 
@@ -38,7 +38,7 @@ const ReportCard = ({report}) => {
         <View style={styles.header}>
           <IconLabel
             icon={ICON_BY_SUBJECT_TYPE[subjectType]}
-            label={`${t(`reports.subjects.${subjectType}`)} · ${time}`}
+            label={joinDetails(t(`reports.subjects.${subjectType}`), time)}
             style={styles.subject}
           />
           <ReportStatusTag status={report.status} />

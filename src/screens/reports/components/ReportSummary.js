@@ -6,7 +6,7 @@ import MemberAvatar from '../../../components/MemberAvatar';
 import Text from '../../../components/Text';
 import {SPACING} from '../../../constants/theme';
 import {useMemberNames, useTeams} from '../../../hooks/useMembers';
-import {formatDate, formatTime} from '../../../i18n/formatters';
+import {formatDate, formatTime, joinDetails} from '../../../i18n/formatters';
 import {useReportNotes} from '../hooks/useReports';
 import NoteCard from './NoteCard';
 import ReportStatusTag from './ReportStatusTag';
@@ -16,11 +16,11 @@ const ReportSummary = ({report}) => {
   const getMemberName = useMemberNames();
   const team = useTeams().find(({id}) => id === report.teamId);
   const {reasonNote, outcomeNote} = useReportNotes(report);
-  const details = [
+  const details = joinDetails(
     t(`reports.subjects.${report.subjectType}`),
     team?.name,
     `${formatDate(report.createdAt)}, ${formatTime(report.createdAt)}`,
-  ];
+  );
   const userIdsByRole = {
     reported: report.reportedUserId,
     reporter: report.reporterId,
@@ -35,7 +35,7 @@ const ReportSummary = ({report}) => {
           {t(`reports.reasons.${reasonNote?.data.reason ?? 'missing'}`)}
         </Text>
         <Text variant="bodySmall" color="onSurfaceVariant">
-          {details.filter(Boolean).join(' · ')}
+          {details}
         </Text>
       </View>
       <ListGroup>

@@ -3,9 +3,8 @@ import Button from '../../../components/Button';
 import FailedWriteNotice from '../../../components/FailedWriteNotice';
 import Notice from '../../../components/Notice';
 import PagingFooter from '../../../components/PagingFooter';
-import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useConfirmedAction} from '../../../hooks/useConfirmedAction';
 import {useOrg} from '../../../hooks/useOrg';
-import {useOverlays} from '../../../hooks/useOverlays';
 import {useRecordQuery} from '../../../hooks/useRecordQuery';
 import {useReportNotes} from '../hooks/useReports';
 import ContentPreview from './ContentPreview';
@@ -15,23 +14,17 @@ const ReportedContent = ({report}) => {
   const {subjectType: type, subjectId: id} = report;
   const {t} = useTranslation();
   const {records} = useOrg();
-  const {confirmAction} = useOverlays();
   const query = useRecordQuery({type, id, includeChildren: false});
   const [record] = query.records;
   const excerpt =
     useReportNotes(report).reasonNote?.data.excerptsByRecordId[id];
 
-  const [deleteContent] = useAsyncAction(async () => {
-    const isConfirmed = await confirmAction({
-      title: t('reports.content.deleteTitle'),
-      body: t('reports.content.deleteBody'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await records.deleteRecord(id);
-    }
-  });
+  const [deleteContent] = useConfirmedAction(() => ({
+    title: t('reports.content.deleteTitle'),
+    body: t('reports.content.deleteBody'),
+    confirmLabel: t('common.delete'),
+    onConfirm: () => records.deleteRecord(id),
+  }));
 
   const renderChangeNotice = change => (
     <Notice

@@ -11,9 +11,9 @@ import {getEntryState} from '../../../domain/attendance';
 import {getClockTime, resolveTimeRange} from '../../../domain/calendarDates';
 import {MAX_WORK_NOTE_LENGTH} from '../../../domain/records/work';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useConfirmedAction} from '../../../hooks/useConfirmedAction';
 import {useMember} from '../../../hooks/useMembers';
 import {useOrg} from '../../../hooks/useOrg';
-import {useOverlays} from '../../../hooks/useOverlays';
 import {formatCalendarDate, formatZoneName} from '../../../i18n/workFormatters';
 import ClockTimeField from '../components/ClockTimeField';
 import DurationHint from '../components/DurationHint';
@@ -37,7 +37,6 @@ const AttendanceCorrectionScreen = ({route}) => {
   const {date, zone} = entry;
   const {t} = useTranslation();
   const {work, records} = useOrg();
-  const {confirmAction} = useOverlays();
   const member = useMember(entry.userId);
   const {nowMs, today} = useToday();
   const isOpen = entry.id
@@ -63,18 +62,15 @@ const AttendanceCorrectionScreen = ({route}) => {
     closeForm();
   });
 
-  const [deleteEntry] = useAsyncAction(async () => {
-    const isConfirmed = await confirmAction({
-      title: t('work.correction.deleteTitle'),
-      body: t('work.correction.deleteBody'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+  const [deleteEntry] = useConfirmedAction(() => ({
+    title: t('work.correction.deleteTitle'),
+    body: t('work.correction.deleteBody'),
+    confirmLabel: t('common.delete'),
+    onConfirm: async () => {
       await records.deleteRecord(entry.id);
       closeForm();
-    }
-  });
+    },
+  }));
 
   return (
     <Screen

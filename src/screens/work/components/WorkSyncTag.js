@@ -1,17 +1,17 @@
 import {useTranslation} from 'react-i18next';
-import Tag from '../../../components/Tag';
+import SyncTag from '../../../components/SyncTag';
 
-/** For a `pending` or `failed` write. It avoids the word "Pending", which is a leave status here. */
+/** A `SyncTag` that avoids the word "Pending", which is a leave status here. */
 const WorkSyncTag = ({syncState}) => {
   const {t} = useTranslation();
-  return syncState === 'failed' ? (
-    <Tag
-      tone="error"
-      icon="alert-circle-outline"
-      label={t('common.sync.failed')}
+  return syncState === 'pending' ? (
+    <SyncTag
+      syncState={syncState}
+      icon="cloud-upload-outline"
+      label={t('work.sending')}
     />
   ) : (
-    <Tag tone="warning" icon="cloud-upload-outline" label={t('work.sending')} />
+    <SyncTag syncState={syncState} />
   );
 };
 

@@ -1,25 +1,22 @@
 import {useTranslation} from 'react-i18next';
-import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useAdapters} from '../../../hooks/useClient';
+import {useConfirmedAction} from '../../../hooks/useConfirmedAction';
 import {useOrg} from '../../../hooks/useOrg';
-import {useOverlays} from '../../../hooks/useOverlays';
 
 /** Returns `[checkOut, isCheckingOut]`. It asks first, because a check-out cannot be undone. */
 export const useCheckOut = entry => {
   const {t} = useTranslation();
   const {work} = useOrg();
   const {haptics} = useAdapters();
-  const {confirmAction} = useOverlays();
 
-  return useAsyncAction(async () => {
-    const isConfirmed = await confirmAction({
-      title: t('work.checkIn.confirmTitle'),
-      body: t('work.checkIn.confirmBody'),
-      confirmLabel: t('work.checkIn.checkOut'),
-    });
-    if (isConfirmed) {
+  return useConfirmedAction(() => ({
+    title: t('work.checkIn.confirmTitle'),
+    body: t('work.checkIn.confirmBody'),
+    confirmLabel: t('work.checkIn.checkOut'),
+    isDestructive: false,
+    onConfirm: async () => {
       await work.checkOut(entry);
       haptics.playFeedback('success');
-    }
-  });
+    },
+  }));
 };

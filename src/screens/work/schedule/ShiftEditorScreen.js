@@ -6,9 +6,11 @@ import Screen from '../../../components/Screen';
 import {getClockTime} from '../../../domain/calendarDates';
 import {buildShiftDrafts} from '../../../domain/shifts';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useConfirmedAction} from '../../../hooks/useConfirmedAction';
 import {useTeams} from '../../../hooks/useMembers';
 import {useOrg} from '../../../hooks/useOrg';
 import {useOverlays} from '../../../hooks/useOverlays';
+import {joinParagraphs} from '../../../i18n/formatters';
 import {useGuardedForm} from '../hooks/useGuardedForm';
 import AssigneeList from './components/AssigneeList';
 import ShiftFields from './components/ShiftFields';
@@ -42,7 +44,7 @@ const ShiftEditorScreen = ({route}) => {
       warnings.length === 0 ||
       (await confirmAction({
         title: t('work.conflicts.title'),
-        body: warnings.join('\n\n'),
+        body: joinParagraphs(...warnings),
         confirmLabel: t('work.conflicts.saveAnyway'),
         cancelLabel: t('common.unsaved.keepEditing'),
       }));
@@ -52,18 +54,15 @@ const ShiftEditorScreen = ({route}) => {
     }
   });
 
-  const [deleteShift] = useAsyncAction(async () => {
-    const isConfirmed = await confirmAction({
-      title: t('work.shiftForm.deleteTitle'),
-      body: t('work.shiftForm.deleteBody'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+  const [deleteShift] = useConfirmedAction(() => ({
+    title: t('work.shiftForm.deleteTitle'),
+    body: t('work.shiftForm.deleteBody'),
+    confirmLabel: t('common.delete'),
+    onConfirm: async () => {
       await records.deleteRecord(shift.id);
       closeForm();
-    }
-  });
+    },
+  }));
 
   return (
     <Screen

@@ -3,14 +3,13 @@ import {useTranslation} from 'react-i18next';
 import CommandRow from '../../../../components/CommandRow';
 import ListGroup from '../../../../components/ListGroup';
 import ListRow from '../../../../components/ListRow';
-import {useOrg, useSnapshot} from '../../../../hooks/useOrg';
+import {useIsOwner} from '../../../../hooks/useOrg';
 import {useDeleteOrg} from '../../../account/hooks/useOrgCommands';
 
 const OrgDetailsGroup = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {userId} = useOrg();
-  const isOwner = useSnapshot(snapshot => snapshot.ownerId === userId);
+  const isOwner = useIsOwner();
   const [deleteOrg, isDeleting] = useDeleteOrg();
 
   return (

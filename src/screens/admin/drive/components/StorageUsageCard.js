@@ -1,16 +1,14 @@
 import formatBytes from 'pretty-bytes';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import Button from '../../../../components/Button';
+import ErrorNotice from '../../../../components/ErrorNotice';
 import IconCircle from '../../../../components/IconCircle';
-import Notice from '../../../../components/Notice';
 import Skeleton, {SkeletonBlock} from '../../../../components/Skeleton';
 import Text from '../../../../components/Text';
 import {RADII, SPACING} from '../../../../constants/theme';
 import {useFocusRequest} from '../../../../hooks/useFocusRequest';
 import {useOrg} from '../../../../hooks/useOrg';
 import {useThemedStyles} from '../../../../hooks/useThemedStyles';
-import {formatError} from '../../../../i18n/formatters';
 import HeroCard from '../../components/HeroCard';
 
 const FILE_KINDS = ['media', 'records'];
@@ -27,18 +25,11 @@ const StorageUsageCard = () => {
 
   if (!usage) {
     return errorCode ? (
-      <Notice
-        tone="error"
+      <ErrorNotice
         title={t('admin.drive.usageFailed')}
-        body={formatError(errorCode)}
-        style={styles.placeholder}>
-        <Button
-          isCompact
-          variant="danger"
-          label={t('common.tryAgain')}
-          onPress={repeatRequest}
-        />
-      </Notice>
+        errorCode={errorCode}
+        onRetry={repeatRequest}
+      />
     ) : (
       <Skeleton style={styles.placeholder}>
         <SkeletonBlock height={162} radius={RADII.hero} />

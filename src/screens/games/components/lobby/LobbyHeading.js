@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Text from '../../../../components/Text';
 import {SPACING} from '../../../../constants/theme';
+import {joinDetails} from '../../../../i18n/formatters';
 import {useIsShortScreen} from '../../useIsShortScreen';
 import {useLiveGame} from '../../useLiveGame';
 
@@ -11,11 +12,11 @@ const LobbyHeading = () => {
   const {t} = useTranslation();
   const {title, playerCount, questionCount, timeLimitSec} = useLiveGame().view;
   const isLarge = !useIsShortScreen() && title.length <= MAX_LARGE_TITLE_LENGTH;
-  const details = [
+  const details = joinDetails(
     t('games.playerCount', {count: playerCount}),
     t('games.questionCount', {count: questionCount}),
     timeLimitSec && t('games.lobby.timeLimit', {count: timeLimitSec}),
-  ];
+  );
   return (
     <View style={styles.heading}>
       <Text
@@ -26,7 +27,7 @@ const LobbyHeading = () => {
         {title}
       </Text>
       <Text variant="titleSmall" color="onGameVariant" isCentered>
-        {details.filter(Boolean).join(' · ')}
+        {details}
       </Text>
     </View>
   );

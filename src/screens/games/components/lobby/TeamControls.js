@@ -1,13 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import Text from '../../../../components/Text';
+import Stepper from '../../../../components/Stepper';
 import {RADII, SPACING} from '../../../../constants/theme';
 import {MAX_TEAM_COUNT, MIN_TEAM_COUNT} from '../../../../domain/games/mascots';
 import {useAsyncAction} from '../../../../hooks/useAsyncAction';
 import {useTeams} from '../../../../hooks/useMembers';
 import {useThemedStyles} from '../../../../hooks/useThemedStyles';
 import GameButton from '../GameButton';
-import GameIconButton from '../GameIconButton';
 
 const TeamControls = ({state, hostSession}) => {
   const {t} = useTranslation();
@@ -20,30 +19,23 @@ const TeamControls = ({state, hostSession}) => {
 
   return (
     <View style={styles.controls}>
-      <View style={[styles.control, styles.stepper]}>
-        <GameIconButton
-          icon="minus"
-          label={t('games.lobby.removeTeam')}
-          isDisabled={teams.length === MIN_TEAM_COUNT}
-          onPress={hostSession.removeTeam}
-          style={styles.stepperButton}
-        />
-        <Text
-          aria-live="polite"
-          variant="titleSmall"
-          color="onGame"
-          isCentered
-          style={styles.count}>
-          {t('games.lobby.teamCount', {count: teams.length})}
-        </Text>
-        <GameIconButton
-          icon="plus"
-          label={t('games.lobby.addTeam')}
-          isDisabled={teams.length === MAX_TEAM_COUNT}
-          onPress={hostSession.addTeam}
-          style={styles.stepperButton}
-        />
-      </View>
+      <Stepper
+        valueLabel={t('games.lobby.teamCount', {count: teams.length})}
+        decrement={{
+          label: t('games.lobby.removeTeam'),
+          isDisabled: teams.length === MIN_TEAM_COUNT,
+          onPress: hostSession.removeTeam,
+        }}
+        increment={{
+          label: t('games.lobby.addTeam'),
+          isDisabled: teams.length === MAX_TEAM_COUNT,
+          onPress: hostSession.addTeam,
+        }}
+        color="onGame"
+        buttonProps={{style: styles.stepperButton}}
+        valueStyle={styles.count}
+        style={[styles.control, styles.stepper]}
+      />
       <GameButton
         variant="pill"
         icon="shuffle-variant"
@@ -81,8 +73,6 @@ const createStyles = ({colors}) =>
     control: {flexGrow: 1, flexBasis: '45%'},
     stepper: {
       minHeight: 48,
-      flexDirection: 'row',
-      alignItems: 'center',
       paddingHorizontal: SPACING.md,
       borderRadius: RADII.hero,
       backgroundColor: colors.gameSurface,

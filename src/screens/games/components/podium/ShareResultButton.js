@@ -1,28 +1,27 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useAsyncAction} from '../../../../hooks/useAsyncAction';
+import {useConfirmedAction} from '../../../../hooks/useConfirmedAction';
 import {useOrg} from '../../../../hooks/useOrg';
-import {useOverlays} from '../../../../hooks/useOverlays';
 import {formatResultPost} from '../../gameText';
 import GameButton from '../GameButton';
 
 const ShareResultButton = ({result, ...props}) => {
   const {t} = useTranslation();
   const {records} = useOrg();
-  const {confirmAction} = useOverlays();
   const [isShared, setIsShared] = useState(false);
 
-  const [shareResult] = useAsyncAction(async () => {
+  const [shareResult] = useConfirmedAction(() => {
     const body = formatResultPost(result);
-    const isConfirmed = await confirmAction({
+    return {
       title: t('games.podium.shareTitle'),
       body,
       confirmLabel: t('games.podium.post'),
-    });
-    if (isConfirmed) {
-      await records.saveRecord({type: 'post', data: {kind: 'text', body}});
-      setIsShared(true);
-    }
+      isDestructive: false,
+      onConfirm: async () => {
+        await records.saveRecord({type: 'post', data: {kind: 'text', body}});
+        setIsShared(true);
+      },
+    };
   });
 
   return (

@@ -1,32 +1,12 @@
 import {Pressable, StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
-import Svg, {Path} from 'react-native-svg';
 import Icon from '../../../../components/Icon';
 import Text from '../../../../components/Text';
 import {RADII, SPACING} from '../../../../constants/theme';
 import {useThemedStyles} from '../../../../hooks/useThemedStyles';
-
-/** Triangle, diamond, circle and square, in a 32 unit box. */
-const SHAPES = [
-  {hue: 'red', path: 'M16 4L29 27H3Z'},
-  {hue: 'blue', path: 'M16 2L30 16L16 30L2 16Z'},
-  {hue: 'yellow', path: 'M3 16A13 13 0 1 0 29 16A13 13 0 1 0 3 16Z'},
-  {hue: 'teal', path: 'M4.5 4.5H27.5V27.5H4.5Z'},
-];
-
-const Shape = ({path, color, size, style}) => (
-  <View aria-hidden style={style}>
-    <Svg width={size} height={size} viewBox="0 0 32 32">
-      <Path
-        d={path}
-        fill={color}
-        stroke={color}
-        strokeWidth={3}
-        strokeLinejoin="round"
-      />
-    </Svg>
-  </View>
-);
+import AnswerShape, {
+  ANSWER_SHAPES,
+} from '../../../activities/components/AnswerShape';
 
 const AnswerTile = ({
   index,
@@ -41,7 +21,7 @@ const AnswerTile = ({
 }) => {
   const {colors, teamColors} = useTheme();
   const styles = useThemedStyles(createStyles);
-  const {hue, path} = SHAPES[index];
+  const {hue, path} = ANSWER_SHAPES[index];
   const {base} = teamColors[hue];
 
   return (
@@ -61,7 +41,7 @@ const AnswerTile = ({
         pressed && styles.pressedTile,
       ]}>
       {!isDimmed && (
-        <Shape
+        <AnswerShape
           path={path}
           color={colors.onGame}
           size={height * 0.95}
@@ -69,7 +49,7 @@ const AnswerTile = ({
         />
       )}
       <View style={styles.symbols}>
-        <Shape
+        <AnswerShape
           path={path}
           color={isDimmed ? base : colors.onPrimaryFixed}
           size={isCompact ? 22 : 36}

@@ -6,16 +6,16 @@ import Animated, {
   Easing,
   ReduceMotion,
   useAnimatedProps,
-  useAnimatedStyle,
   useSharedValue,
-  withSequence,
   withTiming,
 } from 'react-native-reanimated';
 import Svg, {Circle, G} from 'react-native-svg';
 import Text from '../../../../components/Text';
 import {useAdapters, useClient} from '../../../../hooks/useClient';
+import {usePulse} from '../../../../hooks/usePulse';
 
 const URGENT_SECONDS = 5;
+const URGENT_PULSE = {peakScale: 1.15, shrinkDurationMs: 380};
 const RING = {cx: 48, cy: 48, r: 38, strokeWidth: 8, fill: 'none'};
 const CIRCUMFERENCE = 2 * Math.PI * RING.r;
 
@@ -27,7 +27,7 @@ const CountdownRing = ({secondsLeft, deadlineMs, timeLimitSec, size}) => {
   const {haptics} = useAdapters();
   const {getServerTimeMs} = useClient();
   const fraction = useSharedValue(secondsLeft / timeLimitSec);
-  const scale = useSharedValue(1);
+  const [pulseStyle, startPulse] = usePulse(URGENT_PULSE);
   const isUrgent = secondsLeft <= URGENT_SECONDS;
 
   // One segment per second keeps the arc on the server's clock. It shows time, so reduced motion keeps it.
@@ -48,20 +48,12 @@ const CountdownRing = ({secondsLeft, deadlineMs, timeLimitSec, size}) => {
   useEffect(() => {
     if (isUrgent && secondsLeft > 0) {
       haptics.playFeedback('light');
-      scale.set(
-        withSequence(
-          withTiming(1.15, {duration: 120}),
-          withTiming(1, {duration: 380}),
-        ),
-      );
+      startPulse();
     }
-  }, [haptics, isUrgent, scale, secondsLeft]);
+  }, [haptics, isUrgent, secondsLeft, startPulse]);
 
   const arcProps = useAnimatedProps(() => ({
     strokeDashoffset: CIRCUMFERENCE * (1 - fraction.get()),
-  }));
-  const pulseStyle = useAnimatedStyle(() => ({
-    transform: [{scale: scale.get()}],
   }));
 
   return (

@@ -8,6 +8,7 @@ import Sheet from '../../../../components/Sheet';
 import {getEntryState} from '../../../../domain/attendance';
 import {useMemberNames} from '../../../../hooks/useMembers';
 import {useCanWrite, useIsAdmin, useOrg} from '../../../../hooks/useOrg';
+import {joinDetails, joinLines} from '../../../../i18n/formatters';
 import {
   formatAttendanceTimes,
   formatDateAndTime,
@@ -22,19 +23,19 @@ const CorrectionNotice = ({entry: {record, correction, zone}}) => {
   const getMemberName = useMemberNames();
   const writerId =
     correction.syncState === 'synced' ? correction.updatedBy : userId;
-  const lines = [
+  const body = joinLines(
     record.data.checkInSource === 'manual'
       ? t('work.entry.noOriginal')
       : t('work.entry.original', {
           times: formatAttendanceTimes(record.data, zone),
         }),
     correction.data.note && t('work.quote', {text: correction.data.note}),
-  ];
+  );
   return (
     <Notice
       {...FLAG_APPEARANCE.corrected}
       title={t('work.entry.correctedBy', {name: getMemberName(writerId)})}
-      body={lines.filter(Boolean).join('\n')}
+      body={body}
     />
   );
 };
@@ -43,7 +44,7 @@ const CorrectionNotice = ({entry: {record, correction, zone}}) => {
 const FlagNotice = ({flag, entry: {record, zone}}) => {
   const {t} = useTranslation();
   const isSynced = record.syncState === 'synced';
-  const lines = [
+  const body = joinLines(
     t(`work.entry.explanations.${flag}`),
     isSynced &&
       t('work.entry.checkInReceived', {
@@ -54,12 +55,12 @@ const FlagNotice = ({flag, entry: {record, zone}}) => {
       t('work.entry.checkOutReceived', {
         time: formatDateAndTime(record.updatedAt, zone),
       }),
-  ];
+  );
   return (
     <Notice
       {...FLAG_APPEARANCE[flag]}
       title={t(`work.attendance.flags.${flag}`)}
-      body={lines.filter(Boolean).join('\n')}
+      body={body}
     />
   );
 };
@@ -86,7 +87,7 @@ const EntrySheet = ({entry, nowMs, onDismiss}) => {
     <Sheet
       isVisible={isVisible}
       title={formatLongDate(entry.date)}
-      subtitle={`${formatAttendanceTimes(entry, entry.zone)} · ${summary}`}
+      subtitle={joinDetails(formatAttendanceTimes(entry, entry.zone), summary)}
       onDismiss={onDismiss}>
       {entry.unsyncedRecord?.syncState === 'failed' && (
         <FailedWriteNotice record={entry.unsyncedRecord} />

@@ -11,10 +11,10 @@ import TextField from '../../../../components/TextField';
 import {SPACING} from '../../../../constants/theme';
 import {canCancelLeave} from '../../../../domain/leave';
 import {MAX_WORK_NOTE_LENGTH} from '../../../../domain/records/work';
-import {useAsyncAction} from '../../../../hooks/useAsyncAction';
+import {useConfirmedAction} from '../../../../hooks/useConfirmedAction';
 import {useDiscardGuard} from '../../../../hooks/useDiscardGuard';
 import {useCanWrite, useIsAdmin, useOrg} from '../../../../hooks/useOrg';
-import {useOverlays} from '../../../../hooks/useOverlays';
+import {joinDetails} from '../../../../i18n/formatters';
 import {formatPeriod} from '../../../../i18n/workFormatters';
 import AppBarAction from '../../components/AppBarAction';
 import {useToday} from '../../hooks/useToday';
@@ -32,7 +32,6 @@ const LeaveDetails = ({request}) => {
   const isAdmin = useIsAdmin();
   const canWrite = useCanWrite();
   const {today} = useToday();
-  const {confirmAction} = useOverlays();
   const dayCountLabel = useDayCountLabel(request);
   const [note, setNote] = useState('');
   const isPending = request.status === 'pending';
@@ -45,18 +44,13 @@ const LeaveDetails = ({request}) => {
     canCancelLeave(request, {userId, isAdmin, today});
   useDiscardGuard(canDecide && note.trim() !== '');
 
-  const [cancelLeave] = useAsyncAction(async () => {
-    const isConfirmed = await confirmAction({
-      title: t('work.leave.cancelTitle'),
-      body: t('work.leave.cancelBody'),
-      confirmLabel: t('work.leave.cancel'),
-      cancelLabel: t('common.keep'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await work.cancelLeave(request);
-    }
-  });
+  const [cancelLeave] = useConfirmedAction(() => ({
+    title: t('work.leave.cancelTitle'),
+    body: t('work.leave.cancelBody'),
+    confirmLabel: t('work.leave.cancel'),
+    cancelLabel: t('common.keep'),
+    onConfirm: () => work.cancelLeave(request),
+  }));
 
   return (
     <Screen
@@ -81,7 +75,7 @@ const LeaveDetails = ({request}) => {
             {formatPeriod(request)}
           </Text>
           <Text isCentered color="onSurfaceVariant">
-            {t(`work.leave.types.${request.type}`)} · {dayCountLabel}
+            {joinDetails(t(`work.leave.types.${request.type}`), dayCountLabel)}
           </Text>
         </View>
         <LeaveStatusTag request={request} />

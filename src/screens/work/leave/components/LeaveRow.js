@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import MemberAvatar from '../../../../components/MemberAvatar';
 import {useMember} from '../../../../hooks/useMembers';
 import {useOrg} from '../../../../hooks/useOrg';
+import {joinDetails} from '../../../../i18n/formatters';
 import {formatLeave, formatPeriod} from '../../../../i18n/workFormatters';
 import DividedRow from '../../components/DividedRow';
 import {useDayCountLabel} from '../hooks/useDayCountLabel';
@@ -28,7 +29,10 @@ const LeaveRow = ({request}) => {
       title={isOwn ? formatPeriod(request) : member.name}
       subtitle={
         isOwn
-          ? `${t(`work.leave.shortTypes.${request.type}`)} · ${dayCountLabel}`
+          ? joinDetails(
+              t(`work.leave.shortTypes.${request.type}`),
+              dayCountLabel,
+            )
           : formatLeave(request)
       }
       trailing={<LeaveStatusTag request={request} />}

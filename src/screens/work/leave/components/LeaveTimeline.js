@@ -4,6 +4,7 @@ import ListRow from '../../../../components/ListRow';
 import MemberAvatar from '../../../../components/MemberAvatar';
 import {useMemberNames} from '../../../../hooks/useMembers';
 import {useOrg} from '../../../../hooks/useOrg';
+import {joinLines} from '../../../../i18n/formatters';
 import {formatDateAndTime} from '../../../../i18n/workFormatters';
 import {STATUS_APPEARANCE} from './LeaveStatusTag';
 
@@ -22,9 +23,10 @@ const LeaveTimeline = ({request}) => {
           ? t('work.timeline.you')
           : getMemberName(updatedBy),
     }),
-    subtitle: [formatDateAndTime(createdAt), text && t('work.quote', {text})]
-      .filter(Boolean)
-      .join('\n'),
+    subtitle: joinLines(
+      formatDateAndTime(createdAt),
+      text && t('work.quote', {text}),
+    ),
   });
 
   return (

@@ -3,6 +3,7 @@ import Button from '../../../../components/Button';
 import {useAsyncAction} from '../../../../hooks/useAsyncAction';
 import {useOrg} from '../../../../hooks/useOrg';
 import {useOverlays} from '../../../../hooks/useOverlays';
+import {joinParagraphs} from '../../../../i18n/formatters';
 import {formatPeriod} from '../../../../i18n/workFormatters';
 import {useConflictWarnings} from '../hooks/useConflictWarnings';
 
@@ -20,10 +21,10 @@ const CopyWeekButton = ({team, week, ...buttonProps}) => {
     }
     const isConfirmed = await confirmAction({
       title: t('work.copyWeek.title', {count: drafts.length}),
-      body: [
+      body: joinParagraphs(
         t('work.copyWeek.body', {dates: formatPeriod(week)}),
         ...(await listWarnings(drafts)),
-      ].join('\n\n'),
+      ),
       confirmLabel: t('common.copy'),
     });
     if (isConfirmed) {

@@ -4,32 +4,26 @@ import Button from '../../../../components/Button';
 import Notice from '../../../../components/Notice';
 import {GUTTER, SPACING} from '../../../../constants/theme';
 import {useAsyncAction} from '../../../../hooks/useAsyncAction';
+import {useConfirmedAction} from '../../../../hooks/useConfirmedAction';
 import {useOrg} from '../../../../hooks/useOrg';
-import {useOverlays} from '../../../../hooks/useOverlays';
 import {formatError} from '../../../../i18n/formatters';
 
 /** One notice for all of a week's failed writes, because a copied week fails as a whole. */
 const FailedShiftsNotice = ({shifts}) => {
   const {t} = useTranslation();
   const {records} = useOrg();
-  const {confirmAction} = useOverlays();
   const failedShifts = shifts.filter(shift => shift.syncState === 'failed');
   const count = failedShifts.length;
   const applyToAll = action =>
     Promise.all(failedShifts.map(shift => action(shift.id)));
 
   const [retryShifts] = useAsyncAction(() => applyToAll(records.retryRecord));
-  const [discardShifts] = useAsyncAction(async () => {
-    const isConfirmed = await confirmAction({
-      title: t('work.schedule.discardTitle', {count}),
-      body: t('work.schedule.discardBody'),
-      confirmLabel: t('common.discard'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await applyToAll(records.discardRecord);
-    }
-  });
+  const [discardShifts] = useConfirmedAction(() => ({
+    title: t('work.schedule.discardTitle', {count}),
+    body: t('work.schedule.discardBody'),
+    confirmLabel: t('common.discard'),
+    onConfirm: () => applyToAll(records.discardRecord),
+  }));
 
   return (
     count > 0 && (

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import Tag from '../../../../components/Tag';
 import Text from '../../../../components/Text';
 import {endsOnLaterDate} from '../../../../domain/calendarDates';
+import {joinDetails} from '../../../../i18n/formatters';
 import {formatDuration, formatTimeRange} from '../../../../i18n/workFormatters';
 import DividedRow from '../../components/DividedRow';
 import WorkSyncTag from '../../components/WorkSyncTag';
@@ -13,11 +14,10 @@ const ShiftRow = ({shift, name, leading, conflict, onEdit}) => {
     <DividedRow
       leading={leading}
       title={formatTimeRange(shift)}
-      subtitle={
-        endsOnLaterDate(shift.start, shift.end)
-          ? `${name} · ${t('work.overnight')}`
-          : name
-      }
+      subtitle={joinDetails(
+        name,
+        endsOnLaterDate(shift.start, shift.end) && t('work.overnight'),
+      )}
       trailing={
         <Text variant="labelMedium" color="onSurfaceVariant">
           {formatDuration(shift.minuteCount)}
@@ -31,9 +31,7 @@ const ShiftRow = ({shift, name, leading, conflict, onEdit}) => {
           label={t(`work.conflicts.tags.${conflict.kind}`)}
         />
       )}
-      {shift.syncState !== 'synced' && (
-        <WorkSyncTag syncState={shift.syncState} />
-      )}
+      <WorkSyncTag syncState={shift.syncState} />
     </DividedRow>
   );
 };

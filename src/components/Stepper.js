@@ -1,0 +1,33 @@
+import {StyleSheet, View} from 'react-native';
+import IconButton from './IconButton';
+import Text from './Text';
+
+/** `decrement` and `increment` are `{label, isDisabled, onPress}`. `buttonProps` go to both `IconButton`s. */
+const Stepper = ({
+  valueLabel,
+  decrement,
+  increment,
+  color,
+  buttonProps,
+  valueStyle,
+  style,
+}) => (
+  <View style={[styles.stepper, style]}>
+    <IconButton icon="minus" color={color} {...buttonProps} {...decrement} />
+    <Text
+      aria-live="polite"
+      variant="titleSmall"
+      color={color}
+      isCentered
+      style={valueStyle}>
+      {valueLabel}
+    </Text>
+    <IconButton icon="plus" color={color} {...buttonProps} {...increment} />
+  </View>
+);
+
+const styles = StyleSheet.create({
+  stepper: {flexDirection: 'row', alignItems: 'center'},
+});
+
+export default Stepper;
