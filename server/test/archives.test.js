@@ -15,8 +15,8 @@ import {setUpServer} from './support/testServer.js';
 
 const {backend, createOrgFixture, updateOrgRow} = setUpServer();
 
-/** Three posts in a closed range. */
-const createClosedRange = async () => {
+/** Three posts in a range that the default `sequence` closes. */
+const createRange = async (sequence = SEQUENCES_PER_ARCHIVE) => {
   const fixture = await createOrgFixture();
   const {org, owner, member} = fixture;
   const {fileStore, faults} = backend.google;
@@ -25,7 +25,7 @@ const createClosedRange = async () => {
     await createRecord(org, member),
     await createRecord(org, member),
   ];
-  await updateOrgRow(org, {sequence: SEQUENCES_PER_ARCHIVE});
+  await updateOrgRow(org, {sequence});
 
   return {
     ...fixture,
@@ -48,8 +48,8 @@ const createClosedRange = async () => {
   };
 };
 
-const createArchivedRange = async () => {
-  const fixture = await createClosedRange();
+const createArchivedRange = async sequence => {
+  const fixture = await createRange(sequence);
   await buildArchives(backend.context);
   return fixture;
 };
@@ -66,8 +66,40 @@ it('serves concurrent cold reads of a range with one download', async () => {
   ).toBe(1);
 });
 
+it('serves an open range from its archive, and later records from their files', async () => {
+  const {org, member, readEnvelopes, countColdDownloads} =
+    await createArchivedRange(40);
+  await createRecord(org, member);
+
+  expect(await countColdDownloads(readEnvelopes)).toBe(2);
+});
+
+it('replaces the archive of an open range that has grown', async () => {
+  const {org, member, posts, readDriveFiles} = await createArchivedRange(40);
+  const laterPost = await createRecord(org, member);
+  await updateOrgRow(org, {sequence: 64});
+
+  await buildArchives(backend.context);
+  await backend.context.fileCleaner.deleteDueFiles();
+
+  const countCopies = ({envelope}) =>
+    readDriveFiles().filter(content => content.includes(envelope.ciphertext))
+      .length;
+  expect([posts[0], laterPost].map(countCopies)).toEqual([2, 2]);
+});
+
+it('leaves no copy of a record deleted from an open range', async () => {
+  const {member, posts, readDriveFiles} = await createArchivedRange(40);
+
+  await deleteRecord(member, posts[0]);
+
+  await expect
+    .poll(() => readDriveFiles().join())
+    .not.toContain(posts[0].envelope.ciphertext);
+});
+
 it('holds the content of the record files and nothing else', async () => {
-  const {readDriveFiles} = await createClosedRange();
+  const {readDriveFiles} = await createRange();
   const recordFiles = readDriveFiles();
 
   await buildArchives(backend.context);
@@ -114,7 +146,7 @@ it('is rebuilt after a deletion at the cost of one download', async () => {
 });
 
 it('is abandoned when a record is deleted while it is being written', async () => {
-  const {org, owner, member, posts} = await createClosedRange();
+  const {org, owner, member, posts} = await createRange();
   const switches = backend.google.faults.getSwitches(owner.email);
   const initialWriteCount = switches.callCounts.write;
   let releaseWrites;

@@ -7,7 +7,7 @@ import {matchArchivesOf} from './lookup.js';
 // The deletion time if the server stops before it has read the file.
 const DELETION_DELAY_SEC = 15;
 
-const deleteArchives = async (transaction, condition, delaySec) => {
+export const deleteArchives = async (transaction, condition, delaySec) => {
   const rows = await transaction.db
     .delete(archives)
     .where(and(eq(archives.orgId, transaction.org.id), condition))

@@ -1,11 +1,14 @@
 import {LRUCache} from 'lru-cache';
+import PQueue from 'p-queue';
 import {uploadContent} from '../../drive/unreferencedFiles.js';
 import {computeSha256} from '../../secrets.js';
 import {decodeArchive} from '../archives/format.js';
 import {discardArchive} from '../archives/invalidation.js';
-import {listArchivesOf} from '../archives/lookup.js';
+import {planDownloads} from '../archives/lookup.js';
 
 const CACHE_MAX_BYTES = 64 * 1024 * 1024;
+// Below the concurrency of an owner's queue, so that a large read cannot delay a screen's small one.
+const MAX_DOWNLOADS_PER_READ = 40;
 
 // Keyed by content hash, so that a cache hit is also a verified one.
 const buildCacheKey = (orgId, contentHash) => `${orgId}:${contentHash}`;
@@ -72,25 +75,36 @@ export const createRecordFiles = async context => {
 
   /** Returns one envelope per row: null for a tombstone or a damaged file. */
   const readEnvelopes = async (org, rows) => {
-    const getEnvelope = row =>
+    const getCachedEnvelope = row =>
       cache.get(buildCacheKey(org.id, row.contentHash)) ?? null;
-    const isUncached = row => !row.isDeleted && !getEnvelope(row);
-    const uncachedRows = rows.filter(isUncached);
-    if (uncachedRows.length > 0) {
-      await Promise.all(
-        (await listArchivesOf(db, org.id, uncachedRows)).map(archive =>
-          cacheArchive(org, archive),
-        ),
-      );
-    }
-    return Promise.all(
-      rows.map(async row => {
-        if (isUncached(row)) {
-          await cacheFile(org, row);
-        }
-        return getEnvelope(row);
-      }),
+    const envelopesByRow = new Map(
+      rows.map(row => [row, getCachedEnvelope(row)]),
     );
+    const uncachedRows = rows.filter(
+      row => !row.isDeleted && !envelopesByRow.get(row),
+    );
+
+    const readRow = async row => {
+      if (!getCachedEnvelope(row)) {
+        await cacheFile(org, row);
+      }
+      envelopesByRow.set(row, getCachedEnvelope(row));
+    };
+    const runDownload = async download => {
+      if (download.archive) {
+        await cacheArchive(org, download.archive);
+      }
+      await Promise.all(download.rows.map(readRow));
+    };
+
+    if (uncachedRows.length > 0) {
+      const downloads = await planDownloads(db, org.id, uncachedRows);
+      const queue = new PQueue({concurrency: MAX_DOWNLOADS_PER_READ});
+      await queue
+        .addAll(downloads.map(download => () => runDownload(download)))
+        .finally(() => queue.clear());
+    }
+    return rows.map(row => envelopesByRow.get(row));
   };
 
   /** Writes an uncommitted file and returns its index columns. Throws `DriveError`. */
