@@ -34,16 +34,19 @@ export class DriveError extends Error {
   }
 }
 
-export const parseDriveError = async response => {
-  const body = await response.json().catch(() => null);
-  const reason = body?.error?.errors?.[0]?.reason;
-  const kind =
-    KIND_BY_403_REASON[reason] ??
-    KIND_BY_STATUS[response.status] ??
-    'unavailable';
+const parseReason = body => {
+  try {
+    return JSON.parse(body).error.errors[0].reason;
+  } catch {
+    return undefined;
+  }
+};
+
+export const parseDriveError = ({status, body}) => {
+  const reason = parseReason(body);
   return new DriveError(
-    kind,
-    `Drive answered status ${response.status}, reason ${reason}`,
-    response.status,
+    KIND_BY_403_REASON[reason] ?? KIND_BY_STATUS[status] ?? 'unavailable',
+    `Drive answered status ${status}, reason ${reason}`,
+    status,
   );
 };

@@ -1,4 +1,6 @@
 import {randomUUID} from 'node:crypto';
+import http from 'node:http';
+import https from 'node:https';
 import {DriveError, parseDriveError} from './driveError.js';
 
 const FOLDER_MIME_TYPE = 'application/vnd.google-apps.folder';
@@ -18,34 +20,39 @@ const buildMultipartBody = (boundary, metadata, content) =>
     Buffer.from(`\r\n--${boundary}--`),
   ]);
 
+// `fetch` copies each body several times, which a media transfer turns into tens of MiB of garbage.
+const sendHttpRequest = async (url, {body, ...options}) => {
+  const transport = url.startsWith('https:') ? https : http;
+  const response = await new Promise((resolve, reject) => {
+    transport.request(url, options, resolve).on('error', reject).end(body);
+  });
+  return {
+    status: response.statusCode,
+    headers: response.headers,
+    body: Buffer.concat(await response.toArray()),
+  };
+};
+
 const sendRequest = async (
   accessToken,
   url,
   {headers, timeoutMs = REQUEST_TIMEOUT_MS, ...options} = {},
 ) => {
-  try {
-    const response = await fetch(url, {
-      ...options,
-      headers: {authorization: `Bearer ${accessToken}`, ...headers},
-      redirect: 'manual',
-      signal: AbortSignal.timeout(timeoutMs),
-    });
-    if (!response.ok && response.status !== STATUS_RESUME_INCOMPLETE) {
-      throw await parseDriveError(response);
-    }
-    return {
-      status: response.status,
-      headers: response.headers,
-      body: Buffer.from(await response.arrayBuffer()),
-    };
-  } catch (error) {
-    throw error instanceof DriveError
-      ? error
-      : new DriveError(
-          error.name === 'TimeoutError' ? 'timeout' : 'unavailable',
-          `Drive request failed: ${error.message}`,
-        );
+  const signal = AbortSignal.timeout(timeoutMs);
+  const response = await sendHttpRequest(url, {
+    ...options,
+    headers: {authorization: `Bearer ${accessToken}`, ...headers},
+    signal,
+  }).catch(error => {
+    throw new DriveError(
+      signal.aborted ? 'timeout' : 'unavailable',
+      `Drive request failed: ${error.message}`,
+    );
+  });
+  if (response.status >= 300 && response.status !== STATUS_RESUME_INCOMPLETE) {
+    throw parseDriveError(response);
   }
+  return response;
 };
 
 /**
@@ -119,7 +126,7 @@ export const createGoogleDrive = apiUrl => {
           body: JSON.stringify(buildFileMetadata(fileId, folderId)),
         },
       );
-      return headers.get('location');
+      return headers.location;
     },
 
     /** Sends `chunk` at `offset` and returns the byte count that Drive holds. An empty chunk only queries that count. */
@@ -138,9 +145,7 @@ export const createGoogleDrive = apiUrl => {
       if (status !== STATUS_RESUME_INCOMPLETE) {
         return byteLength;
       }
-      return headers.has('range')
-        ? Number(headers.get('range').split('-')[1]) + 1
-        : 0;
+      return headers.range ? Number(headers.range.split('-')[1]) + 1 : 0;
     },
 
     /** Returns the bytes of the inclusive `range`. */
