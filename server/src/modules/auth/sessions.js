@@ -1,4 +1,5 @@
-import {and, eq, gt, ne} from 'drizzle-orm';
+import {and, eq, gt, ne, sql} from 'drizzle-orm';
+import {definePreparedQuery} from '../../db/preparedQueries.js';
 import {sessions, users} from '../../db/schema/accounts.js';
 import {ApiError} from '../../errors.js';
 import {computeSha256, generateToken} from '../../secrets.js';
@@ -18,18 +19,25 @@ export const createSession = async (db, userId) => {
   return token;
 };
 
-/** Returns `{user, session}` and extends the session, at most once a day. */
-export const authenticateToken = async (db, token = '') => {
-  const [row] = await db
+const selectSession = definePreparedQuery('select_session', db =>
+  db
     .select({user: users, session: sessions})
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(
       and(
-        eq(sessions.tokenHash, computeSha256(token)),
-        gt(sessions.expiresAt, new Date()),
+        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+        gt(sessions.expiresAt, sql.placeholder('now')),
       ),
-    );
+    ),
+);
+
+/** Returns `{user, session}` and extends the session, at most once a day. */
+export const authenticateToken = async (db, token = '') => {
+  const [row] = await selectSession(db, {
+    tokenHash: computeSha256(token),
+    now: new Date(),
+  });
   if (!row) {
     throw new ApiError(
       401,

@@ -1,8 +1,15 @@
 import {and, eq, sql} from 'drizzle-orm';
+import {definePreparedQuery} from '../../db/preparedQueries.js';
 import {memberBlocks, participants} from '../../db/schema/chat.js';
 import {keyGrants} from '../../db/schema/keys.js';
 import {memberships} from '../../db/schema/orgs.js';
 import {ApiError, createNotFoundError} from '../../errors.js';
+
+const ADDRESS_PLACEHOLDERS = {
+  orgId: sql.placeholder('orgId'),
+  conversationId: sql.placeholder('conversationId'),
+  userId: sql.placeholder('userId'),
+};
 
 /** Join condition between `memberships` and `participantTable`, which is `participants` or an alias of it. */
 export const matchActiveMembership = participantTable =>
@@ -39,13 +46,17 @@ export const matchReachablePeer = () => sql`(
   )
 )`;
 
-/** `address` is `{orgId, conversationId, userId}`. Returns the row of an active member, or undefined. */
-export const findParticipant = async (db, address) => {
-  const [row] = await db
+const selectParticipant = definePreparedQuery('select_participant', db =>
+  db
     .select({participant: participants})
     .from(participants)
     .innerJoin(memberships, matchActiveMembership(participants))
-    .where(matchParticipant(address));
+    .where(matchParticipant(ADDRESS_PLACEHOLDERS)),
+);
+
+/** `address` is `{orgId, conversationId, userId}`. Returns the row of an active member, or undefined. */
+export const findParticipant = async (db, address) => {
+  const [row] = await selectParticipant(db, address);
   return row?.participant;
 };
 
@@ -79,11 +90,15 @@ export const listParticipantIds = async (
   return rows.map(row => row.userId);
 };
 
+const selectReachablePeer = definePreparedQuery('select_reachable_peer', db =>
+  db
+    .select({peerId: participants.peerId})
+    .from(participants)
+    .where(and(matchParticipant(ADDRESS_PLACEHOLDERS), matchReachablePeer())),
+);
+
 export const isPeerReachable = async (db, address) =>
-  (await db.$count(
-    participants,
-    and(matchParticipant(address), matchReachablePeer()),
-  )) > 0;
+  (await selectReachablePeer(db, address)).length > 0;
 
 /** The error does not distinguish a block from a member who left or lost their keys. */
 export const createUnavailableError = (parameterName, value) =>

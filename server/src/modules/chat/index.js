@@ -1,6 +1,5 @@
 import {reportsRouter} from '../reports/routes.js';
 import {chatEvents} from './events.js';
-import {prepareRecipientsQuery} from './relay.js';
 import {deleteOrphanedConversations} from './retention.js';
 import {chatRouter} from './routes.js';
 
@@ -14,7 +13,4 @@ export const chatModule = {
       run: deleteOrphanedConversations,
     },
   ],
-  createServices: ({db}) => ({
-    relayRecipientsQuery: prepareRecipientsQuery(db),
-  }),
 };

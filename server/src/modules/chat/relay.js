@@ -1,5 +1,6 @@
 import {and, eq, isNull, ne, not, notExists, or, sql} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/pg-core';
+import {definePreparedQuery} from '../../db/preparedQueries.js';
 import {participants} from '../../db/schema/chat.js';
 import {keyGrants, keys} from '../../db/schema/keys.js';
 import {memberships, orgs} from '../../db/schema/orgs.js';
@@ -15,10 +16,10 @@ import {
 const recipientGrants = alias(keyGrants, 'recipient_grants');
 
 /**
- * The statement returns the recipients of a new message, or no row when the sender may not write it.
+ * Returns the recipients of a new message, or no row when the sender may not write it.
  * A change of participants retires the key, so the holders of the current key are the participants.
  */
-export const prepareRecipientsQuery = db => {
+const selectRecipients = definePreparedQuery('select_relay_recipients', db => {
   const [orgId, conversationId, userId, keyId, recordId] = [
     'orgId',
     'conversationId',
@@ -51,9 +52,8 @@ export const prepareRecipientsQuery = db => {
         ne(recipientGrants.userId, userId),
         notExists(db.select().from(records).where(eq(records.id, recordId))),
       ),
-    )
-    .prepare('list_relay_recipients');
-};
+    );
+});
 
 // Media can be downloaded only once its record is committed, so a message with media is not relayed.
 const isRelayable = (input, userId) =>
@@ -69,7 +69,7 @@ export const sendMessage = async (context, {orgId, userId, input}) => {
   const {id: recordId, parentId: conversationId, keyId, envelope} = input;
   const address = {orgId, conversationId, recordId};
   const recipients = isRelayable(input, userId)
-    ? await context.relayRecipientsQuery.execute({...address, userId, keyId})
+    ? await selectRecipients(context.db, {...address, userId, keyId})
     : [];
   const recipientIds = recipients.map(recipient => recipient.userId);
 

@@ -1,4 +1,5 @@
 import {and, eq, inArray, not, sql} from 'drizzle-orm';
+import {definePreparedQuery} from '../../db/preparedQueries.js';
 import {keyGrants, keys} from '../../db/schema/keys.js';
 import {ApiError} from '../../errors.js';
 
@@ -77,18 +78,24 @@ export const retireKey = ({db, org}, scopeId, condition) =>
       ),
     );
 
-/** Throws `stale_key` unless `keyId` is the scope's current key and is granted to `userId`. */
-export const assertCurrentKey = async (db, {scopeId, keyId, userId}) => {
-  const [key] = await db
+const selectCurrentKey = definePreparedQuery('select_current_key', db =>
+  db
     .select({id: keys.id})
     .from(keys)
-    .innerJoin(
-      keyGrants,
-      and(eq(keyGrants.keyId, keys.id), eq(keyGrants.userId, userId)),
-    )
+    .innerJoin(keyGrants, eq(keyGrants.keyId, keys.id))
     .where(
-      and(eq(keys.id, keyId), eq(keys.scopeId, scopeId), matchCurrentKeys()),
-    );
+      and(
+        eq(keys.id, sql.placeholder('keyId')),
+        eq(keys.scopeId, sql.placeholder('scopeId')),
+        eq(keyGrants.userId, sql.placeholder('userId')),
+        matchCurrentKeys(),
+      ),
+    ),
+);
+
+/** Throws `stale_key` unless `keyId` is the scope's current key and is granted to `userId`. */
+export const assertCurrentKey = async (db, {scopeId, keyId, userId}) => {
+  const [key] = await selectCurrentKey(db, {scopeId, keyId, userId});
   if (!key) {
     throw new ApiError(
       409,

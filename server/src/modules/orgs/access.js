@@ -1,4 +1,5 @@
-import {and, eq} from 'drizzle-orm';
+import {and, eq, sql} from 'drizzle-orm';
+import {definePreparedQuery} from '../../db/preparedQueries.js';
 import {memberships, orgs} from '../../db/schema/orgs.js';
 import {ApiError, createForbiddenError} from '../../errors.js';
 
@@ -24,13 +25,22 @@ export const createDisconnectedError = org =>
     `orgId ${org.id} is disconnected, reason ${org.disconnectReason}`,
   );
 
-/** Returns `{org, member}` for an active member, or undefined. */
-export const findMember = async (db, orgId, userId) => {
-  const [row] = await db
+const selectMember = definePreparedQuery('select_member', db =>
+  db
     .select({org: orgs, member: memberships})
     .from(memberships)
     .innerJoin(orgs, eq(orgs.id, memberships.orgId))
-    .where(and(matchActiveMembers(orgId), eq(memberships.userId, userId)));
+    .where(
+      and(
+        matchActiveMembers(sql.placeholder('orgId')),
+        eq(memberships.userId, sql.placeholder('userId')),
+      ),
+    ),
+);
+
+/** Returns `{org, member}` for an active member, or undefined. */
+export const findMember = async (db, orgId, userId) => {
+  const [row] = await selectMember(db, {orgId, userId});
   return row;
 };
 

@@ -1,6 +1,22 @@
-import {eq} from 'drizzle-orm';
+import {eq, sql} from 'drizzle-orm';
+import {definePreparedQuery} from '../../db/preparedQueries.js';
 import {orgs} from '../../db/schema/orgs.js';
 import {createNotMemberError, listMemberIds} from './access.js';
+
+const lockOrg = definePreparedQuery('lock_org', db =>
+  db
+    .select()
+    .from(orgs)
+    .where(eq(orgs.id, sql.placeholder('orgId')))
+    .for('no key update'),
+);
+
+const updateSequence = definePreparedQuery('update_org_sequence', db =>
+  db
+    .update(orgs)
+    .set({sequence: sql.placeholder('sequence')})
+    .where(eq(orgs.id, sql.placeholder('orgId'))),
+);
 
 /**
  * Runs `work(transaction)` while holding the lock on the organisation's row. `work` must not call Drive,
@@ -23,11 +39,7 @@ export const runOrgTransaction = async (context, orgId, work) => {
     );
 
   const result = await context.db.transaction(async db => {
-    const [org] = await db
-      .select()
-      .from(orgs)
-      .where(eq(orgs.id, orgId))
-      .for('no key update');
+    const [org] = await lockOrg(db, {orgId});
     if (!org) {
       throw createNotMemberError(orgId);
     }
@@ -35,10 +47,7 @@ export const runOrgTransaction = async (context, orgId, work) => {
     /** Reserves `count` sequence numbers and returns the first. */
     const allocateSequences = async count => {
       org.sequence += count;
-      await db
-        .update(orgs)
-        .set({sequence: org.sequence})
-        .where(eq(orgs.id, orgId));
+      await updateSequence(db, {orgId, sequence: org.sequence});
       return org.sequence - count + 1;
     };
 

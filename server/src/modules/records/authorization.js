@@ -1,5 +1,6 @@
-import {and, eq, not} from 'drizzle-orm';
+import {and, eq, not, sql} from 'drizzle-orm';
 import {v5 as createUuidV5} from 'uuid';
+import {definePreparedQuery} from '../../db/preparedQueries.js';
 import {recordMutations, records} from '../../db/schema/records.js';
 import {
   ApiError,
@@ -76,20 +77,35 @@ const assertValidRouting = (orgId, policy, input, row) => {
   }
 };
 
-const findParent = async (db, member, policy, parentId) => {
-  if (!policy.parentTypes) {
-    return undefined;
-  }
-  const [parent] = await db
+const selectRow = definePreparedQuery('select_record', db =>
+  db
+    .select()
+    .from(records)
+    .where(eq(records.id, sql.placeholder('id'))),
+);
+
+const selectReadableRow = definePreparedQuery('select_readable_record', db =>
+  db
     .select()
     .from(records)
     .where(
       and(
-        eq(records.id, parentId),
+        eq(records.id, sql.placeholder('id')),
         not(records.isDeleted),
-        matchReadableRecords(member),
+        matchReadableRecords({
+          orgId: sql.placeholder('orgId'),
+          userId: sql.placeholder('userId'),
+          role: sql.placeholder('role'),
+        }),
       ),
-    );
+    ),
+);
+
+const findParent = async (db, member, policy, parentId) => {
+  if (!policy.parentTypes) {
+    return undefined;
+  }
+  const [parent] = await selectReadableRow(db, {...member, id: parentId});
   if (!policy.parentTypes.includes(parent?.type)) {
     throw new ApiError(
       404,
@@ -132,7 +148,7 @@ const assertExpectedVersion = (policy, input, row) => {
 export const authorizeWrite = async (db, orgId, userId, input) => {
   const policy = getPolicy(input.type);
   const {org, member} = await requireMember(db, orgId, userId);
-  const [row] = await db.select().from(records).where(eq(records.id, input.id));
+  const [row] = await selectRow(db, {id: input.id});
   assertValidRouting(orgId, policy, input, row);
   if (row && (await isMutationApplied(db, input))) {
     return {org, member, isRepeated: true};

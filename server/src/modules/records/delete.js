@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {and, eq, getTableColumns, sql} from 'drizzle-orm';
-import {recordMutations, records} from '../../db/schema/records.js';
+import {records} from '../../db/schema/records.js';
 import {scheduleFileDeletion} from '../../drive/unreferencedFiles.js';
 import {createForbiddenError, createNotFoundError} from '../../errors.js';
 import {invalidateArchives} from '../archives/invalidation.js';
@@ -9,6 +9,7 @@ import {deleteMediaOfRecords} from '../media/attachments.js';
 import {requireMember} from '../orgs/access.js';
 import {runOrgTransaction} from '../orgs/transaction.js';
 import {assertWritable, isMutationApplied} from './authorization.js';
+import {insertMutation} from './indexRows.js';
 import {getRecord, listDescendants} from './read.js';
 import {getPolicy, matchReadableRecords, publishRecord} from './visibility.js';
 
@@ -74,7 +75,7 @@ const applyDeletion = async (transaction, {member, existing, mutationId}) => {
     actorId: userId,
     mutationId,
   });
-  await db.insert(recordMutations).values({recordId: existing.id, mutationId});
+  await insertMutation(db, {recordId: existing.id, mutationId});
   if (policy.isLogged || existing.authorId !== userId) {
     await addHistoryEntry(transaction, {
       actorId: userId,

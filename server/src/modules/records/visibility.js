@@ -1,4 +1,5 @@
 import {and, eq, sql} from 'drizzle-orm';
+import {definePreparedQuery} from '../../db/preparedQueries.js';
 import {memberships} from '../../db/schema/orgs.js';
 import {records} from '../../db/schema/records.js';
 import {createInvalidRequestError} from '../../errors.js';
@@ -15,7 +16,7 @@ export const getPolicy = type => {
 
 const toViewer = member => ({
   userId: sql`${member.userId}::uuid`,
-  isAdmin: sql`${member.role === 'admin'}::boolean`,
+  isAdmin: sql`(${member.role}::text = 'admin')`,
 });
 
 const matchByType = (member, selectRule) => {
@@ -44,21 +45,29 @@ export const matchReadableRecordsOfType = (member, type) =>
 export const matchReadableMedia = member =>
   matchByType(member, policy => policy.mediaReaders ?? policy.readers);
 
+const defineReadersQuery = type =>
+  definePreparedQuery(`select_${type}_readers`, db => {
+    const viewer = {
+      userId: memberships.userId,
+      isAdmin: sql`${memberships.role} = 'admin'`,
+    };
+    return db
+      .select({userId: memberships.userId})
+      .from(memberships)
+      .innerJoin(records, eq(records.id, sql.placeholder('id')))
+      .where(
+        and(
+          matchActiveMembers(sql.placeholder('orgId')),
+          sql`(${getPolicy(type).readers(viewer)})`,
+        ),
+      );
+  });
+
+const readerQueriesByType = {};
+
 export const listReaderIds = async (db, row) => {
-  const viewer = {
-    userId: memberships.userId,
-    isAdmin: sql`${memberships.role} = 'admin'`,
-  };
-  const readers = await db
-    .select({userId: memberships.userId})
-    .from(memberships)
-    .innerJoin(records, eq(records.id, row.id))
-    .where(
-      and(
-        matchActiveMembers(row.orgId),
-        sql`(${getPolicy(row.type).readers(viewer)})`,
-      ),
-    );
+  readerQueriesByType[row.type] ??= defineReadersQuery(row.type);
+  const readers = await readerQueriesByType[row.type](db, row);
   return readers.map(reader => reader.userId);
 };
 

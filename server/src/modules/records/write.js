@@ -1,15 +1,13 @@
-import {eq, sql} from 'drizzle-orm';
-import {recordMutations, records} from '../../db/schema/records.js';
 import {
   commitUpload,
   scheduleFileDeletion,
 } from '../../drive/unreferencedFiles.js';
-import {ApiError} from '../../errors.js';
 import {invalidateArchives} from '../archives/invalidation.js';
 import {addHistoryEntry} from '../history/entries.js';
 import {attachMedia, detachOtherMedia} from '../media/attachments.js';
 import {runOrgTransaction} from '../orgs/transaction.js';
 import {authorizeWrite, deriveRecordId} from './authorization.js';
+import {saveIndexRow} from './indexRows.js';
 import {getRecord} from './read.js';
 import {serializeRecord} from './schemas.js';
 import {getPolicy, publishRecord} from './visibility.js';
@@ -30,49 +28,6 @@ export const toProfileInput = (orgId, userId, profile) => {
     mediaRefs: [],
     attributes: {},
   };
-};
-
-const saveIndexRow = async (
-  transaction,
-  {member, record, existing},
-  input,
-  file,
-) => {
-  const sequence = await transaction.allocateSequences(1);
-  const now = new Date();
-  const values = {
-    ...record,
-    ...file,
-    orgId: transaction.org.id,
-    updatedBy: member.userId,
-    mutationId: input.mutationId,
-    keyId: input.keyId,
-    sequence,
-    createdSequence: existing?.createdSequence ?? sequence,
-    createdAt: existing?.createdAt ?? now,
-    updatedAt: now,
-    isDeleted: false,
-  };
-  const [row] = await transaction.db
-    .insert(records)
-    .values({...values, version: 1})
-    .onConflictDoUpdate({
-      target: records.id,
-      set: {...values, version: sql`${records.version} + 1`},
-      setWhere: eq(records.orgId, transaction.org.id),
-    })
-    .returning();
-  if (!row) {
-    throw new ApiError(
-      409,
-      'id_conflict',
-      `recordId ${record.id} is already in use`,
-    );
-  }
-  await transaction.db
-    .insert(recordMutations)
-    .values({recordId: row.id, mutationId: input.mutationId});
-  return row;
 };
 
 /** Authorizes the write under the organisation's lock and indexes `file`. Returns the row, or null for a repeated mutation. */
