@@ -4,6 +4,7 @@ import {DateTime} from 'luxon';
 // An instant is an ISO string in UTC or epoch milliseconds. An omitted `zone` is the phone's.
 
 const MINUTE_MS = 60_000;
+const UTC_DAY_MS = 24 * 60 * MINUTE_MS;
 
 export const parseDate = date => DateTime.fromISO(date, {zone: 'utc'});
 
@@ -27,8 +28,9 @@ export const padPeriod = ({startDate, endDate}) => ({
   endDate: addToDate(endDate, {days: 2}),
 });
 
+// Every downloaded leave request is validated with this, and Luxon's `diff` would be most of that cost.
 export const countDays = ({startDate, endDate}) =>
-  parseDate(endDate).diff(parseDate(startDate), 'days').days + 1;
+  (Date.parse(endDate) - Date.parse(startDate)) / UTC_DAY_MS + 1;
 
 export const listDates = period =>
   Array.from({length: countDays(period)}, (_, days) =>

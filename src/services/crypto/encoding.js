@@ -1,7 +1,15 @@
-export {
-  fromByteArray as encodeBase64,
-  toByteArray as decodeBase64,
-} from 'base64-js';
+import * as portableBase64 from 'base64-js';
+
+let base64Codec = portableBase64;
+
+/** `codec` has the interface of base64-js. An interpreter spends longer on base64 than on anything else in a read. */
+export const setBase64Codec = codec => {
+  base64Codec = codec;
+};
+
+export const encodeBase64 = bytes => base64Codec.fromByteArray(bytes);
+
+export const decodeBase64 = text => base64Codec.toByteArray(text);
 
 export const encodeUtf8 = text => new TextEncoder().encode(text);
 
