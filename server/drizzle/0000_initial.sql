@@ -37,6 +37,7 @@ CREATE TABLE "users" (
 CREATE TABLE "archives" (
 	"org_id" uuid NOT NULL,
 	"range_index" integer NOT NULL,
+	"last_sequence" bigint NOT NULL,
 	"drive_file_id" text,
 	"content_hash" text,
 	"byte_length" integer NOT NULL,

@@ -1,5 +1,6 @@
 import {and, eq, inArray, lte, sql} from 'drizzle-orm';
 import PQueue from 'p-queue';
+import {definePreparedQuery} from '../db/preparedQueries.js';
 import {unreferencedFiles} from '../db/schema/records.js';
 import {ApiError} from '../errors.js';
 import {computeSha256} from '../secrets.js';
@@ -9,12 +10,30 @@ const DELETION_RETRY_TIME = sql`now() + interval '5 minutes'`;
 const PAST_TIME = sql`now() - interval '1 second'`;
 const DELETION_BATCH_SIZE = 20;
 
+const insertReservation = definePreparedQuery('insert_reservation', db =>
+  db.insert(unreferencedFiles).values({
+    driveFileId: sql.placeholder('driveFileId'),
+    ownerId: sql.placeholder('ownerId'),
+    isUpload: true,
+    deleteAfter: UPLOAD_EXPIRY,
+  }),
+);
+
+const deleteReservation = definePreparedQuery('delete_reservation', db =>
+  db
+    .delete(unreferencedFiles)
+    .where(
+      and(
+        eq(unreferencedFiles.driveFileId, sql.placeholder('driveFileId')),
+        unreferencedFiles.isUpload,
+      ),
+    ),
+);
+
 /** Reserves a Drive id. Its file is deleted unless `commitUpload` runs before the reservation expires. */
 export const reserveUpload = async ({db, getOwnerDrive}, ownerId) => {
   const driveFileId = await getOwnerDrive(ownerId).generateId();
-  await db
-    .insert(unreferencedFiles)
-    .values({driveFileId, ownerId, isUpload: true, deleteAfter: UPLOAD_EXPIRY});
+  await insertReservation(db, {driveFileId, ownerId});
   return driveFileId;
 };
 
@@ -36,14 +55,7 @@ export const uploadContent = async (context, org, content, priority) => {
 
 /** Must run in the transaction that stores the reference to `driveFileId`. */
 export const commitUpload = async (db, driveFileId) => {
-  const {rowCount} = await db
-    .delete(unreferencedFiles)
-    .where(
-      and(
-        eq(unreferencedFiles.driveFileId, driveFileId),
-        unreferencedFiles.isUpload,
-      ),
-    );
+  const {rowCount} = await deleteReservation(db, {driveFileId});
   if (rowCount === 0) {
     throw new ApiError(
       503,
