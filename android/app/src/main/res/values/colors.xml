@@ -1,5 +1,5 @@
+<!-- These follow src/constants/palette.js. -->
 <resources>
-  <color name="splashscreen_background">#FFFFFF</color>
-  <color name="iconBackground">#ffffff</color>
-  <color name="colorPrimary">#023c69</color>
+  <color name="app_background">#FBF7F1</color>
+  <color name="app_primary">#B23E14</color>
 </resources>
