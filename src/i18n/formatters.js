@@ -5,7 +5,9 @@ import {DateTime} from 'luxon';
 const toDateTime = time => DateTime.fromJSDate(new Date(time));
 
 export const formatTime = time =>
-  toDateTime(time).toLocaleString(DateTime.TIME_SIMPLE);
+  toDateTime(time).toLocaleString(DateTime.TIME_SIMPLE, {
+    locale: i18next.language,
+  });
 
 export const formatDate = time => {
   const dateTime = toDateTime(time);

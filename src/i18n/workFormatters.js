@@ -45,12 +45,14 @@ export const formatPeriod = ({startDate, endDate}) => {
 };
 
 export const formatClockTime = (instant, zone) =>
-  toZonedTime(instant, zone).toLocaleString(CLOCK_FORMAT);
+  toZonedTime(instant, zone).toLocaleString(CLOCK_FORMAT, {
+    locale: i18next.language,
+  });
 
 /** Names the zone when its offset differs from the phone's. */
 export const formatZonedTime = (instant, zone) => {
   const time = toZonedTime(instant, zone);
-  const text = time.toLocaleString(CLOCK_FORMAT);
+  const text = formatClockTime(instant, zone);
   return time.offset === toZonedTime(instant).offset
     ? text
     : `${text} ${time.toFormat("'GMT'Z")}`;
