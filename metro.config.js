@@ -1,3 +1,8 @@
 const {getDefaultConfig} = require('expo/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+const config = getDefaultConfig(__dirname);
+
+// A release inlines this variable, and Metro's cache key covers no environment variable.
+config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';
+
+module.exports = config;

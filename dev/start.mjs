@@ -2,7 +2,7 @@ import {fork} from 'node:child_process';
 import {once} from 'node:events';
 import {existsSync, readFileSync} from 'node:fs';
 import {setTimeout as sleep} from 'node:timers/promises';
-import {spawnExpo} from './expo/index.mjs';
+import {spawnExpo} from '../scripts/expo/index.mjs';
 
 const ports = JSON.parse(readFileSync(new URL('ports.json', import.meta.url)));
 const previewUrl = `http://localhost:${ports.metro}`;

@@ -66,12 +66,19 @@ const writeIosImages = async () => {
   await writeImage(
     `${IOS_DIRECTORY}/AppIcon.appiconset`,
     'icon',
-    renderImage(background + logo, {iconDp: SOURCE_SIZE, scale: 1}).removeAlpha(),
+    renderImage(background + logo, {
+      iconDp: SOURCE_SIZE,
+      scale: 1,
+    }).removeAlpha(),
   );
   for (const scale of [2, 3]) {
     const directory = `${IOS_DIRECTORY}/BootSplashLogo.imageset`;
     const size = {iconDp: SPLASH_ICON_DP, scale};
-    await writeImage(directory, `light@${scale}x`, renderImage(roundedIcon, size));
+    await writeImage(
+      directory,
+      `light@${scale}x`,
+      renderImage(roundedIcon, size),
+    );
     await writeImage(directory, `dark@${scale}x`, renderImage(logo, size));
   }
 };

@@ -2,7 +2,8 @@ import {execFileSync} from 'node:child_process';
 import {readFileSync, rmSync} from 'node:fs';
 import {createRequire} from 'node:module';
 import path from 'node:path';
-import {PROJECT_DIRECTORY, runExpo} from '../dev/expo/index.mjs';
+import {PROJECT_DIRECTORY} from './expo/index.mjs';
+import {runExpoForRelease} from './expo/release.mjs';
 
 const HERMESC_BY_PLATFORM = {
   darwin: 'osx-bin/hermesc',
@@ -43,7 +44,7 @@ const buildBundle = async platform => {
   const outputDirectory = path.join(PROJECT_DIRECTORY, 'build', platform);
   const bundlePath = path.join(outputDirectory, 'index.bundle');
   rmSync(outputDirectory, {recursive: true, force: true});
-  await runExpo([
+  await runExpoForRelease([
     'export:embed',
     ...['--platform', platform, '--dev', 'false', '--entry-file', 'index.js'],
     ...[

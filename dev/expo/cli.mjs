@@ -1,3 +1,3 @@
-import {runExpo} from './index.mjs';
+import {runExpo} from '../../scripts/expo/index.mjs';
 
 await runExpo(process.argv.slice(2));

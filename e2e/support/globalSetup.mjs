@@ -5,7 +5,7 @@ import {createServer} from 'node:http';
 import path from 'node:path';
 import {promisify} from 'node:util';
 import sirv from 'sirv';
-import {PROJECT_DIRECTORY, runExpo} from '../../dev/expo/index.mjs';
+import {PROJECT_DIRECTORY, runExpo} from '../../scripts/expo/index.mjs';
 import {startTemporaryBackend} from '../../server/dev/backend.js';
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/preview');
