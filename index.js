@@ -6,5 +6,5 @@ import HouseAd from './src/screens/billing/components/HouseAd';
 
 registerApp({
   apiUrl: API_URL,
-  adapters: {...createNativeAdapters(API_URL), AdSlot: HouseAd},
+  adapters: {...createNativeAdapters(), AdSlot: HouseAd},
 });

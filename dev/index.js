@@ -7,7 +7,7 @@ import {API_URL, GOOGLE_URL} from './urls';
 registerApp({
   apiUrl: API_URL,
   adapters: {
-    ...createNativeAdapters(API_URL),
+    ...createNativeAdapters(),
     ...createStandIns({googleUrl: GOOGLE_URL}),
   },
 });

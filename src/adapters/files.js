@@ -2,28 +2,41 @@ import * as FileSystem from '@dr.pogodin/react-native-fs';
 import {fromByteArray, toByteArray} from 'react-native-quick-base64';
 import {REQUEST_TIMEOUT_MS} from '../services/api/httpClient';
 
-/** Every `path` may also be a file:// URI. */
+const URI_PREFIX = 'file://';
+
+const toUri = path => URI_PREFIX + encodeURI(path);
+
+// The library removes a URI's prefix, but does not decode the rest.
+const toPath = path =>
+  path.startsWith(URI_PREFIX)
+    ? decodeURIComponent(path.slice(URI_PREFIX.length))
+    : path;
+
+const exists = path => FileSystem.exists(toPath(path));
+
+/** The path of an existing file may also be a file:// URI. */
 export const files = {
   documentDirectory: FileSystem.DocumentDirectoryPath,
   cacheDirectory: FileSystem.CachesDirectoryPath,
-  exists: FileSystem.exists,
-  getSize: async path => (await FileSystem.stat(path)).size,
+  exists,
+  getSize: async path => (await FileSystem.stat(toPath(path))).size,
   readRange: async (path, offset, length) =>
-    toByteArray(await FileSystem.read(path, length, offset, 'base64')),
+    toByteArray(await FileSystem.read(toPath(path), length, offset, 'base64')),
   appendBytes: (path, bytes) =>
-    FileSystem.appendFile(path, fromByteArray(bytes), 'base64'),
+    FileSystem.appendFile(toPath(path), fromByteArray(bytes), 'base64'),
   makeDirectory: path =>
     FileSystem.mkdir(path, {NSURLIsExcludedFromBackupKey: true}),
   moveFile: (sourcePath, targetPath) =>
-    FileSystem.moveFile(sourcePath, targetPath),
+    FileSystem.moveFile(toPath(sourcePath), targetPath),
   /** Removes a file or a directory tree, if it exists. */
-  remove: async path => {
-    if (await FileSystem.exists(path)) {
-      await FileSystem.unlink(path);
-    }
-  },
+  remove: path =>
+    FileSystem.unlink(toPath(path)).catch(async error => {
+      if (await exists(path)) {
+        throw error;
+      }
+    }),
   listFiles: async directory => {
-    const entries = (await FileSystem.exists(directory))
+    const entries = (await exists(directory))
       ? await FileSystem.readDir(directory)
       : [];
     return entries.map(({path, size, mtime}) => ({
@@ -33,19 +46,23 @@ export const files = {
     }));
   },
   /** Resolves to the HTTP status. */
-  downloadFile: async ({url, headers, path}) => {
-    const download = FileSystem.downloadFile({
-      fromUrl: url,
-      toFile: path,
-      headers,
-      connectionTimeout: REQUEST_TIMEOUT_MS,
-      readTimeout: REQUEST_TIMEOUT_MS,
-    });
-    return (await download.promise).statusCode;
-  },
-  toUri: async path => `file://${encodeURI(path)}`,
+  downloadFile: ({url, headers, path}) =>
+    new Promise((resolve, reject) => {
+      FileSystem.downloadFile({
+        fromUrl: url,
+        toFile: path,
+        headers,
+        cacheable: false,
+        connectionTimeout: REQUEST_TIMEOUT_MS,
+        readTimeout: REQUEST_TIMEOUT_MS,
+        // On iOS, the library's promise never settles for an interrupted download that could be resumed.
+        resumable: () =>
+          reject(new Error(`Download of ${url} was interrupted`)),
+      }).promise.then(({statusCode}) => resolve(statusCode), reject);
+    }),
+  toUri: async path => toUri(path),
   toFormPart: async path => ({
-    uri: `file://${encodeURI(path)}`,
+    uri: toUri(path),
     name: 'file',
     type: 'application/octet-stream',
   }),

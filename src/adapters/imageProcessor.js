@@ -22,15 +22,9 @@ export const imageProcessor = {
         width: scaleEdge(original.width),
         height: scaleEdge(original.height),
       }),
-    );
-    try {
-      return await resized.saveAsync({
-        format: SaveFormat.JPEG,
-        compress: quality,
-      });
-    } finally {
-      original.release();
-      resized.release();
-    }
+    ).finally(() => original.release());
+    return resized
+      .saveAsync({format: SaveFormat.JPEG, compress: quality})
+      .finally(() => resized.release());
   },
 };

@@ -6,21 +6,21 @@ import {billing} from './billing';
 import {clipboard} from './clipboard';
 import DateTimePicker from './DateTimePicker';
 import {files} from './files';
+import {gameAdapters} from './gameAdapters';
 import {haptics} from './haptics';
 import {imageProcessor} from './imageProcessor';
 import {keychain, recoveryKeyBackup} from './keychain';
 import {links} from './links';
 import {locale} from './locale';
-import {gameAdapters} from './gameAdapters';
-import {videoAdapters} from './videoAdapters';
 import {mediaPicker} from './mediaPicker';
-import {createNetwork} from './network';
+import {network} from './network';
 import {pushGateway} from './pushGateway';
 import {deriveScryptKey} from './scrypt';
 import {sharing} from './sharing';
 import {splashScreen} from './splashScreen';
+import {videoAdapters} from './videoAdapters';
 
-export const createNativeAdapters = apiUrl => ({
+export const createNativeAdapters = () => ({
   appearance,
   appState,
   authBrowser,
@@ -34,7 +34,7 @@ export const createNativeAdapters = apiUrl => ({
   links,
   locale,
   mediaPicker,
-  network: createNetwork(apiUrl),
+  network,
   pushGateway,
   recoveryKeyBackup,
   scrypt: deriveScryptKey,

@@ -22,11 +22,11 @@ const assertCameraPermission = async () => {
   }
 };
 
-/** Renames the picker's copy, because iOS keeps a video's own name, whose URI and path can differ. */
+/** Renames the picker's copy, because iOS keeps a video's own name, which a later pick could overwrite. */
 const importAsset = async ({uri, type}) => {
   const path = `${PICKED_DIRECTORY}/${generateId()}.${uri.split('.').at(-1)}`;
   await files.makeDirectory(PICKED_DIRECTORY);
-  await files.moveFile(decodeURIComponent(uri), path);
+  await files.moveFile(uri, path);
   return {
     kind: type?.startsWith('video/') ? 'video' : 'photo',
     uri: await files.toUri(path),
@@ -56,7 +56,12 @@ export const mediaPicker = {
       assets = [],
       errorCode,
       errorMessage,
-    } = await launchPicker({mediaType, selectionLimit: limit});
+    } = await launchPicker({
+      mediaType,
+      selectionLimit: limit,
+      // iOS lays its camera out for the whole screen.
+      presentationStyle: source === 'camera' ? 'fullScreen' : 'pageSheet',
+    });
     if (errorCode) {
       const codeByPickerCode = {
         permission: `${source}_permission_denied`,

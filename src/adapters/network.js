@@ -1,13 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
 
-export const createNetwork = apiUrl => {
-  // The default reachability URL is a third party's.
-  NetInfo.configure({
-    reachabilityUrl: `${apiUrl}/health`,
-    reachabilityTest: async response => response.status === 200,
-  });
-  return {
-    subscribe: listener =>
-      NetInfo.addEventListener(state => listener(state.isConnected !== false)),
-  };
+// NetInfo would poll a third party's URL. The WebSocket already shows whether the server is reachable.
+NetInfo.configure({reachabilityShouldRun: () => false});
+
+export const network = {
+  /** Calls `listener(hasNetwork)`. An unknown state counts as connected. */
+  subscribe: listener =>
+    NetInfo.addEventListener(state => listener(state.isConnected !== false)),
 };

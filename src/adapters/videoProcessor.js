@@ -41,7 +41,9 @@ export const videoProcessor = {
     try {
       await waitUntilReady(player);
       const [frame] = await player.generateThumbnailsAsync([0]);
-      return await imageProcessor.resizeImage(frame, FRAME_SIZE);
+      return await imageProcessor
+        .resizeImage(frame, FRAME_SIZE)
+        .finally(() => frame.release());
     } finally {
       player.release();
     }
