@@ -1,9 +1,11 @@
 import {useIsFocused} from '@react-navigation/native';
-import {ScrollView, StatusBar, StyleSheet, View} from 'react-native';
+import {useState} from 'react';
+import {StatusBar, StyleSheet, View, useWindowDimensions} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useTheme} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {GUTTER, SPACING} from '../constants/theme';
+import FormScrollView from './FormScrollView';
 
 const ALL_EDGES = ['top', 'bottom'];
 
@@ -25,6 +27,8 @@ const Screen = ({
   const {colors, dark} = useTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const {height: windowHeight} = useWindowDimensions();
+  const [footerHeight, setFooterHeight] = useState(0);
   const getInset = edge => (edges.includes(edge) ? insets[edge] : 0);
   const safeArea = {
     paddingTop: getInset('top'),
@@ -32,6 +36,9 @@ const Screen = ({
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
+  // The padding is the keyboard's height plus this offset, so the keyboard covers the bottom inset. A covered
+  // screen gets no padding this way, whereas `enabled={false}` would keep its last value.
+  const keyboardOffset = isFocused ? -getInset('bottom') : -windowHeight;
 
   return (
     <View
@@ -48,23 +55,29 @@ const Screen = ({
       {background}
       <KeyboardAvoidingView
         behavior="padding"
-        enabled={isFocused}
-        keyboardVerticalOffset={-getInset('bottom')}
+        keyboardVerticalOffset={keyboardOffset}
         style={styles.fill}>
         <View style={[styles.fill, safeArea]}>
           {header}
           {isScrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
+            <FormScrollView
+              footerHeight={footer ? footerHeight : 0}
               refreshControl={refreshControl}
-              style={styles.fill}
               contentContainerStyle={[styles.scrollContent, contentStyle]}>
               {children}
-            </ScrollView>
+            </FormScrollView>
           ) : (
             <View style={[styles.fill, contentStyle]}>{children}</View>
           )}
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && (
+            <View
+              onLayout={event =>
+                setFooterHeight(event.nativeEvent.layout.height)
+              }
+              style={styles.footer}>
+              {footer}
+            </View>
+          )}
         </View>
       </KeyboardAvoidingView>
     </View>

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import CountBadge from '../components/CountBadge';
 import Icon from '../components/Icon';
 import Text from '../components/Text';
@@ -7,6 +7,9 @@ import Touchable from '../components/Touchable';
 import {SPACING} from '../constants/theme';
 import {useThemedStyles} from '../hooks/useThemedStyles';
 import {TABS} from './tabs';
+
+// The top of iOS's bottom inset is empty, but Android's navigation buttons fill theirs.
+const INSET_OVERLAP_DP = Platform.OS === 'android' ? 0 : SPACING.sm;
 
 const useNoBadge = () => 0;
 
@@ -68,7 +71,7 @@ const TabBar = ({state, navigation, insets}) => {
       role="tablist"
       style={[
         styles.bar,
-        {paddingBottom: Math.max(insets.bottom - SPACING.sm, SPACING.sm)},
+        {paddingBottom: Math.max(insets.bottom - INSET_OVERLAP_DP, SPACING.sm)},
       ]}>
       {state.routes.map((route, index) => (
         <TabButton
