@@ -12,13 +12,13 @@ const toPath = path =>
     ? decodeURIComponent(path.slice(URI_PREFIX.length))
     : path;
 
-const exists = path => FileSystem.exists(toPath(path));
+const checkExistence = path => FileSystem.exists(toPath(path));
 
 /** The path of an existing file may also be a file:// URI. */
 export const files = {
   documentDirectory: FileSystem.DocumentDirectoryPath,
   cacheDirectory: FileSystem.CachesDirectoryPath,
-  exists,
+  exists: checkExistence,
   getSize: async path => (await FileSystem.stat(toPath(path))).size,
   readRange: async (path, offset, length) =>
     toByteArray(await FileSystem.read(toPath(path), length, offset, 'base64')),
@@ -31,12 +31,12 @@ export const files = {
   /** Removes a file or a directory tree, if it exists. */
   remove: path =>
     FileSystem.unlink(toPath(path)).catch(async error => {
-      if (await exists(path)) {
+      if (await checkExistence(path)) {
         throw error;
       }
     }),
   listFiles: async directory => {
-    const entries = (await exists(directory))
+    const entries = (await checkExistence(directory))
       ? await FileSystem.readDir(directory)
       : [];
     return entries.map(({path, size, mtime}) => ({
