@@ -69,7 +69,7 @@ const RECEIPT_CASE = {
 export const CHAT_ROUTE_CASES = {
   'GET /orgs/{orgId}/conversations': {expected: MEMBERS},
   'PUT /orgs/{orgId}/direct-conversations/{peerId}': {
-    expected: MEMBERS,
+    expected: UNPAUSED_MEMBERS,
     arrange: arrangePeer,
   },
   'PATCH /orgs/{orgId}/conversations/{conversationId}': {
@@ -131,7 +131,7 @@ export const CHAT_EVENT_CASES = {
       ),
   },
   'conversation.typing': {
-    expected: PARTICIPANTS,
+    expected: {...PARTICIPANTS, pausedMember: 'org_paused'},
     arrange: arrangeConversation,
     buildPayload: buildAddress,
   },

@@ -1,5 +1,6 @@
 import {z} from '@hono/zod-openapi';
 import {IdSchema, TimestampSchema} from '../../http/contract.js';
+import {assertNotPaused, requireMember} from '../orgs/access.js';
 import {
   EnvelopeSchema,
   RecordSchema,
@@ -56,6 +57,7 @@ const defineReceiptEvent = (type, columnName, {isEchoed}) => ({
 const relayTyping = async ({db, hub}, {userId, payload}) => {
   const address = {...payload, userId};
   await requireParticipant(db, address);
+  assertNotPaused(await requireMember(db, payload.orgId, userId));
   if (await isPeerReachable(db, address)) {
     const {orgId, conversationId} = payload;
     const userIds = await listParticipantIds(db, orgId, conversationId);

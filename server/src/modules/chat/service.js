@@ -5,7 +5,7 @@ import {
   participants,
 } from '../../db/schema/chat.js';
 import {createInvalidRequestError} from '../../errors.js';
-import {findMember, requireMember} from '../orgs/access.js';
+import {assertNotPaused, findMember, requireMember} from '../orgs/access.js';
 import {runOrgTransaction} from '../orgs/transaction.js';
 import {
   createUnavailableError,
@@ -44,6 +44,7 @@ export const createDirectConversation = (context, {orgId, userId, peerId}) =>
     if (existing) {
       return existing.conversationId;
     }
+    assertNotPaused(await requireMember(db, orgId, userId));
     const conversationId = deriveDirectConversationId(context.secrets, orgId, [
       userId,
       peerId,
