@@ -10,8 +10,10 @@ const RETRY_OPTIONS = {timeout: 45_000, interval: 200};
 export const retryUntilSuccess = attempt => vi.waitFor(attempt, RETRY_OPTIONS);
 
 /** Two instances when REDIS_URL is set, and otherwise one. */
-export const startSimulationBackend = () =>
-  startProcessBackend({
+export const startSimulationBackend = () => {
+  // PostgreSQL itself is never killed, so a commit need not wait for the disk. The servers inherit this.
+  vi.stubEnv('PGOPTIONS', '-c synchronous_commit=off');
+  return startProcessBackend({
     instanceCount: process.env.REDIS_URL ? 2 : 1,
     shouldRunJobs: true,
     environment: {
@@ -20,6 +22,7 @@ export const startSimulationBackend = () =>
       LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
     },
   });
+};
 
 /**
  * The state of one simulation: an organisation whose `phones` are spread over the backend's instances.
@@ -34,6 +37,10 @@ export const createEnvironment = async (backend, memberCount) => {
     const phone = await startFaultyPhone({
       apiUrl: instances[startedPhones.length % instances.length].apiUrl,
       onInternalError: request => internalErrors.push(request),
+    });
+    // Storing the inbox costs more than storing a record, so only the owner keeps one.
+    phone.client.preferences.updatePreferences({
+      areNotificationsOn: startedPhones.length === 0,
     });
     startedPhones.push(phone);
     return phone;
