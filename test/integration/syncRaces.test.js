@@ -158,6 +158,24 @@ describe('the cache', () => {
     expect(listPostBodies(member)).toEqual(['second']);
   });
 
+  it('yields every public key when it is reset while they load', async () => {
+    const [owner, member] = await createOrgPhones('Ada', 'Ben');
+    const {members, records, snapshot} = member.org;
+    member.client.realtime.stop();
+    await member.org.synchronize();
+    vi.spyOn(records, 'reloadUnreadableRecords').mockImplementationOnce(
+      async () => {
+        await owner.org.admin.setRole(member.userId, 'admin');
+        await snapshot.refreshSnapshot();
+        await records.pullChanges();
+      },
+    );
+
+    const publicKeys = await members.loadPublicKeys();
+
+    expect(publicKeys.get(owner.userId)).toEqual(expect.any(String));
+  });
+
   it("drops a post's comments with the post", async () => {
     const [owner] = await createOrgPhones('Ada');
     const {id} = await commitPost(owner, 'deleted');

@@ -84,8 +84,11 @@ export const createMemberStore = org => {
     loadPublicKeys: async () => {
       await org.snapshot.refreshSnapshot();
       await records.pullChanges();
-      await records.reloadUnreadableRecords();
-      await records.loadAllPages(PROFILE_QUERY);
+      // A member without a profile gets no grant, so a cache reset during the load must repeat it.
+      do {
+        await records.loadAllPages(PROFILE_QUERY);
+        await records.reloadUnreadableRecords();
+      } while (records.getQueryProgress(PROFILE_QUERY)?.hasMore !== false);
       // After an identity reset, the profile holds the lost key until its member redeems an invite.
       const keyHolders = store
         .getState()

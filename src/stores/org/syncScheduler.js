@@ -47,7 +47,7 @@ export const createSyncScheduler = (org, features) => {
   const scheduleCatchUp = () => {
     catchUpTimer ??= setTimeout(() => {
       catchUpTimer = null;
-      org.records.pullChanges().catch(requestSync);
+      org.records.pullChanges().then(org.records.reloadUnreadableRecords).catch(requestSync);
     }, CATCH_UP_DELAY_MS);
   };
 
