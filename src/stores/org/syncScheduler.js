@@ -47,7 +47,10 @@ export const createSyncScheduler = (org, features) => {
   const scheduleCatchUp = () => {
     catchUpTimer ??= setTimeout(() => {
       catchUpTimer = null;
-      org.records.pullChanges().then(org.records.reloadUnreadableRecords).catch(requestSync);
+      org.records
+        .pullChanges()
+        .then(org.records.reloadUnreadableRecords)
+        .catch(requestSync);
     }, CATCH_UP_DELAY_MS);
   };
 
