@@ -25,7 +25,11 @@ const AppBar = ({title, subtitle, leading, isModal = false, children}) => {
           </Text>
         )}
         {Boolean(subtitle) && (
-          <Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={1}>
+          <Text
+            variant="bodySmall"
+            color="onSurfaceVariant"
+            maxFontSizeMultiplier={1.4}
+            numberOfLines={1}>
             {subtitle}
           </Text>
         )}

@@ -1,6 +1,8 @@
+import {useContext} from 'react';
 import {StyleSheet} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {MIN_TOUCH_SIZE, RADII, SPACING} from '../constants/theme';
+import {DialogOpenContext} from '../hooks/useOverlays';
 import Icon from './Icon';
 import Spinner from './Spinner';
 import Text from './Text';
@@ -42,6 +44,8 @@ const Button = ({
 }) => {
   const {colors} = useTheme();
   const {background, border, foreground} = selectRoles(variant, isDisabled);
+  // An action that waits for its confirmation has not started yet.
+  const isDialogOpen = useContext(DialogOpenContext);
 
   return (
     <Touchable
@@ -61,7 +65,7 @@ const Button = ({
         style,
       ]}
       {...props}>
-      {isLoading ? (
+      {isLoading && !isDialogOpen ? (
         <Spinner color={foreground} />
       ) : (
         (leading ??

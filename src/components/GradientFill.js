@@ -2,14 +2,19 @@ import {useId} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 
-/** Fills its parent with evenly spaced `colors`, from top to bottom. */
-const GradientFill = ({colors}) => {
+/** Fills its parent with evenly spaced `colors`, from top to bottom or from left to right. */
+const GradientFill = ({colors, isHorizontal = false}) => {
   const id = `gradient${useId().replace(/\W/g, '')}`;
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <Svg width="100%" height="100%">
         <Defs>
-          <LinearGradient id={id} x1="0" y1="0" x2="0" y2="1">
+          <LinearGradient
+            id={id}
+            x1="0"
+            y1="0"
+            x2={isHorizontal ? 1 : 0}
+            y2={isHorizontal ? 0 : 1}>
             {colors.map((color, index) => (
               <Stop
                 key={index}

@@ -10,6 +10,7 @@ const IconLabel = ({
   color = 'onSurfaceVariant',
   numberOfLines = 1,
   style,
+  ...textProps
 }) => (
   <View style={[styles.row, style]}>
     <Icon name={icon} size={14} color={color} />
@@ -17,7 +18,8 @@ const IconLabel = ({
       variant="bodySmall"
       color={color}
       numberOfLines={numberOfLines}
-      style={styles.label}>
+      style={styles.label}
+      {...textProps}>
       {label}
     </Text>
   </View>

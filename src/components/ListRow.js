@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {SPACING} from '../constants/theme';
+import {useIsLargeText} from '../hooks/useIsLargeText';
 import Icon from './Icon';
 import IconCircle from './IconCircle';
 import Text from './Text';
@@ -21,6 +22,15 @@ const ListRow = ({
   style,
   ...props
 }) => {
+  const isLargeText = useIsLargeText();
+  const valueText = value !== undefined && (
+    <Text
+      variant="bodySmall"
+      color="onSurfaceVariant"
+      style={!isLargeText && styles.value}>
+      {value}
+    </Text>
+  );
   const content = (
     <>
       {leading ??
@@ -41,12 +51,9 @@ const ListRow = ({
             {subtitle}
           </Text>
         )}
+        {isLargeText && valueText}
       </View>
-      {value !== undefined && (
-        <Text variant="bodySmall" color="onSurfaceVariant" style={styles.value}>
-          {value}
-        </Text>
-      )}
+      {!isLargeText && valueText}
       {trailing}
       {hasChevron && (
         <Icon

@@ -12,13 +12,19 @@ import {
   View,
   useWindowDimensions,
 } from 'react-native';
-import {Easing} from 'react-native-reanimated';
+import {Easing, useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {REDUCED_MOTION_FADE_MS} from '../constants/motion';
 import {RADII, SPACING} from '../constants/theme';
 import {useThemedStyles} from '../hooks/useThemedStyles';
 import Text from './Text';
 
 const ANIMATION = {duration: 280, easing: Easing.out(Easing.cubic)};
+// Under reduced motion, Reanimated skips the slide.
+const FADE_IN = {
+  animationName: {from: {opacity: 0}},
+  animationDuration: REDUCED_MOTION_FADE_MS,
+};
 
 const SheetBackdrop = props => {
   const {t} = useTranslation();
@@ -54,7 +60,9 @@ const Sheet = ({
   contentStyle,
   children,
 }) => {
+  const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
+  const isMotionReduced = useReducedMotion();
   const insets = useSafeAreaInsets();
   const {height} = useWindowDimensions();
   const modalRef = useRef(null);
@@ -101,13 +109,14 @@ const Sheet = ({
       keyboardBlurBehavior="restore"
       maxDynamicContentSize={height - insets.top - SPACING.xl}
       stackBehavior="push"
+      style={isMotionReduced ? FADE_IN : undefined}
       topInset={insets.top}
       onDismiss={handleDismiss}>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           role="dialog"
           aria-modal
-          aria-label={title}
+          aria-label={title ?? t('common.options')}
           onAccessibilityEscape={() => modalRef.current.dismiss()}
           style={[
             styles.content,

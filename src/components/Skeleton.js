@@ -1,17 +1,33 @@
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {useTheme} from 'react-native-paper';
-import Animated, {
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, {css, useReducedMotion} from 'react-native-reanimated';
 import {RADII} from '../constants/theme';
+import GradientFill from './GradientFill';
 
-const CYCLE_MS = 1200;
+const SWEEP_ANIMATION = {
+  animationName: css.keyframes({
+    from: {transform: [{translateX: '-100%'}]},
+    to: {transform: [{translateX: '100%'}]},
+  }),
+  animationDuration: 1200,
+  animationIterationCount: 'infinite',
+  animationTimingFunction: 'linear',
+};
+
+/** As wide as the window, so that it crosses every block at the same speed. */
+const GradientSweep = () => {
+  const {surfaceVariant, skeletonHighlight} = useTheme().colors;
+  const {width} = useWindowDimensions();
+  return (
+    <Animated.View style={[styles.sweep, {width}, SWEEP_ANIMATION]}>
+      <GradientFill
+        isHorizontal
+        colors={[surfaceVariant, skeletonHighlight, surfaceVariant]}
+      />
+    </Animated.View>
+  );
+};
 
 export const SkeletonBlock = ({
   width = '100%',
@@ -20,9 +36,11 @@ export const SkeletonBlock = ({
   style,
 }) => {
   const {colors} = useTheme();
+  const isMotionReduced = useReducedMotion();
   return (
     <View
       style={[
+        styles.block,
         {
           width,
           height,
@@ -30,35 +48,29 @@ export const SkeletonBlock = ({
           backgroundColor: colors.surfaceVariant,
         },
         style,
-      ]}
-    />
+      ]}>
+      {!isMotionReduced && <GradientSweep />}
+    </View>
   );
 };
 
-/** Animates the `SkeletonBlock`s inside it, and announces that content is loading. */
+/** Groups `SkeletonBlock`s, and announces that content is loading. */
 const Skeleton = ({style, children}) => {
   const {t} = useTranslation();
-  const isMotionReduced = useReducedMotion();
-  const opacity = useSharedValue(1);
-  const animatedStyle = useAnimatedStyle(() => ({opacity: opacity.get()}));
-
-  useEffect(() => {
-    if (!isMotionReduced) {
-      opacity.set(
-        withRepeat(withTiming(0.5, {duration: CYCLE_MS / 2}), -1, true),
-      );
-    }
-  }, [isMotionReduced, opacity]);
-
   return (
-    <Animated.View
+    <View
       accessible
       role="progressbar"
       aria-label={t('common.loading')}
-      style={[style, animatedStyle]}>
+      style={style}>
       {children}
-    </Animated.View>
+    </View>
   );
 };
+
+const styles = StyleSheet.create({
+  block: {overflow: 'hidden'},
+  sweep: {position: 'absolute', top: 0, bottom: 0, left: 0},
+});
 
 export default Skeleton;

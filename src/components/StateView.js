@@ -1,19 +1,22 @@
 import {ScrollView, StyleSheet, View, useWindowDimensions} from 'react-native';
 import {GUTTER, SPACING} from '../constants/theme';
+import {useIsShortScreen} from '../hooks/useIsShortScreen';
 import Illustration from './Illustration';
 import Text from './Text';
 
+const MIN_ILLUSTRATION_HEIGHT = 84;
 const MAX_ILLUSTRATION_HEIGHT = 240;
 
 /** An empty or error state. `children` are its buttons. Inside a list or a scrolling screen, pass `isInline`. */
 const StateView = ({illustration, title, body, isInline = false, children}) => {
   const {height} = useWindowDimensions();
+  const maxHeight = Math.min(MAX_ILLUSTRATION_HEIGHT, height * 0.27);
+  const minHeight = useIsShortScreen() ? MIN_ILLUSTRATION_HEIGHT : maxHeight;
   const content = (
     <View style={styles.content}>
-      <Illustration
-        name={illustration}
-        height={Math.min(MAX_ILLUSTRATION_HEIGHT, height * 0.27)}
-      />
+      <View style={[styles.artwork, {minHeight, maxHeight}]}>
+        <Illustration name={illustration} style={StyleSheet.absoluteFill} />
+      </View>
       <Text
         role="heading"
         variant="headlineSmall"
@@ -49,9 +52,15 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     padding: GUTTER,
   },
+  artwork: {flexGrow: 1, alignSelf: 'stretch'},
   title: {maxWidth: 300, marginTop: SPACING.sm},
   body: {maxWidth: 330},
-  actions: {minWidth: 240, gap: SPACING.md, marginTop: SPACING.lg},
+  actions: {
+    minWidth: 240,
+    maxWidth: '100%',
+    gap: SPACING.md,
+    marginTop: SPACING.lg,
+  },
 });
 
 export default StateView;

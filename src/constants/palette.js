@@ -33,6 +33,7 @@ const THEMED_COLORS = {
   background: ['#FBF7F1', '#0C1527'],
   surface: ['#FFFFFF', '#16223B'],
   surfaceVariant: ['#F1EAE0', '#21304F'],
+  skeletonHighlight: ['#F9F5EE', '#2F4370'],
   onBackground: ['#14203A', '#F7F3EC'],
   onSurface: ['#14203A', '#F7F3EC'],
   onSurfaceVariant: ['#566078', '#A6B3CB'],

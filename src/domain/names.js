@@ -6,11 +6,12 @@ export const getFirstName = name => splitWords(name)[0];
 
 export const getInitial = name => getFirstCodePoint(name.trim()).toUpperCase();
 
+/** Emoji and punctuation after a name are not initials. */
 export const getInitials = name => {
-  const words = splitWords(name);
-  return words.length > 1
-    ? getInitial(words[0]) + getInitial(words.at(-1))
-    : getInitial(name);
+  const lastWord = splitWords(name)
+    .slice(1)
+    .findLast(word => /^[\p{L}\p{N}]/u.test(word));
+  return getInitial(name) + getInitial(lastWord ?? '');
 };
 
 /** Collapses the line breaks, tabs and repeated spaces of pasted text. */

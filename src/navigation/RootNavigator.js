@@ -8,14 +8,27 @@ import {useTheme} from 'react-native-paper';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useStore} from 'zustand';
 import OverlayProvider from '../components/overlays/OverlayProvider';
+import {REDUCED_MOTION_FADE_MS} from '../constants/motion';
 import {useClient} from '../hooks/useClient';
 import {OrgContext} from '../hooks/useOrg';
 import NotificationBanner from '../screens/notifications/components/NotificationBanner';
+import FocusGuard from './FocusGuard';
 import {SCREENS_BY_STAGE} from './screens';
 import {useAppStage} from './useAppStage';
 import {useInviteLinks} from './useInviteLinks';
 
 const Stack = createStackNavigator();
+
+const FADE_SPEC = {
+  animation: 'timing',
+  config: {duration: REDUCED_MOTION_FADE_MS},
+};
+const REDUCED_MOTION_OPTIONS = {
+  animation: 'fade',
+  transitionSpec: {open: FADE_SPEC, close: FADE_SPEC},
+};
+
+const renderScreenLayout = ({children}) => <FocusGuard>{children}</FocusGuard>;
 
 const RootNavigator = ({stackOptions}) => {
   const theme = useTheme();
@@ -38,9 +51,10 @@ const RootNavigator = ({stackOptions}) => {
             theme={theme.navigation}
             onReady={openPendingInvite}>
             <Stack.Navigator
+              screenLayout={renderScreenLayout}
               screenOptions={{
                 headerShown: false,
-                ...(isMotionReduced && {animation: 'fade'}),
+                ...(isMotionReduced && REDUCED_MOTION_OPTIONS),
                 ...stackOptions,
               }}>
               {Object.entries(SCREENS_BY_STAGE[stage]).map(

@@ -3,7 +3,7 @@ import {AccessibilityInfo, Keyboard, StyleSheet} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {Portal, Snackbar} from 'react-native-paper';
 import {GUTTER, RADII} from '../../constants/theme';
-import {OverlayContext} from '../../hooks/useOverlays';
+import {DialogOpenContext, OverlayContext} from '../../hooks/useOverlays';
 import {formatError} from '../../i18n/formatters';
 import ActionSheet from './ActionSheet';
 import ConfirmDialog from './ConfirmDialog';
@@ -45,7 +45,7 @@ const OverlayProvider = ({children}) => {
 
   return (
     <OverlayContext value={overlays}>
-      {children}
+      <DialogOpenContext value={Boolean(dialog)}>{children}</DialogOpenContext>
       {actionSheet && (
         <ActionSheet
           key={actionSheet.id}

@@ -14,12 +14,14 @@ import {MAX_NAME_LENGTH} from '../../constants/limits';
 import {SPACING} from '../../constants/theme';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useClient} from '../../hooks/useClient';
+import {useIsShortScreen} from '../../hooks/useIsShortScreen';
 import {formatError} from '../../i18n/formatters';
 import {generateId} from '../../services/crypto/primitives';
 
 const CreateOrgScreen = () => {
   const {t} = useTranslation();
   const {orgList} = useClient();
+  const isShortScreen = useIsShortScreen();
   const [orgId] = useState(generateId);
   const [name, setName] = useState('');
   const [hasSubmitted, setHasSubmitted] = useState(false);
@@ -66,7 +68,7 @@ const CreateOrgScreen = () => {
       />
       <Illustration
         name={isDenied ? 'drive-denied' : 'drive-access'}
-        height={124}
+        height={isShortScreen ? 80 : 124}
       />
       {errorCode && (
         <Notice

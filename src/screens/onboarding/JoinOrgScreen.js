@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import AppBar from '../../components/AppBar';
@@ -19,7 +19,8 @@ import OrgCard from './components/OrgCard';
 const JoinOrgScreen = ({route}) => {
   const {t} = useTranslation();
   const {orgList, adapters} = useClient();
-  const [codeText, setCodeText] = useState(route.params?.code ?? '');
+  const linkCode = route.params?.code;
+  const [codeText, setCodeText] = useState(linkCode ?? '');
   const [invite, setInvite] = useState(null);
   const [errorCode, setErrorCode] = useState(null);
   const onError = error => setErrorCode(error.code ?? 'unknown');
@@ -47,6 +48,13 @@ const JoinOrgScreen = ({route}) => {
     },
     {onError},
   );
+
+  const findLinkedInvite = useEffectEvent(findInvite);
+  useEffect(() => {
+    if (linkCode) {
+      findLinkedInvite();
+    }
+  }, [linkCode]);
 
   if (invite) {
     return (
@@ -120,6 +128,7 @@ const JoinOrgScreen = ({route}) => {
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
+        maxFontSizeMultiplier={1.3}
         returnKeyType="go"
         value={codeText}
         onChangeText={changeCodeText}

@@ -14,6 +14,7 @@ import {getFirstName} from '../../domain/names';
 import {canCreateOrg} from '../../domain/orgLimits';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useClient, useUser} from '../../hooks/useClient';
+import {useIsShortScreen} from '../../hooks/useIsShortScreen';
 import {runInBackground} from '../../services/concurrency';
 import AccountNotices from '../account/AccountNotices';
 import OrgLimitSheet from './components/OrgLimitSheet';
@@ -31,6 +32,7 @@ const getDayPeriod = () => {
 const OrgPickerScreen = ({navigation}) => {
   const {t} = useTranslation();
   const {orgList} = useClient();
+  const isShortScreen = useIsShortScreen();
   const user = useUser();
   const {orgs, errorCode, activeOrg} = useStore(orgList.store);
   const [isLimitVisible, setIsLimitVisible] = useState(false);
@@ -97,14 +99,16 @@ const OrgPickerScreen = ({navigation}) => {
             onPress={() => navigation.navigate('JoinOrg')}
           />
           <Button
-            variant="outlined"
+            variant={isShortScreen ? 'text' : 'outlined'}
             icon="plus"
             label={t('onboarding.picker.create')}
             onPress={startCreation}
           />
-          <Text variant="bodySmall" color="onSurfaceVariant" isCentered>
-            {t('onboarding.picker.limits')}
-          </Text>
+          {!isShortScreen && (
+            <Text variant="bodySmall" color="onSurfaceVariant" isCentered>
+              {t('onboarding.picker.limits')}
+            </Text>
+          )}
         </>
       }>
       <PageTitle

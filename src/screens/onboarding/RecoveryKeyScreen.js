@@ -10,6 +10,7 @@ import PageTitle from '../../components/PageTitle';
 import Screen from '../../components/Screen';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useClient, useUser} from '../../hooks/useClient';
+import {useIsShortScreen} from '../../hooks/useIsShortScreen';
 import RecoveryKeyCard from './components/RecoveryKeyCard';
 
 /** `params.isRequired`: shown after the first create or join, where only a non-owner may postpone it. */
@@ -17,6 +18,7 @@ const RecoveryKeyScreen = ({navigation, route}) => {
   const {t} = useTranslation();
   const {identity, orgList} = useClient();
   const user = useUser();
+  const isShortScreen = useIsShortScreen();
   const isRequired = route.params?.isRequired ?? false;
   const isOwner = useStore(orgList.store, state =>
     state.orgs?.some(org => org.ownerId === user.id),
@@ -58,7 +60,7 @@ const RecoveryKeyScreen = ({navigation, route}) => {
           )}
         </>
       }>
-      <Illustration name="recovery-key" height={120} />
+      <Illustration name="recovery-key" height={isShortScreen ? 64 : 120} />
       <PageTitle
         isCentered
         title={t('onboarding.recoveryKey.title')}

@@ -8,6 +8,7 @@ import Screen from '../../components/Screen';
 import TextField from '../../components/TextField';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useClient, useUser} from '../../hooks/useClient';
+import {useIsShortScreen} from '../../hooks/useIsShortScreen';
 import {useOverlays} from '../../hooks/useOverlays';
 import {useSignOut} from '../../hooks/useSignOut';
 import {formatError} from '../../i18n/formatters';
@@ -17,6 +18,7 @@ const RestoreScreen = () => {
   const {identity} = useClient();
   const {confirmAction} = useOverlays();
   const {email} = useUser();
+  const isShortScreen = useIsShortScreen();
   const signOut = useSignOut();
   const [recoveryKeyText, setRecoveryKeyText] = useState('');
   const [errorCode, setErrorCode] = useState(null);
@@ -72,7 +74,7 @@ const RestoreScreen = () => {
           />
         </>
       }>
-      <Illustration name="recovery-key" height={128} />
+      <Illustration name="recovery-key" height={isShortScreen ? 64 : 128} />
       <PageTitle
         isCentered
         title={t('onboarding.restore.title')}

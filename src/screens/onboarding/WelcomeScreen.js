@@ -15,6 +15,7 @@ import Text from '../../components/Text';
 import {BRAND_COLORS, DARK_THEME, SPACING} from '../../constants/theme';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useClient} from '../../hooks/useClient';
+import {useIsShortScreen} from '../../hooks/useIsShortScreen';
 import {useOverlays} from '../../hooks/useOverlays';
 import WelcomeArtwork from './components/WelcomeArtwork';
 
@@ -31,6 +32,7 @@ const FEATURES = [
 const WelcomeScreen = () => {
   const {t} = useTranslation();
   const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_LARGE_HEADLINE;
+  const isShortScreen = useIsShortScreen();
   const {session} = useClient();
   const {showError} = useOverlays();
   const hasExpired = useStore(session.store, state => state.hasExpired);
@@ -58,7 +60,12 @@ const WelcomeScreen = () => {
             />
             <Button
               variant="white"
-              leading={<Illustration name="google" width={22} height={22} />}
+              icon="google"
+              leading={
+                ageConfirmed ? (
+                  <Illustration name="google" width={22} height={22} />
+                ) : undefined
+              }
               label={t('onboarding.welcome.signIn')}
               isDisabled={!ageConfirmed}
               isLoading={isSigningIn}
@@ -75,7 +82,9 @@ const WelcomeScreen = () => {
           </Text>
           <Text
             role="heading"
-            variant={isNarrow ? 'headlineLarge' : 'displaySmall'}>
+            variant={
+              isNarrow || isShortScreen ? 'headlineLarge' : 'displaySmall'
+            }>
             {t('onboarding.welcome.headline')}
           </Text>
         </View>
@@ -92,7 +101,11 @@ const WelcomeScreen = () => {
                 icon={icon}
                 tone={tone}
                 title={t(`onboarding.welcome.${name}.title`)}
-                body={t(`onboarding.welcome.${name}.body`)}
+                body={
+                  isShortScreen
+                    ? undefined
+                    : t(`onboarding.welcome.${name}.body`)
+                }
               />
             ))}
           </View>

@@ -18,7 +18,7 @@ const QuestionPicture = ({question, style}) => {
   ) : (
     <Image
       accessible
-      alt={label}
+      accessibilityLabel={label}
       source={getGameAsset(question.assetId).source}
       recyclingKey={question.assetId}
       style={style}

@@ -1,9 +1,11 @@
 import {StyleSheet, View} from 'react-native';
 import BodyInput from '../../../components/BodyInput';
 import Text from '../../../components/Text';
-import {TYPOGRAPHY} from '../../../constants/theme';
+import {MIN_TOUCH_SIZE, TYPOGRAPHY} from '../../../constants/theme';
 
 const MAX_LINE_COUNT = 5;
+const VERTICAL_PADDING =
+  (MIN_TOUCH_SIZE - TYPOGRAPHY.bodyMedium.lineHeight) / 2;
 
 /**
  * A multiline input that grows to five lines and then scrolls. An invisible copy of the text sets its
@@ -27,12 +29,18 @@ const GrowingInput = ({value, placeholder, ...inputProps}) => {
 };
 
 const styles = StyleSheet.create({
-  frame: {flex: 1, marginVertical: 11},
+  frame: {flex: 1},
   sizer: {
     maxHeight: MAX_LINE_COUNT * TYPOGRAPHY.bodyMedium.lineHeight,
+    marginVertical: VERTICAL_PADDING,
     opacity: 0,
   },
-  input: {...TYPOGRAPHY.bodyMedium, padding: 0, textAlignVertical: 'top'},
+  input: {
+    ...TYPOGRAPHY.bodyMedium,
+    paddingHorizontal: 0,
+    paddingVertical: VERTICAL_PADDING,
+    textAlignVertical: 'top',
+  },
 });
 
 export default GrowingInput;

@@ -5,6 +5,7 @@ import MediaImage from '../../../components/MediaImage';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import {RADII, SPACING} from '../../../constants/theme';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import EventCover from './EventCover';
 
 export const THUMBNAIL_SIZE = 72;
@@ -20,12 +21,13 @@ const EventRow = ({
   children,
 }) => {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   return (
     <View style={[styles.row, styles.container]}>
       <Touchable
         feedback="opacity"
         onPress={() => navigation.navigate('EventDetail', {eventId: event.id})}
-        style={[styles.row, styles.fill]}>
+        style={[styles.row, isLargeText ? styles.fullWidth : styles.fill]}>
         <View aria-hidden style={styles.thumbnail}>
           {media ? (
             <MediaImage item={media} style={styles.fill} />
@@ -64,9 +66,10 @@ const EventRow = ({
 };
 
 const styles = StyleSheet.create({
-  container: {paddingVertical: 6},
+  container: {flexWrap: 'wrap', justifyContent: 'flex-end', paddingVertical: 6},
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
   fill: {flex: 1},
+  fullWidth: {width: '100%'},
   thumbnail: {
     width: THUMBNAIL_SIZE,
     height: THUMBNAIL_SIZE,

@@ -24,6 +24,7 @@ const GalleryItemMenu = ({item}) => {
     item.authorId !== userId && {
       icon: 'flag-outline',
       label: t('events.gallery.report'),
+      isDestructive: true,
       onPress: () => navigation.navigate('ReportContent', {recordId: item.id}),
     },
     canDelete && {

@@ -7,10 +7,12 @@ import {
   setPeriodEndTime,
   setPeriodStart,
 } from '../../../domain/events/schedule';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 
 /** `period` and the argument of `onChange` are `{startsAt, endsAt}`. */
 const PeriodFields = ({period, error, onChange}) => {
   const {t} = useTranslation();
+  const styles = useIsLargeText() ? stackedStyles : inlineStyles;
   const start = new Date(period.startsAt);
   const end = new Date(period.endsAt);
   const changeStart = date => onChange(setPeriodStart(period, date));
@@ -54,7 +56,9 @@ const PeriodFields = ({period, error, onChange}) => {
   );
 };
 
-const styles = StyleSheet.create({
+const stackedStyles = StyleSheet.create({row: {gap: SPACING.lg}});
+
+const inlineStyles = StyleSheet.create({
   row: {flexDirection: 'row', gap: SPACING.sm},
   date: {flex: 5},
   time: {flex: 3},

@@ -10,6 +10,7 @@ import Text from '../../../components/Text';
 import {BRAND_COLORS, RADII, SPACING} from '../../../constants/theme';
 import {buildInviteLink, formatInviteCode} from '../../../domain/inviteCode';
 import {useCopyText} from '../../../hooks/useCopyText';
+import {useIsShortScreen} from '../../../hooks/useIsShortScreen';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
 
 const NOTCH_SIZE = 24;
@@ -18,6 +19,7 @@ const InviteTicket = ({orgName, code}) => {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
   const copyText = useCopyText();
+  const qrCodeSize = useIsShortScreen() ? 128 : 188;
 
   return (
     <View style={styles.ticket}>
@@ -39,15 +41,15 @@ const InviteTicket = ({orgName, code}) => {
         style={styles.qrCode}>
         <QRCode
           value={buildInviteLink(code)}
-          size={188}
+          size={qrCodeSize}
           ecl="H"
           color={BRAND_COLORS.navy}
           backgroundColor={BRAND_COLORS.white}
         />
         <Illustration
           name="logo-light"
-          width={46}
-          height={46}
+          width={qrCodeSize / 4}
+          height={qrCodeSize / 4}
           style={styles.logo}
         />
       </View>
@@ -76,6 +78,8 @@ const InviteTicket = ({orgName, code}) => {
             selectable
             testID="invite-code"
             variant="headlineMedium"
+            adjustsFontSizeToFit
+            numberOfLines={1}
             color="onPrimaryFixed"
             style={styles.code}>
             {formatInviteCode(code)}

@@ -5,9 +5,11 @@ import Illustration from '../../../components/Illustration';
 import ListRow from '../../../components/ListRow';
 import OrgAvatar from '../../../components/OrgAvatar';
 import {DARK_THEME, RADII, SPACING} from '../../../constants/theme';
+import {useIsShortScreen} from '../../../hooks/useIsShortScreen';
 
 const OrgCard = ({name, subtitle, trailing}) => {
   const {teamColors} = useTheme();
+  const aspectRatio = useIsShortScreen() ? 3 : 2;
   return (
     <View>
       <View style={styles.card}>
@@ -15,7 +17,7 @@ const OrgCard = ({name, subtitle, trailing}) => {
           name="cover-tiles"
           height="auto"
           preserveAspectRatio="xMidYMin slice"
-          style={styles.cover}
+          style={{aspectRatio}}
         />
         <ThemeProvider theme={DARK_THEME}>
           <ListRow
@@ -38,7 +40,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.hero,
     backgroundColor: DARK_THEME.colors.surface,
   },
-  cover: {aspectRatio: 2},
   row: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.lg},
 });
 

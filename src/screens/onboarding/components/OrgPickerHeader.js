@@ -1,7 +1,8 @@
-import {useNavigation} from '@react-navigation/native';
+import {useNavigation, useNavigationState} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Avatar from '../../../components/Avatar';
+import IconButton from '../../../components/IconButton';
 import Illustration from '../../../components/Illustration';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
@@ -12,9 +13,20 @@ const OrgPickerHeader = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const user = useUser();
+  const isOverOrg = useNavigationState(
+    state => state.routes[0].name === 'Home',
+  );
 
   return (
     <View style={styles.header}>
+      {isOverOrg && (
+        <IconButton
+          icon="arrow-left"
+          label={t('common.back')}
+          onPress={navigation.goBack}
+          style={styles.backButton}
+        />
+      )}
       <Illustration name="logo" width={34} height={34} />
       <Text variant="titleLarge" style={styles.appName}>
         {t('common.appName')}
@@ -38,6 +50,7 @@ const styles = StyleSheet.create({
     paddingLeft: GUTTER,
     paddingRight: SPACING.md,
   },
+  backButton: {marginLeft: -10, marginRight: -6},
   appName: {flex: 1},
   accountButton: {padding: SPACING.xs},
 });

@@ -15,12 +15,14 @@ import {formatRecoveryKey} from '../../../domain/recoveryKey';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useClient, useUser} from '../../../hooks/useClient';
 import {useCopyText} from '../../../hooks/useCopyText';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 
 const RecoveryKeyCard = ({recoveryKey}) => {
   const {t} = useTranslation();
   const {fileExport} = useClient();
   const {email} = useUser();
   const copyText = useCopyText();
+  const isLargeText = useIsLargeText();
   const formattedKey = formatRecoveryKey(recoveryKey);
   const [saveFile] = useAsyncAction(() =>
     fileExport.shareTextFile({
@@ -41,7 +43,9 @@ const RecoveryKeyCard = ({recoveryKey}) => {
       </Text>
       <View testID="recovery-key" style={styles.groups}>
         {splitIntoGroups(recoveryKey).map((group, index) => (
-          <View key={index} style={styles.group}>
+          <View
+            key={index}
+            style={[styles.group, isLargeText && styles.wideGroup]}>
             <Text
               variant="titleSmall"
               color="onPrimaryFixed"
@@ -96,6 +100,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.checkbox,
     backgroundColor: BRAND_COLORS.creamDark,
   },
+  wideGroup: {flexBasis: '45%'},
   groupText: {fontFamily: FONT_FAMILIES.extraBold, letterSpacing: 1},
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
   action: {flexGrow: 1},

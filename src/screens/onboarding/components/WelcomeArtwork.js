@@ -20,7 +20,10 @@ const WelcomeArtwork = () => {
   const screen = useWindowDimensions();
   const height = Math.max(
     MIN_HEIGHT,
-    Math.min(VIEW_BOX.height, screen.height - CONTENT_HEIGHT),
+    Math.min(
+      VIEW_BOX.height,
+      screen.height - CONTENT_HEIGHT * screen.fontScale,
+    ),
   );
 
   return (

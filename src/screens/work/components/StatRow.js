@@ -1,11 +1,13 @@
 import {StyleSheet, View} from 'react-native';
 import Text from '../../../components/Text';
 import {SPACING} from '../../../constants/theme';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
 
 /** `stats` are `{value, suffix?, label}`. */
 const StatRow = ({stats}) => {
   const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
       {stats.map(({value, suffix = '', label}, index) => (
@@ -14,7 +16,12 @@ const StatRow = ({stats}) => {
           key={label}
           role="group"
           aria-label={`${value}${suffix} ${label}`}
-          style={[styles.stat, index > 0 && styles.dividedStat]}>
+          style={[
+            styles.stat,
+            isLargeText
+              ? styles.halfWidthStat
+              : index > 0 && styles.dividedStat,
+          ]}>
           <Text variant="headlineMedium" numberOfLines={1} adjustsFontSizeToFit>
             {value}
             <Text variant="titleSmall" style={styles.suffix}>
@@ -34,6 +41,7 @@ const createStyles = ({colors}) =>
   StyleSheet.create({
     row: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
     stat: {flexGrow: 1},
+    halfWidthStat: {flexBasis: '45%'},
     suffix: {lineHeight: undefined},
     dividedStat: {
       paddingLeft: SPACING.md,

@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Text from '../../../../components/Text';
 import {SPACING} from '../../../../constants/theme';
+import {useIsShortScreen} from '../../../../hooks/useIsShortScreen';
 import {joinDetails} from '../../../../i18n/formatters';
-import {useIsShortScreen} from '../../useIsShortScreen';
 import {useLiveGame} from '../../useLiveGame';
 
 const MAX_LARGE_TITLE_LENGTH = 24;

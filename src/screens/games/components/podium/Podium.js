@@ -9,6 +9,7 @@ import {SPACING} from '../../../../constants/theme';
 import {PODIUM_RANK_COUNT} from '../../../../domain/games/season';
 import {rankTeams} from '../../../../domain/scoring';
 import {useAdapters} from '../../../../hooks/useClient';
+import {useIsShortScreen} from '../../../../hooks/useIsShortScreen';
 import {useMemberNames} from '../../../../hooks/useMembers';
 import {useEntranceProgress} from '../../gameMotion';
 import {
@@ -17,7 +18,6 @@ import {
   getTeamName,
   listTeamsOfRank,
 } from '../../gameText';
-import {useIsShortScreen} from '../../useIsShortScreen';
 import Confetti from '../Confetti';
 import TeamMascot from '../TeamMascot';
 import PodiumBlock from './PodiumBlock';

@@ -3,6 +3,7 @@ import {useTheme} from 'react-native-paper';
 import Icon from '../../../../components/Icon';
 import Text from '../../../../components/Text';
 import {RADII, SPACING} from '../../../../constants/theme';
+import {useIsLargeText} from '../../../../hooks/useIsLargeText';
 import {useThemedStyles} from '../../../../hooks/useThemedStyles';
 import AnswerShape, {
   ANSWER_SHAPES,
@@ -21,6 +22,7 @@ const AnswerTile = ({
 }) => {
   const {colors, teamColors} = useTheme();
   const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const {hue, path} = ANSWER_SHAPES[index];
   const {base} = teamColors[hue];
 
@@ -34,6 +36,7 @@ const AnswerTile = ({
       style={({pressed}) => [
         styles.tile,
         isCompact && styles.compactTile,
+        isLargeText && styles.wideTile,
         {
           minHeight: height,
           backgroundColor: isDimmed ? colors.gameSurface : base,
@@ -90,6 +93,7 @@ const createStyles = ({colors}) =>
       paddingVertical: SPACING.sm,
       borderRadius: RADII.card,
     },
+    wideTile: {flexBasis: '100%'},
     pressedTile: {transform: [{translateY: 4}]},
     watermark: {
       position: 'absolute',

@@ -4,11 +4,11 @@ import Animated, {Easing, useAnimatedStyle} from 'react-native-reanimated';
 import Text from '../../../../components/Text';
 import {RADII, SPACING} from '../../../../constants/theme';
 import {INTRO_DURATION_MS} from '../../../../domain/games/timing';
+import {useIsShortScreen} from '../../../../hooks/useIsShortScreen';
 import {useThemedStyles} from '../../../../hooks/useThemedStyles';
 import QuestionPicture from '../../../activities/components/QuestionPicture';
 import TemplateIcon from '../../../activities/components/TemplateIcon';
 import {useEntranceProgress} from '../../gameMotion';
-import {useIsShortScreen} from '../../useIsShortScreen';
 import {useLiveGame} from '../../useLiveGame';
 
 const ICON_ENTRANCE = {durationMs: 500, easing: Easing.out(Easing.back(2))};

@@ -9,9 +9,9 @@ import {
   SPACING,
 } from '../../../../constants/theme';
 import {BASE_POINTS} from '../../../../domain/scoring';
+import {useIsShortScreen} from '../../../../hooks/useIsShortScreen';
 import QuestionPicture from '../../../activities/components/QuestionPicture';
 import {useCountUp} from '../../gameMotion';
-import {useIsShortScreen} from '../../useIsShortScreen';
 import {useLiveGame} from '../../useLiveGame';
 import CloseGameButton from '../CloseGameButton';
 import Confetti from '../Confetti';

@@ -11,10 +11,10 @@ import Icon from '../../../../components/Icon';
 import Tag from '../../../../components/Tag';
 import Text from '../../../../components/Text';
 import {RADII, SPACING} from '../../../../constants/theme';
+import {useIsShortScreen} from '../../../../hooks/useIsShortScreen';
 import {useThemedStyles} from '../../../../hooks/useThemedStyles';
 import {COUNT_UP_DURATION_MS, useCountUp} from '../../gameMotion';
 import {formatScore, getTeamName} from '../../gameText';
-import {useIsShortScreen} from '../../useIsShortScreen';
 import TeamMascot from '../TeamMascot';
 import ScoreBar from './ScoreBar';
 

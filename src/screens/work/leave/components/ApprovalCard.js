@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import FailedWriteNotice from '../../../../components/FailedWriteNotice';
 import IconButton from '../../../../components/IconButton';
 import MemberAvatar from '../../../../components/MemberAvatar';
@@ -14,12 +14,16 @@ import {useDayCountLabel} from '../hooks/useDayCountLabel';
 import DecisionButtons from './DecisionButtons';
 import LeaveImpact from './LeaveImpact';
 
+const MIN_WIDTH_FOR_TWO_COLUMNS = 360;
+
 const ApprovalCard = ({request}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const styles = useThemedStyles(createStyles);
   const member = useMember(request.userId);
   const dayCountLabel = useDayCountLabel(request);
+  const {width, fontScale} = useWindowDimensions();
+  const hasTwoColumns = width / fontScale >= MIN_WIDTH_FOR_TWO_COLUMNS;
   const openRequest = () =>
     navigation.navigate('LeaveDetail', {requestId: request.id});
 
@@ -39,7 +43,7 @@ const ApprovalCard = ({request}) => {
               {t(`work.leave.types.${request.type}`)}
             </Text>
           </View>
-          <View style={styles.dates}>
+          <View style={hasTwoColumns ? styles.dateColumn : styles.dateRow}>
             <Text variant="titleSmall" style={styles.dateText}>
               {formatPeriod(request)}
             </Text>
@@ -87,9 +91,16 @@ const createStyles = ({colors}) =>
       backgroundColor: colors.surface,
     },
     summary: {gap: SPACING.sm},
-    header: {flexDirection: 'row', gap: SPACING.md},
+    header: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md},
     member: {flex: 1, alignItems: 'flex-start'},
-    dates: {maxWidth: '42%'},
+    dateColumn: {maxWidth: '42%'},
+    dateRow: {
+      width: '100%',
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'baseline',
+      columnGap: SPACING.sm,
+    },
     dateText: {textAlign: 'right'},
     noteButton: {borderRadius: RADII.control},
   });

@@ -34,7 +34,14 @@ const selectTone = ({shift, conflict, isHighlighted}) => {
 };
 
 /** Times are 24-hour in every locale, because "09:00 AM" does not fit a column. */
-const ShiftCell = ({shift, memberName, conflict, isHighlighted, onEdit}) => {
+const ShiftCell = ({
+  shift,
+  memberName,
+  conflict,
+  isHighlighted,
+  hitSlop,
+  onEdit,
+}) => {
   const {t} = useTranslation();
   const {container, onContainer} =
     useTheme().tones[selectTone({shift, conflict, isHighlighted})];
@@ -49,7 +56,7 @@ const ShiftCell = ({shift, memberName, conflict, isHighlighted, onEdit}) => {
     .join(', ');
   const Container = onEdit ? Touchable : View;
   const containerProps = onEdit
-    ? {onPress: () => onEdit(shift)}
+    ? {hitSlop, onPress: () => onEdit(shift)}
     : {accessible: true, role: 'group'};
 
   return (

@@ -60,6 +60,7 @@ const ShiftGridRow = ({
           memberName={name}
           conflict={schedule.findConflict(shift)}
           isHighlighted={isViewer && shift.date === schedule.today}
+          hitSlop={CELL_INSET}
           onEdit={onEditShift}
         />
       ));

@@ -1,0 +1,2 @@
+/** Under reduced motion, a fade of this length replaces movement. */
+export const REDUCED_MOTION_FADE_MS = 150;
