@@ -19,26 +19,13 @@ import {
   openTab,
   pickDateTime,
 } from '../support/flows';
+import {captureLoadStates} from './captureLoadStates';
 import {captureScreen} from './captureScreen';
 
 const LONG_TITLE =
   'The extraordinarily long end-of-year celebration and awards evening 🎉🏆';
 
 const goBack = page => getButton(page, 'Back').click();
-
-/** Captures the loading state of the requests for `recordType`, then the error state. */
-const captureLoadStates = async (page, name, recordType, openScreen) => {
-  const matchUrl = url => url.searchParams.get('type') === recordType;
-  const routes = [];
-  await page.route(matchUrl, route => routes.push(route));
-  await openScreen();
-  await captureScreen(page, `events/${name}-loading`);
-  await Promise.all(routes.map(route => route.abort()));
-  await getButton(page, 'Try again').first().waitFor();
-  await captureScreen(page, `events/${name}-error`);
-  await page.unroute(matchUrl);
-  await getButton(page, 'Try again').first().click();
-};
 
 test('the demo events', async ({openAs}) => {
   const page = await openAs(getDemoAccount('maya'), DEMO_ORG_NAME);
@@ -68,7 +55,9 @@ test('the demo events', async ({openAs}) => {
 test('a new event', async ({createOrgPhones, openAs}) => {
   const [owner] = await createOrgPhones('Maya Okafor');
   const page = await openAs(owner.account);
-  await captureLoadStates(page, 'list', 'event', () => openTab(page, 'Events'));
+  await captureLoadStates(page, 'events/list', /type=event\b/, () =>
+    openTab(page, 'Events'),
+  );
   await getButton(page, 'Plan an event').waitFor();
   await captureScreen(page, 'events/list-empty');
   await getButton(page, 'Plan an event').click();
@@ -82,10 +71,15 @@ test('a new event', async ({createOrgPhones, openAs}) => {
     .getByLabel('Description')
     .fill('Dress up! The menu is at https://example.com/menu');
   await captureScreen(page, 'events/form');
-  await captureLoadStates(page, 'gallery', 'gallery_item', async () => {
-    await getButton(page, 'Create event').click();
-    await getButton(page, 'Open gallery').click();
-  });
+  await captureLoadStates(
+    page,
+    'events/gallery',
+    /type=gallery_item/,
+    async () => {
+      await getButton(page, 'Create event').click();
+      await getButton(page, 'Open gallery').click();
+    },
+  );
   await getButton(page, 'Add photos and videos').waitFor();
   await captureScreen(page, 'events/gallery-empty');
   await page.context().setOffline(true);

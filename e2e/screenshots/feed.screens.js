@@ -75,6 +75,9 @@ test('composer', async ({openAs}) => {
   const page = await openAs(getDemoAccount('priya'), DEMO_ORG_NAME);
   await getButton(page, 'Got it').waitFor();
   await captureScreen(page, 'feed/member');
+  await choosePostAction(page, '5 am sunrise', /^Edit/);
+  await captureScreen(page, 'feed/post-edit');
+  await closeScreen(page);
   await getButton(page, 'Write a post').click();
   await getButton(page, 'Poll').click();
   await page.getByLabel('Post text').fill('Where shall we go on Friday?');

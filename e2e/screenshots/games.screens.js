@@ -41,7 +41,7 @@ const buildRound = (template, questionCount = 1) =>
 
 const captureState = async (page, locator, name) => {
   await locator.waitFor();
-  await captureScreen(page, `games-${name}`);
+  await captureScreen(page, `games/${name}`);
 };
 
 test.use({contextOptions: {reducedMotion: 'reduce'}});
@@ -79,15 +79,15 @@ test('hosting', async ({createOrgPhones, openAs}) => {
   await captureState(page, getButton(page, 'Try again'), 'error');
   await getButton(page, 'Close').click();
   await hostActivity(page, 'Guess the Flag');
-  await captureScreen(page, 'games-lobby-empty');
+  await captureScreen(page, 'games/lobby-empty');
   for (const phone of others) {
     await joinRunningGame(phone);
   }
   await getButton(page, 'Add a team').click();
   await getButton(page, 'Add a team').click();
-  await captureScreen(page, 'games-lobby');
+  await captureScreen(page, 'games/lobby');
   await dragPlayer(page, 'Tom Whitlock', 'Whales');
-  await page.screenshot({path: 'build/screenshots/games-lobby-drag.png'});
+  await page.screenshot({path: 'build/screenshots/games/lobby-drag.png'});
   await page.mouse.move(0, 0);
   await page.mouse.up();
   await getButton(page, 'Start game').click();
@@ -99,7 +99,7 @@ test('hosting', async ({createOrgPhones, openAs}) => {
       ),
     );
     if (questionIndex > 0) {
-      await captureScreen(page, 'games-question');
+      await captureScreen(page, 'games/question');
     }
     await getChoice(page, answer).click();
     if (questionIndex === 0) {
@@ -112,7 +112,7 @@ test('hosting', async ({createOrgPhones, openAs}) => {
   await chooseSheetAction(page, 'End game');
   await captureState(page, getButton(page, 'Play again'), 'podium');
   await getButton(page, 'Share to feed').click();
-  await captureScreen(page, 'games-share');
+  await captureScreen(page, 'games/share');
 });
 
 test('playing', async ({createOrgPhones, openAs}) => {
@@ -127,16 +127,16 @@ test('playing', async ({createOrgPhones, openAs}) => {
   const page = await openAs(tom.account);
   await captureState(page, getButton(page, 'Join'), 'banner');
   await joinGame(page);
-  await captureScreen(page, 'games-player-lobby');
+  await captureScreen(page, 'games/player-lobby');
   getHostSession(maya).startGame();
   await page.getByText('Get ready…').waitFor();
   maya.setOnline(false);
-  await captureScreen(page, 'games-intro');
+  await captureScreen(page, 'games/intro');
   await captureState(page, page.getByText('The host is away'), 'host-away');
   maya.setOnline(true);
   await captureState(page, page.getByRole('timer'), 'template-custom');
   await getChoice(page, '🌮🌮🌮').click();
-  await captureScreen(page, 'games-locked-in');
+  await captureScreen(page, 'games/locked-in');
   getHostSession(maya).lockQuestion();
   await captureState(page, getHeading(page, 'Not quite'), 'reveal-wrong');
   getHostSession(maya).showNextQuestion();
@@ -144,7 +144,7 @@ test('playing', async ({createOrgPhones, openAs}) => {
   getHostSession(maya).lockQuestion();
   await getHeading(page, 'Time’s up').waitFor();
   await page.context().setOffline(true);
-  await captureScreen(page, 'games-reveal-unanswered-offline');
+  await captureScreen(page, 'games/reveal-unanswered-offline');
   await page.context().setOffline(false);
   await maya.org.admin.updateSettings({isPaused: true});
   await captureState(page, page.getByText('the game is on hold'), 'paused');
@@ -217,15 +217,15 @@ test('results', async ({openAs}) => {
     name: 'Foxes won Guess the Flag',
   });
   await resultRow.scrollIntoViewIfNeeded();
-  await captureScreen(page, 'games-event-results');
+  await captureScreen(page, 'games/event-results');
   await resultRow.click();
-  await captureScreen(page, 'games-result');
+  await captureScreen(page, 'games/result');
   await getButton(page, 'Close').click();
   await getButton(page, 'Back').click();
   await getButton(page, 'Full table').evaluate(element =>
     element.scrollIntoView(),
   );
-  await captureScreen(page, 'games-season-summary');
+  await captureScreen(page, 'games/season-summary');
   await getButton(page, 'Full table').click();
-  await captureScreen(page, 'games-season');
+  await captureScreen(page, 'games/season');
 });

@@ -3,12 +3,9 @@ import {fakeGoogle, test} from '../support/fixtures';
 import {
   DEMO_ORG_NAME,
   answerDriveConsent,
-  chooseFiles,
   confirmDialog,
   getButton,
   getDemoAccount,
-  openOrg,
-  openTab,
   signIn,
 } from '../support/flows';
 import {captureScreen} from './captureScreen';
@@ -30,8 +27,6 @@ test('creating an organisation', async ({launchApp}) => {
   await page.getByRole('checkbox').click();
   await captureScreen(page, 'onboarding/recovery-key');
   await getButton(page, 'Continue').click();
-  await getButton(page, 'Invite people').waitFor();
-  await captureScreen(page, 'onboarding/feed-empty');
   await getButton(page, 'Invite people').click();
   await page.getByTestId('invite-code').waitFor();
   await captureScreen(page, 'onboarding/invite');
@@ -87,24 +82,6 @@ test('the demo organisation', async ({launchApp}) => {
   await signIn(page, getDemoAccount('maya'));
   await page.getByText(DEMO_ORG_NAME).waitFor();
   await captureScreen(page, 'onboarding/picker');
-  await openOrg(page, DEMO_ORG_NAME);
-  await page.getByRole('article').first().waitFor();
-  await captureScreen(page, 'onboarding/feed');
-  await page.context().setOffline(true);
-  await getButton(page, 'Write a post').click();
-  await page
-    .getByLabel('Post text')
-    .fill(
-      'The coffee machine lives! Huge thanks to Owen and his very small screwdriver.',
-    );
-  await chooseFiles(page, /^Photo/, [
-    'food-espresso.jpg',
-    'office-meeting-room.jpg',
-  ]);
-  await getButton(page, 'Remove attachment 2').waitFor();
-  await captureScreen(page, 'onboarding/composer');
-  await getButton(page, 'Post').click();
-  await captureScreen(page, 'onboarding/feed-offline');
-  await openTab(page, 'Profile');
-  await captureScreen(page, 'onboarding/profile');
+  await getButton(page, 'Your account').click();
+  await captureScreen(page, 'onboarding/account');
 });

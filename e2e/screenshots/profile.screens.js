@@ -2,6 +2,7 @@ import {test} from '../support/fixtures';
 import {
   DEMO_ORG_NAME,
   chooseFiles,
+  confirmDialog,
   getButton,
   getDemoAccount,
   openOrg,
@@ -18,10 +19,7 @@ test('the demo profile', async ({launchApp}) => {
   await page.getByRole('link', {name: 'Privacy Policy'}).click();
   await captureScreen(page, 'profile/privacy');
   await getButton(page, 'Back').click();
-  await captureScreen(page, 'profile/welcome');
   await signIn(page, getDemoAccount('maya'));
-  await page.getByText(DEMO_ORG_NAME).waitFor();
-  await captureScreen(page, 'profile/picker');
   await openOrg(page, DEMO_ORG_NAME);
   await openTab(page, 'Profile');
   await captureScreen(page, 'profile/profile');
@@ -49,6 +47,9 @@ test('editing a profile', async ({openAs, createOrgPhones}) => {
   await chooseFiles(page, 'Choose photo', ['outdoors-puffin.jpg']);
   await getButton(page, 'Remove photo').waitFor();
   await captureScreen(page, 'profile/edit');
+  await getButton(page, 'Close').click();
+  await captureScreen(page, 'profile/discard-dialog');
+  await confirmDialog(page, 'Keep editing');
   await page.context().setOffline(true);
   await getButton(page, 'Save').click();
   await captureScreen(page, 'profile/profile-pending');
