@@ -1,5 +1,6 @@
 import {countMinutes, getDateInZone} from './calendarDates';
-import {findUnsyncedRecord, indexByParentId} from './workCollections';
+import {findUnsyncedRecord} from './syncState';
+import {indexByParentId} from './workCollections';
 
 // An entry that is open for longer, on a later date, is a forgotten check-out rather than overnight work.
 const MAX_OVERNIGHT_MINUTE_COUNT = 16 * 60;

@@ -8,7 +8,8 @@ import {
   parseDate,
   toEffectiveAt,
 } from './calendarDates';
-import {findUnsyncedRecord, indexByParentId} from './workCollections';
+import {findUnsyncedRecord} from './syncState';
+import {indexByParentId} from './workCollections';
 
 export const LEAVE_TYPES = ['annual', 'sick', 'other'];
 

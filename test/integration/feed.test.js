@@ -1,6 +1,7 @@
 import {describe, expect, it} from 'vitest';
 import {FEED_NOTIFICATION_RULES} from '../../src/stores/notifications/rules/feed';
 import {setUpBackend} from '../support/backend';
+import {createNetworkError} from '../support/phone';
 import {commitPost, loadPostBodies, queuePost} from '../support/posts';
 
 const {createOrgPhones} = setUpBackend();
@@ -49,6 +50,31 @@ describe('offline', () => {
     await phone.org.feed.deleteContent(await queuePost(phone, 'Wrong group'));
 
     expect(phone.org.records.listOutboxEntries()).toEqual([]);
+  });
+
+  it('deletes a queued post whose acknowledgement was lost', async () => {
+    const [owner, member] = await createOrgPhones('Ada', 'Ben');
+    member.client.realtime.stop();
+    member.interceptRequest = async (config, sendRequest) => {
+      const response = await sendRequest();
+      if (config.method === 'put') {
+        member.setOnline(false);
+        throw createNetworkError();
+      }
+      return response;
+    };
+    const postId = await queuePost(member, 'Wrong group');
+    await expect
+      .poll(() => member.org.records.listOutboxEntries())
+      .toMatchObject([{attemptCount: 1}]);
+
+    await member.org.feed.deleteContent(postId);
+    member.interceptRequest = (config, sendRequest) => sendRequest();
+    member.setOnline(true);
+    await member.org.synchronize();
+    await waitForEmptyOutbox(member);
+
+    expect(await loadPostBodies(owner)).toEqual([]);
   });
 
   it('keeps a comment, but not a reaction, whose post was deleted meanwhile', async () => {

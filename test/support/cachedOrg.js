@@ -43,6 +43,7 @@ export const buildCachedRecord = ({type, data, ...fields}) => ({
   scopeId: ORG_ID,
   authorId: OTHER_MEMBER.userId,
   version: 1,
+  sequence: nextSequence,
   createdSequence: nextSequence++,
   createdAt: CREATED_AT,
   data: parseRecordData(type, data),

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {isCommitted} from '../syncState';
 
 const EDIT_WINDOW_MS = 15 * 60_000;
 // In UTF-16 code units: about four plain emoji.
@@ -19,8 +20,6 @@ export const getDeliveryStatus = (message, conversation) => {
     ? 'delivered'
     : 'sent';
 };
-
-export const isCommitted = message => message.sequence !== undefined;
 
 /** Whether the user may edit or delete `message`. The window starts when the server commits it. */
 export const canModifyMessage = (message, userId, nowMs) =>

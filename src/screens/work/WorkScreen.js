@@ -9,6 +9,7 @@ import {findCurrentEntry, getEntryState} from '../../domain/attendance';
 import {addToDate, getPeriod} from '../../domain/calendarDates';
 import {findLeaveOnDate} from '../../domain/leave';
 import {findNextShift} from '../../domain/shifts';
+import {findFailedRecord} from '../../domain/syncState';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useOrg} from '../../hooks/useOrg';
 import {formatLongDate} from '../../i18n/workFormatters';
@@ -39,9 +40,9 @@ const WorkScreen = () => {
   const incompleteEntry = entries.findLast(
     entry => getEntryState(entry, nowMs) === 'missingCheckOut',
   );
-  const failedRecord = entries
-    .map(entry => entry.unsyncedRecord)
-    .find(record => record?.syncState === 'failed');
+  const failedRecord = findFailedRecord(
+    entries.map(entry => entry.unsyncedRecord),
+  );
 
   return (
     <Screen

@@ -1,6 +1,7 @@
 import {resolveMentions} from '../../domain/mentions';
 import {buildPostData} from '../../domain/posts';
-import {UNCOMMITTED_SEQUENCE} from '../../services/sync/recordView';
+import {getCommittedVersion, isCommitted} from '../../domain/syncState';
+import {deleteOrDiscardRecord, toggleReaction} from '../records/actions';
 import {FEED_QUERY, SEARCH_QUERY} from './queries';
 
 // These hold nothing that a member typed.
@@ -11,10 +12,6 @@ const RESPONSE_TYPES = [
   'acknowledgement',
 ];
 
-/** Whether the server has yet to accept the record's first write. */
-export const isUncommitted = record =>
-  record.createdSequence >= UNCOMMITTED_SEQUENCE;
-
 export const createFeedStore = org => {
   const {records, userId} = org;
   const getMembers = () => org.members.store.getState().members;
@@ -22,8 +19,7 @@ export const createFeedStore = org => {
   /** An edit of a synced record fails if another phone changed it since the form opened. */
   const getEditFields = original => ({
     id: original?.id,
-    expectedVersion:
-      original?.syncState === 'synced' ? original.version : undefined,
+    expectedVersion: getCommittedVersion(original),
   });
 
   const unpinPost = () =>
@@ -67,24 +63,16 @@ export const createFeedStore = org => {
           mentions: resolveMentions(draft, getMembers()),
         },
       }),
-    /** A post or comment that the server does not have is dropped from the outbox, so that nobody is notified of it. */
-    deleteContent: async id => {
+    /** A new post or comment whose write failed is dropped, as by Discard. */
+    deleteContent: id => {
       const record = records.getRecord(id);
-      const isRejected =
-        record?.syncState === 'failed' && isUncommitted(record);
-      await (isRejected || records.isRecordUnsent(id)
+      return record?.syncState === 'failed' && !isCommitted(record)
         ? records.discardRecord(id)
-        : records.deleteRecord(id));
+        : deleteOrDiscardRecord(org, id);
     },
-    /** Sets the member's one reaction to a record, or removes it when it already is `emoji`. */
-    toggleReaction: (parentId, emoji) => {
-      const ownReaction = records
-        .listRecords('reaction', parentId)
-        .find(reaction => reaction.authorId === userId);
-      return ownReaction?.data.emoji === emoji
-        ? records.deleteRecord(ownReaction.id)
-        : records.saveRecord({type: 'reaction', parentId, data: {emoji}});
-    },
+
+    toggleReaction: (id, emoji) => toggleReaction(org, {id}, emoji),
+
     castVote: (postId, optionIndex) =>
       records.saveRecord({
         type: 'poll_vote',

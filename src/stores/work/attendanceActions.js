@@ -7,9 +7,9 @@ import {
 } from '../../domain/calendarDates';
 import {listLeaveDays} from '../../domain/leave';
 import {deriveRecordId} from '../../domain/records';
-import {getCommittedVersion} from '../../domain/workCollections';
+import {getCommittedVersion} from '../../domain/syncState';
 import {runInBackground} from '../../services/concurrency';
-import {matchesQuery} from '../../services/sync/recordQuery';
+import {selectUnreadableRecords} from '../records/selectors';
 import {
   SETTINGS_QUERY,
   buildAttendanceQuery,
@@ -103,13 +103,6 @@ export const createAttendanceActions = org => {
     return correctAttendance({id, userId}, correction);
   };
 
-  const countUnreadable = (query, childTypes) =>
-    [query.type, ...childTypes]
-      .flatMap(type => records.listUnreadableRecords(type))
-      .filter(record =>
-        matchesQuery(records.getRecord(record.parentId) ?? record, query),
-      ).length;
-
   /** Resolves to `{text, unreadableCount}`: the CSV, and the number of damaged records that it may lack. */
   const buildMonthExport = async (month, t) => {
     const attendanceQuery = buildAttendanceQuery(month);
@@ -132,9 +125,9 @@ export const createAttendanceActions = org => {
         nowMs: client.getServerTimeMs(),
         t,
       }),
-      unreadableCount:
-        countUnreadable(attendanceQuery, ['attendance_correction']) +
-        countUnreadable(leaveQuery, ['leave_decision', 'leave_cancellation']),
+      unreadableCount: [attendanceQuery, leaveQuery].flatMap(query =>
+        selectUnreadableRecords(records, query),
+      ).length,
     };
   };
 

@@ -9,7 +9,8 @@ import {
   hasSameTimes,
   planWeekCopy,
 } from '../../domain/shifts';
-import {getCommittedVersion, groupByUserId} from '../../domain/workCollections';
+import {getCommittedVersion} from '../../domain/syncState';
+import {groupByUserId} from '../../domain/workCollections';
 import {buildPeriodLeaveQuery, buildShiftQuery} from './queries';
 import {selectLeave, selectShifts} from './selectors';
 

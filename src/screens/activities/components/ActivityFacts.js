@@ -6,6 +6,7 @@ import ListGroup from '../../../components/ListGroup';
 import ListRow from '../../../components/ListRow';
 import MemberAvatar from '../../../components/MemberAvatar';
 import SyncTag from '../../../components/SyncTag';
+import {findUnsyncedRecord} from '../../../domain/syncState';
 import {useMember} from '../../../hooks/useMembers';
 import {useCanWrite, useOrg} from '../../../hooks/useOrg';
 import {useRecords} from '../../../hooks/useRecords';
@@ -20,9 +21,7 @@ const ActivityFacts = ({activity, event, areChildrenLoaded}) => {
   const [questionSet] = useRecords('question_set', activity.id);
   const submissions = useRecords('photo_submission', activity.id);
   const isPhotoRound = activity.data.template === 'baby_photo';
-  const unsyncedRecord = [activity, questionSet].find(
-    record => record && record.syncState !== 'synced',
-  );
+  const unsyncedRecord = findUnsyncedRecord([activity, questionSet]);
   const answersKey = questionSet?.data.hasAuthorSeenAnswers
     ? 'answersSeen'
     : 'answersHidden';

@@ -10,6 +10,7 @@ import {MAX_NAME_LENGTH} from '../../../constants/limits';
 import {SPACING, TEAM_HUES} from '../../../constants/theme';
 import {normalizeName} from '../../../domain/names';
 import {TEAM_ICONS} from '../../../domain/records/org';
+import {getCommittedVersion} from '../../../domain/syncState';
 import {findTeamNameError} from '../../../domain/teams';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useDiscardGuard} from '../../../hooks/useDiscardGuard';
@@ -50,8 +51,7 @@ const TeamFormScreen = ({navigation, route}) => {
     const savedId = await records.saveRecord({
       type: 'team',
       id: teamId,
-      expectedVersion:
-        openedRecord?.syncState === 'synced' ? openedRecord.version : undefined,
+      expectedVersion: getCommittedVersion(openedRecord),
       data: {...form, name: normalizeName(form.name)},
     });
     markSaved();

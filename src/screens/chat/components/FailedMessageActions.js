@@ -5,7 +5,7 @@ import FailedWriteNotice from '../../../components/FailedWriteNotice';
 import IconLabel from '../../../components/IconLabel';
 import Text from '../../../components/Text';
 import {SPACING} from '../../../constants/theme';
-import {isCommitted} from '../../../domain/chat/messages';
+import {isCommitted} from '../../../domain/syncState';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useOrg} from '../../../hooks/useOrg';
 import {formatError} from '../../../i18n/formatters';

@@ -9,6 +9,7 @@ import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useAdapters} from '../../../hooks/useClient';
 import {useCopyText} from '../../../hooks/useCopyText';
 import {useCanWrite, useOrg} from '../../../hooks/useOrg';
+import {useOwnRecord} from '../../../hooks/useOwnRecord';
 import {useServerTime} from '../../../hooks/useServerTime';
 import {useDeleteMessage} from '../hooks/useDeleteMessage';
 import SelectedBubble from './SelectedBubble';
@@ -29,6 +30,7 @@ const MessageSheet = ({
   const canWrite = useCanWrite();
   const copyText = useCopyText();
   const deleteMessage = useDeleteMessage();
+  const ownReaction = useOwnRecord('reaction', message.id);
   const canModify = canModifyMessage(message, userId, useServerTime());
   const canRespond = !isReadOnly && status !== 'failed';
   const [isVisible, setIsVisible] = useState(true);
@@ -102,7 +104,7 @@ const MessageSheet = ({
   return canRespond ? (
     <ReactionSheet
       isVisible={isVisible}
-      selectedEmoji={chat.findOwnReaction(message.id)?.data.emoji}
+      selectedEmoji={ownReaction?.data.emoji}
       onSelect={toggleReaction}
       onDismiss={handleDismiss}>
       {rows}

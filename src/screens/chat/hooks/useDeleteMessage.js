@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {isCommitted} from '../../../domain/chat/messages';
+import {isCommitted} from '../../../domain/syncState';
 import {useConfirmedAction} from '../../../hooks/useConfirmedAction';
 import {useOrg} from '../../../hooks/useOrg';
 

@@ -7,6 +7,7 @@ import Icon from '../../../components/Icon';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import {SPACING} from '../../../constants/theme';
+import {findFailedRecord} from '../../../domain/syncState';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useAdapters} from '../../../hooks/useClient';
 import {useCanWrite, useIsAdmin, useOrg} from '../../../hooks/useOrg';
@@ -48,9 +49,7 @@ const AnnouncementActions = ({announcement}) => {
   const acknowledgement = useOwnRecord('acknowledgement', announcement.id);
   const canAcknowledge =
     canWrite && !acknowledgement && announcement.authorId !== userId;
-  const failedRecord = [announcement, acknowledgement].find(
-    record => record?.syncState === 'failed',
-  );
+  const failedRecord = findFailedRecord([announcement, acknowledgement]);
   const [acknowledgeAnnouncement] = useAsyncAction(() => {
     haptics.playFeedback('success');
     return feed.acknowledgeAnnouncement(announcement.id);

@@ -9,6 +9,7 @@ import MemberAvatar from '../../../components/MemberAvatar';
 import Text from '../../../components/Text';
 import {GUTTER, SPACING} from '../../../constants/theme';
 import {summarizeReactions} from '../../../domain/reactions';
+import {findFailedRecord} from '../../../domain/syncState';
 import {useAdapters} from '../../../hooks/useClient';
 import {useMember} from '../../../hooks/useMembers';
 import {useCanWrite} from '../../../hooks/useOrg';
@@ -61,9 +62,7 @@ const CommentRow = ({comment, onEdit}) => {
     groups,
     Infinity,
   ).visibleGroups;
-  const failedRecord = [comment, ownReaction].find(
-    record => record?.syncState === 'failed',
-  );
+  const failedRecord = findFailedRecord([comment, ownReaction]);
 
   const openMenu = () =>
     canWrite ? setIsMenuOpen(true) : showActionSheet({actions});

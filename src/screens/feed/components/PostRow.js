@@ -5,8 +5,8 @@ import FailedWriteNotice from '../../../components/FailedWriteNotice';
 import MediaMosaic from '../../../components/MediaMosaic';
 import MediaTile from '../../../components/MediaTile';
 import {GUTTER, RADII, SPACING} from '../../../constants/theme';
+import {isCommitted} from '../../../domain/syncState';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
-import {isUncommitted} from '../../../stores/feed/feedStore';
 import CommentCountButton from './CommentCountButton';
 import FoldedText from './FoldedText';
 import Poll from './Poll';
@@ -19,7 +19,7 @@ const PostRow = ({post}) => {
   const navigation = useNavigation();
   const styles = useThemedStyles(createStyles);
   const {kind, media} = post.data;
-  const isQueued = isUncommitted(post);
+  const isQueued = !isCommitted(post);
 
   const openMedia = initialIndex =>
     navigation.navigate('MediaViewer', {items: media, initialIndex});

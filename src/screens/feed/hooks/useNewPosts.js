@@ -1,6 +1,6 @@
 import {useCallback, useEffect, useMemo, useState} from 'react';
+import {isCommitted} from '../../../domain/syncState';
 import {useOrg} from '../../../hooks/useOrg';
-import {isUncommitted} from '../../../stores/feed/feedStore';
 
 const TOP_OFFSET_THRESHOLD = 24;
 
@@ -21,7 +21,7 @@ export const useNewPosts = (posts, listRef) => {
     [posts, maxVisibleSequence, userId],
   );
   const newPostCount = posts.length - visiblePosts.length;
-  const queuedPostId = posts[0] && isUncommitted(posts[0]) ? posts[0].id : null;
+  const queuedPostId = posts[0] && !isCommitted(posts[0]) ? posts[0].id : null;
 
   const showNewPosts = useCallback(() => {
     setMaxVisibleSequence(Infinity);
@@ -38,7 +38,7 @@ export const useNewPosts = (posts, listRef) => {
     if (newPostCount === 0) {
       const isAtTop = event.nativeEvent.contentOffset.y <= TOP_OFFSET_THRESHOLD;
       const newestSequence =
-        posts.find(post => !isUncommitted(post))?.createdSequence ?? 0;
+        posts.find(post => isCommitted(post))?.createdSequence ?? 0;
       setMaxVisibleSequence(isAtTop ? Infinity : newestSequence);
     }
   };
