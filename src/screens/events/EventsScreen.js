@@ -4,6 +4,7 @@ import {useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Button from '../../components/Button';
+import DamagedRecordsNotice from '../../components/DamagedRecordsNotice';
 import ErrorState from '../../components/ErrorState';
 import PagingFooter from '../../components/PagingFooter';
 import Screen from '../../components/Screen';
@@ -109,6 +110,7 @@ const EventsScreen = ({navigation}) => {
           )}
         </TabHeader>
       }>
+      <DamagedRecordsNotice isInset query={{type: 'event'}} />
       {!hasUpcomingEvents && schedule.pastEvents.length === 0 ? (
         renderEmptyState()
       ) : (

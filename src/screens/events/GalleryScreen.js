@@ -5,6 +5,7 @@ import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Button from '../../components/Button';
 import ChipSelector from '../../components/ChipSelector';
+import DamagedRecordsNotice from '../../components/DamagedRecordsNotice';
 import ErrorState from '../../components/ErrorState';
 import FloatingButton, {
   FLOATING_BUTTON_INSET,
@@ -85,6 +86,10 @@ const Gallery = ({event}) => {
         value={filter}
         onChange={setFilter}
         style={styles.filters}
+      />
+      <DamagedRecordsNotice
+        isInset
+        query={{type: 'gallery_item', parentId: event.id}}
       />
       <GalleryUploadStatus eventId={event.id} />
       {rows.length === 0 ? (

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import DamagedRecordsNotice from '../../components/DamagedRecordsNotice';
 import ErrorState from '../../components/ErrorState';
 import FloatingButton from '../../components/FloatingButton';
 import IconButton from '../../components/IconButton';
@@ -9,7 +10,6 @@ import {useCanWrite, useSnapshot} from '../../hooks/useOrg';
 import {useRecordQuery} from '../../hooks/useRecordQuery';
 import {FEED_QUERY} from '../../stores/feed/queries';
 import InboxButton from '../notifications/components/InboxButton';
-import DamagedPostsNotice from './components/DamagedPostsNotice';
 import EmptyFeed from './components/EmptyFeed';
 import FailedCommentNotice from './components/FailedCommentNotice';
 import FeedList from './components/FeedList';
@@ -55,7 +55,7 @@ const FeedScreen = ({navigation}) => {
         <FeedList query={query} />
       ) : (
         <>
-          <DamagedPostsNotice />
+          <DamagedRecordsNotice isInset query={FEED_QUERY} />
           <FailedCommentNotice />
           {renderEmptyState()}
         </>

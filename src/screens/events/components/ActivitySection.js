@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import DamagedRecordsNotice from '../../../components/DamagedRecordsNotice';
 import PagingFooter from '../../../components/PagingFooter';
 import SectionHeader from '../../../components/SectionHeader';
 import Text from '../../../components/Text';
@@ -72,6 +73,7 @@ const ActivitySection = ({event}) => {
           </Text>
         )}
       </SectionHeader>
+      <DamagedRecordsNotice query={{type: 'activity', parentId: event.id}} />
       {activities.length > 0 ? (
         <ActivityList
           event={event}

@@ -4,6 +4,7 @@ import {useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Chip from '../../../components/Chip';
+import DamagedRecordsNotice from '../../../components/DamagedRecordsNotice';
 import {FLOATING_BUTTON_INSET} from '../../../components/FloatingButton';
 import PagingFooter from '../../../components/PagingFooter';
 import {FLOATING_SHADOW, SPACING} from '../../../constants/theme';
@@ -11,8 +12,8 @@ import {insertAdItems} from '../../../domain/posts';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useAdapters} from '../../../hooks/useClient';
 import {useOrg, useSnapshot} from '../../../hooks/useOrg';
+import {FEED_QUERY} from '../../../stores/feed/queries';
 import {useNewPosts} from '../hooks/useNewPosts';
-import DamagedPostsNotice from './DamagedPostsNotice';
 import FailedCommentNotice from './FailedCommentNotice';
 import PinnedAnnouncement from './PinnedAnnouncement';
 import PostRow from './PostRow';
@@ -29,7 +30,7 @@ const getItemType = item => item.data?.kind ?? item.type;
 
 const FeedListHeader = () => (
   <>
-    <DamagedPostsNotice />
+    <DamagedRecordsNotice isInset query={FEED_QUERY} />
     <FailedCommentNotice />
     <PinnedAnnouncement />
   </>

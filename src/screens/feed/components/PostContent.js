@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import AvatarStack from '../../../components/AvatarStack';
+import DamagedRecordsNotice from '../../../components/DamagedRecordsNotice';
 import FailedWriteNotice from '../../../components/FailedWriteNotice';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
@@ -54,6 +55,9 @@ const PostContent = ({post, isThreadLoaded}) => {
             <Text role="heading" variant="titleMedium">
               {t('feed.comments.count', {count: commentCount})}
             </Text>
+            <DamagedRecordsNotice
+              query={{type: 'comment', parentId: post.id}}
+            />
             {commentCount === 0 && (
               <Text color="onSurfaceVariant">{t('feed.comments.empty')}</Text>
             )}

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import DamagedRecordsNotice from '../../../components/DamagedRecordsNotice';
 import OrgAppBar from '../../../components/OrgAppBar';
 import Screen from '../../../components/Screen';
 import Skeleton, {SkeletonBlock} from '../../../components/Skeleton';
@@ -11,6 +12,7 @@ import {listLeaveDays} from '../../../domain/leave';
 import {useMember} from '../../../hooks/useMembers';
 import {useIsAdmin, useOrg} from '../../../hooks/useOrg';
 import {formatDuration} from '../../../i18n/workFormatters';
+import {buildAttendanceQuery} from '../../../stores/work/queries';
 import QueryFallback from '../components/QueryFallback';
 import StatRow from '../components/StatRow';
 import {useToday} from '../hooks/useToday';
@@ -96,6 +98,7 @@ const AttendanceScreen = ({navigation, route}) => {
           <SkeletonBlock height={51} radius={RADII.control} />
         </Skeleton>
       )}
+      <DamagedRecordsNotice query={buildAttendanceQuery(month, userId)} />
       <MonthCalendar
         month={month}
         entries={entries}

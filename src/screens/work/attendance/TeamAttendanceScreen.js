@@ -2,6 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import DamagedRecordsNotice from '../../../components/DamagedRecordsNotice';
 import OrgAppBar from '../../../components/OrgAppBar';
 import Screen from '../../../components/Screen';
 import SearchField from '../../../components/SearchField';
@@ -12,6 +13,7 @@ import {PRESENCE_STATUSES, listPresence} from '../../../domain/presence';
 import {createSearchMatcher} from '../../../domain/search';
 import {useMembers} from '../../../hooks/useMembers';
 import {formatLongDate} from '../../../i18n/workFormatters';
+import {buildAttendanceQuery} from '../../../stores/work/queries';
 import QueryFallback from '../components/QueryFallback';
 import StatRow from '../components/StatRow';
 import {useToday} from '../hooks/useToday';
@@ -58,6 +60,7 @@ const TeamAttendanceScreen = () => {
           label: t(`work.teamAttendance.counts.${status}`),
         }))}
       />
+      <DamagedRecordsNotice query={buildAttendanceQuery(period)} />
       <SearchField
         placeholder={t('work.searchPeople')}
         value={searchText}

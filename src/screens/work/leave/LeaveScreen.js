@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Button from '../../../components/Button';
 import CountBadge from '../../../components/CountBadge';
+import DamagedRecordsNotice from '../../../components/DamagedRecordsNotice';
 import OrgAppBar from '../../../components/OrgAppBar';
 import PagingFooter from '../../../components/PagingFooter';
 import Screen from '../../../components/Screen';
@@ -119,6 +120,7 @@ const LeaveScreen = ({navigation}) => {
           )}
         </OrgAppBar>
       }>
+      <DamagedRecordsNotice isInset query={{type: 'leave_request'}} />
       <FlashList
         data={query.isLoaded ? items : []}
         keyExtractor={item => item.key}

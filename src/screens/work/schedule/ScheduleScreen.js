@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import ChipSelector from '../../../components/ChipSelector';
+import DamagedRecordsNotice from '../../../components/DamagedRecordsNotice';
 import OrgAppBar from '../../../components/OrgAppBar';
 import Screen from '../../../components/Screen';
 import {GUTTER, SPACING} from '../../../constants/theme';
@@ -9,6 +10,7 @@ import {containsDate, getPeriod} from '../../../domain/calendarDates';
 import {findNextShift} from '../../../domain/shifts';
 import {useTeams} from '../../../hooks/useMembers';
 import {useIsAdmin, useOrg} from '../../../hooks/useOrg';
+import {buildShiftQuery} from '../../../stores/work/queries';
 import AppBarAction from '../components/AppBarAction';
 import PeriodStepper from '../components/PeriodStepper';
 import QueryFallback from '../components/QueryFallback';
@@ -132,6 +134,10 @@ const ScheduleScreen = ({navigation, route}) => {
           />
         </>
       )}
+      <DamagedRecordsNotice
+        isInset
+        query={buildShiftQuery(week, schedule.shiftFilter)}
+      />
       <FailedShiftsNotice shifts={schedule.shifts} />
       {renderSchedule()}
     </Screen>

@@ -12,7 +12,8 @@ import {useConflictFinder} from './useConflictFinder';
 /** The week of `team`, or without one, the viewer's own. */
 export const useWeekSchedule = ({week, team, today}) => {
   const {userId} = useOrg();
-  const shiftQuery = useShifts(week, team ? {teamId: team.id} : {userId});
+  const shiftFilter = team ? {teamId: team.id} : {userId};
+  const shiftQuery = useShifts(week, shiftFilter);
   const leaveQuery = usePeriodLeave(padPeriod(week));
   const approvedLeave = useMemo(
     () => listApprovedLeave(leaveQuery.requests, week),
@@ -25,6 +26,7 @@ export const useWeekSchedule = ({week, team, today}) => {
     team,
     today,
     approvedLeave,
+    shiftFilter,
     shifts: shiftQuery.shifts,
     findConflict: useConflictFinder(week.startDate),
   };
