@@ -160,6 +160,23 @@ describe('a live game', () => {
     expect(state.questions[0].sourceId).not.toBe(questions[0].sourceId);
     expect(getHostSession(host)).toBeNull();
   });
+
+  it('repeats an edited pack question in a rematch', async () => {
+    const [packQuestion] = generateRound({
+      template: 'trivia',
+      questionCount: 1,
+    });
+    const question = {...packQuestion, prompt: 'Which did Maya pick?'};
+    const fixture = await createOpenQuestion({questions: [question]});
+    const {priya, activity} = fixture;
+    const result = await playToResult(fixture, question.answer);
+
+    await priya.org.games.hostGame(activity.id, result.data);
+
+    expect(getHostSession(priya).store.getState().questions).toEqual([
+      question,
+    ]);
+  });
 });
 
 describe('hosting', () => {

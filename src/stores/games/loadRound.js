@@ -1,6 +1,6 @@
 import {AppError} from '../../domain/appError';
 import {buildBabyPhotoQuestions} from '../../domain/babyPhotoQuestions';
-import {hasPack} from '../../domain/questionPacks';
+import {hasPack, isUneditedPackQuestion} from '../../domain/questionPacks';
 import {deriveRecordId} from '../../domain/records';
 import {decryptRecord} from '../../services/sync/decryptRecord';
 
@@ -45,7 +45,7 @@ const buildPhotoRound = async (org, {id, data}) =>
     timeLimitSec: data.timeLimitSec,
   });
 
-/** Resolves to `{activity, questions, canHostPlay}`. A rematch of a round of pack questions draws new ones. */
+/** Resolves to `{activity, questions, canHostPlay}`. A rematch of unedited pack questions draws new ones. */
 export const loadRound = async (org, activityId, {isRematch}) => {
   const [[activityRecord], questionSet] = await Promise.all([
     fetchRecords(org, {type: 'activity', id: activityId}),
@@ -65,7 +65,9 @@ export const loadRound = async (org, activityId, {isRematch}) => {
   if (
     isRematch &&
     hasPack(activity.template) &&
-    questions.every(question => question.sourceId)
+    questions.every(question =>
+      isUneditedPackQuestion(activity.template, question),
+    )
   ) {
     return {
       activity,
