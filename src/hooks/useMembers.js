@@ -1,6 +1,7 @@
-import {useMemo} from 'react';
+import {useCallback, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
+import {getFirstName} from '../domain/names';
 import {useOrg} from './useOrg';
 
 /** Active members, sorted by name. */
@@ -30,15 +31,26 @@ export const useMember = userId => {
   );
 };
 
-/** Returns `getMemberName(userId)`. */
-export const useMemberNames = () => {
+const useNameLookup = selectName => {
   const {t} = useTranslation();
   const membersById = useStore(
     useOrg().members.store,
     state => state.membersById,
   );
-  return useMemo(
-    () => userId => membersById[userId]?.name ?? t('common.formerMember'),
-    [membersById, t],
+  return useCallback(
+    userId =>
+      membersById[userId]
+        ? selectName(membersById[userId])
+        : t('common.formerMember'),
+    [membersById, selectName, t],
   );
 };
+
+const selectFullName = member => member.name;
+const selectFirstName = member => getFirstName(member.name);
+
+/** Returns `getMemberName(userId)`. */
+export const useMemberNames = () => useNameLookup(selectFullName);
+
+/** Returns `getMemberFirstName(userId)`, which does not shorten "Former member". */
+export const useMemberFirstNames = () => useNameLookup(selectFirstName);

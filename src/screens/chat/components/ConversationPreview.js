@@ -4,9 +4,8 @@ import Icon from '../../../components/Icon';
 import Text from '../../../components/Text';
 import {SPACING} from '../../../constants/theme';
 import {getDeliveryStatus} from '../../../domain/chat/messages';
-import {getFirstName} from '../../../domain/names';
 import {useDraft} from '../../../hooks/useDraft';
-import {useMemberNames} from '../../../hooks/useMembers';
+import {useMemberFirstNames} from '../../../hooks/useMembers';
 import {useOrg} from '../../../hooks/useOrg';
 import {formatMessageSummary} from '../formatters';
 import {useChatState, useTypingUserIds} from '../hooks/useChatState';
@@ -18,7 +17,7 @@ const usePreview = (conversation, message) => {
   const {id, peerId, teamId, unreadSequences} = conversation;
   const {t} = useTranslation();
   const {userId} = useOrg();
-  const getMemberName = useMemberNames();
+  const getMemberFirstName = useMemberFirstNames();
   const [typingUserId] = useTypingUserIds(id);
   const [draft] = useDraft(getDraftName(id), null);
   const isBlocked = useChatState(state =>
@@ -36,7 +35,7 @@ const usePreview = (conversation, message) => {
     return {text: t('chat.preview.failed'), color: 'error', icon};
   }
   if (typingUserId) {
-    const name = getFirstName(getMemberName(typingUserId));
+    const name = getMemberFirstName(typingUserId);
     return {text: t('chat.typing', {name, count: 1}), color: 'primary'};
   }
   if (!hasUnread && (draft?.body.trim() || draft?.media.length > 0)) {
@@ -47,7 +46,7 @@ const usePreview = (conversation, message) => {
     return {text: t('chat.preview.empty')};
   }
   const text = formatMessageSummary(message.data);
-  const name = getFirstName(getMemberName(message.authorId));
+  const name = getMemberFirstName(message.authorId);
   return {
     status,
     text: teamId && !isOwn ? t('chat.preview.authored', {name, text}) : text,

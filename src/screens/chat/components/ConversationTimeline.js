@@ -6,7 +6,7 @@ import StateView from '../../../components/StateView';
 import {FLOATING_SHADOW, GUTTER, SPACING} from '../../../constants/theme';
 import {getDeliveryStatus} from '../../../domain/chat/messages';
 import {UNREAD_DIVIDER_ID} from '../../../domain/chat/timeline';
-import {getFirstName} from '../../../domain/names';
+import {useMemberFirstNames} from '../../../hooks/useMembers';
 import {useOrg} from '../../../hooks/useOrg';
 import {useTimeline} from '../hooks/useTimeline';
 import {useTimelineScroll} from '../hooks/useTimelineScroll';
@@ -14,10 +14,11 @@ import InteractiveMessage from './InteractiveMessage';
 import MessageList from './MessageList';
 import TypingIndicator from './TypingIndicator';
 
-const EmptyConversation = ({conversation: {team, title}}) => {
+const EmptyConversation = ({conversation: {team, peerId, title}}) => {
   const {t} = useTranslation();
+  const getMemberFirstName = useMemberFirstNames();
   const kind = team ? 'teamConversation' : 'directConversation';
-  const name = team ? title : getFirstName(title);
+  const name = team ? title : getMemberFirstName(peerId);
   return (
     <StateView
       illustration="empty-chats"

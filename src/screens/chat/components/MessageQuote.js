@@ -4,8 +4,7 @@ import Icon from '../../../components/Icon';
 import MediaImage from '../../../components/MediaImage';
 import Text from '../../../components/Text';
 import {BRAND_COLORS, SPACING} from '../../../constants/theme';
-import {getFirstName} from '../../../domain/names';
-import {useMember} from '../../../hooks/useMembers';
+import {useMemberFirstNames} from '../../../hooks/useMembers';
 import {useOrg} from '../../../hooks/useOrg';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
 import {formatMessageSummary} from '../formatters';
@@ -21,9 +20,11 @@ const MessageQuote = ({
   const {t} = useTranslation();
   const {userId} = useOrg();
   const styles = useThemedStyles(createStyles);
-  const author = useMember(message?.authorId);
+  const getMemberFirstName = useMemberFirstNames();
   const authorName =
-    author.userId === userId ? t('common.you') : getFirstName(author.name);
+    message?.authorId === userId
+      ? t('common.you')
+      : getMemberFirstName(message?.authorId);
   const color = isOnBrand ? 'onPrimaryFixed' : 'onSurface';
   const photo = message?.data.media[0];
 

@@ -6,14 +6,14 @@ import MemberAvatar from '../../../components/MemberAvatar';
 import SyncTag from '../../../components/SyncTag';
 import Text from '../../../components/Text';
 import {BRAND_COLORS, RADII, SPACING} from '../../../constants/theme';
-import {getFirstName} from '../../../domain/names';
-import {useMember} from '../../../hooks/useMembers';
+import {useMember, useMemberFirstNames} from '../../../hooks/useMembers';
 
 /** Opens the viewer on the items that match `filter`. */
 const GalleryTile = ({item, filter, showsAuthor = false, style}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {name} = useMember(item.authorId);
+  const getMemberFirstName = useMemberFirstNames();
   const {media} = item.data;
 
   return (
@@ -36,7 +36,7 @@ const GalleryTile = ({item, filter, showsAuthor = false, style}) => {
             color="onGame"
             numberOfLines={1}
             style={styles.authorName}>
-            {getFirstName(name)}
+            {getMemberFirstName(item.authorId)}
           </Text>
         </View>
       )}

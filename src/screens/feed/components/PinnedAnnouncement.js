@@ -6,9 +6,8 @@ import Icon from '../../../components/Icon';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import {BRAND_COLORS, GUTTER, RADII, SPACING} from '../../../constants/theme';
-import {getFirstName} from '../../../domain/names';
 import {splitHeadline} from '../../../domain/posts';
-import {useMember} from '../../../hooks/useMembers';
+import {useMemberFirstNames} from '../../../hooks/useMembers';
 import {useRecordQuery} from '../../../hooks/useRecordQuery';
 import {ANNOUNCEMENT_QUERY} from '../../../stores/feed/queries';
 import {usePostThread} from '../hooks/usePostThread';
@@ -19,7 +18,7 @@ const MAX_LARGE_HEADLINE_LENGTH = 60;
 const AnnouncementCard = ({announcement}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const admin = useMember(announcement.authorId);
+  const getMemberFirstName = useMemberFirstNames();
   const {post} = usePostThread(announcement.parentId);
   if (!post) {
     return null;
@@ -41,7 +40,9 @@ const AnnouncementCard = ({announcement}) => {
             color="onPrimaryFixed"
             numberOfLines={1}
             style={styles.name}>
-            {t('feed.announcement.pinnedBy', {name: getFirstName(admin.name)})}
+            {t('feed.announcement.pinnedBy', {
+              name: getMemberFirstName(announcement.authorId),
+            })}
           </Text>
         </View>
         <Text

@@ -5,9 +5,8 @@ import {StyleSheet, View} from 'react-native';
 import Button from '../../../components/Button';
 import Text from '../../../components/Text';
 import {GUTTER, SPACING} from '../../../constants/theme';
-import {getFirstName} from '../../../domain/names';
 import {useIsOffline} from '../../../hooks/useClient';
-import {useMember} from '../../../hooks/useMembers';
+import {useMemberFirstNames} from '../../../hooks/useMembers';
 import {useCanWrite, useOrg} from '../../../hooks/useOrg';
 import {useRecordQuery} from '../../../hooks/useRecordQuery';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
@@ -21,7 +20,7 @@ const BannerRow = ({game}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const styles = useThemedStyles(createStyles);
-  const host = useMember(game.hostId);
+  const getMemberFirstName = useMemberFirstNames();
   const isHost = useOrg().userId === game.hostId;
   const [activity] = useRecordQuery({
     type: 'activity',
@@ -40,7 +39,7 @@ const BannerRow = ({game}) => {
         </Text>
         <Text variant="bodySmall" color="onGameVariant" numberOfLines={1}>
           {t(isHost ? 'games.lobby.hosting' : playerMessageKey, {
-            name: getFirstName(host.name),
+            name: getMemberFirstName(game.hostId),
           })}
         </Text>
       </View>

@@ -2,22 +2,23 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Text from '../../../components/Text';
 import {SPACING} from '../../../constants/theme';
-import {getFirstName} from '../../../domain/names';
-import {useMember} from '../../../hooks/useMembers';
+import {useMemberFirstNames} from '../../../hooks/useMembers';
 import {useLiveGame} from '../useLiveGame';
 
 /** What a player sees where the host has a button. */
 const WaitingForHost = () => {
   const {t} = useTranslation();
   const {game} = useLiveGame();
-  const {name} = useMember(game.hostId);
+  const getMemberFirstName = useMemberFirstNames();
   return (
     <Text
       variant="titleSmall"
       color="onGameVariant"
       isCentered
       style={styles.text}>
-      {t(`games.waiting.${game.phase}`, {name: getFirstName(name)})}
+      {t(`games.waiting.${game.phase}`, {
+        name: getMemberFirstName(game.hostId),
+      })}
     </Text>
   );
 };

@@ -1,14 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import Notice from '../../../components/Notice';
-import {getFirstName} from '../../../domain/names';
-import {useMember} from '../../../hooks/useMembers';
+import {useMember, useMemberFirstNames} from '../../../hooks/useMembers';
 
 /** States who will read what. `kind` is `direct`, `team` or `content`. */
 const DisclosureNotice = ({kind, reportedUserId, hasReviewers}) => {
   const {t} = useTranslation();
   const reported = useMember(reportedUserId);
+  const getMemberFirstName = useMemberFirstNames();
   const name = reportedUserId
-    ? getFirstName(reported.name)
+    ? getMemberFirstName(reportedUserId)
     : t('reports.disclosure.unchosenMember');
   const sentences = [
     t(`reports.disclosure.${kind}.body`, {name}),

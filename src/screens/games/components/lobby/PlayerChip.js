@@ -2,8 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Text from '../../../../components/Text';
 import {FLOATING_SHADOW, RADII, SPACING} from '../../../../constants/theme';
-import {getFirstName} from '../../../../domain/names';
-import {useMember} from '../../../../hooks/useMembers';
+import {useMemberFirstNames} from '../../../../hooks/useMembers';
 import {useOrg} from '../../../../hooks/useOrg';
 import {useThemedStyles} from '../../../../hooks/useThemedStyles';
 
@@ -12,7 +11,7 @@ export const CHIP_HEIGHT = 36;
 const PlayerChip = ({userId, isLifted = false}) => {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const {name} = useMember(userId);
+  const getMemberFirstName = useMemberFirstNames();
   const isSelf = useOrg().userId === userId;
   return (
     <View
@@ -26,7 +25,7 @@ const PlayerChip = ({userId, isLifted = false}) => {
         color={isSelf && !isLifted ? 'onGame' : 'onPrimaryFixed'}
         maxFontSizeMultiplier={1.3}
         numberOfLines={1}>
-        {isSelf ? t('common.you') : getFirstName(name)}
+        {isSelf ? t('common.you') : getMemberFirstName(userId)}
       </Text>
     </View>
   );

@@ -3,8 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import Icon from '../../../../components/Icon';
 import Text from '../../../../components/Text';
 import {SPACING} from '../../../../constants/theme';
-import {getFirstName} from '../../../../domain/names';
-import {useMemberNames} from '../../../../hooks/useMembers';
+import {useMemberFirstNames} from '../../../../hooks/useMembers';
 import {useOrg} from '../../../../hooks/useOrg';
 import {useLiveGame} from '../../useLiveGame';
 
@@ -15,7 +14,7 @@ const MAX_FACT_COUNT = 3;
 const RoundSummary = () => {
   const {t} = useTranslation();
   const {userId} = useOrg();
-  const getMemberName = useMemberNames();
+  const getMemberFirstName = useMemberFirstNames();
   const {view, player} = useLiveGame();
   const {correctCount, fastestUserId} = view;
   const facts = [
@@ -29,7 +28,7 @@ const RoundSummary = () => {
         fastestUserId === userId
           ? t('games.reveal.youWereFastest')
           : t('games.reveal.fastest', {
-              name: getFirstName(getMemberName(fastestUserId)),
+              name: getMemberFirstName(fastestUserId),
             }),
     },
     {

@@ -6,8 +6,7 @@ import Text from '../../../../components/Text';
 import Touchable from '../../../../components/Touchable';
 import {RADII, SPACING} from '../../../../constants/theme';
 import {findLeaveOnDate} from '../../../../domain/leave';
-import {getFirstName} from '../../../../domain/names';
-import {useMember} from '../../../../hooks/useMembers';
+import {useMember, useMemberFirstNames} from '../../../../hooks/useMembers';
 import {useOrg} from '../../../../hooks/useOrg';
 import {useThemedStyles} from '../../../../hooks/useThemedStyles';
 import {formatLongDate} from '../../../../i18n/workFormatters';
@@ -42,6 +41,7 @@ const ShiftGridRow = ({
   const styles = useThemedStyles(createStyles);
   const isViewer = useOrg().userId === userId;
   const {name} = useMember(userId);
+  const getMemberFirstName = useMemberFirstNames();
   const cells = mergeLeaveDays(
     dates.map(date => ({
       date,
@@ -102,7 +102,7 @@ const ShiftGridRow = ({
       <View style={styles.member}>
         <MemberAvatar userId={userId} size={32} />
         <Text variant="labelSmall" numberOfLines={1}>
-          {isViewer ? t('common.you') : getFirstName(name)}
+          {isViewer ? t('common.you') : getMemberFirstName(userId)}
         </Text>
       </View>
       <View style={styles.cells}>
