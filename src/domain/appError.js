@@ -8,3 +8,6 @@ export class AppError extends Error {
     this.retryAfterSec = retryAfterSec;
   }
 }
+
+/** An error other than an `AppError` may have no code. */
+export const getErrorCode = error => error.code ?? 'unknown';

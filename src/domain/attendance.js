@@ -1,3 +1,4 @@
+import sumBy from 'lodash/sumBy';
 import {countMinutes, getDateInZone} from './calendarDates';
 import {findUnsyncedRecord} from './syncState';
 import {indexByParentId} from './workCollections';
@@ -98,5 +99,4 @@ export const findCurrentEntry = (entries, {nowMs, today}) =>
   entries.findLast(entry => getEntryState(entry, nowMs) === 'open') ??
   entries.find(entry => entry.date === today);
 
-export const sumMinutes = items =>
-  items.reduce((total, item) => total + item.minuteCount, 0);
+export const sumMinutes = items => sumBy(items, 'minuteCount');

@@ -73,6 +73,12 @@ export const getClockTime = (instant, zone) =>
 export const toInstant = (date, clockTime, zone) =>
   DateTime.fromISO(`${date}T${clockTime}`, {zone}).toUTC().toISO();
 
+/** Returns the instants `{from, to}` that bound a period in the phone's zone. `to` is exclusive. */
+export const getTimeBounds = ({startDate, endDate}) => ({
+  from: toInstant(startDate, '00:00'),
+  to: toInstant(addToDate(endDate, {days: 1}), '00:00'),
+});
+
 /** Returns the instants `{start, end}`. An `endTime` at or before `startTime` falls on the next day. */
 export const resolveTimeRange = ({date, startTime, endTime, zone}) => ({
   start: toInstant(date, startTime, zone),

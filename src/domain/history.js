@@ -1,23 +1,14 @@
-import {DateTime} from 'luxon';
+import {addToDate, getDateInZone} from './calendarDates';
 
-/** A date range is `{firstDate, lastDate}`: inclusive ISO dates in the phone's zone. */
-export const buildRecentDateRange = (dayCount, nowMs) => {
-  const today = DateTime.fromMillis(nowMs);
-  return {
-    firstDate: today.minus({days: dayCount - 1}).toISODate(),
-    lastDate: today.toISODate(),
-  };
+/** The last `dayCount` days in the phone's zone, today included. */
+export const buildRecentPeriod = (dayCount, nowMs) => {
+  const endDate = getDateInZone(nowMs);
+  return {startDate: addToDate(endDate, {days: 1 - dayCount}), endDate};
 };
-
-/** Returns the UTC instants `{from, to}` that bound a date range. `to` is exclusive. */
-export const getTimeBounds = ({firstDate, lastDate}) => ({
-  from: DateTime.fromISO(firstDate).toUTC().toISO(),
-  to: DateTime.fromISO(lastDate).plus({days: 1}).toUTC().toISO(),
-});
 
 /** Returns `{entry, isFirstOfDay, isLastOfDay}` for each entry, by day in the phone's zone. */
 export const markDayBoundaries = entries => {
-  const dates = entries.map(entry => DateTime.fromISO(entry.at).toISODate());
+  const dates = entries.map(entry => getDateInZone(entry.at));
   return entries.map((entry, index) => ({
     entry,
     isFirstOfDay: dates[index] !== dates[index - 1],

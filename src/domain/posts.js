@@ -2,8 +2,8 @@ import {resolveMentions} from './mentions';
 import {normalizeName} from './names';
 
 const POSTS_PER_AD = 8;
-const MAX_UNFOLDED_LENGTH = 360;
-const MAX_UNFOLDED_LINE_COUNT = 7;
+const MAX_EXPANDED_LENGTH = 360;
+const MAX_EXPANDED_LINE_COUNT = 7;
 
 const selectPostKind = ({media, pollOptions}) => {
   if (pollOptions) {
@@ -29,9 +29,9 @@ export const insertAdItems = posts =>
       : post,
   );
 
-export const shouldFoldText = text =>
-  text.length > MAX_UNFOLDED_LENGTH ||
-  text.split('\n').length > MAX_UNFOLDED_LINE_COUNT;
+export const shouldCollapseText = text =>
+  text.length > MAX_EXPANDED_LENGTH ||
+  text.split('\n').length > MAX_EXPANDED_LINE_COUNT;
 
 /** An announcement's headline is the first line of its post. */
 export const splitHeadline = body => {

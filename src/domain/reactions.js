@@ -1,3 +1,5 @@
+import sumBy from 'lodash/sumBy';
+
 export const LIKE_EMOJI = '❤️';
 export const QUICK_EMOJI = [LIKE_EMOJI, '😂', '👍', '🎉', '😮', '🙏'];
 
@@ -32,6 +34,6 @@ export const summarizeReactions = (groups, maxCount) => {
       likeGroup ?? {emoji: LIKE_EMOJI, count: 0, isOwn: false},
       ...otherGroups.filter(group => !hiddenGroups.includes(group)),
     ],
-    hiddenCount: hiddenGroups.reduce((sum, group) => sum + group.count, 0),
+    hiddenCount: sumBy(hiddenGroups, 'count'),
   };
 };

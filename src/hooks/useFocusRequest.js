@@ -1,5 +1,6 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
+import {getErrorCode} from '../domain/appError';
 import {useClient} from './useClient';
 
 /** Runs the stable function `sendRequest` on focus and on reconnect. `response` is the last successful one. */
@@ -13,7 +14,7 @@ export const useFocusRequest = sendRequest => {
     try {
       setResponse(await sendRequest());
     } catch (error) {
-      setErrorCode(error.code ?? 'unknown');
+      setErrorCode(getErrorCode(error));
     }
   }, [sendRequest]);
 

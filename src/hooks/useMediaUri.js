@@ -1,4 +1,5 @@
 import {useEffect, useState} from 'react';
+import {getErrorCode} from '../domain/appError';
 import {getBackoffMs} from '../domain/backoff';
 import {useIsOffline} from './useClient';
 import {useOrg} from './useOrg';
@@ -19,7 +20,7 @@ export const useMediaUri = file => {
     const loadFile = async attemptCount => {
       const outcome = await media.getFileUri(file).then(
         uri => ({uri, errorCode: null}),
-        error => ({uri: null, errorCode: error.code ?? 'unknown'}),
+        error => ({uri: null, errorCode: getErrorCode(error)}),
       );
       if (isCurrent) {
         setResult({...outcome, ref: file.ref});

@@ -1,4 +1,5 @@
 import {useCallback, useEffect, useMemo, useState} from 'react';
+import {getErrorCode} from '../domain/appError';
 import {matchesQuery} from '../services/sync/recordQuery';
 import {useIsOffline} from './useClient';
 import {useOrg} from './useOrg';
@@ -25,7 +26,7 @@ export const useRecordQuery = (queryFields, {loadsAllPages = false} = {}) => {
     try {
       await org.records.loadNextPage(query);
     } catch (error) {
-      setFailure({query, code: error.code ?? 'unknown'});
+      setFailure({query, code: getErrorCode(error)});
     }
   }, [org, query]);
 

@@ -1,24 +1,21 @@
 import {Settings} from 'luxon';
-import {
-  buildRecentDateRange,
-  getTimeBounds,
-  markDayBoundaries,
-} from '../history';
+import {getTimeBounds} from '../calendarDates';
+import {buildRecentPeriod, markDayBoundaries} from '../history';
 
 beforeAll(() => {
   Settings.defaultZone = 'Europe/London';
 });
 
 it('counts today as one of the last 7 days', () => {
-  expect(buildRecentDateRange(7, Date.parse('2027-06-15T23:30:00Z'))).toEqual({
-    firstDate: '2027-06-10',
-    lastDate: '2027-06-16',
+  expect(buildRecentPeriod(7, Date.parse('2027-06-15T23:30:00Z'))).toEqual({
+    startDate: '2027-06-10',
+    endDate: '2027-06-16',
   });
 });
 
 it('bounds the day on which the clocks go forward by 23 hours', () => {
   expect(
-    getTimeBounds({firstDate: '2027-03-28', lastDate: '2027-03-28'}),
+    getTimeBounds({startDate: '2027-03-28', endDate: '2027-03-28'}),
   ).toEqual({
     from: '2027-03-28T00:00:00.000Z',
     to: '2027-03-28T23:00:00.000Z',

@@ -1,3 +1,5 @@
+import sortBy from 'lodash/sortBy';
+
 /**
  * Sorts `activities` by `activityIds`. Those that it omits follow in their given order,
  * so a member can add an activity without permission to write the event.
@@ -5,7 +7,5 @@
 export const sortActivities = (activities, activityIds) => {
   const getSortIndex = ({id}) =>
     activityIds.includes(id) ? activityIds.indexOf(id) : activityIds.length;
-  return [...activities].sort(
-    (first, second) => getSortIndex(first) - getSortIndex(second),
-  );
+  return sortBy(activities, getSortIndex);
 };

@@ -1,3 +1,4 @@
+import pick from 'lodash/pick';
 import {selectByHash} from '../selectByHash';
 
 const DETAIL_FIELDS = [
@@ -20,7 +21,6 @@ const COVER_NAMES = [
 export const haveDetailsChanged = (previousData, nextData) =>
   DETAIL_FIELDS.some(field => previousData[field] !== nextData[field]);
 
-export const selectDetails = eventData =>
-  Object.fromEntries(DETAIL_FIELDS.map(field => [field, eventData[field]]));
+export const selectDetails = eventData => pick(eventData, DETAIL_FIELDS);
 
 export const selectCoverName = eventId => selectByHash(COVER_NAMES, eventId);

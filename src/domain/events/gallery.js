@@ -1,3 +1,5 @@
+import chunk from 'lodash/chunk';
+
 export const MOSAIC_COLUMN_COUNT = 3;
 
 const MOSAIC_LAYOUTS = ['largeFirst', 'uniform', 'largeLast', 'uniform'];
@@ -21,20 +23,13 @@ export const summarizeGallery = items => ({
 
 /** Splits `items` into `{layout, items}` rows. An incomplete row is uniform, so that it leaves no hole. */
 export const buildMosaicRows = items =>
-  Array.from(
-    {length: Math.ceil(items.length / MOSAIC_COLUMN_COUNT)},
-    (_, rowIndex) => {
-      const offset = rowIndex * MOSAIC_COLUMN_COUNT;
-      const rowItems = items.slice(offset, offset + MOSAIC_COLUMN_COUNT);
-      return {
-        items: rowItems,
-        layout:
-          rowItems.length === MOSAIC_COLUMN_COUNT
-            ? MOSAIC_LAYOUTS[rowIndex % MOSAIC_LAYOUTS.length]
-            : 'uniform',
-      };
-    },
-  );
+  chunk(items, MOSAIC_COLUMN_COUNT).map((rowItems, rowIndex) => ({
+    items: rowItems,
+    layout:
+      rowItems.length === MOSAIC_COLUMN_COUNT
+        ? MOSAIC_LAYOUTS[rowIndex % MOSAIC_LAYOUTS.length]
+        : 'uniform',
+  }));
 
 /**
  * What remains of `initialItems`, followed by the older `items` loaded since. Newer ones are omitted,

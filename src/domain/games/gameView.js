@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {MAX_CHOICE_COUNT} from '../records/activities';
 import {gameTeamSchema, topPlayerSchema} from '../records/games';
 import {mediaItemSchema} from '../records/media';
 import {
@@ -35,7 +36,7 @@ export const gameViewSchema = z.object({
       media: mediaItemSchema.optional(),
       assetId: z.string().optional(),
       answerType: z.enum(['choice', 'text']),
-      choices: z.array(z.string()).max(4).optional(),
+      choices: z.array(z.string()).max(MAX_CHOICE_COUNT).optional(),
       timeLimitSec: z.int().positive(),
       answer: z.string().default(''),
     })

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {TEMPLATE_DEFAULTS} from '../activityTemplates';
 import {mediaItemSchema} from './media';
 
 export const MAX_EVENT_TITLE_LENGTH = 80;
@@ -7,19 +8,6 @@ export const MAX_EVENT_DESCRIPTION_LENGTH = 2000;
 export const MAX_ACTIVITY_TITLE_LENGTH = 80;
 
 export const RSVP_RESPONSES = ['yes', 'maybe', 'no'];
-
-export const ACTIVITY_TEMPLATES = [
-  'trivia',
-  'song',
-  'movie',
-  'artist',
-  'logo',
-  'flag',
-  'place',
-  'emoji',
-  'baby_photo',
-  'custom',
-];
 
 const timestampSchema = z.iso.datetime({offset: true});
 
@@ -42,8 +30,8 @@ export const eventSchema = z
     message: 'endsAt must be after startsAt',
   });
 
-export const activitySchema = z.object({
-  template: z.enum(ACTIVITY_TEMPLATES),
+const activitySchema = z.object({
+  template: z.enum(Object.keys(TEMPLATE_DEFAULTS)),
   title: z.string().trim().min(1).max(MAX_ACTIVITY_TITLE_LENGTH),
   questionCount: z.int().nonnegative(),
   /** Null when the questions have different time limits. */

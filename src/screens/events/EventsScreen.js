@@ -18,7 +18,7 @@ import {useServerTime} from '../../hooks/useServerTime';
 import {
   buildOlderEventsQuery,
   buildRecentEventsQuery,
-} from '../../stores/events/eventQueries';
+} from '../../stores/events/queries';
 import SeasonTable from '../games/components/SeasonTable';
 import EmptyEvents from './components/EmptyEvents';
 import {EventListSkeleton} from './components/EventSkeletons';

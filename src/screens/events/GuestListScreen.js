@@ -10,9 +10,9 @@ import Screen from '../../components/Screen';
 import StateView from '../../components/StateView';
 import Tag from '../../components/Tag';
 import {GUTTER, SPACING} from '../../constants/theme';
+import {formatResponse} from '../../i18n/eventFormatters';
 import {RowsSkeleton} from './components/EventSkeletons';
 import EventUnavailable from './components/EventUnavailable';
-import {formatResponse} from './eventFormatters';
 import {useEvent} from './hooks/useEvent';
 import {useGuests} from './hooks/useGuests';
 

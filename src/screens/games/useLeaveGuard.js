@@ -11,7 +11,7 @@ export const useLeaveGuard = () => {
   const {confirmAction, showActionSheet} = useOverlays();
   const {game, hostSession} = useLiveGame();
 
-  const askHost = closeScreen => {
+  const confirmHostExit = closeScreen => {
     const hasScores = hostSession.store.getState().scoredQuestionCount > 0;
     showActionSheet({
       title: t('games.host.leaveTitle'),
@@ -40,7 +40,7 @@ export const useLeaveGuard = () => {
     });
   };
 
-  const askPlayer = async closeScreen => {
+  const confirmPlayerExit = async closeScreen => {
     const isConfirmed = await confirmAction({
       title: t('games.leave.title'),
       body: t('games.leave.body'),
@@ -55,7 +55,7 @@ export const useLeaveGuard = () => {
   usePreventRemove(
     !hasGameEnded(game) && (hostSession !== null || game.phase !== 'lobby'),
     ({data}) =>
-      (hostSession ? askHost : askPlayer)(() =>
+      (hostSession ? confirmHostExit : confirmPlayerExit)(() =>
         navigation.dispatch(data.action),
       ),
   );

@@ -1,4 +1,5 @@
 import {useEffect, useState} from 'react';
+import {getErrorCode} from '../../domain/appError';
 import {useOrg} from '../../hooks/useOrg';
 
 /** Joins `gameId`, or hosts `activityId`, until the screen closes. Returns `{session, errorCode, retryOpening}`. */
@@ -14,7 +15,7 @@ export const usePlayerSession = ({gameId, activityId, previousResultId}) => {
       : games.hostGame(activityId, records.getRecord(previousResultId)?.data);
     opening.then(
       session => isCurrent && setOutcome({session}),
-      error => isCurrent && setOutcome({errorCode: error.code ?? 'unknown'}),
+      error => isCurrent && setOutcome({errorCode: getErrorCode(error)}),
     );
     return () => {
       isCurrent = false;

@@ -7,6 +7,7 @@ import {createGamesApi} from './gamesApi';
 import {createInvitesApi} from './invitesApi';
 import {createOrgsApi} from './orgsApi';
 import {createRecordsApi} from './recordsApi';
+import {createReportsApi} from './reportsApi';
 
 export const createApi = httpClient => ({
   ...createAccountApi(httpClient),
@@ -18,4 +19,5 @@ export const createApi = httpClient => ({
   ...createInvitesApi(httpClient),
   ...createOrgsApi(httpClient),
   ...createRecordsApi(httpClient),
+  ...createReportsApi(httpClient),
 });

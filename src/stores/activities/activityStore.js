@@ -43,7 +43,7 @@ export const createActivityStore = org => {
     generateRound({...options, recentSourceIds: listRecentSourceIds(eventId)});
 
   const drawDefaultRound = async (eventId, template) => {
-    // A round must be available offline, where the cached results have to do.
+    // A round must be available offline, where only the cached results are known.
     await Promise.allSettled([
       records.getQueryProgress(RECENT_RESULTS_QUERY) ??
         records.loadNextPage(RECENT_RESULTS_QUERY),

@@ -1,4 +1,5 @@
 import {createStore} from 'zustand/vanilla';
+import {getErrorCode} from '../../domain/appError';
 import {createSerialQueue} from '../../services/concurrency';
 
 const CACHE_KEY = 'history';
@@ -25,7 +26,7 @@ export const createHistoryPager = ({client, orgId, cacheStorage}, filters) => {
         await loadPage();
       } catch (error) {
         failedLoad = loadPage;
-        store.setState({errorCode: error.code ?? 'unknown'});
+        store.setState({errorCode: getErrorCode(error)});
       }
       store.setState({isLoading: false});
     });

@@ -1,4 +1,5 @@
 import {createStore} from 'zustand/vanilla';
+import {getErrorCode} from '../../domain/appError';
 import {
   advanceSequence,
   applyIncomingMessage,
@@ -90,7 +91,7 @@ export const createConversationStore = org => {
     try {
       await applyList(await client.api.listConversations(orgId));
     } catch (error) {
-      store.setState({errorCode: error.code ?? 'unknown'});
+      store.setState({errorCode: getErrorCode(error)});
       throw error;
     }
   });

@@ -7,22 +7,22 @@ const buildItemId = (conversationId, userId) => `${conversationId}:${userId}`;
 
 /** Who is typing: items are `{conversationId, userId}`. */
 export const createTypingStore = org => {
-  const typists = createExpiringStore(org, INDICATOR_TIMEOUT_MS);
+  const typingMembers = createExpiringStore(org, INDICATOR_TIMEOUT_MS);
   const sentAtMsByConversationId = new Map();
 
   org.subscribeToPush('conversation.typing', ({conversationId, userId}) =>
-    typists.addItem({
+    typingMembers.addItem({
       id: buildItemId(conversationId, userId),
       conversationId,
       userId,
     }),
   );
   org.subscribeToPush('message.send', ({conversationId, authorId}) =>
-    typists.removeItem(buildItemId(conversationId, authorId)),
+    typingMembers.removeItem(buildItemId(conversationId, authorId)),
   );
 
   return {
-    store: typists.store,
+    store: typingMembers.store,
     /** Call on every keystroke; it is throttled. Nothing is sent before the conversation exists. */
     notifyTyping: conversationId => {
       const sentAtMs = sentAtMsByConversationId.get(conversationId) ?? 0;

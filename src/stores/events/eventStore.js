@@ -1,8 +1,8 @@
 import {AppError} from '../../domain/appError';
 import {buildCalendarFile} from '../../domain/events/calendarFile';
 import {haveDetailsChanged} from '../../domain/events/details';
-import {buildRecentEventsQuery} from './eventQueries';
 import {createGalleryStore} from './galleryStore';
+import {buildRecentEventsQuery} from './queries';
 
 /** The input of `saveRecord` for an event. The server's quota needs its end and its cancellation in cleartext. */
 export const buildEventWrite = data => ({

@@ -13,7 +13,7 @@ const RESPONSE_TYPES = [
 ];
 
 export const createFeedStore = org => {
-  const {records, userId} = org;
+  const {records} = org;
   const getMembers = () => org.members.store.getState().members;
 
   /** An edit of a synced record fails if another phone changed it since the form opened. */

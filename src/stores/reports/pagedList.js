@@ -1,4 +1,5 @@
 import {createStore} from 'zustand/vanilla';
+import {getErrorCode} from '../../domain/appError';
 import {createSerialQueue} from '../../services/concurrency';
 
 /**
@@ -15,7 +16,7 @@ export const createPagedList = fetchPage => {
         const pages = await getPages(store.getState().pages);
         store.setState({pages, errorCode: null});
       } catch (error) {
-        store.setState({errorCode: error.code ?? 'unknown'});
+        store.setState({errorCode: getErrorCode(error)});
       }
     });
 

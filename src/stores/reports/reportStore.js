@@ -69,7 +69,6 @@ export const createReportStore = org => {
 
   return {
     store,
-    generateReportId: generateId,
 
     /**
      * `subject` is `{reportedUserId}` plus `conversationId` or `recordId`. A form passes the same `id` on every

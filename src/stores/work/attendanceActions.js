@@ -91,7 +91,7 @@ export const createAttendanceActions = org => {
       data: correction,
     });
 
-  /** An admin's entry for a day without a check-in. The correction shows who vouches for it. */
+  /** An admin's entry for a day without a check-in. The correction records which admin added it. */
   const addAttendance = async ({userId, date, zone}, correction) => {
     const id = await records.saveRecord({
       type: 'attendance',

@@ -1,8 +1,8 @@
 import {
   addToDate,
   getPeriod,
+  getTimeBounds,
   toEffectiveAt,
-  toInstant,
 } from '../../domain/calendarDates';
 
 const PAGE_SIZE = 200;
@@ -48,7 +48,6 @@ export const buildShiftQuery = (period, {teamId, userId} = {}) => ({
   type: 'shift',
   parentId: teamId,
   authorId: userId,
-  from: toInstant(period.startDate, '00:00'),
-  to: toInstant(addToDate(period.endDate, {days: 1}), '00:00'),
+  ...getTimeBounds(period),
   limit: PAGE_SIZE,
 });

@@ -25,9 +25,9 @@ const FramedPicture = ({question, maxHeight}) => {
 };
 
 /** A question's picture (at most `maxHeight` high) and its emoji or text clue. An audio clip draws nothing. */
-const QuestionVisual = ({question, maxHeight = 216, style}) =>
+const QuestionVisual = ({question, maxHeight = 216}) =>
   (hasPicture(question) || Boolean(question.clue)) && (
-    <View style={[styles.container, style]}>
+    <View style={styles.container}>
       {hasPicture(question) && (
         <FramedPicture question={question} maxHeight={maxHeight} />
       )}

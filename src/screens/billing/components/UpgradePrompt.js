@@ -25,14 +25,14 @@ const FREE_LIMITS = {
  * Explains a reached limit of the free plan: `events`, `activities` or `orgs`. `orgId` defaults to the open
  * organisation. Inside a `Sheet`, which has no navigation context, pass `onUpgrade`.
  */
-const UpgradePrompt = ({limit, orgId, onUpgrade, style}) => {
+const UpgradePrompt = ({limit, orgId, onUpgrade}) => {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
   const navigation = useContext(NavigationContext);
   const isAdmin = useOrgSummary(orgId)?.role === 'admin';
 
   return (
-    <View testID="upgrade-prompt" style={[styles.card, style]}>
+    <View testID="upgrade-prompt" style={styles.card}>
       <View style={styles.summary}>
         <IconCircle icon="infinity" tone="brand" size={44} />
         <View style={styles.text}>

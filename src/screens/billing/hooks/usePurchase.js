@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useStore} from 'zustand';
+import {getErrorCode} from '../../../domain/appError';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useClient} from '../../../hooks/useClient';
 
@@ -21,7 +22,7 @@ export const usePurchase = orgId => {
         adapters.haptics.playFeedback('success');
       }
     },
-    {onError: error => setResult({errorCode: error.code ?? 'unknown'})},
+    {onError: error => setResult({errorCode: getErrorCode(error)})},
   );
 
   return {

@@ -7,12 +7,12 @@ import {getDeliveryStatus} from '../../../domain/chat/messages';
 import {useDraft} from '../../../hooks/useDraft';
 import {useMemberFirstNames} from '../../../hooks/useMembers';
 import {useOrg} from '../../../hooks/useOrg';
-import {formatMessageSummary} from '../formatters';
+import {formatMessageSummary} from '../../../i18n/chatFormatters';
 import {useChatState, useTypingUserIds} from '../hooks/useChatState';
 import {getDraftName} from '../hooks/useMessageDraft';
 import DeliveryTicks from './DeliveryTicks';
 
-/** Returns `{text, color?, icon?, status?}` for the most pressing state of the conversation. */
+/** Returns `{text, color?, icon?, status?}` for the highest-priority state of the conversation. */
 const usePreview = (conversation, message) => {
   const {id, peerId, teamId, unreadSequences} = conversation;
   const {t} = useTranslation();

@@ -7,7 +7,7 @@ import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import {GUTTER, SPACING} from '../../../constants/theme';
 import {useServerTime} from '../../../hooks/useServerTime';
-import {formatRowTime} from '../formatters';
+import {formatRowTime} from '../../../i18n/chatFormatters';
 import {useRelayedMessages} from '../hooks/useChatState';
 import ConversationAvatar from './ConversationAvatar';
 import ConversationPreview from './ConversationPreview';

@@ -7,7 +7,7 @@ import {BRAND_COLORS, SPACING} from '../../../constants/theme';
 import {useMemberFirstNames} from '../../../hooks/useMembers';
 import {useOrg} from '../../../hooks/useOrg';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
-import {formatMessageSummary} from '../formatters';
+import {formatMessageSummary} from '../../../i18n/chatFormatters';
 
 /** An excerpt of `message`, which is undefined when it is deleted or not on the phone. `children` are its actions. */
 const MessageQuote = ({

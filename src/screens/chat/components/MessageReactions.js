@@ -24,7 +24,7 @@ const MessageReactions = ({reactions, onToggle}) => {
     .map(group => group.emoji)
     .join(' ');
 
-  const showReactors = () =>
+  const showReactionList = () =>
     showActionSheet({
       title: t('chat.reactions.title'),
       actions: groups.map(({emoji, count, isOwn}) => ({
@@ -45,7 +45,7 @@ const MessageReactions = ({reactions, onToggle}) => {
         count: reactions.length,
       })}
       hitSlop={SPACING.sm}
-      onPress={showReactors}
+      onPress={showReactionList}
       style={[
         styles.pill,
         groups.some(group => group.isOwn) && styles.ownPill,

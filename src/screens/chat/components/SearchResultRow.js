@@ -5,7 +5,10 @@ import Touchable from '../../../components/Touchable';
 import {GUTTER, SPACING} from '../../../constants/theme';
 import {useMember} from '../../../hooks/useMembers';
 import {useServerTime} from '../../../hooks/useServerTime';
-import {formatMessageSummary, formatRowTime} from '../formatters';
+import {
+  formatMessageSummary,
+  formatRowTime,
+} from '../../../i18n/chatFormatters';
 
 const SearchResultRow = ({message, onPress}) => {
   const {name} = useMember(message.authorId);

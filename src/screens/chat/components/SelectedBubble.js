@@ -3,7 +3,7 @@ import {Portal, useTheme} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Text from '../../../components/Text';
 import {FLOATING_SHADOW, RADII} from '../../../constants/theme';
-import {formatMessageSummary} from '../formatters';
+import {formatMessageSummary} from '../../../i18n/chatFormatters';
 import {BUBBLE_BODY_STYLE, getBubbleTone} from './MessageBubble';
 import MessageFooter from './MessageFooter';
 

@@ -28,7 +28,7 @@ const ActivityRow = ({activity, canHost, canReorder, onHandlePress}) => {
   const {template, title, questionCount, timeLimitSec} = activity.data;
   const routeParams = {activityId: activity.id};
 
-  const liftRow = () => {
+  const handleLongPress = () => {
     haptics.playFeedback('light');
     startDrag();
   };
@@ -70,7 +70,7 @@ const ActivityRow = ({activity, canHost, canReorder, onHandlePress}) => {
             color={isDragged ? 'primary' : 'onSurfaceVariant'}
             label={t('events.activities.move', {title})}
             delayLongPress={DRAG_DELAY_MS}
-            onLongPress={liftRow}
+            onLongPress={handleLongPress}
             onPress={onHandlePress}
             style={styles.handle}
           />

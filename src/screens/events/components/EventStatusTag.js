@@ -9,7 +9,7 @@ const TAG_BY_STATUS = {
   no: {labelKey: 'events.rsvp.no', tone: 'neutral'},
 };
 
-/** The most urgent of an unsent write, a cancellation and the user's response, or undefined. */
+/** The first that applies of an unsent write, a cancellation and the user's response, or undefined. */
 export const getEventStatus = (event, ownRsvp) =>
   ['failed', 'pending'].find(
     syncState =>
@@ -17,18 +17,13 @@ export const getEventStatus = (event, ownRsvp) =>
   ) ?? (event.data.isCancelled ? 'cancelled' : ownRsvp?.data.response);
 
 /** `status` is a result of `getEventStatus`. */
-const EventStatusTag = ({status, style}) => {
+const EventStatusTag = ({status}) => {
   const {t} = useTranslation();
   const tag = TAG_BY_STATUS[status];
   return tag ? (
-    <Tag
-      label={t(tag.labelKey)}
-      icon={tag.icon}
-      tone={tag.tone}
-      style={style}
-    />
+    <Tag label={t(tag.labelKey)} icon={tag.icon} tone={tag.tone} />
   ) : (
-    <SyncTag syncState={status} style={style} />
+    <SyncTag syncState={status} />
   );
 };
 

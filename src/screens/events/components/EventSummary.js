@@ -9,8 +9,8 @@ import Tag from '../../../components/Tag';
 import Text from '../../../components/Text';
 import {SPACING} from '../../../constants/theme';
 import {isEventInProgress} from '../../../domain/events/schedule';
+import {formatEventPeriod} from '../../../i18n/eventFormatters';
 import UpgradePrompt from '../../billing/components/UpgradePrompt';
-import {formatEventPeriod} from '../eventFormatters';
 import {useEventQuota} from '../hooks/useEventQuota';
 
 const EventSummary = ({event, nowMs}) => {

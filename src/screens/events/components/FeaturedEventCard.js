@@ -7,7 +7,10 @@ import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import {LIGHT_THEME, RADII, SPACING} from '../../../constants/theme';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
-import {formatAttendance, formatUpcomingTime} from '../eventFormatters';
+import {
+  formatAttendance,
+  formatUpcomingTime,
+} from '../../../i18n/eventFormatters';
 import {useGuests} from '../hooks/useGuests';
 import EventCover from './EventCover';
 import EventStatusTag, {getEventStatus} from './EventStatusTag';

@@ -8,7 +8,7 @@ import {RADII, SPACING} from '../../../constants/theme';
 import {RSVP_RESPONSES} from '../../../domain/records/events';
 import {usePulse} from '../../../hooks/usePulse';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
-import {formatResponse} from '../eventFormatters';
+import {formatResponse} from '../../../i18n/eventFormatters';
 
 const RsvpOption = ({label, icon, isSelected, isDisabled, onPress}) => {
   const styles = useThemedStyles(createStyles);

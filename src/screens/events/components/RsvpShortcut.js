@@ -3,7 +3,7 @@ import Button from '../../../components/Button';
 import {RSVP_RESPONSES} from '../../../domain/records/events';
 import {useCanWrite} from '../../../hooks/useOrg';
 import {useOverlays} from '../../../hooks/useOverlays';
-import {formatResponse} from '../eventFormatters';
+import {formatResponse} from '../../../i18n/eventFormatters';
 import EventStatusTag, {getEventStatus} from './EventStatusTag';
 
 const ICON_BY_RESPONSE = {

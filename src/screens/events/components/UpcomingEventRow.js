@@ -1,4 +1,7 @@
-import {formatAttendance, formatUpcomingTime} from '../eventFormatters';
+import {
+  formatAttendance,
+  formatUpcomingTime,
+} from '../../../i18n/eventFormatters';
 import {useGuests} from '../hooks/useGuests';
 import EventRow from './EventRow';
 import RsvpShortcut from './RsvpShortcut';

@@ -116,7 +116,7 @@ describe('a post', () => {
     expect(links.openUrl).toHaveBeenCalledWith('https://example.com/route');
   });
 
-  it('folds long text until Show more is tapped', async () => {
+  it('collapses long text until Show more is tapped', async () => {
     const body = 'A long day. '.repeat(40).trim();
     await renderFeed([buildCachedRecord(buildPost(body))]);
     expect(screen.getByText(body)).toHaveProp('numberOfLines', 5);

@@ -18,8 +18,8 @@ import {useServerTime} from '../../../hooks/useServerTime';
 import {formatRelativeTime, joinDetails} from '../../../i18n/formatters';
 import {useContentActions} from '../hooks/useContentActions';
 import {useReactions} from '../hooks/useReactions';
+import CollapsibleText from './CollapsibleText';
 import CommentLikeButton from './CommentLikeButton';
-import FoldedText from './FoldedText';
 import ReactionChip from './ReactionChip';
 import ReactionMenu from './ReactionMenu';
 
@@ -88,7 +88,7 @@ const CommentRow = ({comment, onEdit}) => {
               style={styles.menuButton}
             />
           </View>
-          <FoldedText
+          <CollapsibleText
             suppressHighlighting
             record={comment}
             onLongPress={handleLongPress}

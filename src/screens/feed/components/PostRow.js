@@ -7,8 +7,8 @@ import MediaTile from '../../../components/MediaTile';
 import {GUTTER, RADII, SPACING} from '../../../constants/theme';
 import {isCommitted} from '../../../domain/syncState';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
+import CollapsibleText from './CollapsibleText';
 import CommentCountButton from './CommentCountButton';
-import FoldedText from './FoldedText';
 import Poll from './Poll';
 import PostHeader from './PostHeader';
 import PostMenuButton from './PostMenuButton';
@@ -32,7 +32,7 @@ const PostRow = ({post}) => {
       {isQueued && media.length > 0 ? (
         <View style={styles.queuedContent}>
           <View style={styles.queuedBody}>
-            <FoldedText record={post} />
+            <CollapsibleText record={post} />
           </View>
           <MediaTile
             item={media[0]}
@@ -42,7 +42,7 @@ const PostRow = ({post}) => {
         </View>
       ) : (
         <>
-          <FoldedText
+          <CollapsibleText
             suppressHighlighting
             record={post}
             onPress={() => navigation.navigate('PostDetail', {postId: post.id})}

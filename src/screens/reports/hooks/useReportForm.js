@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {getErrorCode} from '../../../domain/appError';
 import {listReviewers} from '../../../domain/chat/reports';
 import {MAX_REPORT_NOTE_LENGTH} from '../../../domain/records/chat';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
@@ -7,6 +8,7 @@ import {useDraft} from '../../../hooks/useDraft';
 import {useMembers} from '../../../hooks/useMembers';
 import {useOrg} from '../../../hooks/useOrg';
 import {useOverlays} from '../../../hooks/useOverlays';
+import {generateId} from '../../../services/crypto/primitives';
 
 const EMPTY_DRAFT = {reason: null, body: ''};
 
@@ -15,7 +17,7 @@ export const useReportForm = (subject, onSubmitted) => {
   const {t} = useTranslation();
   const {reports} = useOrg();
   const {showSnackbar} = useOverlays();
-  const [id] = useState(reports.generateReportId);
+  const [id] = useState(generateId);
   const [errorCode, setErrorCode] = useState(null);
   const [draft, setDraft] = useDraft(
     `report:${subject.conversationId ?? subject.recordId}`,
@@ -30,7 +32,7 @@ export const useReportForm = (subject, onSubmitted) => {
       showSnackbar(t('reports.form.sent'));
       onSubmitted();
     },
-    {onError: error => setErrorCode(error.code ?? 'unknown')},
+    {onError: error => setErrorCode(getErrorCode(error))},
   );
 
   return {

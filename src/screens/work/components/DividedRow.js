@@ -11,7 +11,6 @@ const DividedRow = ({
   subtitle,
   trailing,
   onPress,
-  style,
   children,
   ...props
 }) => {
@@ -40,12 +39,12 @@ const DividedRow = ({
     <Touchable
       feedback="opacity"
       onPress={() => onPress()}
-      style={[styles.row, style]}
+      style={styles.row}
       {...props}>
       {content}
     </Touchable>
   ) : (
-    <View style={[styles.row, style]}>{content}</View>
+    <View style={styles.row}>{content}</View>
   );
 };
 

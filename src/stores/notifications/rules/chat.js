@@ -1,4 +1,4 @@
-/** Returns the conversation of a new message that deserves a banner. A direct one may not be listed yet. */
+/** Returns the conversation of a new message that should notify. A direct one may not be listed yet. */
 const findNotifyingConversation = (message, {chat}) => {
   const conversation = chat.getConversation(message.parentId) ?? {teamId: null};
   const isNew = message.data && message.version === 1;
@@ -12,20 +12,12 @@ const describeMessage = message => ({
   preview: message.data.body,
 });
 
-const matchNote =
-  kind =>
-  ({record}) =>
-    record.data?.kind === kind && {
-      route: {name: 'ReportDetail', params: {reportId: record.parentId}},
-    };
-
 const MESSAGE_RULE = {
   area: 'chat',
   recordType: 'message',
   tone: 'blue',
   isBannerOnly: true,
 };
-const REPORT_RULE = {area: 'reports', recordType: 'report_note'};
 
 export const CHAT_NOTIFICATION_RULES = [
   {
@@ -45,19 +37,5 @@ export const CHAT_NOTIFICATION_RULES = [
       const team = org.records.getRecord(teamId)?.data;
       return team && {...describeMessage(record), values: {team: team.name}};
     },
-  },
-  {
-    ...REPORT_RULE,
-    kind: 'reportCreated',
-    icon: 'flag-outline',
-    tone: 'red',
-    matchChange: matchNote('reason'),
-  },
-  {
-    ...REPORT_RULE,
-    kind: 'reportClosed',
-    icon: 'flag-checkered',
-    tone: 'teal',
-    matchChange: matchNote('outcome'),
   },
 ];

@@ -1,7 +1,7 @@
-import {CHAT_HISTORY_ACTIONS} from './chat';
 import {EVENTS_HISTORY_ACTIONS} from './events';
 import {FEED_HISTORY_ACTIONS} from './feed';
 import {PEOPLE_HISTORY_ACTIONS} from './people';
+import {REPORT_HISTORY_ACTIONS} from './reports';
 import {SETTINGS_HISTORY_ACTIONS} from './settings';
 import {WORK_HISTORY_ACTIONS} from './work';
 
@@ -15,7 +15,7 @@ import {WORK_HISTORY_ACTIONS} from './work';
  * `{previousValue, value}`, and `route` is `{name, params}`. `record` is undefined once deleted.
  */
 export const HISTORY_ACTIONS = {
-  ...CHAT_HISTORY_ACTIONS,
+  ...REPORT_HISTORY_ACTIONS,
   ...EVENTS_HISTORY_ACTIONS,
   ...FEED_HISTORY_ACTIONS,
   ...PEOPLE_HISTORY_ACTIONS,

@@ -1,10 +1,9 @@
-import {DateTime} from 'luxon';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '../../../../components/Button';
-import DateTimeField from '../../../../components/DateTimeField';
+import CalendarDateField from '../../../../components/CalendarDateField';
 import Sheet from '../../../../components/Sheet';
-import {buildRecentDateRange} from '../../../../domain/history';
+import {buildRecentPeriod} from '../../../../domain/history';
 import {useClient} from '../../../../hooks/useClient';
 
 const INITIAL_DAY_COUNT = 7;
@@ -13,16 +12,14 @@ const DateRangeSheet = ({isVisible, onSubmit, onDismiss}) => {
   const {t} = useTranslation();
   const {getServerTimeMs} = useClient();
   const [range, setRange] = useState(() =>
-    buildRecentDateRange(INITIAL_DAY_COUNT, getServerTimeMs()),
+    buildRecentPeriod(INITIAL_DAY_COUNT, getServerTimeMs()),
   );
-  const isReversed = range.lastDate < range.firstDate;
+  const isReversed = range.endDate < range.startDate;
 
   const getFieldProps = name => ({
-    mode: 'date',
     label: t(`admin.history.${name}`),
-    value: DateTime.fromISO(range[name]).toJSDate(),
-    onChange: date =>
-      setRange({...range, [name]: DateTime.fromJSDate(date).toISODate()}),
+    value: range[name],
+    onChange: date => setRange({...range, [name]: date}),
   });
 
   const submitRange = () => {
@@ -35,9 +32,9 @@ const DateRangeSheet = ({isVisible, onSubmit, onDismiss}) => {
       isVisible={isVisible}
       title={t('admin.history.chooseDates')}
       onDismiss={onDismiss}>
-      <DateTimeField {...getFieldProps('firstDate')} />
-      <DateTimeField
-        {...getFieldProps('lastDate')}
+      <CalendarDateField {...getFieldProps('startDate')} />
+      <CalendarDateField
+        {...getFieldProps('endDate')}
         error={isReversed && t('admin.history.reversedDates')}
       />
       <Button

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import Chip from '../../../../components/Chip';
 import {GUTTER, SPACING} from '../../../../constants/theme';
-import {buildRecentDateRange} from '../../../../domain/history';
+import {buildRecentPeriod} from '../../../../domain/history';
 import {useClient} from '../../../../hooks/useClient';
 import {useMemberNames} from '../../../../hooks/useMembers';
 import {useOverlays} from '../../../../hooks/useOverlays';
@@ -22,8 +22,8 @@ const ICON_BY_CATEGORY = {
   settings: 'cog-outline',
 };
 
-const formatDateRange = ({firstDate, lastDate}) =>
-  [...new Set([firstDate, lastDate])]
+const formatDateRange = ({startDate, endDate}) =>
+  [...new Set([startDate, endDate])]
     .map(date => DateTime.fromISO(date).toFormat('d LLL'))
     .join(' – ');
 
@@ -70,10 +70,7 @@ const HistoryFilters = ({filters: {dateRange, userId, category}, onChange}) => {
             icon: 'calendar-blank-outline',
             label,
             onPress: () =>
-              setDateRange(
-                buildRecentDateRange(count, getServerTimeMs()),
-                label,
-              ),
+              setDateRange(buildRecentPeriod(count, getServerTimeMs()), label),
           };
         }),
         {

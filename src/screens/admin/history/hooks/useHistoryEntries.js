@@ -1,6 +1,6 @@
 import {useEffect, useMemo} from 'react';
 import {useStore} from 'zustand';
-import {getTimeBounds} from '../../../../domain/history';
+import {getTimeBounds} from '../../../../domain/calendarDates';
 import {useIsOffline} from '../../../../hooks/useClient';
 import {useOrg, useSnapshot} from '../../../../hooks/useOrg';
 import {HISTORY_ACTIONS} from '../actions';

@@ -12,7 +12,7 @@ import {useMember} from '../../../../hooks/useMembers';
 import PlayerChip, {CHIP_HEIGHT} from './PlayerChip';
 
 // A swipe that starts on a name still scrolls the screen.
-const LIFT_DELAY_MS = 150;
+const DRAG_DELAY_MS = 150;
 const NO_OFFSET = {x: 0, y: 0};
 
 const DraggablePlayerChip = ({
@@ -25,7 +25,7 @@ const DraggablePlayerChip = ({
 }) => {
   const {t} = useTranslation();
   const {name} = useMember(userId);
-  const [isLifted, setIsLifted] = useState(false);
+  const [isDragged, setIsDragged] = useState(false);
   const hasMovedRef = useRef(false);
   const offset = useSharedValue(NO_OFFSET);
   const animatedStyle = useAnimatedStyle(() => ({
@@ -33,10 +33,10 @@ const DraggablePlayerChip = ({
   }));
 
   const drag = Gesture.Pan()
-    .activateAfterLongPress(LIFT_DELAY_MS)
+    .activateAfterLongPress(DRAG_DELAY_MS)
     .runOnJS(true)
     .onStart(() => {
-      setIsLifted(true);
+      setIsDragged(true);
       onDragStart();
     })
     .onUpdate(event => {
@@ -46,13 +46,14 @@ const DraggablePlayerChip = ({
     })
     .onEnd(event => {
       offset.set(NO_OFFSET);
-      setIsLifted(false);
+      setIsDragged(false);
       onDragEnd(event);
     });
 
   return (
     <GestureDetector gesture={drag}>
-      <Animated.View style={[style, isLifted && styles.lifted, animatedStyle]}>
+      <Animated.View
+        style={[style, isDragged && styles.dragged, animatedStyle]}>
         <Touchable
           aria-label={t('games.lobby.move', {name})}
           hitSlop={(MIN_TOUCH_SIZE - CHIP_HEIGHT) / 2}
@@ -60,13 +61,13 @@ const DraggablePlayerChip = ({
             hasMovedRef.current = false;
           }}
           onPress={() => !hasMovedRef.current && onPress()}>
-          <PlayerChip userId={userId} isLifted={isLifted} />
+          <PlayerChip userId={userId} isDragged={isDragged} />
         </Touchable>
       </Animated.View>
     </GestureDetector>
   );
 };
 
-const styles = StyleSheet.create({lifted: {zIndex: 1}});
+const styles = StyleSheet.create({dragged: {zIndex: 1}});
 
 export default DraggablePlayerChip;

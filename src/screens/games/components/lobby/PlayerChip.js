@@ -8,7 +8,7 @@ import {useThemedStyles} from '../../../../hooks/useThemedStyles';
 
 export const CHIP_HEIGHT = 36;
 
-const PlayerChip = ({userId, isLifted = false}) => {
+const PlayerChip = ({userId, isDragged = false}) => {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
   const getMemberFirstName = useMemberFirstNames();
@@ -18,11 +18,11 @@ const PlayerChip = ({userId, isLifted = false}) => {
       style={[
         styles.chip,
         isSelf && styles.ownChip,
-        isLifted && styles.liftedChip,
+        isDragged && styles.draggedChip,
       ]}>
       <Text
         variant="labelMedium"
-        color={isSelf && !isLifted ? 'onGame' : 'onPrimaryFixed'}
+        color={isSelf && !isDragged ? 'onGame' : 'onPrimaryFixed'}
         maxFontSizeMultiplier={1.3}
         numberOfLines={1}>
         {isSelf ? t('common.you') : getMemberFirstName(userId)}
@@ -42,7 +42,7 @@ const createStyles = ({colors}) =>
       backgroundColor: colors.gameHighlight,
     },
     ownChip: {backgroundColor: colors.onPrimaryFixed},
-    liftedChip: {
+    draggedChip: {
       ...FLOATING_SHADOW,
       backgroundColor: colors.onGame,
       transform: [{rotate: '-7deg'}, {scale: 1.15}],

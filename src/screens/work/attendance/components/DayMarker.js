@@ -17,13 +17,13 @@ const DayMarker = ({kind, size, label}) => {
     height: size,
     borderRadius: size / (kind === 'leave' ? 4 : 2),
   };
-  const paint =
+  const colorStyle =
     kind === 'missingCheckOut'
       ? [styles.dashed, {borderColor: tone.onContainer}]
       : {backgroundColor: tone?.container};
 
   return (
-    <View style={[styles.marker, shape, paint]}>
+    <View style={[styles.marker, shape, colorStyle]}>
       {label && (
         <Text
           variant={kind ? 'titleSmall' : 'bodyMedium'}

@@ -27,7 +27,7 @@ const MAX_SUMMARY_SHIFT_COUNT = 2;
 
 const ImpactLine = props => <IconLabel numberOfLines={3} {...props} />;
 
-/** What an admin weighs before deciding. With `isDetailed`, every colleague and shift has its own line. */
+/** The conflicts and the balance that a decision affects. With `isDetailed`, every colleague and shift has its own line. */
 const LeaveImpact = ({request, isDetailed = false}) => {
   const {t} = useTranslation();
   const getMemberName = useMemberNames();

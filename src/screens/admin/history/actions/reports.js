@@ -10,7 +10,7 @@ const defineReportAction = (name, icon, tone) => ({
   }),
 });
 
-export const CHAT_HISTORY_ACTIONS = {
+export const REPORT_HISTORY_ACTIONS = {
   'report.created': defineReportAction('created', 'flag-outline', 'red'),
   'report.reviewing': defineReportAction('reviewing', 'eye-outline', 'yellow'),
   'report.closed': defineReportAction('closed', 'flag-checkered', 'teal'),

@@ -1,6 +1,6 @@
 import i18next from 'i18next';
 import {DateTime} from 'luxon';
-import {formatTime} from '../../i18n/formatters';
+import {formatTime} from './formatters';
 
 const DAYS_PER_WEEK = 7;
 

@@ -1,12 +1,7 @@
 import i18next from 'i18next';
 import {DateTime} from 'luxon';
-import {isEventInProgress} from '../../domain/events/schedule';
-import {
-  formatDate,
-  formatDay,
-  formatTime,
-  joinDetails,
-} from '../../i18n/formatters';
+import {isEventInProgress} from '../domain/events/schedule';
+import {formatDate, formatDay, formatTime, joinDetails} from './formatters';
 
 const lastsUnderOneDay = ({startsAt, endsAt}) =>
   DateTime.fromISO(endsAt) < DateTime.fromISO(startsAt).plus({days: 1});

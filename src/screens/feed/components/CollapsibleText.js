@@ -2,29 +2,29 @@ import {useRecyclingState} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {SPACING} from '../../../constants/theme';
-import {shouldFoldText} from '../../../domain/posts';
+import {shouldCollapseText} from '../../../domain/posts';
 import ContentText from './ContentText';
 import TextAction from './TextAction';
 
-const FOLDED_LINE_COUNT = 5;
+const COLLAPSED_LINE_COUNT = 5;
 
-const FoldedText = ({record, ...props}) => {
+const CollapsibleText = ({record, ...props}) => {
   const {t} = useTranslation();
-  const [isFolded, setIsFolded] = useRecyclingState(true, [record.id]);
+  const [isCollapsed, setIsCollapsed] = useRecyclingState(true, [record.id]);
 
-  if (!shouldFoldText(record.data.body)) {
+  if (!shouldCollapseText(record.data.body)) {
     return <ContentText record={record} {...props} />;
   }
   return (
     <View style={styles.text}>
       <ContentText
         record={record}
-        numberOfLines={isFolded ? FOLDED_LINE_COUNT : undefined}
+        numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}
         {...props}
       />
       <TextAction
-        label={t(isFolded ? 'feed.showMore' : 'feed.showLess')}
-        onPress={() => setIsFolded(!isFolded)}
+        label={t(isCollapsed ? 'feed.showMore' : 'feed.showLess')}
+        onPress={() => setIsCollapsed(!isCollapsed)}
       />
     </View>
   );
@@ -32,4 +32,4 @@ const FoldedText = ({record, ...props}) => {
 
 const styles = StyleSheet.create({text: {gap: SPACING.xs}});
 
-export default FoldedText;
+export default CollapsibleText;

@@ -1,10 +1,10 @@
 import {Settings} from 'luxon';
-import {initializeI18n} from '../../../i18n';
 import {
   formatEventDays,
   formatEventPeriod,
   formatUpcomingTime,
 } from '../eventFormatters';
+import {initializeI18n} from '..';
 
 const NOW_MS = Date.parse('2027-06-17T12:00Z');
 const PARTY = {startsAt: '2027-06-18T16:00Z', endsAt: '2027-06-18T21:00Z'};
