@@ -33,7 +33,16 @@ describe('buildBabyPhotoQuestions', () => {
     expect(question.choices.sort()).toEqual(['Ada', 'Ben', 'Cleo', 'Dev']);
   });
 
-  it('fills the choices with other members, and offers a shared name once', () => {
+  it('fills the choices with other members', () => {
+    const [question] = buildBabyPhotoQuestions({
+      submissions: buildSubmissions(members.slice(0, 1)),
+      members: members.slice(0, 3),
+    });
+
+    expect(question.choices.sort()).toEqual(['Ada', 'Ben', 'Cleo']);
+  });
+
+  it('offers a shared name once', () => {
     const namesakes = buildMembers('Ada', 'Ada', 'Ben');
 
     const [question] = buildBabyPhotoQuestions({

@@ -1,5 +1,5 @@
 import {Settings} from 'luxon';
-import {consumesEventQuota, getEventQuota} from '../quota';
+import {consumesEventQuota, getActivityQuota, getEventQuota} from '../quota';
 import {
   isEventInProgress,
   partitionEvents,
@@ -90,6 +90,30 @@ describe('editing a period', () => {
     );
 
     expect(result.endsAt).toBe(`${expectedDate}T${time}:00.000Z`);
+  });
+});
+
+describe('the activity quota', () => {
+  const activities = Array.from({length: 5}, () => ({}));
+
+  it.each([
+    ['free', true],
+    ['pro', false],
+  ])(
+    'at five activities on the %s plan has isExhausted %s',
+    (plan, isExhausted) => {
+      expect(getActivityQuota({activities, plan}).isExhausted).toBe(
+        isExhausted,
+      );
+    },
+  );
+
+  it('omits an activity that the server refused for the limit', () => {
+    const refusedActivities = [{errorCode: 'activity_limit_reached'}];
+
+    expect(
+      getActivityQuota({activities: refusedActivities, plan: 'free'}).usedCount,
+    ).toBe(0);
   });
 });
 

@@ -23,10 +23,12 @@ describe('buildSeasonTable', () => {
     ]);
   });
 
-  it('omits former members and teams that scored nothing', () => {
-    expect(buildSeasonTable([buildResult({former: 9, a: 0})], ['a'])).toEqual(
-      [],
-    );
+  it('omits a former member', () => {
+    expect(buildSeasonTable([buildResult({former: 9})], ['a'])).toEqual([]);
+  });
+
+  it('omits a team that scored nothing', () => {
+    expect(buildSeasonTable([buildResult({a: 0})], ['a'])).toEqual([]);
   });
 });
 
