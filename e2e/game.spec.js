@@ -2,7 +2,7 @@ import {fork} from 'node:child_process';
 import {once} from 'node:events';
 import {createFakeRecoveryKeyBackup} from '../dev/recoveryKeyBackup.fake';
 import {INTRO_DURATION_MS} from '../src/domain/games/timing';
-import {generateRound} from '../src/domain/questionPacks';
+import {generateRound} from '../src/domain/activities/questionPacks';
 import {
   buildQuestion,
   buildTypedQuestion,

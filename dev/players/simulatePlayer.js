@@ -1,6 +1,6 @@
 import random from 'lodash/random';
 import sample from 'lodash/sample';
-import {hasPack, loadPack} from '../../src/domain/questionPacks';
+import {hasPack, loadPack} from '../../src/domain/activities/questionPacks';
 import {runInBackground} from '../../src/services/concurrency';
 
 const LOOKUP_PROBABILITY = 0.5;

@@ -1,5 +1,5 @@
 import {resolveMentions} from '../../src/domain/mentions';
-import {buildPostData} from '../../src/domain/posts';
+import {buildPostData} from '../../src/domain/feed/posts';
 import {POSTS} from './feedPosts';
 import {getAssetPath, prepareDemoPhotos, seedRecord} from './seedRecord';
 

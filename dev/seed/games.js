@@ -1,5 +1,5 @@
 import {DateTime} from 'luxon';
-import {generateRound} from '../../src/domain/questionPacks';
+import {generateRound} from '../../src/domain/activities/questionPacks';
 import {seedRecord} from './seedRecord';
 
 /** `teams` maps a team id to `[score, ...logins]`. The first login of the first team is the top scorer. */

@@ -1,4 +1,4 @@
-import {generateRound} from '../../src/domain/questionPacks';
+import {generateRound} from '../../src/domain/activities/questionPacks';
 import {
   answerQuestion,
   buildQuestion,

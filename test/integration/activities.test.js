@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {describe, expect, it} from 'vitest';
-import {loadPack} from '../../src/domain/questionPacks';
+import {loadPack} from '../../src/domain/activities/questionPacks';
 import {
   MAX_ANSWER_LENGTH,
   MAX_CLUE_LENGTH,

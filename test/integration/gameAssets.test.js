@@ -5,7 +5,7 @@ import sharp from 'sharp';
 import {describe, expect, it} from 'vitest';
 import MELODIES from '../../scripts/gameAssets/melodies.json';
 import {parseMelody} from '../../scripts/gameAssets/notation.mjs';
-import {loadPack} from '../../src/domain/questionPacks';
+import {loadPack} from '../../src/domain/activities/questionPacks';
 
 const GAMES_DIRECTORY = path.resolve(
   import.meta.dirname,

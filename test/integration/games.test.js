@@ -1,6 +1,6 @@
 import {describe, expect, it} from 'vitest';
 import {LOCK_DELAY_MS} from '../../src/domain/games/timing';
-import {generateRound} from '../../src/domain/questionPacks';
+import {generateRound} from '../../src/domain/activities/questionPacks';
 import {decryptEnvelope} from '../../src/services/crypto/envelope';
 import {
   advanceClock,

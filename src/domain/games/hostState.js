@@ -1,6 +1,6 @@
-import {isAnswerCorrect} from '../answerMatching';
-import {calculatePoints, getSecondsLeft} from '../scoring';
+import {isAnswerCorrect} from './answerMatching';
 import {MIN_TEAM_COUNT, TEAM_IDS} from './mascots';
+import {calculatePoints, getSecondsLeft} from './scoring';
 import {
   canStartGame,
   listActivePlayers,

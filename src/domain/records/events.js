@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {TEMPLATE_DEFAULTS} from '../activityTemplates';
+import {TEMPLATE_DEFAULTS} from '../activities/activityTemplates';
 import {mediaItemSchema} from './media';
 
 export const MAX_EVENT_TITLE_LENGTH = 80;

@@ -1,6 +1,6 @@
 import {IANAZone} from 'luxon';
 import {z} from 'zod';
-import {LEAVE_TYPES, findLeaveDatesError} from '../leave';
+import {LEAVE_TYPES, findLeaveDatesError} from '../work/leave';
 
 export const MAX_WORK_NOTE_LENGTH = 500;
 

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
 import Screen from '../../components/Screen';
 import TextField from '../../components/TextField';
-import {summarizeDraft} from '../../domain/activityDraft';
+import {summarizeDraft} from '../../domain/activities/activityDraft';
 import {MAX_ACTIVITY_TITLE_LENGTH} from '../../domain/records/events';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';

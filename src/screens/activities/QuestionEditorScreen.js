@@ -10,8 +10,11 @@ import Screen from '../../components/Screen';
 import SectionHeader from '../../components/SectionHeader';
 import TextField from '../../components/TextField';
 import {GUTTER, SPACING} from '../../constants/theme';
-import {putQuestion} from '../../domain/activityDraft';
-import {buildQuestionForm, parseQuestionForm} from '../../domain/questionForm';
+import {putQuestion} from '../../domain/activities/activityDraft';
+import {
+  buildQuestionForm,
+  parseQuestionForm,
+} from '../../domain/activities/questionForm';
 import {
   MAX_CLUE_LENGTH,
   MAX_PROMPT_LENGTH,

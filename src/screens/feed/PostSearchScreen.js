@@ -7,7 +7,7 @@ import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
 import StateView from '../../components/StateView';
 import {GUTTER, SPACING} from '../../constants/theme';
-import {searchPosts} from '../../domain/postSearch';
+import {searchPosts} from '../../domain/feed/postSearch';
 import {useMemberNames} from '../../hooks/useMembers';
 import {useRecords} from '../../hooks/useRecords';
 import SearchFooter from './components/SearchFooter';

@@ -2,12 +2,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Text from '../../components/Text';
 import {SPACING} from '../../constants/theme';
-import {rankTeams} from '../../domain/scoring';
+import {rankTeams} from '../../domain/games/scoring';
 import {useCanManage} from '../../hooks/useCanManage';
 import {useConfirmedAction} from '../../hooks/useConfirmedAction';
 import {useMemberNames} from '../../hooks/useMembers';
 import {useCanWrite, useOrg} from '../../hooks/useOrg';
 import {useRecord} from '../../hooks/useRecords';
+import {getTeamName} from '../../i18n/gameFormatters';
 import GameFrame from './components/GameFrame';
 import GameIconButton from './components/GameIconButton';
 import GameMessage from './components/GameMessage';
@@ -15,7 +16,6 @@ import PodiumFrame from './components/podium/PodiumFrame';
 import ShareResultButton from './components/podium/ShareResultButton';
 import StandingRow from './components/podium/StandingRow';
 import TeamMascot from './components/TeamMascot';
-import {getTeamName} from './gameText';
 
 /** The podium and line-ups of a past game. Route params: `{resultId}`. */
 const GameResultScreen = ({navigation, route}) => {

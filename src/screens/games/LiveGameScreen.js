@@ -5,8 +5,8 @@ import GameButton from './components/GameButton';
 import GameFrame from './components/GameFrame';
 import GameMessage from './components/GameMessage';
 import GameStage from './components/GameStage';
-import {PlayerSessionContext} from './useLiveGame';
-import {usePlayerSession} from './usePlayerSession';
+import {PlayerSessionContext} from './hooks/useLiveGame';
+import {usePlayerSession} from './hooks/usePlayerSession';
 
 /** Route params: `{gameId}` to join, or `{activityId, previousResultId?}` to host. */
 const LiveGameScreen = ({route}) => {

@@ -7,7 +7,7 @@ import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import {GUTTER, SPACING} from '../../constants/theme';
 import SeasonRow from './components/SeasonRow';
-import {useSeasonTable} from './useSeasonTable';
+import {useSeasonTable} from './hooks/useSeasonTable';
 
 const renderRow = ({item}) => <SeasonRow row={item} />;
 const getRowKey = row => row.id;

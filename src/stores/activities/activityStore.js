@@ -1,7 +1,7 @@
-import {summarizeDraft} from '../../domain/activityDraft';
-import {TEMPLATE_DEFAULTS} from '../../domain/activityTemplates';
+import {summarizeDraft} from '../../domain/activities/activityDraft';
+import {TEMPLATE_DEFAULTS} from '../../domain/activities/activityTemplates';
+import {generateRound, hasPack} from '../../domain/activities/questionPacks';
 import {AppError} from '../../domain/appError';
-import {generateRound, hasPack} from '../../domain/questionPacks';
 import {parseRecordData} from '../../domain/records';
 import {encodeRecordData} from '../../services/crypto/envelope';
 import {generateId} from '../../services/crypto/primitives';

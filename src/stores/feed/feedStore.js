@@ -1,5 +1,5 @@
+import {buildPostData} from '../../domain/feed/posts';
 import {resolveMentions} from '../../domain/mentions';
-import {buildPostData} from '../../domain/posts';
 import {getCommittedVersion, isCommitted} from '../../domain/syncState';
 import {deleteOrDiscardRecord, toggleReaction} from '../records/actions';
 import {FEED_QUERY, SEARCH_QUERY} from './queries';

@@ -1,6 +1,9 @@
+import {buildBabyPhotoQuestions} from '../../domain/activities/babyPhotoQuestions';
+import {
+  hasPack,
+  isUneditedPackQuestion,
+} from '../../domain/activities/questionPacks';
 import {AppError} from '../../domain/appError';
-import {buildBabyPhotoQuestions} from '../../domain/babyPhotoQuestions';
-import {hasPack, isUneditedPackQuestion} from '../../domain/questionPacks';
 import {deriveRecordId} from '../../domain/records';
 import {decryptRecord} from '../../services/sync/decryptRecord';
 

@@ -1,13 +1,13 @@
 import {AppError} from '../../domain/appError';
-import {buildAttendanceCsv} from '../../domain/attendanceCsv';
 import {
   getDateInZone,
   getLocalZone,
   toEffectiveAt,
 } from '../../domain/calendarDates';
-import {listLeaveDays} from '../../domain/leave';
 import {deriveRecordId} from '../../domain/records';
 import {getCommittedVersion} from '../../domain/syncState';
+import {buildAttendanceCsv} from '../../domain/work/attendanceCsv';
+import {listLeaveDays} from '../../domain/work/leave';
 import {runInBackground} from '../../services/concurrency';
 import {selectUnreadableRecords} from '../records/selectors';
 import {

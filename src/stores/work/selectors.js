@@ -1,7 +1,7 @@
-import {joinAttendanceRecords} from '../../domain/attendance';
-import {joinLeaveRecords} from '../../domain/leave';
 import {orgSettingsSchema} from '../../domain/records/work';
-import {toShifts} from '../../domain/shifts';
+import {joinAttendanceRecords} from '../../domain/work/attendance';
+import {joinLeaveRecords} from '../../domain/work/leave';
+import {toShifts} from '../../domain/work/shifts';
 import {matchesQuery} from '../../services/sync/recordQuery';
 
 // Selectors read the records on this phone and fetch nothing. `filter` takes a query's fields.

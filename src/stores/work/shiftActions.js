@@ -4,13 +4,13 @@ import {
   getPeriod,
   padPeriod,
 } from '../../domain/calendarDates';
+import {getCommittedVersion} from '../../domain/syncState';
+import {groupByUserId} from '../../domain/work/collections';
 import {
   createConflictFinder,
   hasSameTimes,
   planWeekCopy,
-} from '../../domain/shifts';
-import {getCommittedVersion} from '../../domain/syncState';
-import {groupByUserId} from '../../domain/workCollections';
+} from '../../domain/work/shifts';
 import {buildPeriodLeaveQuery, buildShiftQuery} from './queries';
 import {selectLeave, selectShifts} from './selectors';
 

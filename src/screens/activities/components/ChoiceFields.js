@@ -5,7 +5,7 @@ import IconButton from '../../../components/IconButton';
 import Text from '../../../components/Text';
 import TextField from '../../../components/TextField';
 import {RADII, SPACING} from '../../../constants/theme';
-import {replaceText} from '../../../domain/questionForm';
+import {replaceText} from '../../../domain/activities/questionForm';
 import {
   MAX_ANSWER_LENGTH,
   MIN_CHOICE_COUNT,

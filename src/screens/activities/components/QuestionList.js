@@ -8,7 +8,7 @@ import Notice from '../../../components/Notice';
 import SectionHeader from '../../../components/SectionHeader';
 import Text from '../../../components/Text';
 import {GUTTER, SPACING} from '../../../constants/theme';
-import {hasPack} from '../../../domain/questionPacks';
+import {hasPack} from '../../../domain/activities/questionPacks';
 import {MAX_QUESTION_COUNT} from '../../../domain/records/activities';
 import {useDragReorder} from '../../../hooks/useDragReorder';
 import {useOverlays} from '../../../hooks/useOverlays';

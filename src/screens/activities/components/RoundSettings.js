@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import ListGroup from '../../../components/ListGroup';
-import {summarizeDraft} from '../../../domain/activityDraft';
+import {summarizeDraft} from '../../../domain/activities/activityDraft';
 import {MAX_QUESTION_COUNT} from '../../../domain/records/activities';
 import StepperRow from './StepperRow';
 import TimeLimitRow from './TimeLimitRow';

@@ -4,7 +4,7 @@ import Button from '../../../components/Button';
 import IconButton from '../../../components/IconButton';
 import TextField from '../../../components/TextField';
 import {SPACING} from '../../../constants/theme';
-import {replaceText} from '../../../domain/questionForm';
+import {replaceText} from '../../../domain/activities/questionForm';
 import {
   MAX_ALTERNATIVE_COUNT,
   MAX_ANSWER_LENGTH,

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {reorderItems} from 'react-native-reorderable-list';
-import {isUneditedPackQuestion} from '../../../domain/questionPacks';
+import {isUneditedPackQuestion} from '../../../domain/activities/questionPacks';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useOrg} from '../../../hooks/useOrg';
 import {useActivityDraft} from './useActivityDraft';

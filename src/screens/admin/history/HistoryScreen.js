@@ -10,7 +10,7 @@ import PagingFooter from '../../../components/PagingFooter';
 import Screen from '../../../components/Screen';
 import StateView from '../../../components/StateView';
 import {GUTTER} from '../../../constants/theme';
-import {markDayBoundaries} from '../../../domain/history';
+import {markDayBoundaries} from '../../../domain/admin/history';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import HistoryFilters from './components/HistoryFilters';
 import HistoryItem from './components/HistoryItem';

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useRecordQuery} from '../../../hooks/useRecordQuery';
 import {formatEventDays, formatVenue} from '../../../i18n/eventFormatters';
 import {joinDetails} from '../../../i18n/formatters';
-import {formatWinners} from '../../games/gameText';
+import {formatWinners} from '../../../i18n/gameFormatters';
 import {useGallery, useGallerySummary} from '../hooks/useGallery';
 import EventRow from './EventRow';
 import EventStatusTag, {getEventStatus} from './EventStatusTag';

@@ -2,7 +2,7 @@ import {useRecyclingState} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {SPACING} from '../../../constants/theme';
-import {shouldCollapseText} from '../../../domain/posts';
+import {shouldCollapseText} from '../../../domain/feed/posts';
 import ContentText from './ContentText';
 import TextAction from './TextAction';
 

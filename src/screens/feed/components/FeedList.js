@@ -8,7 +8,7 @@ import DamagedRecordsNotice from '../../../components/DamagedRecordsNotice';
 import {FLOATING_BUTTON_INSET} from '../../../components/FloatingButton';
 import PagingFooter from '../../../components/PagingFooter';
 import {FLOATING_SHADOW, SPACING} from '../../../constants/theme';
-import {insertAdItems} from '../../../domain/posts';
+import {insertAdItems} from '../../../domain/feed/posts';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useAdapters} from '../../../hooks/useClient';
 import {useOrg, useSnapshot} from '../../../hooks/useOrg';

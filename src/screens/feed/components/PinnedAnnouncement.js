@@ -6,7 +6,7 @@ import Icon from '../../../components/Icon';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import {BRAND_COLORS, GUTTER, RADII, SPACING} from '../../../constants/theme';
-import {splitHeadline} from '../../../domain/posts';
+import {splitHeadline} from '../../../domain/feed/posts';
 import {useMemberFirstNames} from '../../../hooks/useMembers';
 import {useRecordQuery} from '../../../hooks/useRecordQuery';
 import {ANNOUNCEMENT_QUERY} from '../../../stores/feed/queries';

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import FailedWriteNotice from '../../../components/FailedWriteNotice';
 import Text from '../../../components/Text';
 import {SPACING} from '../../../constants/theme';
-import {tallyVotes} from '../../../domain/polls';
+import {tallyVotes} from '../../../domain/feed/polls';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useAdapters} from '../../../hooks/useClient';
 import {useMembers} from '../../../hooks/useMembers';

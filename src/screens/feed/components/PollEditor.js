@@ -5,7 +5,7 @@ import IconButton from '../../../components/IconButton';
 import IconLabel from '../../../components/IconLabel';
 import TextField from '../../../components/TextField';
 import {SPACING} from '../../../constants/theme';
-import {findDuplicateOptionIndex} from '../../../domain/polls';
+import {findDuplicateOptionIndex} from '../../../domain/feed/polls';
 import {
   MAX_POLL_OPTION_COUNT,
   MAX_POLL_OPTION_LENGTH,

@@ -5,7 +5,7 @@ import MemberAvatar from '../../../components/MemberAvatar';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import {FONT_FAMILIES, GUTTER, RADII, SPACING} from '../../../constants/theme';
-import {buildExcerpt} from '../../../domain/postSearch';
+import {buildExcerpt} from '../../../domain/feed/postSearch';
 import {useMember} from '../../../hooks/useMembers';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
 import {formatDate} from '../../../i18n/formatters';

@@ -1,5 +1,5 @@
 import {useMemo} from 'react';
-import {partitionAudience} from '../../../domain/posts';
+import {partitionAudience} from '../../../domain/feed/posts';
 import {useMembers} from '../../../hooks/useMembers';
 import {useRecords} from '../../../hooks/useRecords';
 

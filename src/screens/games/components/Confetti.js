@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import Svg, {Path} from 'react-native-svg';
-import {useEntranceProgress} from '../gameMotion';
+import {useEntranceProgress} from '../hooks/useGameMotion';
 
 const FALL_DURATION_MS = 3000;
 const FALL_DISTANCE = 420;

@@ -6,7 +6,7 @@ import {useClient} from '../../../hooks/useClient';
 import {useConfirmedAction} from '../../../hooks/useConfirmedAction';
 import {useCanWrite, useIsAdmin, useOrg} from '../../../hooks/useOrg';
 import {useServerTime} from '../../../hooks/useServerTime';
-import {useLiveGame} from '../useLiveGame';
+import {useLiveGame} from '../hooks/useLiveGame';
 import GameNotice from './GameNotice';
 
 const CHECK_INTERVAL_MS = 1000;

@@ -5,9 +5,9 @@ import ListRow from '../../../components/ListRow';
 import SectionHeader from '../../../components/SectionHeader';
 import SyncTag from '../../../components/SyncTag';
 import {SPACING} from '../../../constants/theme';
-import {rankTeams} from '../../../domain/scoring';
+import {rankTeams} from '../../../domain/games/scoring';
 import {useRecordQuery} from '../../../hooks/useRecordQuery';
-import {formatWinners} from '../gameText';
+import {formatWinners} from '../../../i18n/gameFormatters';
 import TeamMascot from './TeamMascot';
 
 const ResultRow = ({record: {id, data, syncState}}) => {

@@ -11,7 +11,7 @@ import {useCanWrite, useOrg} from '../../../hooks/useOrg';
 import {useRecordQuery} from '../../../hooks/useRecordQuery';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
 import TemplateIcon from '../../activities/components/TemplateIcon';
-import {useRunningGames} from '../useLiveGame';
+import {useRunningGames} from '../hooks/useLiveGame';
 
 // Any further game is joined from its activity.
 const MAX_BANNER_COUNT = 2;

@@ -6,7 +6,7 @@ import Tag from '../../../components/Tag';
 import Text from '../../../components/Text';
 import {useMember} from '../../../hooks/useMembers';
 import {useOrg} from '../../../hooks/useOrg';
-import {MEDALS} from '../gameText';
+import {MEDALS} from '../../../i18n/gameFormatters';
 
 const formatMedals = medalCounts =>
   medalCounts

@@ -5,7 +5,7 @@ import ListGroup from '../../../components/ListGroup';
 import SectionHeader from '../../../components/SectionHeader';
 import {SPACING} from '../../../constants/theme';
 import {useOrg} from '../../../hooks/useOrg';
-import {useSeasonTable} from '../useSeasonTable';
+import {useSeasonTable} from '../hooks/useSeasonTable';
 import SeasonRow from './SeasonRow';
 
 const LEADER_COUNT = 3;

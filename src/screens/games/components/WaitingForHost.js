@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import Text from '../../../components/Text';
 import {SPACING} from '../../../constants/theme';
 import {useMemberFirstNames} from '../../../hooks/useMembers';
-import {useLiveGame} from '../useLiveGame';
+import {useLiveGame} from '../hooks/useLiveGame';
 
 /** What a player sees where the host has a button. */
 const WaitingForHost = () => {

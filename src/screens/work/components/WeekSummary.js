@@ -7,13 +7,13 @@ import SectionHeader from '../../../components/SectionHeader';
 import Skeleton, {SkeletonBlock} from '../../../components/Skeleton';
 import Text from '../../../components/Text';
 import {RADII, SPACING} from '../../../constants/theme';
-import {sumMinutes} from '../../../domain/attendance';
 import {
   containsDate,
   getWeekday,
   listDates,
   parseDate,
 } from '../../../domain/calendarDates';
+import {sumMinutes} from '../../../domain/work/attendance';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
 import {formatDuration} from '../../../i18n/workFormatters';
 import {useWorkSettings} from '../hooks/useWorkQueries';

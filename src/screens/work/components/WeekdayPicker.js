@@ -4,7 +4,7 @@ import {useTheme} from 'react-native-paper';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import {MIN_TOUCH_SIZE, RADII, SPACING} from '../../../constants/theme';
-import {toggleItem} from '../../../domain/workCollections';
+import {toggleItem} from '../../../domain/work/collections';
 
 /** `weekdays` are the selected ISO weekdays. */
 const WeekdayPicker = ({label, weekdays, error, onChange}) => {

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
-import {joinAttendanceRecords} from '../../../domain/attendance';
-import {joinLeaveRecords} from '../../../domain/leave';
-import {toShifts} from '../../../domain/shifts';
+import {joinAttendanceRecords} from '../../../domain/work/attendance';
+import {joinLeaveRecords} from '../../../domain/work/leave';
+import {toShifts} from '../../../domain/work/shifts';
 import {useOrg} from '../../../hooks/useOrg';
 import {useRecordQuery} from '../../../hooks/useRecordQuery';
 import {useRecordSelector, useRecords} from '../../../hooks/useRecords';

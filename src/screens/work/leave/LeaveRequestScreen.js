@@ -9,12 +9,12 @@ import Screen from '../../../components/Screen';
 import TextField from '../../../components/TextField';
 import {SPACING} from '../../../constants/theme';
 import {addToDate} from '../../../domain/calendarDates';
+import {MAX_WORK_NOTE_LENGTH} from '../../../domain/records/work';
 import {
   findLeaveDatesError,
   findOverlappingLeave,
   listWorkingDates,
-} from '../../../domain/leave';
-import {MAX_WORK_NOTE_LENGTH} from '../../../domain/records/work';
+} from '../../../domain/work/leave';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useCanWrite, useOrg} from '../../../hooks/useOrg';
 import {formatError} from '../../../i18n/formatters';

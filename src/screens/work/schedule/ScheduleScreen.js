@@ -7,7 +7,7 @@ import OrgAppBar from '../../../components/OrgAppBar';
 import Screen from '../../../components/Screen';
 import {GUTTER, SPACING} from '../../../constants/theme';
 import {containsDate, getPeriod} from '../../../domain/calendarDates';
-import {findNextShift} from '../../../domain/shifts';
+import {findNextShift} from '../../../domain/work/shifts';
 import {useTeams} from '../../../hooks/useMembers';
 import {useIsAdmin, useOrg} from '../../../hooks/useOrg';
 import {buildShiftQuery} from '../../../stores/work/queries';

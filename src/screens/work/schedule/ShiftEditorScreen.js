@@ -4,7 +4,7 @@ import IconButton from '../../../components/IconButton';
 import OrgAppBar from '../../../components/OrgAppBar';
 import Screen from '../../../components/Screen';
 import {getClockTime} from '../../../domain/calendarDates';
-import {buildShiftDrafts} from '../../../domain/shifts';
+import {buildShiftDrafts} from '../../../domain/work/shifts';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useConfirmedAction} from '../../../hooks/useConfirmedAction';
 import {useTeams} from '../../../hooks/useMembers';

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import Button from '../../../../components/Button';
 import CalendarDateField from '../../../../components/CalendarDateField';
 import Sheet from '../../../../components/Sheet';
-import {buildRecentPeriod} from '../../../../domain/history';
+import {buildRecentPeriod} from '../../../../domain/admin/history';
 import {useClient} from '../../../../hooks/useClient';
 
 const INITIAL_DAY_COUNT = 7;

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import Chip from '../../../../components/Chip';
 import {GUTTER, SPACING} from '../../../../constants/theme';
-import {buildRecentPeriod} from '../../../../domain/history';
+import {buildRecentPeriod} from '../../../../domain/admin/history';
 import {useClient} from '../../../../hooks/useClient';
 import {useMemberNames} from '../../../../hooks/useMembers';
 import {useOverlays} from '../../../../hooks/useOverlays';

@@ -7,7 +7,7 @@ import {
   canStartGame,
   hasUnevenTeams,
 } from '../../../../domain/games/teamAssignment';
-import {useLiveGame} from '../../useLiveGame';
+import {useLiveGame} from '../../hooks/useLiveGame';
 import ConnectionNotice from '../ConnectionNotice';
 import GameButton from '../GameButton';
 import GameFrame from '../GameFrame';

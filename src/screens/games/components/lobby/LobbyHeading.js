@@ -4,7 +4,7 @@ import Text from '../../../../components/Text';
 import {SPACING} from '../../../../constants/theme';
 import {useIsShortScreen} from '../../../../hooks/useIsShortScreen';
 import {joinDetails} from '../../../../i18n/formatters';
-import {useLiveGame} from '../../useLiveGame';
+import {useLiveGame} from '../../hooks/useLiveGame';
 
 const MAX_LARGE_TITLE_LENGTH = 24;
 

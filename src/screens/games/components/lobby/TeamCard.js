@@ -8,7 +8,7 @@ import {BRAND_COLORS, RADII, SPACING} from '../../../../constants/theme';
 import {MAX_LISTED_PLAYER_COUNT} from '../../../../domain/games/gameView';
 import {MASCOTS} from '../../../../domain/games/mascots';
 import {useIsShortScreen} from '../../../../hooks/useIsShortScreen';
-import {getTeamName} from '../../gameText';
+import {getTeamName} from '../../../../i18n/gameFormatters';
 import TeamMascot from '../TeamMascot';
 import DraggablePlayerChip from './DraggablePlayerChip';
 import PlayerChip, {CHIP_HEIGHT} from './PlayerChip';

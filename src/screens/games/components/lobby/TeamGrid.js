@@ -6,7 +6,7 @@ import {MASCOTS} from '../../../../domain/games/mascots';
 import {useAdapters} from '../../../../hooks/useClient';
 import {useMemberNames} from '../../../../hooks/useMembers';
 import {useOverlays} from '../../../../hooks/useOverlays';
-import {getTeamName} from '../../gameText';
+import {getTeamName} from '../../../../i18n/gameFormatters';
 import TeamCard from './TeamCard';
 
 const containsPoint = ({left, top, width, height}, {absoluteX, absoluteY}) =>

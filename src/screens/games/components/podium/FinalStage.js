@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {SPACING} from '../../../../constants/theme';
 import {useCanWrite} from '../../../../hooks/useOrg';
 import {useRecordQuery} from '../../../../hooks/useRecordQuery';
-import {useLiveGame, useRunningGames} from '../../useLiveGame';
+import {useLiveGame, useRunningGames} from '../../hooks/useLiveGame';
 import GameButton from '../GameButton';
 import GameFrame from '../GameFrame';
 import GameMessage from '../GameMessage';

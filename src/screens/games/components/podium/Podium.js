@@ -6,18 +6,18 @@ import Icon from '../../../../components/Icon';
 import MemberAvatar from '../../../../components/MemberAvatar';
 import Text from '../../../../components/Text';
 import {SPACING} from '../../../../constants/theme';
+import {rankTeams} from '../../../../domain/games/scoring';
 import {PODIUM_RANK_COUNT} from '../../../../domain/games/season';
-import {rankTeams} from '../../../../domain/scoring';
 import {useAdapters} from '../../../../hooks/useClient';
 import {useIsShortScreen} from '../../../../hooks/useIsShortScreen';
 import {useMemberNames} from '../../../../hooks/useMembers';
-import {useEntranceProgress} from '../../gameMotion';
 import {
   formatMargin,
   formatWinners,
   getTeamName,
   listTeamsOfRank,
-} from '../../gameText';
+} from '../../../../i18n/gameFormatters';
+import {useEntranceProgress} from '../../hooks/useGameMotion';
 import Confetti from '../Confetti';
 import TeamMascot from '../TeamMascot';
 import PodiumBlock from './PodiumBlock';

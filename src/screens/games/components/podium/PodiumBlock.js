@@ -9,8 +9,8 @@ import Text from '../../../../components/Text';
 import {BRAND_COLORS, RADII, SPACING} from '../../../../constants/theme';
 import {MASCOTS} from '../../../../domain/games/mascots';
 import {useIsShortScreen} from '../../../../hooks/useIsShortScreen';
-import {useEntranceProgress} from '../../gameMotion';
-import {formatScore, getTeamName} from '../../gameText';
+import {formatScore, getTeamName} from '../../../../i18n/gameFormatters';
+import {useEntranceProgress} from '../../hooks/useGameMotion';
 import TeamMascot from '../TeamMascot';
 
 const RISE_DURATION_MS = 500;

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useConfirmedAction} from '../../../../hooks/useConfirmedAction';
 import {useOrg} from '../../../../hooks/useOrg';
-import {formatResultPost} from '../../gameText';
+import {formatResultPost} from '../../../../i18n/gameFormatters';
 import GameButton from '../GameButton';
 
 const ShareResultButton = ({result, ...props}) => {

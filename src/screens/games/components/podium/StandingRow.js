@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import Text from '../../../../components/Text';
 import {RADII, SPACING} from '../../../../constants/theme';
 import {useThemedStyles} from '../../../../hooks/useThemedStyles';
-import {formatScore} from '../../gameText';
+import {formatScore} from '../../../../i18n/gameFormatters';
 
 /** A row under the podium. `children` precede the title. */
 const StandingRow = ({title, subtitle, score, children}) => {

@@ -6,13 +6,13 @@ import {useAsyncAction} from '../../../../hooks/useAsyncAction';
 import {useAdapters} from '../../../../hooks/useClient';
 import QuestionVisual from '../../../activities/components/QuestionVisual';
 import TemplateIcon from '../../../activities/components/TemplateIcon';
-import {useLiveGame} from '../../useLiveGame';
-import {useSecondsLeft} from '../../useSecondsLeft';
+import {useLiveGame} from '../../hooks/useLiveGame';
+import {useQuestionLayout} from '../../hooks/useQuestionLayout';
+import {useSecondsLeft} from '../../hooks/useSecondsLeft';
 import AnswerTile from './AnswerTile';
 import CountdownRow from './CountdownRow';
 import SongDisc from './SongDisc';
 import TypedAnswerForm from './TypedAnswerForm';
-import {useQuestionLayout} from './useQuestionLayout';
 
 const OpenQuestion = ({clip}) => {
   const {t} = useTranslation();

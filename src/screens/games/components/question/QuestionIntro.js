@@ -8,8 +8,8 @@ import {useIsShortScreen} from '../../../../hooks/useIsShortScreen';
 import {useThemedStyles} from '../../../../hooks/useThemedStyles';
 import QuestionPicture from '../../../activities/components/QuestionPicture';
 import TemplateIcon from '../../../activities/components/TemplateIcon';
-import {useEntranceProgress} from '../../gameMotion';
-import {useLiveGame} from '../../useLiveGame';
+import {useEntranceProgress} from '../../hooks/useGameMotion';
+import {useLiveGame} from '../../hooks/useLiveGame';
 
 const ICON_ENTRANCE = {durationMs: 500, easing: Easing.out(Easing.back(2))};
 const BAR_ENTRANCE = {durationMs: INTRO_DURATION_MS, easing: Easing.linear};

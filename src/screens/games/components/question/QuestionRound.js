@@ -2,7 +2,7 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getGameAsset} from '../../../../assets/games';
 import {useAudioClip} from '../../../../hooks/useAudioClip';
-import {useLiveGame} from '../../useLiveGame';
+import {useLiveGame} from '../../hooks/useLiveGame';
 import ConnectionNotice from '../ConnectionNotice';
 import GameFrame from '../GameFrame';
 import TeamMascot from '../TeamMascot';

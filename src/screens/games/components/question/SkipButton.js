@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useOverlays} from '../../../../hooks/useOverlays';
-import {useLiveGame} from '../../useLiveGame';
+import {useLiveGame} from '../../hooks/useLiveGame';
 import GameIconButton from '../GameIconButton';
 
 const SkipButton = () => {

@@ -8,11 +8,11 @@ import {
   RADII,
   SPACING,
 } from '../../../../constants/theme';
-import {BASE_POINTS} from '../../../../domain/scoring';
+import {BASE_POINTS} from '../../../../domain/games/scoring';
 import {useIsShortScreen} from '../../../../hooks/useIsShortScreen';
 import QuestionPicture from '../../../activities/components/QuestionPicture';
-import {useCountUp} from '../../gameMotion';
-import {useLiveGame} from '../../useLiveGame';
+import {useCountUp} from '../../hooks/useGameMotion';
+import {useLiveGame} from '../../hooks/useLiveGame';
 import CloseGameButton from '../CloseGameButton';
 import Confetti from '../Confetti';
 import Sunburst from './Sunburst';

@@ -5,7 +5,7 @@ import {useTheme} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Screen from '../../../../components/Screen';
 import {useAdapters} from '../../../../hooks/useClient';
-import {useLiveGame} from '../../useLiveGame';
+import {useLiveGame} from '../../hooks/useLiveGame';
 import ConnectionNotice from '../ConnectionNotice';
 import GameBackground from '../GameBackground';
 import GameButton from '../GameButton';

@@ -5,7 +5,7 @@ import Text from '../../../../components/Text';
 import {SPACING} from '../../../../constants/theme';
 import {useMemberFirstNames} from '../../../../hooks/useMembers';
 import {useOrg} from '../../../../hooks/useOrg';
-import {useLiveGame} from '../../useLiveGame';
+import {useLiveGame} from '../../hooks/useLiveGame';
 
 const MIN_STREAK_LENGTH = 2;
 const MAX_FACT_COUNT = 3;

@@ -3,7 +3,10 @@ import {useTheme} from 'react-native-paper';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {RADII} from '../../../../constants/theme';
 import {MASCOTS} from '../../../../domain/games/mascots';
-import {COUNT_UP_DURATION_MS, useEntranceProgress} from '../../gameMotion';
+import {
+  COUNT_UP_DURATION_MS,
+  useEntranceProgress,
+} from '../../hooks/useGameMotion';
 
 const BAR_HEIGHT = 12;
 

@@ -13,8 +13,8 @@ import Text from '../../../../components/Text';
 import {RADII, SPACING} from '../../../../constants/theme';
 import {useIsShortScreen} from '../../../../hooks/useIsShortScreen';
 import {useThemedStyles} from '../../../../hooks/useThemedStyles';
-import {COUNT_UP_DURATION_MS, useCountUp} from '../../gameMotion';
-import {formatScore, getTeamName} from '../../gameText';
+import {formatScore, getTeamName} from '../../../../i18n/gameFormatters';
+import {COUNT_UP_DURATION_MS, useCountUp} from '../../hooks/useGameMotion';
 import TeamMascot from '../TeamMascot';
 import ScoreBar from './ScoreBar';
 

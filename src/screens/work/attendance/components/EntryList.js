@@ -5,12 +5,12 @@ import Notice from '../../../../components/Notice';
 import SectionHeader from '../../../../components/SectionHeader';
 import Tag from '../../../../components/Tag';
 import Text from '../../../../components/Text';
-import {getEntryState, sumMinutes} from '../../../../domain/attendance';
 import {
   containsDate,
   endsOnLaterDate,
   listWeeksWithin,
 } from '../../../../domain/calendarDates';
+import {getEntryState, sumMinutes} from '../../../../domain/work/attendance';
 import {useCanWrite, useOrg} from '../../../../hooks/useOrg';
 import {
   formatAttendanceTimes,

@@ -5,7 +5,7 @@ import Button from '../../../../components/Button';
 import FailedWriteNotice from '../../../../components/FailedWriteNotice';
 import Notice from '../../../../components/Notice';
 import Sheet from '../../../../components/Sheet';
-import {getEntryState} from '../../../../domain/attendance';
+import {getEntryState} from '../../../../domain/work/attendance';
 import {useMemberNames} from '../../../../hooks/useMembers';
 import {useCanWrite, useIsAdmin, useOrg} from '../../../../hooks/useOrg';
 import {joinDetails, joinLines} from '../../../../i18n/formatters';

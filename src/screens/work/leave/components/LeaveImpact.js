@@ -10,8 +10,8 @@ import {
 import {
   findOverlappingLeave,
   listApprovedLeave,
-} from '../../../../domain/leave';
-import {getShiftPeriod} from '../../../../domain/shifts';
+} from '../../../../domain/work/leave';
+import {getShiftPeriod} from '../../../../domain/work/shifts';
 import {useMemberNames} from '../../../../hooks/useMembers';
 import {formatPeriod, formatShift} from '../../../../i18n/workFormatters';
 import {useNameList} from '../../hooks/useNameList';

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import Button from '../../../../components/Button';
 import Text from '../../../../components/Text';
 import {DARK_THEME, RADII, SPACING} from '../../../../constants/theme';
-import {areShiftsOverlapping} from '../../../../domain/shifts';
+import {areShiftsOverlapping} from '../../../../domain/work/shifts';
 import {
   formatTimeRange,
   formatUpcomingDate,

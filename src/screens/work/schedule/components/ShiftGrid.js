@@ -2,7 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 import {StyleSheet, View} from 'react-native';
 import {GUTTER, SPACING} from '../../../../constants/theme';
 import {listDates} from '../../../../domain/calendarDates';
-import {groupByUserId} from '../../../../domain/workCollections';
+import {groupByUserId} from '../../../../domain/work/collections';
 import {useMembers} from '../../../../hooks/useMembers';
 import {useOrg} from '../../../../hooks/useOrg';
 import DateBadge from '../../components/DateBadge';

@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {getPeriod, padPeriod} from '../../../../domain/calendarDates';
-import {createConflictFinder, toShifts} from '../../../../domain/shifts';
+import {createConflictFinder, toShifts} from '../../../../domain/work/shifts';
 import {useRecords} from '../../../../hooks/useRecords';
 import {matchesQuery} from '../../../../services/sync/recordQuery';
 import {buildShiftQuery} from '../../../../stores/work/queries';

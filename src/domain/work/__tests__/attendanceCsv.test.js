@@ -1,6 +1,6 @@
 import i18next from 'i18next';
 import Papa from 'papaparse';
-import {initializeI18n} from '../../i18n';
+import {initializeI18n} from '../../../i18n';
 import {buildAttendanceCsv} from '../attendanceCsv';
 
 const ENTRY = {

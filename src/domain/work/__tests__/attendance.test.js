@@ -1,9 +1,9 @@
+import {toEffectiveAt, toInstant} from '../../calendarDates';
 import {
   findCurrentEntry,
   getEntryState,
   joinAttendanceRecords,
 } from '../attendance';
-import {toEffectiveAt, toInstant} from '../calendarDates';
 import {listPresence} from '../presence';
 
 const LONDON = 'Europe/London';

@@ -1,5 +1,5 @@
 import {Settings} from 'luxon';
-import {getTimeBounds} from '../calendarDates';
+import {getTimeBounds} from '../../calendarDates';
 import {buildRecentPeriod, markDayBoundaries} from '../history';
 
 beforeAll(() => {

@@ -1,6 +1,6 @@
 import {useWindowDimensions} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
-import {useIsShortScreen} from '../../../../hooks/useIsShortScreen';
+import {useIsShortScreen} from '../../../hooks/useIsShortScreen';
 
 const ONE_LINE_PROMPT_LENGTH = 22;
 const MAX_LARGE_CHOICE_LENGTH = 18;

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
+import {toZonedTime} from '../calendarDates';
 import {getEntryState} from './attendance';
-import {toZonedTime} from './calendarDates';
-import {groupByUserId} from './workCollections';
+import {groupByUserId} from './collections';
 
 // Without it, Excel decodes the file in the system's legacy code page.
 const BYTE_ORDER_MARK = '\uFEFF';

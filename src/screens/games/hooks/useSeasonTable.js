@@ -1,8 +1,8 @@
 import {useMemo} from 'react';
-import {buildSeasonTable, getSeasonStart} from '../../domain/games/season';
-import {useMembers} from '../../hooks/useMembers';
-import {useRecordQuery} from '../../hooks/useRecordQuery';
-import {useServerTime} from '../../hooks/useServerTime';
+import {buildSeasonTable, getSeasonStart} from '../../../domain/games/season';
+import {useMembers} from '../../../hooks/useMembers';
+import {useRecordQuery} from '../../../hooks/useRecordQuery';
+import {useServerTime} from '../../../hooks/useServerTime';
 
 /** Returns the ranked `rows` and the `query` of the season's results. */
 export const useSeasonTable = () => {

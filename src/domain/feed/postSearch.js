@@ -1,4 +1,4 @@
-import {createSearchMatcher, normalizeSearchText} from './search';
+import {createSearchMatcher, normalizeSearchText} from '../search';
 
 const LEADING_WORD_COUNT = 8;
 const EXCERPT_WORD_COUNT = 40;

@@ -1,7 +1,7 @@
 import sumBy from 'lodash/sumBy';
-import {countMinutes, getDateInZone} from './calendarDates';
-import {findUnsyncedRecord} from './syncState';
-import {indexByParentId} from './workCollections';
+import {countMinutes, getDateInZone} from '../calendarDates';
+import {findUnsyncedRecord} from '../syncState';
+import {indexByParentId} from './collections';
 
 // An entry that is open for longer, on a later date, is a forgotten check-out rather than overnight work.
 const MAX_OVERNIGHT_MINUTE_COUNT = 16 * 60;

@@ -1,4 +1,4 @@
-import {MAX_CHOICE_COUNT, questionSchema} from './records/activities';
+import {MAX_CHOICE_COUNT, questionSchema} from '../records/activities';
 
 const removeBlankTexts = texts => texts.filter(text => text.trim() !== '');
 

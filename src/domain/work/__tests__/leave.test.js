@@ -1,6 +1,7 @@
 import {Settings} from 'luxon';
-import {formatPeriod} from '../../i18n/workFormatters';
-import {toEffectiveAt} from '../calendarDates';
+import {formatPeriod} from '../../../i18n/workFormatters';
+import {toEffectiveAt} from '../../calendarDates';
+import {parseAllowanceText} from '../../records/work';
 import {
   calculateLeaveBalance,
   canCancelLeave,
@@ -9,7 +10,6 @@ import {
   forecastLeaveBalances,
   joinLeaveRecords,
 } from '../leave';
-import {parseAllowanceText} from '../records/work';
 
 const SETTINGS = {annualLeaveDayCount: 25, workingWeekdays: [1, 2, 3, 4, 5]};
 

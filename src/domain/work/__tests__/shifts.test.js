@@ -5,7 +5,7 @@ import {
   getPeriod,
   listWeeksWithin,
   resolveTimeRange,
-} from '../calendarDates';
+} from '../../calendarDates';
 import {
   buildShiftDrafts,
   copyShiftToNextWeek,

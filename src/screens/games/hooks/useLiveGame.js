@@ -1,7 +1,7 @@
 import {createContext, useContext} from 'react';
 import {useStore} from 'zustand';
-import {getPlayerView} from '../../domain/games/gameView';
-import {useOrg} from '../../hooks/useOrg';
+import {getPlayerView} from '../../../domain/games/gameView';
+import {useOrg} from '../../../hooks/useOrg';
 
 export const PlayerSessionContext = createContext(null);
 

@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
-import {getSecondsLeft} from '../../domain/scoring';
-import {useClient} from '../../hooks/useClient';
+import {getSecondsLeft} from '../../../domain/games/scoring';
+import {useClient} from '../../../hooks/useClient';
 
 const POLL_INTERVAL_MS = 50;
 

@@ -1,6 +1,6 @@
-import {buildExcerpt} from '../postSearch';
+import {postSchema} from '../../records/feed';
 import {buildPostData, insertAdItems} from '../posts';
-import {postSchema} from '../records/feed';
+import {buildExcerpt} from '../postSearch';
 
 it.each([
   [['Tea', ' ', 'Coffee'], true],

@@ -7,14 +7,14 @@ import {TEMPLATE_DEFAULTS} from './activityTemplates';
 
 // A pack is evaluated on first use, so none adds to the app's start-up time.
 const PACK_LOADERS = {
-  trivia: () => require('../assets/games/packs/trivia.json'),
-  song: () => require('../assets/games/packs/song.json'),
-  movie: () => require('../assets/games/packs/movie.json'),
-  artist: () => require('../assets/games/packs/artist.json'),
-  logo: () => require('../assets/games/packs/logo.json'),
-  flag: () => require('../assets/games/packs/flag.json'),
-  place: () => require('../assets/games/packs/place.json'),
-  emoji: () => require('../assets/games/packs/emoji.json'),
+  trivia: () => require('../../assets/games/packs/trivia.json'),
+  song: () => require('../../assets/games/packs/song.json'),
+  movie: () => require('../../assets/games/packs/movie.json'),
+  artist: () => require('../../assets/games/packs/artist.json'),
+  logo: () => require('../../assets/games/packs/logo.json'),
+  flag: () => require('../../assets/games/packs/flag.json'),
+  place: () => require('../../assets/games/packs/place.json'),
+  emoji: () => require('../../assets/games/packs/emoji.json'),
 };
 
 export const hasPack = template => template in PACK_LOADERS;

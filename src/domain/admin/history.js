@@ -1,4 +1,4 @@
-import {addToDate, getDateInZone} from './calendarDates';
+import {addToDate, getDateInZone} from '../calendarDates';
 
 /** The last `dayCount` days in the phone's zone, today included. */
 export const buildRecentPeriod = (dayCount, nowMs) => {

@@ -1,4 +1,4 @@
-import {normalizeName} from './names';
+import {normalizeName} from '../names';
 
 const toComparableName = name => normalizeName(name).toLowerCase();
 

@@ -1,6 +1,6 @@
 import i18next from 'i18next';
-import {PODIUM_RANK_COUNT} from '../../domain/games/season';
-import {rankTeams} from '../../domain/scoring';
+import {rankTeams} from '../domain/games/scoring';
+import {PODIUM_RANK_COUNT} from '../domain/games/season';
 
 export const MEDALS = ['🥇', '🥈', '🥉'];
 

@@ -1,4 +1,4 @@
-import {normalizeName} from './names';
+import {normalizeName} from '../names';
 
 /** Returns the index of the first option that repeats an earlier one, or -1. */
 export const findDuplicateOptionIndex = options =>

@@ -1,7 +1,7 @@
+import {endsOnLaterDate} from '../calendarDates';
 import {getEntryState} from './attendance';
-import {endsOnLaterDate} from './calendarDates';
+import {groupByUserId} from './collections';
 import {listApprovedLeave} from './leave';
-import {groupByUserId} from './workCollections';
 
 export const PRESENCE_STATUSES = ['in', 'out', 'leave', 'absent'];
 

@@ -1,7 +1,7 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {hasGameEnded} from '../../domain/games/hostState';
-import {useOverlays} from '../../hooks/useOverlays';
+import {hasGameEnded} from '../../../domain/games/hostState';
+import {useOverlays} from '../../../hooks/useOverlays';
 import {useLiveGame} from './useLiveGame';
 
 /** Asks before a running game is left, by the Close button or by the system's Back. */

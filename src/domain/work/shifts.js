@@ -8,9 +8,9 @@ import {
   getWeekday,
   listDates,
   resolveTimeRange,
-} from './calendarDates';
+} from '../calendarDates';
+import {groupByUserId} from './collections';
 import {findOverlappingLeave} from './leave';
-import {groupByUserId} from './workCollections';
 
 /** `date` is the day on which the shift starts in the phone's zone. */
 const toShift = record => ({

@@ -1,12 +1,12 @@
 import countBy from 'lodash/countBy';
-import {getGameAsset} from '../../assets/games';
+import {getGameAsset} from '../../../assets/games';
+import {questionSchema} from '../../records/activities';
 import {
   buildPackQuestion,
   generateRound,
   isUneditedPackQuestion,
   loadPack,
 } from '../questionPacks';
-import {questionSchema} from '../records/activities';
 
 const MIN_PACK_SIZES = {
   trivia: 150,

@@ -1,7 +1,7 @@
 import sampleSize from 'lodash/sampleSize';
 import shuffle from 'lodash/shuffle';
+import {MAX_CHOICE_COUNT} from '../records/activities';
 import {TEMPLATE_DEFAULTS} from './activityTemplates';
-import {MAX_CHOICE_COUNT} from './records/activities';
 
 const PROMPT = 'Whose baby photo is this?';
 

@@ -1,5 +1,5 @@
-import {resolveMentions} from './mentions';
-import {normalizeName} from './names';
+import {resolveMentions} from '../mentions';
+import {normalizeName} from '../names';
 
 const POSTS_PER_AD = 8;
 const MAX_EXPANDED_LENGTH = 360;

@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
-import {getErrorCode} from '../../domain/appError';
-import {useOrg} from '../../hooks/useOrg';
+import {getErrorCode} from '../../../domain/appError';
+import {useOrg} from '../../../hooks/useOrg';
 
 /** Joins `gameId`, or hosts `activityId`, until the screen closes. Returns `{session, errorCode, retryOpening}`. */
 export const usePlayerSession = ({gameId, activityId, previousResultId}) => {
