@@ -1,21 +1,21 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {GUTTER, SPACING} from '../constants/theme';
+import {useGoBack} from '../hooks/useGoBack';
 import IconButton from './IconButton';
 import Text from './Text';
 
 /** The header of a stack screen. `children` are its actions; `isModal` shows Close instead of Back. */
 const AppBar = ({title, subtitle, leading, isModal = false, children}) => {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
 
   return (
     <View style={styles.bar}>
       <IconButton
         icon={isModal ? 'close' : 'arrow-left'}
         label={t(isModal ? 'common.close' : 'common.back')}
-        onPress={() => navigation.isFocused() && navigation.goBack()}
+        onPress={goBack}
       />
       {leading}
       <View style={styles.titles}>

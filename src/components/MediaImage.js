@@ -8,16 +8,10 @@ import IconCircle from './IconCircle';
 const FADE_MS = 150;
 
 /** The decrypted thumbnail of a media item, over its placeholder. `style` must give it a size. */
-const MediaImage = ({
-  item,
-  label = '',
-  isFullSize = false,
-  contentFit = 'cover',
-  style,
-}) => {
+const MediaImage = ({item, label = '', style}) => {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const {uri, errorCode} = useMediaUri(isFullSize ? item.file : item.thumbnail);
+  const {uri, errorCode} = useMediaUri(item.thumbnail);
 
   return (
     <View
@@ -33,8 +27,8 @@ const MediaImage = ({
         <Image
           source={uri && {uri}}
           placeholder={{uri: `data:image/jpeg;base64,${item.placeholder}`}}
-          placeholderContentFit={contentFit}
-          contentFit={contentFit}
+          placeholderContentFit="cover"
+          contentFit="cover"
           // A disk cache would keep decrypted copies that sign-out does not wipe.
           cachePolicy="memory"
           recyclingKey={item.file.ref}

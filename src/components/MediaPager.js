@@ -1,10 +1,10 @@
-import {useNavigation} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ThemeProvider} from 'react-native-paper';
 import {BRAND_COLORS, DARK_THEME} from '../constants/theme';
 import {useAsyncAction} from '../hooks/useAsyncAction';
+import {useGoBack} from '../hooks/useGoBack';
 import {useOrg} from '../hooks/useOrg';
 import AppBar from './AppBar';
 import IconButton from './IconButton';
@@ -57,7 +57,7 @@ const MediaPager = ({
   onIndexChange,
 }) => {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const {media} = useOrg();
   const galleryRef = useRef(null);
   const [selectedIndex, setSelectedIndex] = useState(initialIndex);
@@ -111,7 +111,7 @@ const MediaPager = ({
           index={index}
           shouldAutoplay={!hasPaged}
           onIndexChange={handleIndexChange}
-          onDismiss={() => navigation.isFocused() && navigation.goBack()}
+          onDismiss={goBack}
         />
       </Screen>
     </ThemeProvider>

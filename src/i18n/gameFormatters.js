@@ -1,6 +1,7 @@
 import i18next from 'i18next';
 import {rankTeams} from '../domain/games/scoring';
 import {PODIUM_RANK_COUNT} from '../domain/games/season';
+import {joinDetails} from './formatters';
 
 export const MEDALS = ['🥇', '🥈', '🥉'];
 
@@ -39,8 +40,10 @@ export const formatResultPost = ({title, teams}) =>
     `🏆 ${title}: ${formatWinners(teams, 'present')}`,
     ...rankTeams(teams)
       .filter(team => team.rank <= PODIUM_RANK_COUNT)
-      .map(
-        team =>
-          `${MEDALS[team.rank - 1]} ${getTeamName(team)} · ${formatScore(team.score)}`,
+      .map(team =>
+        joinDetails(
+          `${MEDALS[team.rank - 1]} ${getTeamName(team)}`,
+          formatScore(team.score),
+        ),
       ),
   ].join('\n');

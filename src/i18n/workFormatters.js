@@ -6,6 +6,7 @@ import {
   parseDate,
   toZonedTime,
 } from '../domain/calendarDates';
+import {joinDetails} from './formatters';
 
 const MAX_LISTED_NAME_COUNT = 4;
 
@@ -82,7 +83,10 @@ export const formatShift = shift =>
   `${formatInstantDate(shift.start)}, ${formatTimeRange(shift)}`;
 
 export const formatLeave = request =>
-  `${i18next.t(`work.leave.shortTypes.${request.type}`)} · ${formatPeriod(request)}`;
+  joinDetails(
+    i18next.t(`work.leave.shortTypes.${request.type}`),
+    formatPeriod(request),
+  );
 
 export const formatDuration = minuteCount =>
   i18next.t(minuteCount % 60 === 0 ? 'work.wholeHours' : 'work.duration', {

@@ -3,20 +3,22 @@ import AppBar from '../../components/AppBar';
 import Screen from '../../components/Screen';
 import SectionHeader from '../../components/SectionHeader';
 import StateView from '../../components/StateView';
+import {useGoBack} from '../../hooks/useGoBack';
 import {useRecord} from '../../hooks/useRecords';
 import ContentPreview from './components/ContentPreview';
 import ReportForm from './components/ReportForm';
 import {useReportForm} from './hooks/useReportForm';
 
 /** Reports the post, comment or gallery item `recordId`. */
-const ReportContentScreen = ({navigation, route}) => {
+const ReportContentScreen = ({route}) => {
   const {recordId} = route.params;
   const {t} = useTranslation();
+  const goBack = useGoBack();
   const record = useRecord(recordId);
   const title = record && t(`reports.form.titles.${record.type}`);
   const form = useReportForm(
     {recordId, reportedUserId: record?.authorId},
-    () => navigation.isFocused() && navigation.goBack(),
+    goBack,
   );
 
   return (

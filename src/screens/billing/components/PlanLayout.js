@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
@@ -9,12 +8,13 @@ import Illustration from '../../../components/Illustration';
 import PageTitle from '../../../components/PageTitle';
 import Screen from '../../../components/Screen';
 import {SPACING} from '../../../constants/theme';
+import {useGoBack} from '../../../hooks/useGoBack';
 import PlanTable from './PlanTable';
 
 /** What every state of the Upgrade screen shares. Without `footer` it ends in Done. */
 const PlanLayout = ({org, action, footer, children}) => {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const {colors, teamColors, dark} = useTheme();
   const topColor = dark
     ? colors.gameBackgroundEnd
@@ -47,12 +47,7 @@ const PlanLayout = ({org, action, footer, children}) => {
       <PlanTable />
       {children}
       <View style={styles.footer}>
-        {footer ?? (
-          <Button
-            label={t('common.done')}
-            onPress={() => navigation.isFocused() && navigation.goBack()}
-          />
-        )}
+        {footer ?? <Button label={t('common.done')} onPress={goBack} />}
       </View>
     </Screen>
   );

@@ -1,10 +1,10 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import IconButton from '../../../components/IconButton';
 import Text from '../../../components/Text';
 import {BRAND_COLORS, GUTTER, SPACING} from '../../../constants/theme';
+import {useGoBack} from '../../../hooks/useGoBack';
 import {useOverlays} from '../../../hooks/useOverlays';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
 import {useEventActions} from '../hooks/useEventActions';
@@ -14,7 +14,7 @@ export const TOP_BAR_HEIGHT = 56;
 /** Buttons that float over the cover, and an opaque bar with the title once the cover has scrolled away. */
 const EventTopBar = ({event, nowMs, isOverCover, hasStatusBarBackdrop}) => {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const {showActionSheet} = useOverlays();
@@ -34,7 +34,7 @@ const EventTopBar = ({event, nowMs, isOverCover, hasStatusBarBackdrop}) => {
           {...buttonProps}
           icon="arrow-left"
           label={t('common.back')}
-          onPress={() => navigation.isFocused() && navigation.goBack()}
+          onPress={goBack}
         />
         {!isOverCover && (
           <Text variant="titleLarge" numberOfLines={1} style={styles.title}>

@@ -1,15 +1,15 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {useGoBack} from '../../../hooks/useGoBack';
 import GameIconButton from './GameIconButton';
 
 const CloseGameButton = ({style}) => {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   return (
     <GameIconButton
       icon="close"
       label={t('common.close')}
-      onPress={() => navigation.isFocused() && navigation.goBack()}
+      onPress={goBack}
       style={style}
     />
   );

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Avatar from '../../../components/Avatar';
@@ -6,6 +5,7 @@ import IconButton from '../../../components/IconButton';
 import Tag from '../../../components/Tag';
 import Text from '../../../components/Text';
 import {SPACING} from '../../../constants/theme';
+import {useGoBack} from '../../../hooks/useGoBack';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
 import CoverArtwork from './CoverArtwork';
 
@@ -14,7 +14,7 @@ const AVATAR_SIZE = 92;
 /** `member` is `{userId, name, role?, avatar?}`. `action` sits beside the avatar. */
 const ProfileCover = ({member, caption, action, hasBackButton = false}) => {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const styles = useThemedStyles(createStyles);
 
   return (
@@ -26,7 +26,7 @@ const ProfileCover = ({member, caption, action, hasBackButton = false}) => {
           icon="arrow-left"
           size={40}
           label={t('common.back')}
-          onPress={() => navigation.isFocused() && navigation.goBack()}
+          onPress={goBack}
           style={styles.backButton}
         />
       )}
