@@ -1,5 +1,5 @@
 import {describe, expect, it} from 'vitest';
-import {terminateConnections} from '../dev/database.js';
+import {queryDatabase, terminateConnections} from '../dev/database.js';
 import {unreferencedFiles} from '../src/db/schema/records.js';
 import {buildEnvelope, buildRecord} from './support/factories.js';
 import {putRecord} from './support/requests.js';
@@ -40,6 +40,35 @@ describe('a lost database connection', () => {
     await expect
       .poll(async () => (await user.sendRequest('GET', '/orgs')).status)
       .toBe(200);
+  });
+});
+
+describe('the job runner', () => {
+  const {backend} = setUpServer({shouldRunJobs: true});
+
+  it('runs later jobs after losing its connection while releasing one', async () => {
+    const runSql = text => queryDatabase(backend.databaseUrl, text);
+    await runSql(`
+      create sequence attempts;
+      create function disconnect_once() returns trigger language plpgsql as $$ begin
+        if nextval('attempts') = 1 then perform pg_terminate_backend(pg_backend_pid()); end if;
+        return old;
+      end $$;
+      create trigger disconnect_once before delete on graphile_worker._private_jobs
+        for each row execute function disconnect_once()`);
+
+    const addJob = () =>
+      runSql("select graphile_worker.add_job('delete_expired_rows')");
+    await addJob();
+    await expect
+      .poll(() => runSql('select is_called from attempts'))
+      .toEqual([{is_called: true}]);
+
+    await addJob();
+
+    await expect
+      .poll(() => runSql('select id from graphile_worker.jobs where id > 1'))
+      .toEqual([]);
   });
 });
 
