@@ -2,13 +2,13 @@ const MAX_BUFFERED_BYTES = 2 * 1024 * 1024;
 
 export const CLOSE_CODE_SESSION_ENDED = 4401;
 
-/** A slow consumer is dropped; it catches up over REST after it reconnects. */
+/** `text` is a string or its UTF-8 bytes. A slow consumer is dropped; it catches up over REST after it reconnects. */
 export const sendText = (socket, text) => {
   if (socket.bufferedAmount > MAX_BUFFERED_BYTES) {
     socket.terminate();
     return;
   }
-  socket.send(text);
+  socket.send(text, {binary: false});
 };
 
 /** Routes frames to users' connections on every instance. */
@@ -17,8 +17,9 @@ export const createHub = async ({pubSub}) => {
   const listConnections = userId => connectionsByUserId.get(userId) ?? [];
 
   await pubSub.subscribe('frames', ({userIds, text}) => {
+    const bytes = Buffer.from(text);
     for (const userId of userIds) {
-      listConnections(userId).forEach(({socket}) => sendText(socket, text));
+      listConnections(userId).forEach(({socket}) => sendText(socket, bytes));
     }
   });
 
