@@ -1,4 +1,5 @@
-import {and, eq} from 'drizzle-orm';
+import {and, eq, sql} from 'drizzle-orm';
+import {definePreparedQuery} from '../../db/preparedQueries.js';
 import {games} from '../../db/schema/games.js';
 import {memberships, orgs} from '../../db/schema/orgs.js';
 import {
@@ -8,14 +9,23 @@ import {
 } from '../../errors.js';
 import {assertNotPaused, matchActiveMembers} from '../orgs/access.js';
 
-/** Returns `{game, org, member}` for a member who may send frames for the game. */
-export const requireGameAccess = async (db, gameId, userId) => {
-  const [access] = await db
+const selectGameAccess = definePreparedQuery('select_game_access', db =>
+  db
     .select({game: games, org: orgs, member: memberships})
     .from(games)
     .innerJoin(orgs, eq(orgs.id, games.orgId))
     .innerJoin(memberships, matchActiveMembers(games.orgId))
-    .where(and(eq(games.id, gameId), eq(memberships.userId, userId)));
+    .where(
+      and(
+        eq(games.id, sql.placeholder('gameId')),
+        eq(memberships.userId, sql.placeholder('userId')),
+      ),
+    ),
+);
+
+/** Returns `{game, org, member}` for a member who may send frames for the game. */
+export const requireGameAccess = async (db, gameId, userId) => {
+  const [access] = await selectGameAccess(db, {gameId, userId});
   if (!access) {
     throw createNotFoundError('gameId', gameId);
   }
