@@ -7,8 +7,8 @@ import {discardArchive} from '../archives/invalidation.js';
 import {planDownloads} from '../archives/lookup.js';
 
 const CACHE_MAX_BYTES = 64 * 1024 * 1024;
-// Below the concurrency of an owner's queue, so that a large read cannot delay a screen's small one.
-const MAX_DOWNLOADS_PER_READ = 40;
+// Half the concurrency of an owner's queue, so that a large read cannot delay a screen's small one.
+const MAX_DOWNLOADS_PER_READ = 32;
 
 // Keyed by content hash, so that a cache hit is also a verified one.
 const buildCacheKey = (orgId, contentHash) => `${orgId}:${contentHash}`;
