@@ -14,11 +14,14 @@ import {CLOSE_CODE_SESSION_ENDED, sendText} from './hub.js';
 const PROTOCOL = 'ourfold.v1';
 const HEARTBEAT_INTERVAL_MS = 30_000;
 
-const FrameSchema = z.object({
-  type: z.string().max(64),
-  requestId: z.int().optional(),
-  payload: z.unknown(),
-});
+// Compiling makes validation several times faster, which counts when 1,000 players answer at once.
+const FrameSchema = z.compile(
+  z.object({
+    type: z.string().max(64),
+    requestId: z.int().optional(),
+    payload: z.unknown(),
+  }),
+);
 
 const validateValue = (schema, value) => {
   const result = schema.safeParse(value);
@@ -44,7 +47,10 @@ const readToken = request =>
 export const attachGateway = (context, httpServer) => {
   const {db, hub, logger} = context;
   const eventsByType = new Map(
-    EVENTS.filter(event => event.handle).map(event => [event.type, event]),
+    EVENTS.filter(event => event.handle).map(event => [
+      event.type,
+      {handle: event.handle, request: z.compile(event.request)},
+    ]),
   );
   const connections = new Set();
   const webSocketServer = new WebSocketServer({

@@ -111,7 +111,10 @@ export const createAnswerQueue = ({db, hub}) =>
 export const submitAnswer = async ({enqueueAnswer}, {userId, payload}) => {
   const {gameId, questionIndex, keyId, envelope} = payload;
   const row = await enqueueAnswer({
-    ...payload,
+    gameId,
+    questionIndex,
+    keyId,
+    envelope,
     userId,
     receivedAtMs: Date.now(),
     contentHash: hash(
