@@ -1,4 +1,4 @@
-import {IANAZone} from 'luxon';
+import {FixedOffsetZone, Info} from 'luxon';
 import {z} from 'zod';
 import {LEAVE_TYPES, findLeaveDatesError} from '../work/leave';
 
@@ -11,13 +11,25 @@ const MAX_SHIFT_DURATION_MS = 25 * 60 * 60 * 1000;
 
 const instantSchema = z.iso.datetime();
 const noteSchema = z.string().trim().max(MAX_WORK_NOTE_LENGTH).default('');
-const zoneSchema = z
-  .string()
-  .refine(zone => IANAZone.create(zone).isValid, 'zone must be an IANA name');
 const timeSourceSchema = z.enum(['online', 'offline', 'manual']);
 
-const attendanceSchema = z.object({
-  zone: zoneSchema,
+const isKnownZone = zone => Info.normalizeZone(zone).isValid;
+
+/**
+ * An object with an IANA `zone`. Saving adds the zone's offset at `instantField`, which replaces the zone
+ * on a phone whose time zone database is too old to know that name.
+ */
+const defineZonedObject = (instantField, shape) =>
+  z
+    .object({...shape, zone: z.string().min(1).max(64), utcOffsetMinutes: z.int().min(-1440).max(1440).optional()})
+    .refine(data => data.utcOffsetMinutes !== undefined || isKnownZone(data.zone), 'zone must be an IANA name')
+    .transform(data => ({
+      ...data,
+      zone: isKnownZone(data.zone) ? data.zone : FixedOffsetZone.instance(data.utcOffsetMinutes).name,
+      utcOffsetMinutes: data.utcOffsetMinutes ?? Info.normalizeZone(data.zone).offset(Date.parse(data[instantField])),
+    }));
+
+const attendanceSchema = defineZonedObject('checkInAt', {
   checkInAt: instantSchema,
   checkInSource: timeSourceSchema,
   checkOutAt: instantSchema.optional(),
@@ -42,11 +54,9 @@ const leaveRequestSchema = z
     'endDate must be on or after startDate, and within a year of it',
   );
 
-const shiftSchema = z
-  .object({
+const shiftSchema = defineZonedObject('start', {
     start: instantSchema,
     end: instantSchema,
-    zone: zoneSchema,
     // The times before the latest edit.
     previous: z.object({start: instantSchema, end: instantSchema}).optional(),
     // The shift's index among those that one action gave to its member.
