@@ -21,12 +21,23 @@ const isKnownZone = zone => Info.normalizeZone(zone).isValid;
  */
 const defineZonedObject = (instantField, shape) =>
   z
-    .object({...shape, zone: z.string().min(1).max(64), utcOffsetMinutes: z.int().min(-1440).max(1440).optional()})
-    .refine(data => data.utcOffsetMinutes !== undefined || isKnownZone(data.zone), 'zone must be an IANA name')
+    .object({
+      ...shape,
+      zone: z.string().min(1).max(64),
+      utcOffsetMinutes: z.int().min(-1440).max(1440).optional(),
+    })
+    .refine(
+      data => data.utcOffsetMinutes !== undefined || isKnownZone(data.zone),
+      'zone must be an IANA name',
+    )
     .transform(data => ({
       ...data,
-      zone: isKnownZone(data.zone) ? data.zone : FixedOffsetZone.instance(data.utcOffsetMinutes).name,
-      utcOffsetMinutes: data.utcOffsetMinutes ?? Info.normalizeZone(data.zone).offset(Date.parse(data[instantField])),
+      zone: isKnownZone(data.zone)
+        ? data.zone
+        : FixedOffsetZone.instance(data.utcOffsetMinutes).name,
+      utcOffsetMinutes:
+        data.utcOffsetMinutes ??
+        Info.normalizeZone(data.zone).offset(Date.parse(data[instantField])),
     }));
 
 const attendanceSchema = defineZonedObject('checkInAt', {
@@ -55,17 +66,16 @@ const leaveRequestSchema = z
   );
 
 const shiftSchema = defineZonedObject('start', {
-    start: instantSchema,
-    end: instantSchema,
-    // The times before the latest edit.
-    previous: z.object({start: instantSchema, end: instantSchema}).optional(),
-    // The shift's index among those that one action gave to its member.
-    batch: z.object({index: z.int().min(0), size: z.int().min(1)}).optional(),
-  })
-  .refine(({start, end}) => {
-    const durationMs = Date.parse(end) - Date.parse(start);
-    return durationMs > 0 && durationMs <= MAX_SHIFT_DURATION_MS;
-  }, 'end must be after start, and within a day of it');
+  start: instantSchema,
+  end: instantSchema,
+  // The times before the latest edit.
+  previous: z.object({start: instantSchema, end: instantSchema}).optional(),
+  // The shift's index among those that one action gave to its member.
+  batch: z.object({index: z.int().min(0), size: z.int().min(1)}).optional(),
+}).refine(({start, end}) => {
+  const durationMs = Date.parse(end) - Date.parse(start);
+  return durationMs > 0 && durationMs <= MAX_SHIFT_DURATION_MS;
+}, 'end must be after start, and within a day of it');
 
 export const orgSettingsSchema = z.object({
   annualLeaveDayCount: z
