@@ -1,5 +1,5 @@
 import i18next from 'i18next';
-import {rankTeams} from '../domain/games/scoring';
+import {rankTeams} from '../domain/scoring';
 import {PODIUM_RANK_COUNT} from '../domain/games/season';
 import {joinDetails} from './formatters';
 

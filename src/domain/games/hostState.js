@@ -1,6 +1,6 @@
-import {isAnswerCorrect} from './answerMatching';
+import {isAnswerCorrect} from '../answerMatching';
 import {MIN_TEAM_COUNT, TEAM_IDS} from './mascots';
-import {calculatePoints, getSecondsLeft} from './scoring';
+import {calculatePoints, getSecondsLeft} from '../scoring';
 import {
   canStartGame,
   listActivePlayers,

@@ -1,5 +1,5 @@
 import {DateTime} from 'luxon';
-import {rankTeams} from './scoring';
+import {rankTeams} from '../scoring';
 
 const SEASON_MONTH_COUNT = 12;
 const POINTS_BY_PODIUM_RANK = [3, 2, 1];

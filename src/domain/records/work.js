@@ -1,6 +1,6 @@
 import {FixedOffsetZone, Info} from 'luxon';
 import {z} from 'zod';
-import {LEAVE_TYPES, findLeaveDatesError} from '../work/leave';
+import {LEAVE_TYPES, findLeaveDatesError} from '../leave';
 
 export const MAX_WORK_NOTE_LENGTH = 500;
 

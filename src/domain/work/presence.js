@@ -1,7 +1,7 @@
 import {endsOnLaterDate} from '../calendarDates';
 import {getEntryState} from './attendance';
 import {groupByUserId} from './collections';
-import {listApprovedLeave} from './leave';
+import {listApprovedLeave} from '../leave';
 
 export const PRESENCE_STATUSES = ['in', 'out', 'leave', 'absent'];
 

@@ -10,7 +10,7 @@ import {
   resolveTimeRange,
 } from '../calendarDates';
 import {groupByUserId} from './collections';
-import {findOverlappingLeave} from './leave';
+import {findOverlappingLeave} from '../leave';
 
 /** `date` is the day on which the shift starts in the phone's zone. */
 const toShift = record => ({

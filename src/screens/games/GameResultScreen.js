@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Text from '../../components/Text';
 import {SPACING} from '../../constants/theme';
-import {rankTeams} from '../../domain/games/scoring';
+import {rankTeams} from '../../domain/scoring';
 import {useCanManage} from '../../hooks/useCanManage';
 import {useConfirmedAction} from '../../hooks/useConfirmedAction';
 import {useMemberNames} from '../../hooks/useMembers';

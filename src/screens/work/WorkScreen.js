@@ -8,7 +8,7 @@ import {SPACING} from '../../constants/theme';
 import {addToDate, getPeriod} from '../../domain/calendarDates';
 import {findFailedRecord} from '../../domain/syncState';
 import {findCurrentEntry, getEntryState} from '../../domain/work/attendance';
-import {findLeaveOnDate} from '../../domain/work/leave';
+import {findLeaveOnDate} from '../../domain/leave';
 import {findNextShift} from '../../domain/work/shifts';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useOrg} from '../../hooks/useOrg';

@@ -7,7 +7,7 @@ import {
 import {deriveRecordId} from '../../domain/records';
 import {getCommittedVersion} from '../../domain/syncState';
 import {buildAttendanceCsv} from '../../domain/work/attendanceCsv';
-import {listLeaveDays} from '../../domain/work/leave';
+import {listLeaveDays} from '../../domain/leave';
 import {runInBackground} from '../../services/concurrency';
 import {selectUnreadableRecords} from '../records/selectors';
 import {

@@ -1,6 +1,6 @@
 import {AppError} from '../../domain/appError';
 import {toEffectiveAt} from '../../domain/calendarDates';
-import {findOverlappingLeave} from '../../domain/work/leave';
+import {findOverlappingLeave} from '../../domain/leave';
 import {createSerialQueue} from '../../services/concurrency';
 import {buildMemberLeaveQuery} from './queries';
 import {selectLeave} from './selectors';

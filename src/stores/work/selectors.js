@@ -1,6 +1,6 @@
 import {orgSettingsSchema} from '../../domain/records/work';
 import {joinAttendanceRecords} from '../../domain/work/attendance';
-import {joinLeaveRecords} from '../../domain/work/leave';
+import {joinLeaveRecords} from '../../domain/leave';
 import {toShifts} from '../../domain/work/shifts';
 import {matchesQuery} from '../../services/sync/recordQuery';
 

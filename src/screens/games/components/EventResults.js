@@ -5,7 +5,7 @@ import ListRow from '../../../components/ListRow';
 import SectionHeader from '../../../components/SectionHeader';
 import SyncTag from '../../../components/SyncTag';
 import {SPACING} from '../../../constants/theme';
-import {rankTeams} from '../../../domain/games/scoring';
+import {rankTeams} from '../../../domain/scoring';
 import {useRecordQuery} from '../../../hooks/useRecordQuery';
 import {formatWinners} from '../../../i18n/gameFormatters';
 import TeamMascot from './TeamMascot';

@@ -1,5 +1,5 @@
 import {useEffect, useState} from 'react';
-import {getSecondsLeft} from '../../../domain/games/scoring';
+import {getSecondsLeft} from '../../../domain/scoring';
 import {useClient} from '../../../hooks/useClient';
 
 const POLL_INTERVAL_MS = 50;

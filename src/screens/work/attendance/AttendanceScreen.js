@@ -8,7 +8,7 @@ import Skeleton, {SkeletonBlock} from '../../../components/Skeleton';
 import {RADII, SPACING} from '../../../constants/theme';
 import {getLocalZone, getPeriod} from '../../../domain/calendarDates';
 import {sumMinutes} from '../../../domain/work/attendance';
-import {listLeaveDays} from '../../../domain/work/leave';
+import {listLeaveDays} from '../../../domain/leave';
 import {useMember} from '../../../hooks/useMembers';
 import {useIsAdmin, useOrg} from '../../../hooks/useOrg';
 import {formatDuration} from '../../../i18n/workFormatters';

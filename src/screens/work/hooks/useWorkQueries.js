@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {joinAttendanceRecords} from '../../../domain/work/attendance';
-import {joinLeaveRecords} from '../../../domain/work/leave';
+import {joinLeaveRecords} from '../../../domain/leave';
 import {toShifts} from '../../../domain/work/shifts';
 import {useOrg} from '../../../hooks/useOrg';
 import {useRecordQuery} from '../../../hooks/useRecordQuery';

@@ -14,7 +14,7 @@ import {
   findLeaveDatesError,
   findOverlappingLeave,
   listWorkingDates,
-} from '../../../domain/work/leave';
+} from '../../../domain/leave';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useCanWrite, useOrg} from '../../../hooks/useOrg';
 import {formatError} from '../../../i18n/formatters';

@@ -6,7 +6,7 @@ import Icon from '../../../../components/Icon';
 import MemberAvatar from '../../../../components/MemberAvatar';
 import Text from '../../../../components/Text';
 import {SPACING} from '../../../../constants/theme';
-import {rankTeams} from '../../../../domain/games/scoring';
+import {rankTeams} from '../../../../domain/scoring';
 import {PODIUM_RANK_COUNT} from '../../../../domain/games/season';
 import {useAdapters} from '../../../../hooks/useClient';
 import {useIsShortScreen} from '../../../../hooks/useIsShortScreen';

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import Icon from '../../../../components/Icon';
 import Text from '../../../../components/Text';
 import {SPACING} from '../../../../constants/theme';
-import {calculatePoints} from '../../../../domain/games/scoring';
+import {calculatePoints} from '../../../../domain/scoring';
 import {useLiveGame} from '../../hooks/useLiveGame';
 import CountdownRing from './CountdownRing';
 

@@ -8,7 +8,7 @@ import {
   RADII,
   SPACING,
 } from '../../../../constants/theme';
-import {BASE_POINTS} from '../../../../domain/games/scoring';
+import {BASE_POINTS} from '../../../../domain/scoring';
 import {useIsShortScreen} from '../../../../hooks/useIsShortScreen';
 import QuestionPicture from '../../../activities/components/QuestionPicture';
 import {useCountUp} from '../../hooks/useGameMotion';

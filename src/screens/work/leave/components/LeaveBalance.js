@@ -5,7 +5,7 @@ import FailedWriteNotice from '../../../../components/FailedWriteNotice';
 import SectionHeader from '../../../../components/SectionHeader';
 import {RADII, SPACING} from '../../../../constants/theme';
 import {parseDate} from '../../../../domain/calendarDates';
-import {calculateLeaveBalance} from '../../../../domain/work/leave';
+import {calculateLeaveBalance} from '../../../../domain/leave';
 import {useIsAdmin} from '../../../../hooks/useOrg';
 import {useThemedStyles} from '../../../../hooks/useThemedStyles';
 import StatRow from '../../components/StatRow';

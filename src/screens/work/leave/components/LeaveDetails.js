@@ -10,7 +10,7 @@ import Text from '../../../../components/Text';
 import TextField from '../../../../components/TextField';
 import {SPACING} from '../../../../constants/theme';
 import {MAX_WORK_NOTE_LENGTH} from '../../../../domain/records/work';
-import {canCancelLeave} from '../../../../domain/work/leave';
+import {canCancelLeave} from '../../../../domain/leave';
 import {useConfirmedAction} from '../../../../hooks/useConfirmedAction';
 import {useDiscardGuard} from '../../../../hooks/useDiscardGuard';
 import {useCanWrite, useIsAdmin, useOrg} from '../../../../hooks/useOrg';

@@ -10,7 +10,7 @@ import {
 import {
   findOverlappingLeave,
   listApprovedLeave,
-} from '../../../../domain/work/leave';
+} from '../../../../domain/leave';
 import {getShiftPeriod} from '../../../../domain/work/shifts';
 import {useMemberNames} from '../../../../hooks/useMembers';
 import {formatPeriod, formatShift} from '../../../../i18n/workFormatters';

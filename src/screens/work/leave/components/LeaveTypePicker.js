@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import Text from '../../../../components/Text';
 import Touchable from '../../../../components/Touchable';
 import {RADII, SPACING} from '../../../../constants/theme';
-import {LEAVE_TYPES} from '../../../../domain/work/leave';
+import {LEAVE_TYPES} from '../../../../domain/leave';
 import {useThemedStyles} from '../../../../hooks/useThemedStyles';
 import LeaveTypeIcon from './LeaveTypeIcon';
 

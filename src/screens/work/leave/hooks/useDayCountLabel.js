@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {listWorkingDates} from '../../../../domain/work/leave';
+import {listWorkingDates} from '../../../../domain/leave';
 import {useWorkSettings} from '../../hooks/useWorkQueries';
 
 /** The working days in `period`, as in "5 days". */

@@ -3,7 +3,7 @@ import {ScrollView, StyleSheet} from 'react-native';
 import Icon from '../../../../components/Icon';
 import {GUTTER} from '../../../../constants/theme';
 import {listDates} from '../../../../domain/calendarDates';
-import {findLeaveOnDate} from '../../../../domain/work/leave';
+import {findLeaveOnDate} from '../../../../domain/leave';
 import {useTeams} from '../../../../hooks/useMembers';
 import {useOrg} from '../../../../hooks/useOrg';
 import DateBadge from '../../components/DateBadge';

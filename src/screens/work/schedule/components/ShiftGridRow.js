@@ -5,7 +5,7 @@ import MemberAvatar from '../../../../components/MemberAvatar';
 import Text from '../../../../components/Text';
 import Touchable from '../../../../components/Touchable';
 import {RADII, SPACING} from '../../../../constants/theme';
-import {findLeaveOnDate} from '../../../../domain/work/leave';
+import {findLeaveOnDate} from '../../../../domain/leave';
 import {useMember, useMemberFirstNames} from '../../../../hooks/useMembers';
 import {useOrg} from '../../../../hooks/useOrg';
 import {useThemedStyles} from '../../../../hooks/useThemedStyles';

@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {padPeriod} from '../../../../domain/calendarDates';
-import {listApprovedLeave} from '../../../../domain/work/leave';
+import {listApprovedLeave} from '../../../../domain/leave';
 import {useOrg} from '../../../../hooks/useOrg';
 import {
   combineQueries,

@@ -1,7 +1,7 @@
 import {Settings} from 'luxon';
-import {formatPeriod} from '../../../i18n/workFormatters';
-import {toEffectiveAt} from '../../calendarDates';
-import {parseAllowanceText} from '../../records/work';
+import {formatPeriod} from '../../i18n/workFormatters';
+import {toEffectiveAt} from '../calendarDates';
+import {parseAllowanceText} from '../records/work';
 import {
   calculateLeaveBalance,
   canCancelLeave,

@@ -7,9 +7,9 @@ import {
   listDates,
   parseDate,
   toEffectiveAt,
-} from '../calendarDates';
-import {findUnsyncedRecord} from '../syncState';
-import {indexByParentId} from './collections';
+} from './calendarDates';
+import {findUnsyncedRecord} from './syncState';
+import {indexByParentId} from './work/collections';
 
 export const LEAVE_TYPES = ['annual', 'sick', 'other'];
 
