@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
   custom: {
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: BRAND_COLORS.violet,
+    backgroundColor: BRAND_COLORS.apricotDark,
   },
 });
 

@@ -13,6 +13,8 @@ import {useAdapters} from '../../../hooks/useClient';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
 import {joinDetails} from '../../../i18n/formatters';
 import TemplateIcon from '../../activities/components/TemplateIcon';
+import {useRunningGames} from '../../games/hooks/useLiveGame';
+
 
 export const DRAG_DELAY_MS = 200;
 export const TEMPLATE_ICON_SIZE = 44;
@@ -26,6 +28,8 @@ const ActivityRow = ({activity, canHost, canReorder, onHandlePress}) => {
   const startDrag = useReorderableDrag();
   const isDragged = useIsActive();
   const {template, title, questionCount, timeLimitSec} = activity.data;
+  const isRunning = useRunningGames().some(game => game.activityId === activity.id);
+  const gameAction = isRunning ? 'join' : 'host';
   const routeParams = {activityId: activity.id};
 
   const handleLongPress = () => {
@@ -58,9 +62,9 @@ const ActivityRow = ({activity, canHost, canReorder, onHandlePress}) => {
         {canHost && activity.syncState === 'synced' && (
           <Button
             isCompact
-            variant="secondary"
-            label={t('events.activities.host')}
-            aria-label={t('events.activities.hostLabel', {title})}
+            variant={isRunning ? 'primary' : 'secondary'}
+            label={t(`events.activities.${gameAction}`)}
+            aria-label={t(`events.activities.${gameAction}Label`, {title})}
             onPress={() => navigation.navigate('LiveGame', routeParams)}
           />
         )}
