@@ -3,6 +3,7 @@ const defineEventAction = (actionName, icon, tone) => ({
   icon,
   tone,
   recordType: 'event',
+  includeChildren: false,
   describeEntry: ({record, t}) => ({
     text: t(`events.history.${actionName}`),
     detail: record?.data?.title,

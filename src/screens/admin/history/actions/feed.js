@@ -17,6 +17,7 @@ export const FEED_HISTORY_ACTIONS = {
     icon: 'pin-outline',
     tone: 'primary',
     recordType: 'announcement',
+    includeChildren: false,
     describeEntry: ({record, t}) => ({
       text: t('feed.history.pinned'),
       route: record && {name: 'PostDetail', params: {postId: record.parentId}},
