@@ -15,7 +15,6 @@ import {joinDetails} from '../../../i18n/formatters';
 import TemplateIcon from '../../activities/components/TemplateIcon';
 import {useRunningGames} from '../../games/hooks/useLiveGame';
 
-
 export const DRAG_DELAY_MS = 200;
 export const TEMPLATE_ICON_SIZE = 44;
 
@@ -28,7 +27,9 @@ const ActivityRow = ({activity, canHost, canReorder, onHandlePress}) => {
   const startDrag = useReorderableDrag();
   const isDragged = useIsActive();
   const {template, title, questionCount, timeLimitSec} = activity.data;
-  const isRunning = useRunningGames().some(game => game.activityId === activity.id);
+  const isRunning = useRunningGames().some(
+    game => game.activityId === activity.id,
+  );
   const gameAction = isRunning ? 'join' : 'host';
   const routeParams = {activityId: activity.id};
 
