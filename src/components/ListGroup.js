@@ -1,12 +1,14 @@
 import {Children, Fragment} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {RADII, SPACING} from '../constants/theme';
+import {useIsLargeText} from '../hooks/useIsLargeText';
 import {useThemedStyles} from '../hooks/useThemedStyles';
 import Text from './Text';
 
 /** A card of rows with inset dividers. */
 const ListGroup = ({title, dividerInset = 62, style, children}) => {
   const styles = useThemedStyles(createStyles);
+  const marginLeft = useIsLargeText() ? 0 : dividerInset;
   return (
     <View style={style}>
       {Boolean(title) && (
@@ -21,9 +23,7 @@ const ListGroup = ({title, dividerInset = 62, style, children}) => {
       <View style={styles.card}>
         {Children.toArray(children).map((row, index) => (
           <Fragment key={row.key}>
-            {index > 0 && (
-              <View style={[styles.divider, {marginLeft: dividerInset}]} />
-            )}
+            {index > 0 && <View style={[styles.divider, {marginLeft}]} />}
             {row}
           </Fragment>
         ))}

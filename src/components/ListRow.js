@@ -6,7 +6,7 @@ import IconCircle from './IconCircle';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** `leading` replaces the icon circle. `value` and `trailing` precede the chevron. */
+/** `leading` replaces the icon circle, which large text omits. `value` and `trailing` precede the chevron. */
 const ListRow = ({
   icon,
   tone,
@@ -34,7 +34,7 @@ const ListRow = ({
   const content = (
     <>
       {leading ??
-        (icon && (
+        (icon && !isLargeText && (
           <IconCircle icon={icon} tone={isDestructive ? 'error' : tone} />
         ))}
       <View style={styles.titles}>
