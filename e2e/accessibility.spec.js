@@ -10,7 +10,7 @@ import {openAdminConsole, pressRow} from './support/adminFlows';
 import {auditScreen} from './support/auditScreen';
 import {getChatRow, longPressMessage} from './support/chat';
 import {getEventButton, openEvent} from './support/eventFlows';
-import {test as baseTest} from './support/fixtures';
+import {test as baseTest, expect} from './support/fixtures';
 import {
   DEMO_ORG_NAME,
   answerDriveConsent,
@@ -231,3 +231,29 @@ test('the upgrade screens are accessible', async ({
   await openAndAudit(page, 'Create an organisation', 'limit sheet');
   await openAndAudit(page, 'Upgrade to Pro', 'Upgrade');
 });
+
+for (const [reducedMotion, isAnimated] of [
+  ['reduce', false],
+  ['no-preference', true],
+]) {
+  test(`a skeleton is ${isAnimated ? 'animated' : 'static'} when reduced motion is ${reducedMotion}`, async ({
+    demoPage: page,
+  }) => {
+    await page.route(/\/history/, () => {});
+    await page.emulateMedia({reducedMotion});
+    await page.reload();
+    await openAdminConsole(page);
+
+    await pressRow(page, 'History');
+
+    await getButton(page, 'Any time').waitFor();
+    const skeleton = page.getByRole('progressbar', {name: 'Loading'});
+    await expect
+      .poll(() =>
+        skeleton.evaluate(
+          element => element.getAnimations({subtree: true}).length > 0,
+        ),
+      )
+      .toBe(isAnimated);
+  });
+}

@@ -72,6 +72,9 @@ test('teams and history', async ({openAs}) => {
   await pressRow(page, 'History');
   await page.getByRole('heading', {name: 'Today'}).waitFor();
   await captureAdminScreen(page, 'history');
+  await getButton(page, 'Anyone').click();
+  await captureAdminScreen(page, 'history-person');
+  await getButton(page, /^(Back|Close)$/).click();
   await getButton(page, 'All types').click();
   await captureAdminScreen(page, 'history-types');
   await getButton(page, 'People').click();
