@@ -10,6 +10,9 @@ import {formatDate, formatTime} from '../i18n/formatters';
 import Icon from './Icon';
 import Text from './Text';
 
+// The banners do not scroll, and up to three show at once.
+const MAX_FONT_SCALE = 1.4;
+
 const BannerRow = ({tone, icon, title, detail}) => {
   const {container, onContainer} = useTheme().tones[tone];
   return (
@@ -22,8 +25,15 @@ const BannerRow = ({tone, icon, title, detail}) => {
         size={18}
         color={tone === 'inverse' ? 'inversePrimary' : onContainer}
       />
-      <Text variant="bodySmall" color={onContainer} style={styles.text}>
-        <Text variant="labelMedium" color={onContainer}>
+      <Text
+        variant="bodySmall"
+        color={onContainer}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.text}>
+        <Text
+          variant="labelMedium"
+          color={onContainer}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {title}
         </Text>{' '}
         {detail}

@@ -64,7 +64,11 @@ const CommentBar = ({postId, editedComment, autoFocus, onAdded, onEditEnd}) => {
       )}
       {editedComment && (
         <View style={styles.editing}>
-          <IconLabel icon="pencil-outline" label={t('feed.comments.editing')} />
+          <IconLabel
+            icon="pencil-outline"
+            label={t('feed.comments.editing')}
+            style={styles.editingLabel}
+          />
           <TextAction label={t('common.cancel')} onPress={cancelEdit} />
         </View>
       )}
@@ -93,6 +97,7 @@ const CommentBar = ({postId, editedComment, autoFocus, onAdded, onEditEnd}) => {
 
 const createStyles = ({colors}) =>
   StyleSheet.create({
+    editingLabel: {flex: 1},
     bar: {
       gap: SPACING.sm,
       paddingHorizontal: GUTTER,

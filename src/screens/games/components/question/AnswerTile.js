@@ -67,7 +67,8 @@ const AnswerTile = ({
       </View>
       <Text
         variant={labelVariant}
-        color={isDimmed ? 'onGameVariant' : 'onPrimaryFixed'}>
+        color={isDimmed ? 'onGameVariant' : 'onPrimaryFixed'}
+        style={styles.label}>
         {label}
       </Text>
     </Pressable>
@@ -93,7 +94,14 @@ const createStyles = ({colors}) =>
       paddingVertical: SPACING.sm,
       borderRadius: RADII.card,
     },
-    wideTile: {flexBasis: '100%'},
+    wideTile: {
+      flexBasis: '100%',
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'flex-start',
+      gap: SPACING.md,
+    },
+    label: {flexShrink: 1},
     pressedTile: {transform: [{translateY: 4}]},
     watermark: {
       position: 'absolute',
