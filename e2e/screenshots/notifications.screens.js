@@ -10,8 +10,8 @@ import {openInbox} from '../support/profileFlows';
 import {captureScreen} from './captureScreen';
 
 test('the demo inbox', async ({openAs}) => {
-  const page = await openAs(getDemoAccount('priya'), DEMO_ORG_NAME);
-  await getButton(page, /unread$/).click();
+  const page = await openAs(getDemoAccount('leo'), DEMO_ORG_NAME);
+  await openInbox(page);
   await captureScreen(page, 'notifications/inbox');
   await getButton(page, 'Notification settings').click();
   await captureScreen(page, 'notifications/settings');
