@@ -15,7 +15,8 @@ import {listPostBodies, loadPostBodies} from '../support/posts';
 const FIXTURE_DIRECTORY = 'test/fixtures/format-1';
 const COMMITTED_BODIES = ['Before the rotation', 'After the rotation'];
 
-const readFixture = name => JSON.parse(readFileSync(path.join(FIXTURE_DIRECTORY, name)));
+const readFixture = name =>
+  JSON.parse(readFileSync(path.join(FIXTURE_DIRECTORY, name)));
 const {account, orgId, recoveryKey, inviteCode} = readFixture('owner.json');
 
 /** Starts today's server on a copy of the fixture's database and drive. */
@@ -32,7 +33,9 @@ const restoreBackend = async () => {
   });
   // The fixture outlives its session and its invite.
   for (const table of ['sessions', 'invites']) {
-    await backend.context.db.$client.query(`update ${table} set expires_at = now() + interval '1 day'`);
+    await backend.context.db.$client.query(
+      `update ${table} set expires_at = now() + interval '1 day'`,
+    );
   }
   return backend;
 };
@@ -50,7 +53,10 @@ const restorePhone = async () => {
 };
 
 const startNewPhone = async phoneOptions => {
-  const phone = await startPhone({apiUrl: (await restoreBackend()).apiUrl, ...phoneOptions});
+  const phone = await startPhone({
+    apiUrl: (await restoreBackend()).apiUrl,
+    ...phoneOptions,
+  });
   onTestFinished(phone.dispose);
   return phone;
 };
@@ -65,7 +71,10 @@ const recoverOnNewPhone = async () => {
 
 describe('the phone storage of format 1', () => {
   it('opens its cache and outbox', async () => {
-    expect(listPostBodies(await restorePhone())).toEqual([...COMMITTED_BODIES, 'Unsent']);
+    expect(listPostBodies(await restorePhone())).toEqual([
+      ...COMMITTED_BODIES,
+      'Unsent',
+    ]);
   });
 
   it('opens its draft', async () => {
@@ -77,9 +86,14 @@ describe('the phone storage of format 1', () => {
   it('sends its queued photo post', async () => {
     const {records} = (await restorePhone()).org;
 
-    const post = await records.waitUntilSynced(records.listOutboxEntries()[0].id);
+    const post = await records.waitUntilSynced(
+      records.listOutboxEntries()[0].id,
+    );
 
-    expect(post).toMatchObject({syncState: 'synced', data: {body: 'Unsent', media: [{kind: 'photo'}]}});
+    expect(post).toMatchObject({
+      syncState: 'synced',
+      data: {body: 'Unsent', media: [{kind: 'photo'}]},
+    });
   });
 });
 
@@ -91,9 +105,14 @@ describe('the drive and database of format 1', () => {
   it('serve their media', async () => {
     const {org} = await recoverOnNewPhone();
 
-    const uri = await org.media.getFileUri(org.records.listRecords('post')[0].data.media[0].file);
+    const uri = await org.media.getFileUri(
+      org.records.listRecords('post')[0].data.media[0].file,
+    );
 
-    expect(await sharp(uri).metadata()).toMatchObject({format: 'jpeg', width: 32});
+    expect(await sharp(uri).metadata()).toMatchObject({
+      format: 'jpeg',
+      width: 32,
+    });
   });
 
   it('serve their direct message', async () => {
@@ -101,7 +120,9 @@ describe('the drive and database of format 1', () => {
 
     await records.loadAllPages({type: 'message'});
 
-    expect(records.listRecords('message')).toMatchObject([{data: {body: 'Just between us'}}]);
+    expect(records.listRecords('message')).toMatchObject([
+      {data: {body: 'Just between us'}},
+    ]);
   });
 
   it('admit a member with their open invite', async () => {
