@@ -40,14 +40,16 @@ const ListRow = ({
       <View style={styles.titles}>
         <Text
           variant="titleSmall"
-          color={isDestructive ? 'error' : 'onSurface'}>
+          color={isDestructive ? 'error' : 'onSurface'}
+          style={styles.text}>
           {title}
         </Text>
         {Boolean(subtitle) && (
           <Text
             variant="bodySmall"
             color="onSurfaceVariant"
-            numberOfLines={subtitleLineCount}>
+            numberOfLines={subtitleLineCount}
+            style={styles.text}>
             {subtitle}
           </Text>
         )}
@@ -91,6 +93,8 @@ const styles = StyleSheet.create({
     paddingVertical: 9,
   },
   titles: {flex: 1, paddingVertical: 3},
+  // A right-to-left name stays beside its avatar.
+  text: {textAlign: 'left'},
   value: {maxWidth: '45%', textAlign: 'right'},
   chevron: {marginLeft: -6, marginRight: -2},
 });

@@ -5,12 +5,12 @@ import Icon from './Icon';
 import Text from './Text';
 
 /** A status pill. */
-const Tag = ({label, icon, tone = 'neutral', style}) => {
+const Tag = ({label, icon, tone = 'neutral', style, ...textProps}) => {
   const {container, onContainer} = useTheme().tones[tone];
   return (
     <View style={[styles.tag, {backgroundColor: container}, style]}>
       {icon && <Icon name={icon} size={14} color={onContainer} />}
-      <Text variant="labelSmall" color={onContainer}>
+      <Text variant="labelSmall" color={onContainer} {...textProps}>
         {label}
       </Text>
     </View>

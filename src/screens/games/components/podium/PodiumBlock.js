@@ -104,6 +104,7 @@ const PodiumBlock = ({team, isShared, isNarrow, delayMs}) => {
           {(isShared || rank === 1) && (
             <Tag
               tone="overlay"
+              maxFontSizeMultiplier={1.2}
               label={
                 isShared
                   ? t(`games.podium.joint.${rank}`)
