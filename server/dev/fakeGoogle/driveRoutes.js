@@ -2,6 +2,7 @@ import {randomBytes, randomUUID} from 'node:crypto';
 import {
   appendFileSync,
   createReadStream,
+  openSync,
   renameSync,
   statSync,
   writeFileSync,
@@ -155,8 +156,10 @@ export const createDriveRoutes = ({
         reason: 'requestedRangeNotSatisfiable',
       });
     }
+    // Opened synchronously, so that a concurrent deletion cannot fail the read.
+    const fd = openSync(filePath);
     return c.body(
-      await buffer(createReadStream(filePath, {start, end})),
+      await buffer(createReadStream(filePath, {fd, start, end})),
       start === undefined ? 200 : 206,
     );
   });
