@@ -18,6 +18,8 @@ const Text = ({
     TYPOGRAPHY[variant].fontSize >= TYPOGRAPHY.titleLarge.fontSize;
   return (
     <NativeText
+      // Unlike View, React Native's Text does not map aria-live.
+      accessibilityLiveRegion={props['aria-live']}
       maxFontSizeMultiplier={
         isHeadline ? MAX_HEADLINE_FONT_SCALE : MAX_FONT_SCALE
       }
