@@ -1,4 +1,3 @@
-import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {
   NavigationContainer,
   useNavigationContainerRef,
@@ -44,31 +43,29 @@ const RootNavigator = ({stackOptions}) => {
   // The key discards the navigation state, so no screen outlives the stage or organisation that it needs.
   return (
     <OrgContext value={activeOrg}>
-      <BottomSheetModalProvider key={`${stage}:${activeOrg?.instanceId}`}>
-        <OverlayProvider>
-          <NavigationContainer
-            ref={navigationRef}
-            theme={theme.navigation}
-            onReady={openPendingInvite}>
-            <Stack.Navigator
-              screenLayout={renderScreenLayout}
-              screenOptions={{
-                headerShown: false,
-                ...(isMotionReduced && REDUCED_MOTION_OPTIONS),
-                ...stackOptions,
-              }}>
-              {Object.entries(SCREENS_BY_STAGE[stage]).map(
-                ([name, screenProps]) => (
-                  <Stack.Screen key={name} name={name} {...screenProps} />
-                ),
-              )}
-            </Stack.Navigator>
-            {stage === 'inOrg' && (
-              <NotificationBanner navigationRef={navigationRef} />
+      <OverlayProvider key={`${stage}:${activeOrg?.instanceId}`}>
+        <NavigationContainer
+          ref={navigationRef}
+          theme={theme.navigation}
+          onReady={openPendingInvite}>
+          <Stack.Navigator
+            screenLayout={renderScreenLayout}
+            screenOptions={{
+              headerShown: false,
+              ...(isMotionReduced && REDUCED_MOTION_OPTIONS),
+              ...stackOptions,
+            }}>
+            {Object.entries(SCREENS_BY_STAGE[stage]).map(
+              ([name, screenProps]) => (
+                <Stack.Screen key={name} name={name} {...screenProps} />
+              ),
             )}
-          </NavigationContainer>
-        </OverlayProvider>
-      </BottomSheetModalProvider>
+          </Stack.Navigator>
+          {stage === 'inOrg' && (
+            <NotificationBanner navigationRef={navigationRef} />
+          )}
+        </NavigationContainer>
+      </OverlayProvider>
     </OrgContext>
   );
 };

@@ -1,3 +1,4 @@
+import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {useMemo, useRef, useState} from 'react';
 import {AccessibilityInfo, Keyboard, StyleSheet} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
@@ -45,18 +46,23 @@ const OverlayProvider = ({children}) => {
 
   return (
     <OverlayContext value={overlays}>
-      <DialogOpenContext value={Boolean(dialog)}>{children}</DialogOpenContext>
-      {actionSheet && (
-        <ActionSheet
-          key={actionSheet.id}
-          {...actionSheet.options}
-          onDismiss={() =>
-            setActionSheet(current =>
-              current === actionSheet ? null : current,
-            )
-          }
-        />
-      )}
+      <DialogOpenContext value={Boolean(dialog)}>
+        {/* Sheets render in this provider, so it is inside both contexts. */}
+        <BottomSheetModalProvider>
+          {children}
+          {actionSheet && (
+            <ActionSheet
+              key={actionSheet.id}
+              {...actionSheet.options}
+              onDismiss={() =>
+                setActionSheet(current =>
+                  current === actionSheet ? null : current,
+                )
+              }
+            />
+          )}
+        </BottomSheetModalProvider>
+      </DialogOpenContext>
       {dialog && <ConfirmDialog {...dialog.options} onAnswer={answerDialog} />}
       {snackbar && (
         <Portal>
