@@ -1,6 +1,10 @@
 import {AppError} from '../../domain/appError';
 import {runInBackground} from '../concurrency';
-import {evaluateFailure, selectSendableEntries} from './outboxRules';
+import {
+  evaluateFailure,
+  isEntryRejected,
+  selectSendableEntries,
+} from './outboxRules';
 
 const MAX_CONCURRENT_SENDS = 6;
 const INITIAL_ATTEMPT_STATE = {
@@ -203,7 +207,10 @@ export const createOutbox = ({
     /** Whether the server cannot have the record, so that discarding its writes deletes it. */
     isRecordUnsent: recordId => {
       const [entry] = listRecordEntries(recordId);
-      return Boolean(entry?.isUnsent) && entry.expectedVersion === 0;
+      return (
+        entry?.expectedVersion === 0 &&
+        (entry.isUnsent || isEntryRejected(entry))
+      );
     },
     load: async () => {
       const storedEntries = await storage.getAllValues();

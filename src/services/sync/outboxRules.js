@@ -65,3 +65,14 @@ export const evaluateFailure = (entry, error, isOffline) => {
     delayMs,
   };
 };
+
+// After any of these, the server may still have committed the write.
+const UNKNOWN_OUTCOME_CODES = [
+  'network_error',
+  'timeout',
+  'internal_error',
+  'unknown',
+];
+
+export const isEntryRejected = ({errorCode}) =>
+  errorCode !== null && !UNKNOWN_OUTCOME_CODES.includes(errorCode);

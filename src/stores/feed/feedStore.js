@@ -63,13 +63,7 @@ export const createFeedStore = org => {
           mentions: resolveMentions(draft, getMembers()),
         },
       }),
-    /** A new post or comment whose write failed is dropped, as by Discard. */
-    deleteContent: id => {
-      const record = records.getRecord(id);
-      return record?.syncState === 'failed' && !isCommitted(record)
-        ? records.discardRecord(id)
-        : deleteOrDiscardRecord(org, id);
-    },
+    deleteContent: id => deleteOrDiscardRecord(org, id),
 
     toggleReaction: (id, emoji) => toggleReaction(org, {id}, emoji),
 
