@@ -17,7 +17,7 @@ const buildMember = (displayName, role) => ({
   teamIds: [],
 });
 
-export const SIGNED_IN_MEMBER = buildMember('Tom Whitlock', 'member');
+const SIGNED_IN_MEMBER = buildMember('Tom Whitlock', 'member');
 export const OTHER_MEMBER = buildMember('Maya Okafor', 'admin');
 
 const DEFAULT_SNAPSHOT = {

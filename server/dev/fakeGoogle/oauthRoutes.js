@@ -6,7 +6,7 @@ import {renderAccountChooser, renderConsentPage} from './pages.js';
 
 const TOKEN_LIFETIME_SEC = 3599;
 
-export const deriveSubject = email =>
+const deriveSubject = email =>
   createHash('sha256').update(email).digest('hex').slice(0, 21);
 
 export const createOAuthRoutes = async ({accounts, grants, client}) => {

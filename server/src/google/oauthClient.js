@@ -7,7 +7,7 @@ const ISSUERS = ['https://accounts.google.com', 'accounts.google.com'];
 const REQUEST_TIMEOUT_MS = 8000;
 
 /** `code` is the OAuth error code, such as `invalid_grant`. */
-export class OAuthError extends Error {
+class OAuthError extends Error {
   constructor(status, code) {
     super(`Google OAuth request failed with status ${status}, error ${code}`);
     this.name = 'OAuthError';

@@ -1,5 +1,5 @@
 /** Uncommitted records sort after every committed one. */
-export const UNCOMMITTED_SEQUENCE = 2 ** 50;
+const UNCOMMITTED_SEQUENCE = 2 ** 50;
 
 /**
  * Overlays a record's outbox `entries` on its `committed` version. Returns what screens show,

@@ -1,6 +1,6 @@
 export const SEQUENCES_PER_ARCHIVE = 256;
 // Larger records are left out, which bounds an archive at 4 MiB.
-export const MAX_ARCHIVED_RECORD_BYTES = 16 * 1024;
+const MAX_ARCHIVED_RECORD_BYTES = 16 * 1024;
 
 export const getRangeIndex = sequence =>
   Math.floor((sequence - 1) / SEQUENCES_PER_ARCHIVE);

@@ -22,7 +22,7 @@ export const OrgCreationSchema = z
   })
   .openapi('OrgCreation');
 
-export const OrgSummarySchema = z
+const OrgSummarySchema = z
   .object({
     id: IdSchema,
     name: z.string(),

@@ -65,7 +65,7 @@ const defineReadersQuery = type =>
 
 const readerQueriesByType = {};
 
-export const listReaderIds = async (db, row) => {
+const listReaderIds = async (db, row) => {
   readerQueriesByType[row.type] ??= defineReadersQuery(row.type);
   const readers = await readerQueriesByType[row.type](db, row);
   return readers.map(reader => reader.userId);
