@@ -47,7 +47,7 @@ const ActivityRow = ({activity, canHost, canReorder, onHandlePress}) => {
           style={styles.content}>
           <TemplateIcon template={template} size={TEMPLATE_ICON_SIZE} />
           <View style={styles.titles}>
-            <Text variant="titleSmall" numberOfLines={2}>
+            <Text variant="titleSmall" numberOfLines={2} style={styles.title}>
               {title}
             </Text>
             <Text variant="bodySmall" color="onSurfaceVariant">
@@ -103,6 +103,8 @@ const createStyles = ({colors}) =>
       alignItems: 'center',
       gap: SPACING.md,
     },
+    // Keeps a right-to-left title above its details.
+    title: {textAlign: 'left'},
     titles: {flex: 1},
     handle: {marginRight: -SPACING.sm},
   });
