@@ -26,6 +26,8 @@ module.exports = defineConfig({
   ],
   fullyParallel: true,
   forbidOnly: true,
+  // A test that passes only on its retry is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 180_000,
   expect: {timeout: 30_000},
