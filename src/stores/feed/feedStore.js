@@ -1,6 +1,6 @@
 import {buildPostData} from '../../domain/feed/posts';
 import {resolveMentions} from '../../domain/mentions';
-import {getCommittedVersion, isCommitted} from '../../domain/syncState';
+import {getCommittedVersion} from '../../domain/syncState';
 import {deleteOrDiscardRecord, toggleReaction} from '../records/actions';
 import {FEED_QUERY, SEARCH_QUERY} from './queries';
 
