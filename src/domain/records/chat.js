@@ -35,6 +35,7 @@ export const CHAT_RECORD_TYPES = {
     schema: messageSchema,
     listMedia: message => message.media,
     hasScopeParent: true,
+    keepsTombstones: true,
     realtimeEvent: 'message.send',
   },
   report_note: {schema: reportNoteSchema, hasScopeParent: true},

@@ -16,6 +16,7 @@ import {WORK_RECORD_TYPES} from './work';
  * - `listMedia(data)`: the media items that the record holds
  * - `uniqueBy`: the routing fields from which its id is derived, as in the server's policy
  * - `hasScopeParent`: `parentId` names the key scope instead of a record
+ * - `keepsTombstones`: a deleted record's metadata is fetched and cached, so that a list can mark its position
  * - `realtimeEvent`: the WebSocket event that carries its writes while the socket is open
  */
 export const RECORD_TYPES = {
@@ -27,6 +28,9 @@ export const RECORD_TYPES = {
   ...WORK_RECORD_TYPES,
   ...ORG_RECORD_TYPES,
 };
+
+export const keepsTombstones = type =>
+  RECORD_TYPES[type]?.keepsTombstones ?? false;
 
 export const deriveRecordId = (orgId, record) =>
   createUuidV5(
