@@ -2,9 +2,14 @@ import axios from 'axios';
 import {AppError} from '../../domain/appError';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+const GATEWAY_STATUSES = [502, 503, 504];
+
+/** Whether a reverse proxy answered because the server is down. The server's own errors have a `code`. */
+const isGatewayError = ({status, data}) =>
+  GATEWAY_STATUSES.includes(status) && !data?.code;
 
 const toAppError = ({response, code, message}) => {
-  if (!response) {
+  if (!response || isGatewayError(response)) {
     return new AppError(
       code === axios.AxiosError.ETIMEDOUT ? 'timeout' : 'network_error',
       message,
