@@ -1,6 +1,13 @@
 import {getBackoffMs} from '../../domain/backoff';
 
 const MAX_FAILURE_COUNT = 5;
+const TRANSPORT_ERROR_CODES = ['network_error', 'timeout'];
+// After any of these, the server may still have committed the write.
+const UNKNOWN_OUTCOME_CODES = [
+  ...TRANSPORT_ERROR_CODES,
+  'internal_error',
+  'unknown',
+];
 
 /**
  * Returns the entries that may be sent now. Writes with the same parent go out in order.
@@ -29,8 +36,7 @@ export const selectSendableEntries = entries => {
   });
 };
 
-const isTransportError = error =>
-  error.code === 'network_error' || error.code === 'timeout';
+const isTransportError = error => TRANSPORT_ERROR_CODES.includes(error.code);
 
 const shouldHold = (error, isOffline) =>
   (isTransportError(error) && isOffline) ||
@@ -65,14 +71,6 @@ export const evaluateFailure = (entry, error, isOffline) => {
     delayMs,
   };
 };
-
-// After any of these, the server may still have committed the write.
-const UNKNOWN_OUTCOME_CODES = [
-  'network_error',
-  'timeout',
-  'internal_error',
-  'unknown',
-];
 
 export const isEntryRejected = ({errorCode}) =>
   errorCode !== null && !UNKNOWN_OUTCOME_CODES.includes(errorCode);
