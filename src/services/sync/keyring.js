@@ -10,6 +10,19 @@ import {
 
 const MAX_ROTATION_ATTEMPTS = 3;
 
+const indexesByGrantList = new WeakMap();
+
+/** Every record looks up its grant, and the list grows with each key rotation. */
+const indexGrants = grants => {
+  if (!indexesByGrantList.has(grants)) {
+    indexesByGrantList.set(
+      grants,
+      new Map(grants.map(grant => [grant.keyId, grant])),
+    );
+  }
+  return indexesByGrantList.get(grants);
+};
+
 /**
  * Unwraps the member's key grants on demand, and creates a scope's next key when it has none.
  * A key is `{keyId, scopeId, keyBytes, aesKey}`.
@@ -28,7 +41,7 @@ export const createKeyring = ({
   const enqueueRotation = createSerialQueue();
   let resolveKeyHolders = async () => null;
 
-  const findGrant = keyId => getGrants().find(grant => grant.keyId === keyId);
+  const findGrant = keyId => indexGrants(getGrants()).get(keyId);
 
   const getFirstKeyBytes = async () => {
     const firstKey = await openGrant(findGrant(orgId));

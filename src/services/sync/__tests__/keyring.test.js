@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import uniqBy from 'lodash/uniqBy';
 import {flipBit, generateBitIndex} from '../../../../test/support/bitFlips';
 import {decodeBase64, encodeBase64} from '../../crypto/encoding';
 import {generateKeyPair, getGrantPsk, wrapKey} from '../../crypto/keyWrapping';
@@ -43,7 +44,7 @@ const openGrant = grant =>
     orgId,
     userId,
     identity,
-    getGrants: () => [grant, firstGrant],
+    getGrants: () => uniqBy([grant, firstGrant], 'keyId'),
   }).getKey(grant.keyId);
 
 const checkRefusal = (arbitrary, buildInvalidGrant) =>
