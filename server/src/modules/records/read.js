@@ -81,7 +81,7 @@ export const listChanges = async (context, {org, member}, {since, limit}) => {
 const matchChildlessRecords = () =>
   sql`not exists (select from ${records} child where child.parent_id = ${records.id} and not child.is_deleted)`;
 
-/** Returns live records of one type, newest first, followed by their descendants. `cursor` is the next `before`. */
+/** Returns records of one type, newest first, followed by their live descendants. `cursor` is the next `before`. */
 export const listPage = async (context, {org, member}, query) => {
   const {
     type,
@@ -93,6 +93,7 @@ export const listPage = async (context, {org, member}, query) => {
     before,
     limit,
     includeChildren,
+    includeDeleted,
     isChildless,
   } = query;
   const rows = await context.db
@@ -101,7 +102,7 @@ export const listPage = async (context, {org, member}, query) => {
     .where(
       and(
         matchReadableRecordsOfType(member, type),
-        not(records.isDeleted),
+        includeDeleted ? undefined : not(records.isDeleted),
         id && eq(records.id, id),
         parentId && eq(records.parentId, parentId),
         authorId && eq(records.authorId, authorId),

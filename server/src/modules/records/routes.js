@@ -37,6 +37,10 @@ const RecordQuerySchema = z.object({
     .literal('true')
     .optional()
     .describe('Return only records without children'),
+  includeDeleted: z
+    .literal('true')
+    .optional()
+    .describe('Also return tombstones'),
   includeChildren: z
     .enum(['true', 'false'])
     .default('true')
