@@ -66,30 +66,33 @@ it('lets an owner who reset their identity return through a member whom they pro
   expect(await loadPostBodies(owner)).toEqual(['Track session on Tuesday']);
 });
 
-describe('the history pager', () => {
+describe('the history list', () => {
   const RENAME_COUNT = 34;
 
   const loadFirstPage = async phone => {
-    const pager = phone.org.admin.createHistoryPager({});
-    await pager.refreshEntries();
-    return pager;
+    const list = phone.org.admin.createHistoryList({});
+    await list.reloadPages();
+    return list;
   };
+
+  const listEntries = list =>
+    list.store.getState().pages.flatMap(page => page.items);
 
   it('repeats a failed page and lists every entry once', async () => {
     const [owner] = await createOrgPhones('Maya Okafor');
     for (let index = 0; index < RENAME_COUNT; index++) {
       await owner.org.admin.updateSettings({name: `Name ${index}`});
     }
-    const pager = await loadFirstPage(owner);
+    const list = await loadFirstPage(owner);
     const {interceptRequest} = owner;
     owner.interceptRequest = () => Promise.reject(createNetworkError());
-    await pager.loadMore();
-    expect(pager.store.getState().errorCode).toBe('network_error');
+    await list.loadMore();
+    expect(list.store.getState().errorCode).toBe('network_error');
     owner.interceptRequest = interceptRequest;
 
-    await Promise.all([pager.loadMore(), pager.loadMore()]);
+    await Promise.all([list.loadMore(), list.loadMore()]);
 
-    expect(pager.store.getState().entries).toHaveLength(RENAME_COUNT + 1);
+    expect(listEntries(list)).toHaveLength(RENAME_COUNT + 1);
   });
 
   it('shows the cached first page while offline', async () => {
@@ -97,10 +100,8 @@ describe('the history pager', () => {
     await loadFirstPage(owner);
     owner.setOnline(false);
 
-    const pager = await loadFirstPage(owner);
+    const list = await loadFirstPage(owner);
 
-    expect(pager.store.getState().entries).toMatchObject([
-      {action: 'org.created'},
-    ]);
+    expect(listEntries(list)).toMatchObject([{action: 'org.created'}]);
   });
 });

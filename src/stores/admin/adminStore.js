@@ -1,4 +1,4 @@
-import {createHistoryPager} from './historyPager';
+import {createHistoryList} from './historyList';
 
 /** An admin's actions. They need a connection, and resolve once the snapshot shows the change. */
 export const createAdminStore = org => {
@@ -20,6 +20,6 @@ export const createAdminStore = org => {
       applyChange(api.setTeamMembers(orgId, teamId, userIds)),
     getStorageUsage: () => api.getStorageUsage(orgId),
     /** `filters` has any of `from`, `to`, `userId` and `actions`. */
-    createHistoryPager: filters => createHistoryPager(org, filters),
+    createHistoryList: filters => createHistoryList(org, filters),
   };
 };

@@ -32,10 +32,10 @@ const HistoryScreen = ({navigation, route}) => {
   const filters = route.params ?? NO_FILTERS;
   const history = useHistoryEntries(filters);
   const items = useMemo(
-    () => markDayBoundaries(history.entries ?? []),
-    [history.entries],
+    () => markDayBoundaries(history.items),
+    [history.items],
   );
-  const [refreshEntries, isRefreshing] = useAsyncAction(history.refreshEntries);
+  const [refreshEntries, isRefreshing] = useAsyncAction(history.reloadPages);
 
   const renderContent = () => {
     if (items.length > 0) {
@@ -55,10 +55,10 @@ const HistoryScreen = ({navigation, route}) => {
     }
     if (history.errorCode) {
       return (
-        <ErrorState errorCode={history.errorCode} onRetry={refreshEntries} />
+        <ErrorState errorCode={history.errorCode} onRetry={history.loadMore} />
       );
     }
-    if (!history.entries) {
+    if (history.isLoading) {
       return <HistorySkeleton />;
     }
     return Object.values(filters).some(Boolean) ? (

@@ -3,7 +3,7 @@ import {useStore} from 'zustand';
 import {selectReportNotes} from '../../../domain/chat/reports';
 import {useOrg} from '../../../hooks/useOrg';
 import {useRecords} from '../../../hooks/useRecords';
-import {createPagedList} from '../../../stores/reports/pagedList';
+import {createPagedList} from '../../../stores/pagedList';
 
 /** Returns `items` with the paging fields of `useRecordQuery`. The list is reloaded whenever reports may have changed. */
 export const usePagedList = fetchPage => {

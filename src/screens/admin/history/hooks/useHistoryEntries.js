@@ -1,8 +1,8 @@
 import {useEffect, useMemo} from 'react';
-import {useStore} from 'zustand';
 import {getTimeBounds} from '../../../../domain/calendarDates';
 import {useIsOffline} from '../../../../hooks/useClient';
 import {useOrg, useSnapshot} from '../../../../hooks/useOrg';
+import {usePagedItems} from '../../../../hooks/usePagedItems';
 import {HISTORY_ACTIONS} from '../actions';
 
 const listActionNames = category =>
@@ -10,14 +10,14 @@ const listActionNames = category =>
     name => HISTORY_ACTIONS[name].category === category,
   );
 
-/** Returns the state and functions of a history pager for the filters. */
+/** Returns the result of `usePagedItems` for the entries that match the filters, with `reloadPages`. */
 export const useHistoryEntries = ({dateRange, userId, category}) => {
   const {admin} = useOrg();
   const isOffline = useIsOffline();
   const retentionDays = useSnapshot(snapshot => snapshot.historyRetentionDays);
-  const {store, refreshEntries, loadMore} = useMemo(
+  const list = useMemo(
     () =>
-      admin.createHistoryPager({
+      admin.createHistoryList({
         ...(dateRange && getTimeBounds(dateRange)),
         userId,
         actions: category && listActionNames(category).join(),
@@ -27,8 +27,8 @@ export const useHistoryEntries = ({dateRange, userId, category}) => {
 
   // A reconnect retries a failed load, and a change of retention adds an entry.
   useEffect(() => {
-    refreshEntries();
-  }, [refreshEntries, isOffline, retentionDays]);
+    list.reloadPages();
+  }, [list, isOffline, retentionDays]);
 
-  return {...useStore(store), refreshEntries, loadMore};
+  return {...usePagedItems(list), reloadPages: list.reloadPages};
 };
