@@ -6,7 +6,7 @@ import {
   buildCameraJpeg,
   inspectImage,
 } from '../test/support/mediaFixtures';
-import {PHOTO_PATH, commitPost, loadPostBodies} from '../test/support/posts';
+import {PHOTO_ASSET, commitPost, loadPostBodies} from '../test/support/posts';
 import {expect, test} from './support/fixtures';
 import {getButton} from './support/flows';
 
@@ -106,8 +106,8 @@ test('the feed loads thumbnails only, and the viewer swipes, zooms and shares', 
     return route.continue();
   });
   const items = [
-    await owner.org.media.preparePhoto(PHOTO_PATH),
-    await owner.org.media.preparePhoto(PHOTO_PATH),
+    await owner.org.media.prepareMedia(PHOTO_ASSET),
+    await owner.org.media.prepareMedia(PHOTO_ASSET),
   ];
   await commitPost(owner, 'Coffee', items);
   await expect(

@@ -8,7 +8,9 @@ export const getAssetPath = fileName =>
 
 export const prepareDemoPhotos = (org, names) =>
   Promise.all(
-    names.map(name => org.media.preparePhoto(getAssetPath(`${name}.jpg`))),
+    names.map(name =>
+      org.media.prepareMedia({kind: 'photo', uri: getAssetPath(`${name}.jpg`)}),
+    ),
   );
 
 /** Saves a record through the real client. `age`, a Luxon duration such as `{hours: 2}`, backdates it. */

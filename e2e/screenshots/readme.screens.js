@@ -82,9 +82,10 @@ const commitFeed = async ([owner, ...members]) => {
     'Two weeks, two castles and far too much coffee. It’s good to be back!',
     await Promise.all(
       PHOTO_NAMES.map(name =>
-        photographer.org.media.preparePhoto(
-          path.resolve('dev/seed/assets', name),
-        ),
+        photographer.org.media.prepareMedia({
+          kind: 'photo',
+          uri: path.resolve('dev/seed/assets', name),
+        }),
       ),
     ),
   );

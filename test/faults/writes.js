@@ -1,5 +1,5 @@
 import {buildPost} from '../support/orgActions';
-import {PHOTO_PATH} from '../support/posts';
+import {PHOTO_ASSET} from '../support/posts';
 import {selectItem} from './plan';
 
 // A small window makes members act on the same records.
@@ -94,7 +94,7 @@ export const WRITES = {
   createPhotoPost: {
     weight: 10,
     run: async step =>
-      createPost(step, [await step.phone.org.media.preparePhoto(PHOTO_PATH)]),
+      createPost(step, [await step.phone.org.media.prepareMedia(PHOTO_ASSET)]),
   },
   createComment: defineWrite(170, selectRecentPost, (step, post) =>
     saveRecord(step, {

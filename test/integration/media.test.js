@@ -21,7 +21,7 @@ import {
   buildCameraJpeg,
   inspectImage,
 } from '../support/mediaFixtures';
-import {PHOTO_PATH, commitPost} from '../support/posts';
+import {PHOTO_ASSET, PHOTO_PATH, commitPost} from '../support/posts';
 
 const LARGE_VIDEO_BYTES = 134 * 1024 * 1024;
 
@@ -39,7 +39,7 @@ const postAsset = async (phone, asset) => {
   return item;
 };
 
-const postPhoto = phone => postAsset(phone, {kind: 'photo', uri: PHOTO_PATH});
+const postPhoto = phone => postAsset(phone, PHOTO_ASSET);
 
 /** The zeros that extend the file are one MP4 box that runs to its end. */
 const writeLargeVideo = async phone => {
@@ -199,8 +199,8 @@ describe('files on the phone', () => {
 
   it("lose orphaned uploads on restart, but not a draft's", async () => {
     const [phone] = await createOrgPhones('Ada');
-    await phone.org.media.preparePhoto(PHOTO_PATH);
-    const media = [await phone.org.media.preparePhoto(PHOTO_PATH)];
+    await phone.org.media.prepareMedia(PHOTO_ASSET);
+    const media = [await phone.org.media.prepareMedia(PHOTO_ASSET)];
     phone.org.drafts.setDraft('post', {media});
     await expect
       .poll(() => phone.org.durableStorage.getItem('drafts'))

@@ -3,7 +3,7 @@ import {describe, expect, it} from 'vitest';
 import {setUpBackend} from '../support/backend';
 import {createNetworkError} from '../support/phone';
 import {
-  PHOTO_PATH,
+  PHOTO_ASSET,
   commitPost,
   listPostBodies,
   loadPostBodies,
@@ -86,7 +86,7 @@ describe('the outbox', () => {
   it('uploads a photo posted offline after a restart with cleared temporary files', async () => {
     const [owner, member] = await createOrgPhones('Ada', 'Ben');
     member.setOnline(false);
-    const photo = await member.org.media.preparePhoto(PHOTO_PATH);
+    const photo = await member.org.media.prepareMedia(PHOTO_ASSET);
     const postId = await queuePost(member, '', [photo]);
     await member.adapters.files.remove(member.adapters.files.cacheDirectory);
     await member.restartApp();

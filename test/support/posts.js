@@ -2,6 +2,7 @@ import path from 'node:path';
 import {buildPost, commitRecord} from './orgActions';
 
 export const PHOTO_PATH = path.resolve('dev/seed/assets/food-espresso.jpg');
+export const PHOTO_ASSET = {kind: 'photo', uri: PHOTO_PATH};
 
 export const commitPost = (phone, body, media) =>
   commitRecord(phone, buildPost(body, media));
