@@ -4,8 +4,11 @@ import {encodeBase64} from '../crypto/encoding';
 import {encryptFile, getEncryptedLength} from '../crypto/mediaCipher';
 import {KEY_BYTES, generateId, generateRandomBytes} from '../crypto/primitives';
 
+export const getUserUploadDirectory = (files, userId) =>
+  `${files.documentDirectory}/uploads/${userId}`;
+
 export const getUploadDirectory = (files, userId, orgId) =>
-  `${files.documentDirectory}/uploads/${userId}/${orgId}`;
+  `${getUserUploadDirectory(files, userId)}/${orgId}`;
 
 /** Encrypted files awaiting upload. They are in the documents directory, which the system never clears. */
 export const createUploadQueue = ({api, files, userId, orgId}) => {
