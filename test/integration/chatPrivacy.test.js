@@ -88,7 +88,10 @@ describe('an admin who owns the drive', () => {
     await commitPost(admin, 'public-post');
     await admin.client.heartbeat.sendPing();
     const frames = recordFrames(admin);
-    const photo = await ben.org.media.preparePhoto(PHOTO_PATH);
+    const photo = await ben.org.media.prepareMedia({
+      kind: 'photo',
+      uri: PHOTO_PATH,
+    });
     const message = await commitDirectMessage(ben, cy, 'private-text', {
       media: [photo],
     });
@@ -118,7 +121,12 @@ describe('an admin who owns the drive', () => {
   it('finds no participant, id or photo in the drive files', async () => {
     const {admin, ben, cy, photo, privateIds} = await exchangeMessages();
     const jpeg = readFileSync(await cy.org.media.getFileUri(photo.file));
-    const needles = [...privateIds, ben.userId, cy.userId, jpeg.subarray(-32)];
+    const privateValues = [
+      ...privateIds,
+      ben.userId,
+      cy.userId,
+      jpeg.subarray(-32),
+    ];
 
     const drive = Buffer.concat(
       readDriveFiles(admin).flatMap(file => [
@@ -128,7 +136,7 @@ describe('an admin who owns the drive', () => {
     );
 
     expect(drive.length).toBeGreaterThan(jpeg.length);
-    expect(needles.filter(needle => drive.includes(needle))).toEqual([]);
+    expect(privateValues.filter(value => drive.includes(value))).toEqual([]);
   });
 
   it('finds no id of the conversation in any API response', async () => {

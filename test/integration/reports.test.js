@@ -89,7 +89,10 @@ describe('the transcript', () => {
   it('opens earlier photos only, until the report is closed', async () => {
     const [admin, ben, cy] = await createTrio();
     const sendPhoto = async () => {
-      const photo = await cy.org.media.preparePhoto(PHOTO_PATH);
+      const photo = await cy.org.media.prepareMedia({
+        kind: 'photo',
+        uri: PHOTO_PATH,
+      });
       await commitDirectMessage(cy, ben, '', {media: [photo]});
       return photo;
     };
