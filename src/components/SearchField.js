@@ -5,6 +5,9 @@ import {MIN_TOUCH_SIZE, RADII, SPACING, TYPOGRAPHY} from '../constants/theme';
 import Icon from './Icon';
 import IconButton from './IconButton';
 
+// A placeholder cannot wrap or scroll, so it grows less than typed text.
+const MAX_PLACEHOLDER_FONT_SCALE = 1.4;
+
 const SearchField = ({
   placeholder,
   value,
@@ -25,7 +28,7 @@ const SearchField = ({
         autoCapitalize="none"
         autoCorrect={false}
         keyboardAppearance={dark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={value === '' ? MAX_PLACEHOLDER_FONT_SCALE : 2}
         placeholder={placeholder}
         placeholderTextColor={colors.onSurfaceVariant}
         returnKeyType="search"

@@ -1,19 +1,19 @@
 import {StyleSheet} from 'react-native';
-import AppBar from '../../../components/AppBar';
-import Screen from '../../../components/Screen';
-import SearchField from '../../../components/SearchField';
-import {GUTTER, SPACING} from '../../../constants/theme';
+import {GUTTER, SPACING} from '../constants/theme';
+import OrgAppBar from './OrgAppBar';
+import Screen from './Screen';
+import SearchField from './SearchField';
 
 /** A stack screen with a search field above its results. */
 const SearchScreenFrame = ({title, children, ...fieldProps}) => (
-  <Screen header={<AppBar title={title} />}>
-    <SearchField {...fieldProps} style={styles.field} />
+  <Screen header={<OrgAppBar title={title} />}>
+    <SearchField autoFocus {...fieldProps} style={styles.field} />
     {children}
   </Screen>
 );
 
 const styles = StyleSheet.create({
-  field: {marginHorizontal: GUTTER, marginBottom: SPACING.sm},
+  field: {marginHorizontal: GUTTER, marginVertical: SPACING.sm},
 });
 
 export default SearchScreenFrame;

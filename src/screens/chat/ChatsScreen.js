@@ -108,6 +108,7 @@ const ChatsScreen = ({navigation}) => {
           getItemType={row => (row.member ? 'member' : 'conversation')}
           renderItem={renderRow}
           maintainVisibleContentPosition={{disabled: true}}
+          keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           refreshing={isRefreshing}
           onRefresh={refreshChats}

@@ -1,50 +1,38 @@
 import {FlashList} from '@shopify/flash-list';
 import {useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import Button from '../../components/Button';
-import Text from '../../components/Text';
-import {GUTTER, SPACING} from '../../constants/theme';
+import PagingFooter from '../../components/PagingFooter';
+import SearchFooter from '../../components/SearchFooter';
+import SearchScreenFrame from '../../components/SearchScreenFrame';
+import StateView from '../../components/StateView';
 import {createSearchMatcher} from '../../domain/search';
-import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useRecordQuery} from '../../hooks/useRecordQuery';
-import {formatDate, formatError} from '../../i18n/formatters';
+import {formatDate} from '../../i18n/formatters';
 import SearchResultRow from './components/SearchResultRow';
-import SearchScreenFrame from './components/SearchScreenFrame';
 
 const SEARCH_PAGE_SIZE = 250;
 
-const SearchFooter = ({query, resultCount}) => {
+const ResultsFooter = ({query, hasResults}) => {
   const {t} = useTranslation();
-  const [loadOlderMessages, isLoading] = useAsyncAction(query.loadMore);
-  const [oldest] = query.records;
+  const [oldestMessage] = query.records;
 
+  if (query.isLoading || query.errorCode) {
+    return <PagingFooter query={query} />;
+  }
   return (
-    <View style={styles.footer}>
-      <Text aria-live="polite" color="onSurfaceVariant" isCentered>
-        {query.hasMore && oldest
-          ? t('chat.search.resultsSince', {
-              count: resultCount,
-              date: formatDate(oldest.createdAt),
+    <SearchFooter
+      emptyTitle={!hasResults && t('chat.search.noResults')}
+      summary={
+        query.hasMore && oldestMessage
+          ? t('chat.search.searchedSince', {
+              date: formatDate(oldestMessage.createdAt),
             })
-          : t('chat.search.results', {count: resultCount})}
-      </Text>
-      {query.errorCode && (
-        <Text role="alert" variant="bodySmall" color="error" isCentered>
-          {formatError(query.errorCode)}
-        </Text>
-      )}
-      {query.hasMore && (
-        <Button
-          isCompact
-          variant="secondary"
-          icon="history"
-          label={t('chat.search.older')}
-          isLoading={isLoading}
-          onPress={loadOlderMessages}
-        />
-      )}
-    </View>
+          : t('chat.search.searchedAll')
+      }
+      hasMore={query.hasMore}
+      loadMoreLabel={t('chat.search.older')}
+      onLoadMore={query.loadMore}
+    />
   );
 };
 
@@ -65,6 +53,7 @@ const MessageSearchScreen = ({navigation, route}) => {
   }, [query.records, searchText]);
 
   const showMessage = messageId =>
+    navigation.isFocused() &&
     navigation.popTo('Conversation', {
       conversationId,
       target: {messageId, key: route.key},
@@ -72,7 +61,6 @@ const MessageSearchScreen = ({navigation, route}) => {
 
   return (
     <SearchScreenFrame
-      autoFocus
       title={t('chat.menu.search')}
       placeholder={t('chat.search.placeholder')}
       value={inputText}
@@ -82,26 +70,28 @@ const MessageSearchScreen = ({navigation, route}) => {
           data={results}
           keyExtractor={message => message.id}
           renderItem={({item}) => (
-            <SearchResultRow message={item} onPress={showMessage} />
+            <SearchResultRow
+              message={item}
+              searchText={searchText}
+              onPress={showMessage}
+            />
           )}
           maintainVisibleContentPosition={{disabled: true}}
+          keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           ListFooterComponent={
-            <SearchFooter query={query} resultCount={results.length} />
+            <ResultsFooter query={query} hasResults={results.length > 0} />
           }
         />
       ) : (
-        <Text color="onSurfaceVariant" isCentered style={styles.hint}>
-          {t('chat.search.hint')}
-        </Text>
+        <StateView
+          illustration="empty-chats"
+          title={t('chat.search.promptTitle')}
+          body={t('chat.search.promptBody')}
+        />
       )}
     </SearchScreenFrame>
   );
 };
-
-const styles = StyleSheet.create({
-  footer: {alignItems: 'center', gap: SPACING.md, padding: GUTTER},
-  hint: {padding: SPACING.xxl},
-});
 
 export default MessageSearchScreen;

@@ -1,20 +1,15 @@
 import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import SearchScreenFrame from '../../components/SearchScreenFrame';
 import StateView from '../../components/StateView';
-import {useTeams} from '../../hooks/useMembers';
 import ContactRow from './components/ContactRow';
-import SearchScreenFrame from './components/SearchScreenFrame';
 import {useMemberSearch} from './hooks/useMemberSearch';
 
-/** Picks a member to write to. With the `teamId` parameter, it lists that team's members. */
-const NewChatScreen = ({navigation, route}) => {
+const NewChatScreen = ({navigation}) => {
   const {t} = useTranslation();
-  const team = useTeams().find(({id}) => id === route.params?.teamId);
   const [searchText, setSearchText] = useState('');
-  const members = useMemberSearch(searchText).filter(
-    member => !team || member.teamIds.includes(team.id),
-  );
+  const members = useMemberSearch(searchText);
   const emptyKind = searchText.trim() ? 'search' : 'members';
 
   const openConversation = userId =>
@@ -22,9 +17,8 @@ const NewChatScreen = ({navigation, route}) => {
 
   return (
     <SearchScreenFrame
-      title={team?.name ?? t('chat.newChat')}
+      title={t('chat.newChat')}
       placeholder={t('chat.searchPeople')}
-      autoFocus={!team}
       value={searchText}
       onChangeText={setSearchText}>
       {members.length > 0 ? (
@@ -35,6 +29,7 @@ const NewChatScreen = ({navigation, route}) => {
             <ContactRow member={item} onPress={openConversation} />
           )}
           maintainVisibleContentPosition={{disabled: true}}
+          keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
         />
       ) : (

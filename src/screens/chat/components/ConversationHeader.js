@@ -3,20 +3,28 @@ import {StyleSheet, View} from 'react-native';
 import AppBar from '../../../components/AppBar';
 import IconButton from '../../../components/IconButton';
 import IconLabel from '../../../components/IconLabel';
-import {SPACING} from '../../../constants/theme';
+import Touchable from '../../../components/Touchable';
+import {MIN_TOUCH_SIZE, SPACING} from '../../../constants/theme';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
 import {useConversationMenu} from '../hooks/useConversationMenu';
 import ConversationAvatar from './ConversationAvatar';
 import ConversationTitle from './ConversationTitle';
 
+// As for the titles of `AppBar`.
+const MAX_FONT_SCALE = 1.4;
+
 const ConversationHeader = ({conversation, onReport}) => {
   const {team, peerId, title, isMuted} = conversation;
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const openMenu = useConversationMenu(conversation, onReport);
+  const {openMenu, openDetails} = useConversationMenu(conversation, onReport);
 
   const identity = (
-    <View style={styles.identity}>
+    <Touchable
+      feedback="opacity"
+      accessibilityHint={t(team ? 'chat.menu.members' : 'chat.menu.profile')}
+      onPress={openDetails}
+      style={styles.identity}>
       <ConversationAvatar team={team} peerId={peerId} size={40} />
       <View style={styles.titles}>
         <ConversationTitle
@@ -24,6 +32,7 @@ const ConversationHeader = ({conversation, onReport}) => {
           variant="titleMedium"
           title={title}
           isMuted={isMuted}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
         />
         <IconLabel
           icon="lock-outline"
@@ -32,9 +41,10 @@ const ConversationHeader = ({conversation, onReport}) => {
               ? t('common.memberCount', {count: team.memberIds.length})
               : t('chat.directSubtitle')
           }
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
         />
       </View>
-    </View>
+    </Touchable>
   );
 
   return (
@@ -55,6 +65,7 @@ const createStyles = ({colors}) =>
   StyleSheet.create({
     header: {borderBottomWidth: 1, borderBottomColor: colors.outlineVariant},
     identity: {
+      minHeight: MIN_TOUCH_SIZE,
       flexShrink: 1,
       flexDirection: 'row',
       alignItems: 'center',

@@ -3,21 +3,18 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import CountBadge from '../../../components/CountBadge';
-import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import {GUTTER, SPACING} from '../../../constants/theme';
-import {useServerTime} from '../../../hooks/useServerTime';
-import {formatRowTime} from '../../../i18n/chatFormatters';
 import {useRelayedMessages} from '../hooks/useChatState';
 import ConversationAvatar from './ConversationAvatar';
 import ConversationPreview from './ConversationPreview';
 import ConversationTitle from './ConversationTitle';
+import RowTime from './RowTime';
 
 const ConversationRow = ({conversation, title, team, lastMessage}) => {
   const {id, peerId, isMuted, unreadSequences} = conversation;
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const nowMs = useServerTime();
   const message = useRelayedMessages(id).at(-1) ?? lastMessage;
   const unreadCount = unreadSequences.length;
 
@@ -37,11 +34,7 @@ const ConversationRow = ({conversation, title, team, lastMessage}) => {
             style={styles.title}
           />
           {message && (
-            <Text
-              variant={unreadCount > 0 ? 'labelMedium' : 'bodySmall'}
-              color={unreadCount > 0 ? 'primary' : 'onSurfaceVariant'}>
-              {formatRowTime(message.createdAt, nowMs)}
-            </Text>
+            <RowTime time={message.createdAt} isUnread={unreadCount > 0} />
           )}
         </View>
         <View style={styles.line}>

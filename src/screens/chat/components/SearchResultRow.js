@@ -1,18 +1,14 @@
 import {StyleSheet, View} from 'react-native';
 import MemberAvatar from '../../../components/MemberAvatar';
+import SearchExcerpt from '../../../components/SearchExcerpt';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import {GUTTER, SPACING} from '../../../constants/theme';
 import {useMember} from '../../../hooks/useMembers';
-import {useServerTime} from '../../../hooks/useServerTime';
-import {
-  formatMessageSummary,
-  formatRowTime,
-} from '../../../i18n/chatFormatters';
+import RowTime from './RowTime';
 
-const SearchResultRow = ({message, onPress}) => {
+const SearchResultRow = ({message, searchText, onPress}) => {
   const {name} = useMember(message.authorId);
-  const nowMs = useServerTime();
 
   return (
     <Touchable
@@ -21,16 +17,14 @@ const SearchResultRow = ({message, onPress}) => {
       style={styles.result}>
       <MemberAvatar userId={message.authorId} />
       <View style={styles.texts}>
-        <Text variant="titleSmall" numberOfLines={1}>
-          {name}
-        </Text>
-        <Text color="onSurfaceVariant" numberOfLines={3}>
-          {formatMessageSummary(message.data)}
-        </Text>
+        <View style={styles.heading}>
+          <Text variant="titleSmall" numberOfLines={1} style={styles.name}>
+            {name}
+          </Text>
+          <RowTime time={message.createdAt} />
+        </View>
+        <SearchExcerpt text={message.data.body} searchText={searchText} />
       </View>
-      <Text variant="bodySmall" color="onSurfaceVariant">
-        {formatRowTime(message.createdAt, nowMs)}
-      </Text>
     </Touchable>
   );
 };
@@ -43,6 +37,13 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   texts: {flex: 1},
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+  name: {flexShrink: 1},
 });
 
 export default SearchResultRow;

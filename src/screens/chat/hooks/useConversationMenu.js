@@ -8,7 +8,7 @@ import {useOrg} from '../../../hooks/useOrg';
 import {useOverlays} from '../../../hooks/useOverlays';
 import {useChatState} from './useChatState';
 
-/** Returns the function that opens the conversation's menu. */
+/** Returns `{openMenu, openDetails}`. The details are the other member's profile or the team's members. */
 export const useConversationMenu = (conversation, onReport) => {
   const {id, peerId, teamId, title, isMuted, isNew} = conversation;
   const {t} = useTranslation();
@@ -30,16 +30,21 @@ export const useConversationMenu = (conversation, onReport) => {
     onConfirm: () => chat.blockMember(peerId),
   }));
 
+  const openDetails = () =>
+    teamId
+      ? navigation.navigate('ConversationMembers', {teamId})
+      : navigation.navigate('MemberProfile', {userId: peerId});
+
   const actions = [
     isPeerActive && {
       icon: 'account-outline',
       label: t('chat.menu.profile'),
-      onPress: () => navigation.navigate('MemberProfile', {userId: peerId}),
+      onPress: openDetails,
     },
     teamId && {
       icon: 'account-group-outline',
       label: t('chat.menu.members'),
-      onPress: () => navigation.navigate('NewChat', {teamId}),
+      onPress: openDetails,
     },
     !isNew && {
       icon: 'magnify',
@@ -65,5 +70,5 @@ export const useConversationMenu = (conversation, onReport) => {
     },
   ];
 
-  return () => showActionSheet({title, actions});
+  return {openMenu: () => showActionSheet({title, actions}), openDetails};
 };
