@@ -39,4 +39,5 @@ export const recoveryKeyBackup = {
   loadKey: userId => syncedKeychain.getItem(`recovery-key.${userId}`),
   saveKey: (userId, recoveryKey) =>
     syncedKeychain.setItem(`recovery-key.${userId}`, recoveryKey),
+  removeKey: userId => syncedKeychain.removeItem(`recovery-key.${userId}`),
 };

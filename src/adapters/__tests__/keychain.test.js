@@ -65,3 +65,12 @@ it('saves and loads a recovery key in iCloud Keychain', async () => {
   });
   expect(Keychain.getGenericPassword).toHaveBeenLastCalledWith(expectedOptions);
 });
+
+it('removes a recovery key from iCloud Keychain', async () => {
+  await recoveryKeyBackup.removeKey('maya');
+
+  expect(Keychain.resetGenericPassword).toHaveBeenLastCalledWith({
+    service: 'ourfold.recovery-key.maya',
+    cloudSync: true,
+  });
+});
