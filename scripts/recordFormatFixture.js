@@ -15,7 +15,7 @@ import {
 const prepareSmallPhoto = async phone => {
   const photoPath = path.join(phone.directory, 'photo.jpg');
   await sharp(PHOTO_PATH).resize(32).toFile(photoPath);
-  return phone.org.media.preparePhoto(photoPath);
+  return phone.org.media.prepareMedia({kind: 'photo', uri: photoPath});
 };
 
 /** Records before and after a key rotation, media, a direct message, an open invite, an unsent post and a draft. */

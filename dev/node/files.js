@@ -1,6 +1,7 @@
 import {createWriteStream, existsSync, openAsBlob} from 'node:fs';
 import {appendFile, mkdir, readdir, rename, rm, stat} from 'node:fs/promises';
 import {pipeline} from 'node:stream/promises';
+import {observeProgress} from '../observeProgress';
 
 export const createNodeFiles = directory => ({
   documentDirectory: `${directory}/documents`,
@@ -34,9 +35,12 @@ export const createNodeFiles = directory => ({
     );
     return entries.filter(Boolean);
   },
-  downloadFile: async ({url, headers, path}) => {
+  downloadFile: async ({url, headers, path, onProgress}) => {
     const response = await fetch(url, {headers});
-    await pipeline(response.body, createWriteStream(path));
+    await pipeline(
+      observeProgress(response.body, onProgress),
+      createWriteStream(path),
+    );
     return response.status;
   },
   toUri: async path => path,

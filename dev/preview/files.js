@@ -1,4 +1,5 @@
 import {createStore, del, delMany, get, keys, set} from 'idb-keyval';
+import {observeProgress} from '../observeProgress';
 
 const isUrl = path => /^(blob|data|http):/.test(path);
 
@@ -65,9 +66,10 @@ export const createBrowserFiles = databaseName => {
           modifiedAtMs: file.lastModified,
         }));
     },
-    downloadFile: async ({url, headers, path}) => {
+    downloadFile: async ({url, headers, path, onProgress}) => {
       const response = await fetch(url, {headers});
-      await writeBlob(path, [await response.blob()]);
+      const body = observeProgress(response.body, onProgress);
+      await writeBlob(path, [await new Response(body).blob()]);
       return response.status;
     },
     toUri: async path => {

@@ -3,6 +3,7 @@ import {fromByteArray, toByteArray} from 'react-native-quick-base64';
 import {REQUEST_TIMEOUT_MS} from '../services/api/httpClient';
 
 const URI_PREFIX = 'file://';
+const PROGRESS_INTERVAL_MS = 200;
 
 const toUri = path => URI_PREFIX + encodeURI(path);
 
@@ -45,8 +46,8 @@ export const files = {
       modifiedAtMs: Number(mtime),
     }));
   },
-  /** Resolves to the HTTP status. */
-  downloadFile: ({url, headers, path}) =>
+  /** Calls `onProgress(receivedBytes)` as the body arrives, and resolves to the HTTP status. */
+  downloadFile: ({url, headers, path, onProgress}) =>
     new Promise((resolve, reject) => {
       FileSystem.downloadFile({
         fromUrl: url,
@@ -55,6 +56,8 @@ export const files = {
         cacheable: false,
         connectionTimeout: REQUEST_TIMEOUT_MS,
         readTimeout: REQUEST_TIMEOUT_MS,
+        progress: ({bytesWritten}) => onProgress?.(bytesWritten),
+        progressInterval: PROGRESS_INTERVAL_MS,
         // On iOS, the library's promise never settles for an interrupted download that could be resumed.
         resumable: () =>
           reject(new Error(`Download of ${url} was interrupted`)),

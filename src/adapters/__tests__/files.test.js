@@ -94,6 +94,16 @@ describe('downloadFile', () => {
     expect(await files.downloadFile(DOWNLOAD)).toBe(404);
   });
 
+  it('reports the bytes received so far', () => {
+    const onProgress = jest.fn();
+    FileSystem.downloadFile.mockReturnValue({promise: new Promise(() => {})});
+    files.downloadFile({...DOWNLOAD, onProgress});
+
+    FileSystem.downloadFile.mock.lastCall[0].progress({bytesWritten: 512});
+
+    expect(onProgress).toHaveBeenCalledWith(512);
+  });
+
   it('rejects when the connection fails', async () => {
     FileSystem.downloadFile.mockReturnValue({
       promise: Promise.reject(new Error('timed out')),
