@@ -1,13 +1,19 @@
 import '../src/adapters/installCrypto';
+import {TurboModuleRegistry} from 'react-native';
 import {createNativeAdapters} from '../src/adapters';
 import {registerApp} from '../src/registerApp';
+import ports from './ports.json';
 import {createStandIns} from './standIns';
-import {API_URL, GOOGLE_URL} from './urls';
+
+// The computer that served this bundle also runs the API and the fake Google.
+const {hostname} = new URL(
+  TurboModuleRegistry.getEnforcing('SourceCode').getConstants().scriptURL,
+);
 
 registerApp({
-  apiUrl: API_URL,
+  apiUrl: `http://${hostname}:${ports.api}`,
   adapters: {
     ...createNativeAdapters(),
-    ...createStandIns({googleUrl: GOOGLE_URL}),
+    ...createStandIns({googleUrl: `http://${hostname}:${ports.google}`}),
   },
 });

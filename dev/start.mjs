@@ -3,9 +3,11 @@ import {once} from 'node:events';
 import {existsSync, readFileSync} from 'node:fs';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {spawnExpo} from '../scripts/expo/index.mjs';
+import {forwardPort} from './forwardPort.mjs';
 
 const ports = JSON.parse(readFileSync(new URL('ports.json', import.meta.url)));
 const previewUrl = `http://localhost:${ports.metro}`;
+const devHost = process.env.DEV_HOST;
 const children = new Set();
 let isStopping = false;
 
@@ -43,6 +45,16 @@ const waitForPreviewBundle = async () => {
   }
 };
 
+const exposePort = async port => {
+  if (devHost) {
+    await forwardPort(devHost, port).catch(error => {
+      console.error(`Cannot listen on DEV_HOST: ${error.message}`);
+      stopChildren();
+      process.exit(1);
+    });
+  }
+};
+
 if (!existsSync(new URL('../server/node_modules', import.meta.url))) {
   console.error(
     "The server's packages are missing. Run: npm ci --prefix server",
@@ -52,6 +64,8 @@ if (!existsSync(new URL('../server/node_modules', import.meta.url))) {
 process.on('SIGINT', stopChildren);
 process.on('SIGTERM', stopChildren);
 
+await exposePort(ports.api);
+await exposePort(ports.google);
 await once(
   superviseChild(fork(new URL('../server/dev/index.js', import.meta.url))),
   'message',
@@ -68,9 +82,16 @@ const seed = superviseChild(
   {isOneOff: true},
 );
 await Promise.all([once(seed, 'exit'), waitForPreviewBundle()]);
+// Expo CLI refuses to start if its port is in use on any address.
+await exposePort(ports.metro);
 
 if (!isStopping) {
   console.log(
     `\nOurfold is ready.\n  Preview:        ${previewUrl}\n  Second device:  ${previewUrl}/?device=2\n`,
   );
+  if (devHost) {
+    console.log(
+      `Anyone who can reach ${devHost} can use the test logins, the dev server and Metro.\n`,
+    );
+  }
 }

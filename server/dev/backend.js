@@ -23,11 +23,18 @@ export const listenOnLoopback = async port => {
   return {httpServer, url: `http://localhost:${httpServer.address().port}`};
 };
 
-/** Starts the production server with its Google clients pointed at the fake at `googleUrl`. */
+const replaceHostname = (url, hostname) =>
+  Object.assign(new URL(url), {hostname}).origin;
+
+/**
+ * Starts the production server with its Google clients pointed at the fake at `googleUrl`.
+ * `publicHost` is the host at which a browser reaches both during sign-in.
+ */
 export const startDevServer = async ({
   databaseUrl,
   googleUrl,
   apiPort = 0,
+  publicHost = 'localhost',
   previewUrl,
   environment,
   logDestination,
@@ -37,7 +44,7 @@ export const startDevServer = async ({
   const api = await listenOnLoopback(apiPort);
   const config = parseConfig({
     DATABASE_URL: databaseUrl,
-    PUBLIC_URL: api.url,
+    PUBLIC_URL: replaceHostname(api.url, publicHost),
     SERVER_SECRET: 'development-secret-never-used-in-production',
     GOOGLE_CLIENT_ID: FAKE_OAUTH_CLIENT.id,
     GOOGLE_CLIENT_SECRET: FAKE_OAUTH_CLIENT.secret,
@@ -48,6 +55,11 @@ export const startDevServer = async ({
     LOG_LEVEL: 'warn',
     ...environment,
   });
+  const endpoints = {
+    ...buildFakeEndpoints(googleUrl),
+    authorization: buildFakeEndpoints(replaceHostname(googleUrl, publicHost))
+      .authorization,
+  };
   // A request that arrives before the server has attached its listeners would never be answered.
   const refuseConnection = socket => socket.destroy();
   api.httpServer.on('connection', refuseConnection);
@@ -55,7 +67,7 @@ export const startDevServer = async ({
     config,
     logger: createLogger(config.LOG_LEVEL, logDestination),
     clients: {
-      ...createGoogleClients(config, buildFakeEndpoints(googleUrl)),
+      ...createGoogleClients(config, endpoints),
       storeClients,
     },
     httpServer: api.httpServer,

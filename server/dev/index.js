@@ -20,6 +20,7 @@ const runDevServer = async () => {
     ),
     apiPort: ports.api,
     googlePort: ports.google,
+    publicHost: process.env.DEV_HOST || undefined,
     previewUrl: `http://localhost:${ports.metro}`,
     accounts: await readJson('../../dev/testLogins.json'),
     shouldRunJobs: true,
