@@ -2,6 +2,7 @@ import {useContext} from 'react';
 import {StyleSheet} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {MIN_TOUCH_SIZE, RADII, SPACING} from '../constants/theme';
+import {useIsLargeText} from '../hooks/useIsLargeText';
 import {DialogOpenContext} from '../hooks/useOverlays';
 import Icon from './Icon';
 import Spinner from './Spinner';
@@ -30,6 +31,7 @@ const selectRoles = (variant, isDisabled) =>
       }
     : VARIANTS[variant];
 
+/** Large text omits `icon`, so that the label has the full width. */
 const Button = ({
   label,
   icon,
@@ -43,6 +45,7 @@ const Button = ({
   ...props
 }) => {
   const {colors} = useTheme();
+  const isLargeText = useIsLargeText();
   const {background, border, foreground} = selectRoles(variant, isDisabled);
   // An action that waits for its confirmation has not started yet.
   const isDialogOpen = useContext(DialogOpenContext);
@@ -69,7 +72,7 @@ const Button = ({
         <Spinner color={foreground} />
       ) : (
         (leading ??
-        (icon && (
+        (icon && !isLargeText && (
           <Icon name={icon} size={isCompact ? 18 : 22} color={foreground} />
         )))
       )}

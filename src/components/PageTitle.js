@@ -6,7 +6,7 @@ import Text from './Text';
 const PageTitle = ({title, subtitle, isCentered = false}) => {
   const variant = useIsShortScreen() ? 'headlineSmall' : 'headlineLarge';
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isCentered && styles.centered]}>
       <Text role="heading" variant={variant} isCentered={isCentered}>
         {title}
       </Text>
@@ -19,6 +19,9 @@ const PageTitle = ({title, subtitle, isCentered = false}) => {
   );
 };
 
-const styles = StyleSheet.create({container: {gap: SPACING.xs}});
+const styles = StyleSheet.create({
+  container: {gap: SPACING.xs},
+  centered: {maxWidth: 330, alignSelf: 'center'},
+});
 
 export default PageTitle;

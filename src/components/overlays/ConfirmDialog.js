@@ -25,14 +25,16 @@ const ConfirmDialog = ({
         overlayAccessibilityLabel={t('common.close')}
         onDismiss={() => onAnswer(false)}
         contentContainerStyle={styles.dialog}>
-        <ScrollView
-          role="alertdialog"
-          aria-label={title}
-          contentContainerStyle={styles.content}>
-          <Text role="heading" variant="titleLarge">
-            {title}
-          </Text>
-          {Boolean(body) && <Text color="onSurfaceVariant">{body}</Text>}
+        <View role="alertdialog" aria-label={title} style={styles.content}>
+          <ScrollView
+            tabIndex={0}
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.text}>
+            <Text role="heading" variant="titleLarge">
+              {title}
+            </Text>
+            {Boolean(body) && <Text color="onSurfaceVariant">{body}</Text>}
+          </ScrollView>
           <View style={styles.actions}>
             <Button
               variant={isDestructive ? 'danger' : 'primary'}
@@ -47,7 +49,7 @@ const ConfirmDialog = ({
               />
             )}
           </View>
-        </ScrollView>
+        </View>
       </Modal>
     </Portal>
   );
@@ -63,8 +65,19 @@ const createStyles = ({colors}) =>
       borderRadius: RADII.hero,
       backgroundColor: colors.surface,
     },
-    content: {gap: SPACING.sm, padding: SPACING.xl, paddingBottom: SPACING.lg},
-    actions: {gap: SPACING.xs, marginTop: SPACING.md},
+    // Only the text scrolls, so the buttons stay in view.
+    content: {
+      flexShrink: 1,
+      gap: SPACING.lg,
+      paddingTop: SPACING.xl,
+      paddingBottom: SPACING.lg,
+    },
+    text: {
+      gap: SPACING.sm,
+      paddingHorizontal: SPACING.xl,
+      paddingBottom: SPACING.xs,
+    },
+    actions: {gap: SPACING.xs, paddingHorizontal: SPACING.xl},
   });
 
 export default ConfirmDialog;
