@@ -51,8 +51,10 @@ export const createClient = ({apiUrl, adapters}) => {
     runInBackground(client.session.refreshUser());
     runInBackground(client.orgList.refreshOrgs());
   });
-  realtime.subscribe('org.changed', () =>
-    runInBackground(client.orgList.refreshOrgs()),
+  realtime.subscribe('org.changed', ({orgId, join}) =>
+    join
+      ? client.orgList.setMemberCount(orgId, join.memberCount)
+      : runInBackground(client.orgList.refreshOrgs()),
   );
   // A refused handshake does not reveal its status, so a REST call checks for an ended session.
   realtime.subscribe('close', ({wasOpen}) => {

@@ -141,6 +141,12 @@ export const createOrgListStore = client => {
     refreshOrgs,
     closeActiveOrg,
     clearRemovedOrgName: () => store.setState({removedOrgName: null}),
+    setMemberCount: (orgId, memberCount) =>
+      store.setState(({orgs}) => ({
+        orgs:
+          orgs &&
+          orgs.map(org => (org.id === orgId ? {...org, memberCount} : org)),
+      })),
 
     openOrg: async orgId => {
       const {activeOrg} = store.getState();
