@@ -5,7 +5,11 @@ import {
   applyIncomingMessage,
   mergeConversation,
 } from '../../domain/chat/conversationState';
-import {coalesceCalls, runInBackground} from '../../services/concurrency';
+import {
+  coalesceCalls,
+  createSerialQueue,
+  runInBackground,
+} from '../../services/concurrency';
 
 /** The user's conversations with their unread messages and receipts. It is cached, so it also loads offline. */
 export const createConversationStore = org => {
@@ -19,11 +23,24 @@ export const createConversationStore = org => {
     activeConversationId: null,
   }));
 
+  // A list in flight may predate a pushed join, so the join is applied after it.
+  const enqueueUpdate = createSerialQueue();
+
   const getConversation = id => store.getState().conversationsById[id];
 
   const saveConversations = coalesceCalls(() =>
     cacheStorage.setItem('conversations', store.getState().conversationsById),
   );
+
+  const saveContacts = () => {
+    const {conversationIdsByPeerId, blockedUserIds, isLoaded} =
+      store.getState();
+    return cacheStorage.setItem('contacts', {
+      conversationIdsByPeerId,
+      blockedUserIds,
+      isLoaded,
+    });
+  };
 
   const updateConversation = (id, applyUpdate) => {
     const {conversationsById} = store.getState();
@@ -73,8 +90,12 @@ export const createConversationStore = org => {
     store.setState({conversationsById: Object.fromEntries(entries)});
     await records.applyRecords(list.lastMessages, 'page', list.sequence);
 
-    const contacts = {conversationIdsByPeerId, blockedUserIds, isLoaded: true};
-    store.setState({...contacts, errorCode: null});
+    store.setState({
+      conversationIdsByPeerId,
+      blockedUserIds,
+      isLoaded: true,
+      errorCode: null,
+    });
     for (const remote of conversations) {
       const {readSequence} = getConversation(remote.id);
       // A receipt is dropped while the socket is closed.
@@ -84,12 +105,24 @@ export const createConversationStore = org => {
       acknowledgeMessages(remote.id);
     }
     await saveConversations();
-    await cacheStorage.setItem('contacts', contacts);
+    await saveContacts();
+  };
+
+  const addPeer = ({member, conversationId}) => {
+    store.setState(state => ({
+      conversationIdsByPeerId: {
+        ...state.conversationIdsByPeerId,
+        [member.userId]: conversationId,
+      },
+    }));
+    return saveContacts();
   };
 
   const refreshConversations = coalesceCalls(async () => {
     try {
-      await applyList(await client.api.listConversations(orgId));
+      await enqueueUpdate(() =>
+        client.api.listConversations(orgId).then(applyList),
+      );
     } catch (error) {
       store.setState({errorCode: getErrorCode(error)});
       throw error;
@@ -159,6 +192,10 @@ export const createConversationStore = org => {
       });
       org.subscribeToPush('conversations.changed', () =>
         runInBackground(refreshConversations()),
+      );
+      org.subscribeToPush(
+        'org.changed',
+        ({join}) => join && runInBackground(enqueueUpdate(() => addPeer(join))),
       );
     },
   };
