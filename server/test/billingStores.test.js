@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {describe, expect, it} from 'vitest';
-import {parseConfig} from '../src/config.js';
+import {DAY_MS} from '../src/durations.js';
 import {verifyAppleSignature} from '../src/modules/billing/stores/appleSignature.js';
 import {
   PRODUCTION_STORES,
@@ -10,7 +10,7 @@ import {
   createAppleSigner,
   issueCertificate,
 } from './support/appleCertificates.js';
-import {DAY_MS, setUpStoreServer} from './support/storeServer.js';
+import {APP_STORE_STATUS, setUpStoreServer} from './support/storeServer.js';
 
 const {appStore, playStore, config, endpoints} = await setUpStoreServer();
 const clients = createStoreClients(config, endpoints);
@@ -92,7 +92,7 @@ describe('App Store', async () => {
 
   it('reports a receipt from before a refund as unpaid', async () => {
     const purchase = await appStore.createPurchase(org);
-    purchase.status = 5;
+    purchase.status = APP_STORE_STATUS.revoked;
     purchase.transaction.revocationDate = Date.now();
 
     expect(await verifyReceipt(purchase.receipt)).toMatchObject({
@@ -104,7 +104,7 @@ describe('App Store', async () => {
     const purchase = await appStore.createPurchase(org, {
       expiresDate: Date.now() - DAY_MS,
     });
-    purchase.status = 4;
+    purchase.status = APP_STORE_STATUS.gracePeriod;
     purchase.renewal.gracePeriodExpiresDate = Date.now() + DAY_MS;
 
     expect(await verifyReceipt(purchase.receipt)).toMatchObject({
@@ -145,30 +145,3 @@ it.each(['app_store', 'play_store'])(
       ),
     ).rejects.toMatchObject({code: 'receipt_invalid'}),
 );
-
-describe('configuration', () => {
-  const requiredVariables = {
-    DATABASE_URL: 'postgres://localhost/ourfold',
-    PUBLIC_URL: 'http://localhost',
-    SERVER_SECRET: 's'.repeat(32),
-    GOOGLE_CLIENT_ID: 'id',
-    GOOGLE_CLIENT_SECRET: 'secret',
-  };
-  const pem = config.PLAY_PRIVATE_KEY.export({type: 'pkcs8', format: 'pem'});
-
-  it('reads a private key with escaped line breaks', () => {
-    const {PLAY_PRIVATE_KEY} = parseConfig({
-      ...requiredVariables,
-      PLAY_CLIENT_EMAIL: config.PLAY_CLIENT_EMAIL,
-      PLAY_PRIVATE_KEY: pem.replaceAll('\n', '\\n'),
-    });
-
-    expect(PLAY_PRIVATE_KEY.equals(config.PLAY_PRIVATE_KEY)).toBe(true);
-  });
-
-  it("names the variable that a store's credentials lack", () => {
-    expect(() =>
-      parseConfig({...requiredVariables, PLAY_PRIVATE_KEY: pem}),
-    ).toThrow('PLAY_CLIENT_EMAIL');
-  });
-});

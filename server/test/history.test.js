@@ -1,4 +1,5 @@
 import {describe, expect, it} from 'vitest';
+import {DAY_MS} from '../src/durations.js';
 import {addHistoryEntry} from '../src/modules/history/entries.js';
 import {purgeExpiredHistory} from '../src/modules/history/retention.js';
 import {
@@ -13,7 +14,6 @@ import {setUpServer} from './support/testServer.js';
 
 const {backend, addMember, createOrgFixture} = setUpServer();
 
-const DAY_MS = 86_400_000;
 const FIXTURE_ACTIONS = ['member.joined', 'invite.created', 'org.created'];
 
 const getPastDate = dayCount => new Date(Date.now() - dayCount * DAY_MS);
@@ -117,41 +117,6 @@ describe('the history', () => {
         .status,
     ).toBe(400);
   });
-});
-
-describe('a settings update', () => {
-  it('logs each changed setting with its previous value', async () => {
-    const {org, owner} = await createOrgFixture();
-
-    await updateOrg(owner, org, {
-      name: ' Dockside ',
-      isPaused: false,
-      historyRetentionDays: 30,
-    });
-
-    expect(
-      (await getHistoryPage(owner, org, {limit: 3})).entries,
-    ).toMatchObject([
-      {
-        action: 'org.retention_changed',
-        details: {previousValue: 90, value: 30},
-      },
-      {
-        action: 'org.renamed',
-        details: {previousValue: org.name, value: 'Dockside'},
-      },
-      {action: 'member.joined'},
-    ]);
-  });
-
-  it.each([{historyRetentionDays: 7}, {name: ' '}, {plan: 'pro'}])(
-    'rejects %o',
-    async settings => {
-      const {org, owner} = await createOrgFixture();
-
-      expect((await updateOrg(owner, org, settings)).status).toBe(400);
-    },
-  );
 });
 
 describe('the retention job', () => {

@@ -1,9 +1,6 @@
-import {randomBytes} from 'node:crypto';
-import {statSync} from 'node:fs';
 import {sql} from 'drizzle-orm';
 import {describe, expect, it} from 'vitest';
 import {buildOrgCreation} from './support/factories.js';
-import {createRecord, uploadMedia} from './support/requests.js';
 import {setUpServer} from './support/testServer.js';
 
 const {backend, createOrgFixture, grantDriveAccess, updateOrgRow} =
@@ -122,28 +119,5 @@ describe('recreating an organisation', () => {
       'drive_full',
     );
     expect(await listOrgIds(fixture.owner)).toEqual([fixture.org.id]);
-  });
-});
-
-it('reports the size of the files in the drive folder', async () => {
-  const {org, owner} = await createOrgFixture();
-  const {fileStore} = backend.google;
-  await createRecord(org, owner);
-  await uploadMedia(owner, org, randomBytes(5000));
-  const folderBytes = fileStore
-    .listFiles(org.driveFolderId)
-    .reduce(
-      (total, file) => total + statSync(fileStore.getFilePath(file)).size,
-      0,
-    );
-
-  const response = await owner.sendRequest(
-    'GET',
-    `/orgs/${org.id}/storage-usage`,
-  );
-
-  expect(response.body).toEqual({
-    mediaBytes: 5000,
-    recordBytes: folderBytes - 5000,
   });
 });

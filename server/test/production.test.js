@@ -2,17 +2,15 @@ import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {text} from 'node:stream/consumers';
 import {expect, it, onTestFinished} from 'vitest';
+import {REQUIRED_VARIABLES} from './support/environment.js';
 import {setUpServer} from './support/testServer.js';
 
 const {backend, sendRequest} = setUpServer();
 
 const spawnServer = overrides => {
   const env = {
+    ...REQUIRED_VARIABLES,
     DATABASE_URL: backend.databaseUrl,
-    PUBLIC_URL: 'http://localhost',
-    SERVER_SECRET: 's'.repeat(32),
-    GOOGLE_CLIENT_ID: 'id',
-    GOOGLE_CLIENT_SECRET: 'secret',
     HOST: '127.0.0.1',
     PORT: '0',
     ...overrides,

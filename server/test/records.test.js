@@ -1,19 +1,23 @@
+import {appendFileSync, rmSync} from 'node:fs';
 import {describe, expect, it} from 'vitest';
+import {records} from '../src/db/schema/records.js';
+import {countDriveFiles, getDriveFilePath} from './support/drive.js';
 import {buildRecord, buildUpdate} from './support/factories.js';
 import {
   createRecord,
   deleteRecord,
   getSnapshot,
   listRecords,
+  listSortedStatuses,
   putRecord,
 } from './support/requests.js';
 import {setUpServer} from './support/testServer.js';
 
 const {backend, createUser, createOrgFixture} = setUpServer();
 
-const countDriveFiles = async org => {
+const countFilesAfterCleanup = async org => {
   await backend.context.fileCleaner.deleteDueFiles();
-  return backend.google.fileStore.listFiles(org.driveFolderId).length;
+  return countDriveFiles(backend, org);
 };
 
 describe('writing', () => {
@@ -48,19 +52,17 @@ describe('writing', () => {
       putRecord(member, buildUpdate(post)),
     ]);
 
-    expect(responses.map(response => response.status).sort()).toEqual([
-      200, 409,
-    ]);
+    expect(listSortedStatuses(responses)).toEqual([200, 409]);
   });
 
   it('keeps one drive file when a mutation arrives twice at once', async () => {
     const {org, member} = await createOrgFixture();
-    const initialFileCount = await countDriveFiles(org);
+    const initialFileCount = await countFilesAfterCleanup(org);
     const post = buildRecord(org, member);
 
     await Promise.all([putRecord(member, post), putRecord(member, post)]);
 
-    expect(await countDriveFiles(org)).toBe(initialFileCount + 1);
+    expect(await countFilesAfterCleanup(org)).toBe(initialFileCount + 1);
   });
 
   it('does not let a late retry overwrite a newer write', async () => {
@@ -80,11 +82,11 @@ describe('writing', () => {
   it("deletes the previous version's file on an update", async () => {
     const {org, member} = await createOrgFixture();
     const post = await createRecord(org, member);
-    const initialFileCount = await countDriveFiles(org);
+    const initialFileCount = await countFilesAfterCleanup(org);
 
     await putRecord(member, buildUpdate(post));
 
-    expect(await countDriveFiles(org)).toBe(initialFileCount);
+    expect(await countFilesAfterCleanup(org)).toBe(initialFileCount);
   });
 
   it('pushes the committed record to connected members', async () => {
@@ -153,5 +155,23 @@ describe('reading', () => {
     expect(
       [...firstPage.records, ...secondPage.records].map(record => record.id),
     ).toEqual(posts.map(post => post.id).reverse());
+  });
+
+  it.each([
+    ['an edited', filePath => appendFileSync(filePath, ' ')],
+    ['a missing', filePath => rmSync(filePath)],
+  ])('reports %s file as one damaged record', async (label, damageFile) => {
+    const {org, member} = await createOrgFixture();
+    const damagedPost = await createRecord(org, member);
+    const intactPost = await createRecord(org, member);
+    damageFile(await getDriveFilePath(backend, records, damagedPost.id));
+    backend.context.recordFiles.evictOrg(org.id);
+
+    const response = await listRecords(member, org, {type: 'post'});
+
+    expect(response.body.records.map(record => record.envelope)).toEqual([
+      intactPost.envelope,
+      null,
+    ]);
   });
 });

@@ -121,13 +121,29 @@ describe('creating a report', () => {
 });
 
 describe('reviewing', () => {
-  it.each(['sender', 'recipient'])('is refused to the %s', async role => {
-    const {path, [role]: user} = await createReportFixture();
+  describe.each([
+    [
+      'the transcript',
+      (user, path) => user.sendRequest('GET', `${path}/transcript`),
+    ],
+    [
+      'a status change',
+      (user, path) => user.sendRequest('PATCH', path, {status: 'reviewing'}),
+    ],
+  ])('%s', (label, sendRequest) => {
+    it.each(['sender', 'recipient'])('is refused to the %s', async role => {
+      const {path, [role]: user} = await createReportFixture();
 
-    const transcript = await user.sendRequest('GET', `${path}/transcript`);
-    const change = await user.sendRequest('PATCH', path, {status: 'closed'});
+      expect((await sendRequest(user, path)).status).toBe(404);
+    });
 
-    expect([transcript.status, change.status]).toEqual([404, 404]);
+    it('is refused once the report is closed', async () => {
+      const {owner, path} = await createReportFixture();
+
+      assertSuccess(await owner.sendRequest('PATCH', path, {status: 'closed'}));
+
+      expect((await sendRequest(owner, path)).body.code).toBe('report_closed');
+    });
   });
 
   it('is refused to a reviewer who is no longer an admin', async () => {
@@ -143,21 +159,6 @@ describe('reviewing', () => {
 
     const response = await admin.sendRequest('GET', `${path}/transcript`);
     expect(response.status).toBe(404);
-  });
-
-  it('ends for good when the report is closed', async () => {
-    const {owner, path} = await createReportFixture();
-
-    assertSuccess(await owner.sendRequest('PATCH', path, {status: 'closed'}));
-
-    const responses = [
-      await owner.sendRequest('GET', `${path}/transcript`),
-      await owner.sendRequest('PATCH', path, {status: 'reviewing'}),
-    ];
-    expect(responses.map(({body}) => body.code)).toEqual([
-      'report_closed',
-      'report_closed',
-    ]);
   });
 
   it('pages the transcript, and no cursor passes the report', async () => {
@@ -203,8 +204,13 @@ describe('notes', () => {
     expect([
       await putNote(fixture, fixture.recipient),
       await putNote(fixture, fixture.recipient),
-      await putNote(fixture, fixture.sender),
-    ]).toEqual([200, 403, 403]);
+    ]).toEqual([200, 403]);
+  });
+
+  it('are refused from the reported member', async () => {
+    const fixture = await createReportFixture();
+
+    expect(await putNote(fixture, fixture.sender)).toBe(403);
   });
 
   it('are accepted from a reviewer once they have closed the report', async () => {

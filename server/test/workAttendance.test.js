@@ -1,12 +1,14 @@
 import {describe, expect, it} from 'vitest';
+import {listHistoryEntries} from './support/adminRequests.js';
 import {buildRecord, buildUpdate} from './support/factories.js';
-import {createRecord, deleteRecord, putRecord} from './support/requests.js';
-import {assertSuccess, setUpServer} from './support/testServer.js';
 import {
-  getDateFromToday,
-  listHistoryEntries,
-  listReadableIds,
-} from './support/work.js';
+  createRecord,
+  deleteRecord,
+  listSortedStatuses,
+  putRecord,
+} from './support/requests.js';
+import {assertSuccess, setUpServer} from './support/testServer.js';
+import {getDateFromToday, listReadableIds} from './support/work.js';
 
 const {addMember, createOrgFixture, createUser} = setUpServer();
 
@@ -32,9 +34,7 @@ describe('checking in', () => {
       putRecord(member, buildRecord(org, member, CHECK_IN)),
     ]);
 
-    expect(responses.map(response => response.status).sort()).toEqual([
-      200, 409,
-    ]);
+    expect(listSortedStatuses(responses)).toEqual([200, 409]);
   });
 
   it.each([
@@ -101,12 +101,14 @@ describe('an entry', () => {
     expect((await putRecord(member, correction)).status).toBe(403);
   });
 
-  it("keeps an admin's correction out of its member's reach", async () => {
+  it.each([
+    ['update', (user, record) => putRecord(user, buildUpdate(record))],
+    ['deletion', deleteRecord],
+  ])("refuses its member's %s of a correction", async (_, sendRequest) => {
     const {owner, member, correction} = await createEntryFixture();
     assertSuccess(await putRecord(owner, correction));
 
-    expect((await putRecord(member, buildUpdate(correction))).status).toBe(403);
-    expect((await deleteRecord(member, correction)).status).toBe(403);
+    expect((await sendRequest(member, correction)).status).toBe(403);
   });
 
   it("logs an admin's correction", async () => {

@@ -1,17 +1,15 @@
 import {describe, expect, it} from 'vitest';
+import {listHistoryEntries} from './support/adminRequests.js';
 import {buildRecord, buildUpdate} from './support/factories.js';
 import {
   createRecord,
   deleteRecord,
   listRecords,
+  listSortedStatuses,
   putRecord,
 } from './support/requests.js';
 import {assertSuccess, setUpServer} from './support/testServer.js';
-import {
-  getDateFromToday,
-  listHistoryEntries,
-  listReadableIds,
-} from './support/work.js';
+import {getDateFromToday, listReadableIds} from './support/work.js';
 
 const {addMember, createOrgFixture} = setUpServer();
 
@@ -74,12 +72,16 @@ describe('a member', () => {
     expect((await putRecord(colleague, buildWrite(request))).status).toBe(404);
   });
 
-  it("cannot replace or delete an admin's decision", async () => {
-    const {member, request, decision} = await createApprovalFixture();
+  it("cannot replace an admin's decision", async () => {
+    const {member, decision} = await createApprovalFixture();
 
     expect((await putRecord(member, buildUpdate(decision))).status).toBe(403);
-    expect((await deleteRecord(member, decision)).status).toBe(403);
-    expect((await deleteRecord(member, request)).status).toBe(403);
+  });
+
+  it.each(['request', 'decision'])('cannot delete the %s', async name => {
+    const {member, [name]: record} = await createApprovalFixture();
+
+    expect((await deleteRecord(member, record)).status).toBe(403);
   });
 
   it('cannot edit a decided request', async () => {
@@ -87,17 +89,6 @@ describe('a member', () => {
 
     expect((await putRecord(member, buildUpdate(request))).body.code).toBe(
       'leave_not_pending',
-    );
-  });
-
-  it('cannot cancel approved leave that has ended, which an admin can', async () => {
-    const {owner, member, request} = await createApprovalFixture(-3);
-
-    expect(
-      (await putRecord(member, buildCancellation(request))).body.code,
-    ).toBe('leave_already_taken');
-    expect((await putRecord(owner, buildCancellation(request))).status).toBe(
-      200,
     );
   });
 
@@ -125,6 +116,24 @@ describe('a member', () => {
         )
       ).status,
     ).toBe(403);
+  });
+});
+
+describe('approved leave that has ended', () => {
+  it('cannot be cancelled by its member', async () => {
+    const {member, request} = await createApprovalFixture(-3);
+
+    expect(
+      (await putRecord(member, buildCancellation(request))).body.code,
+    ).toBe('leave_already_taken');
+  });
+
+  it('can be cancelled by an admin', async () => {
+    const {owner, request} = await createApprovalFixture(-3);
+
+    expect((await putRecord(owner, buildCancellation(request))).status).toBe(
+      200,
+    );
   });
 });
 
@@ -174,9 +183,7 @@ describe('a decision', () => {
       putRecord(secondAdmin, buildDecision(secondRequest)),
     ]);
 
-    expect(responses.map(response => response.status).sort()).toEqual([
-      200, 409,
-    ]);
+    expect(listSortedStatuses(responses)).toEqual([200, 409]);
   });
 
   it('removes its request from the isChildless query', async () => {

@@ -1,12 +1,9 @@
 import {expect, it} from 'vitest';
+import {listHistoryEntries} from './support/adminRequests.js';
 import {buildRecord, buildUpdate} from './support/factories.js';
 import {createRecord, deleteRecord, putRecord} from './support/requests.js';
 import {assertSuccess, setUpServer} from './support/testServer.js';
-import {
-  getDateFromToday,
-  listHistoryEntries,
-  listReadableIds,
-} from './support/work.js';
+import {getDateFromToday, listReadableIds} from './support/work.js';
 
 const {createOrgFixture, createUser} = setUpServer();
 
@@ -30,12 +27,12 @@ it('lets a member read shifts', async () => {
   expect(await listReadableIds(member, org, [shift])).toEqual([shift.id]);
 });
 
-it('rejects a member who adds, edits or deletes their own shift', async () => {
-  const {member, shift, buildShift} = await createShiftFixture();
-
-  expect((await putRecord(member, buildShift(member))).status).toBe(403);
-  expect((await putRecord(member, buildUpdate(shift))).status).toBe(403);
-  expect((await deleteRecord(member, shift)).status).toBe(403);
+it.each([
+  ['adds', ({member, buildShift}) => putRecord(member, buildShift(member))],
+  ['edits', ({member, shift}) => putRecord(member, buildUpdate(shift))],
+  ['deletes', ({member, shift}) => deleteRecord(member, shift)],
+])('rejects a member who %s their own shift', async (_, sendRequest) => {
+  expect((await sendRequest(await createShiftFixture())).status).toBe(403);
 });
 
 it('rejects a shift for a user outside the organisation', async () => {

@@ -1,10 +1,9 @@
+import {createInvite} from '../support/adminRequests.js';
 import {
-  buildInvite,
+  buildIdentity,
   buildOrgCreation,
   buildRedemption,
-  generateBase64,
 } from '../support/factories.js';
-import {assertSuccess} from '../support/testServer.js';
 import {ANY_USER, expectForAll} from './actors.js';
 
 const buildFlowRequest = () => ({
@@ -12,16 +11,8 @@ const buildFlowRequest = () => ({
   codeChallenge: 'c'.repeat(43),
 });
 
-const buildIdentity = () => ({
-  publicKey: generateBase64(32),
-  wrappedPrivateKey: generateBase64(60),
-});
-
 export const arrangeInvite = async ({org, owner}) => {
-  const invite = buildInvite(org);
-  assertSuccess(
-    await owner.sendRequest('POST', `/orgs/${org.id}/invites`, invite),
-  );
+  const invite = await createInvite(owner, org);
   return {invite, inviteId: invite.id};
 };
 

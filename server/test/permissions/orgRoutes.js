@@ -1,4 +1,5 @@
 import {randomBytes, randomUUID} from 'node:crypto';
+import {DAY_MS} from '../../src/durations.js';
 import {removeMember} from '../support/adminRequests.js';
 import {
   buildInvite,
@@ -18,7 +19,7 @@ import {
   expectForMembers,
 } from './actors.js';
 
-const MONTH_MS = 30 * 86_400_000;
+const MONTH_MS = 30 * DAY_MS;
 
 const arrangeOtherMember = async ({server, org, owner}) => ({
   userId: (await server.addMember(org, owner)).id,

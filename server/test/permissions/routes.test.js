@@ -2,31 +2,10 @@ import {readFileSync} from 'node:fs';
 import {expect, it} from 'vitest';
 import {EVENTS} from '../../src/modules/index.js';
 import {setUpServer} from '../support/testServer.js';
-import {ACCOUNT_ROUTE_CASES} from './accountRoutes.js';
-import {ALLOWED, ANY_USER, attemptAsEachActor} from './actors.js';
-import {CHAT_EVENT_CASES, CHAT_ROUTE_CASES} from './chatRoutes.js';
-import {GAME_EVENT_CASES, GAME_ROUTE_CASES} from './gameRoutes.js';
-import {ORG_ROUTE_CASES} from './orgRoutes.js';
+import {ALLOWED, attemptAsEachActor} from './actors.js';
+import {EVENT_CASES, ROUTE_CASES} from './cases.js';
 
 const server = setUpServer();
-
-/**
- * `METHOD path`, with the path as in openapi.json, to `{expected, arrange?, query?, buildBody?, sendRequest?}`.
- * Path parameters other than `orgId` come from the result of `arrange`.
- */
-const ROUTE_CASES = {
-  ...ACCOUNT_ROUTE_CASES,
-  ...ORG_ROUTE_CASES,
-  ...CHAT_ROUTE_CASES,
-  ...GAME_ROUTE_CASES,
-};
-
-/** The type of a WebSocket event that clients send, to `{expected, arrange?, buildPayload}`. */
-const EVENT_CASES = {
-  ping: {expected: ANY_USER, buildPayload: () => ({})},
-  ...CHAT_EVENT_CASES,
-  ...GAME_EVENT_CASES,
-};
 
 const sendJsonRequest = async (route, {query, buildBody}, fixture) => {
   const [method, pathPattern] = route.split(' ');

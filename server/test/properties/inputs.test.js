@@ -1,10 +1,7 @@
 import {expect, it} from 'vitest';
 import openApiDocument from '../../openapi.json';
 import {EVENTS} from '../../src/modules/index.js';
-import {ACCOUNT_ROUTE_CASES} from '../permissions/accountRoutes.js';
-import {CHAT_EVENT_CASES, CHAT_ROUTE_CASES} from '../permissions/chatRoutes.js';
-import {GAME_EVENT_CASES, GAME_ROUTE_CASES} from '../permissions/gameRoutes.js';
-import {ORG_ROUTE_CASES} from '../permissions/orgRoutes.js';
+import {EVENT_CASES, ROUTE_CASES} from '../permissions/cases.js';
 import {RECORD_CASES} from '../permissions/recordTypes.js';
 import {setRole} from '../support/adminRequests.js';
 import {buildRecord} from '../support/factories.js';
@@ -13,15 +10,6 @@ import {setUpServer} from '../support/testServer.js';
 import {checkMutations} from './mutations.js';
 
 const server = setUpServer({environment: {REQUESTS_PER_MINUTE: 1_000_000}});
-
-// The permission cases supply a valid request for each route and event.
-const ROUTE_CASES = {
-  ...ACCOUNT_ROUTE_CASES,
-  ...ORG_ROUTE_CASES,
-  ...CHAT_ROUTE_CASES,
-  ...GAME_ROUTE_CASES,
-};
-const EVENT_CASES = {...CHAT_EVENT_CASES, ...GAME_EVENT_CASES};
 
 const ROUTES = Object.entries(openApiDocument.paths).flatMap(
   ([pathPattern, operations]) =>

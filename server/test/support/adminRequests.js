@@ -1,3 +1,4 @@
+import {buildInvite} from './factories.js';
 import {getSnapshot} from './requests.js';
 import {assertSuccess} from './testServer.js';
 
@@ -36,3 +37,16 @@ export const findSnapshotMember = async (viewer, org, target) =>
   (await getSnapshot(viewer, org)).members.find(
     member => member.userId === target.id,
   );
+
+/** Commits `buildInvite(org)` and returns that request. */
+export const createInvite = async (admin, org) => {
+  const invite = buildInvite(org);
+  assertSuccess(
+    await admin.sendRequest('POST', `/orgs/${org.id}/invites`, invite),
+  );
+  return invite;
+};
+
+/** Newest first. `actions` is comma-separated. */
+export const listHistoryEntries = async (admin, org, actions) =>
+  (await getHistoryPage(admin, org, {actions})).entries;

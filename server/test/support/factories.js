@@ -82,3 +82,8 @@ export const buildUpdate = (record, overrides) => ({
   envelope: buildEnvelope(),
   ...overrides,
 });
+
+export const buildIdentity = () => ({
+  publicKey: generateBase64(32),
+  wrappedPrivateKey: generateBase64(60),
+});

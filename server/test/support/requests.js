@@ -38,3 +38,14 @@ export const uploadMedia = (user, org, content, overrides) => {
 
 export const getSnapshot = async (user, org) =>
   assertSuccess(await user.sendRequest('GET', `/orgs/${org.id}`));
+
+export const getUser = user => user.sendRequest('GET', '/me');
+
+export const checkStorage = (user, org) =>
+  user.sendRequest('POST', `/orgs/${org.id}/storage-check`);
+
+export const listSortedStatuses = responses =>
+  responses.map(response => response.status).sort();
+
+export const createRecords = (count, ...args) =>
+  Promise.all(Array.from({length: count}, () => createRecord(...args)));

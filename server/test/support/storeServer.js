@@ -5,9 +5,10 @@ import {Hono} from 'hono';
 import {bearerAuth} from 'hono/bearer-auth';
 import {jwtVerify} from 'jose';
 import {afterAll, afterEach} from 'vitest';
+import {DAY_MS} from '../../src/durations.js';
 import {createAppleSigner, issueCertificate} from './appleCertificates.js';
 
-export const DAY_MS = 24 * 60 * 60_000;
+export const APP_STORE_STATUS = {active: 1, gracePeriod: 4, revoked: 5};
 
 const APP_ID = 'app.ourfold';
 const PLAY_PATH = `/androidpublisher/v3/applications/${APP_ID}/purchases`;
@@ -53,7 +54,7 @@ const createAppStore = async app => {
     const purchase = {
       store: 'app_store',
       receipt: await signPayload(transaction),
-      status: 1,
+      status: APP_STORE_STATUS.active,
       transaction,
       renewal: {autoRenewStatus: 1},
     };

@@ -8,12 +8,6 @@ export const getDateFromToday = dayOffset => {
   return date.toISOString();
 };
 
-/** The organisation's entries for `action`, newest first. */
-export const listHistoryEntries = async (admin, org, action) =>
-  assertSuccess(
-    await admin.sendRequest('GET', `/orgs/${org.id}/history?actions=${action}`),
-  ).entries;
-
 /** The ids among `writes` that reach `user` through the change feed, a page or a lookup by id. */
 export const listReadableIds = async (user, org, writes) => {
   const queries = [

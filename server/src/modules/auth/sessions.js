@@ -1,10 +1,10 @@
 import {and, eq, gt, ne, sql} from 'drizzle-orm';
 import {definePreparedQuery} from '../../db/preparedQueries.js';
 import {sessions, users} from '../../db/schema/accounts.js';
+import {DAY_MS} from '../../durations.js';
 import {ApiError} from '../../errors.js';
 import {computeSha256, generateToken} from '../../secrets.js';
 
-const DAY_MS = 86_400_000;
 const IDLE_TIMEOUT_MS = 60 * DAY_MS;
 
 const computeExpiry = () => new Date(Date.now() + IDLE_TIMEOUT_MS);

@@ -1,12 +1,11 @@
 import {and, desc, eq, gt} from 'drizzle-orm';
 import {invites} from '../../db/schema/orgs.js';
+import {DAY_MS} from '../../durations.js';
 import {ApiError, createNotFoundError} from '../../errors.js';
 import {addHistoryEntry} from '../history/entries.js';
 import {assertCurrentKey} from '../keys/grants.js';
 import {requireAdmin} from '../orgs/access.js';
 import {runOrgTransaction} from '../orgs/transaction.js';
-
-const DAY_MS = 86_400_000;
 
 const computeExpiry = expiresInDays =>
   new Date(Date.now() + expiresInDays * DAY_MS);

@@ -1,7 +1,8 @@
+import {DAY_MS} from '../../durations.js';
 import {listParticipantIds} from '../chat/access.js';
 import {listMemberIds} from '../orgs/access.js';
 
-const MEAN_CONVERSATION_KEY_LIFETIME_MS = 30 * 24 * 60 * 60_000;
+const MEAN_CONVERSATION_KEY_LIFETIME_MS = 30 * DAY_MS;
 
 /** Returns the ids of the members who may hold the next key of the organisation or of a conversation. */
 export const listKeyHolders = (db, orgId, scopeId) =>

@@ -1,10 +1,11 @@
 import {and, eq, inArray, isNull, lt, notInArray, or, sql} from 'drizzle-orm';
 import {media} from '../../db/schema/records.js';
 import {scheduleFileDeletion} from '../../drive/unreferencedFiles.js';
+import {DAY_MS} from '../../durations.js';
 import {ApiError} from '../../errors.js';
 import {runOrgTransaction} from '../orgs/transaction.js';
 
-const UNATTACHED_MEDIA_TTL_MS = 24 * 60 * 60_000;
+const UNATTACHED_MEDIA_TTL_MS = DAY_MS;
 
 /** Media attaches to one record, by its uploader. */
 export const assertMediaAttachable = async (

@@ -1,8 +1,7 @@
+import {DAY_MS, HOUR_MS} from '../../../durations.js';
 import {ApiError} from '../../../errors.js';
 import {denyAll, isAdmin, isAuthor, matchAuthorOrAdmin} from './rules.js';
 import {
-  DAY_MS,
-  HOUR_MS,
   assertCalendarDate,
   isAdminForActiveMember,
   isAdminForParentAuthor,

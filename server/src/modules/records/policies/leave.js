@@ -1,6 +1,7 @@
 import {and, eq, not} from 'drizzle-orm';
 import {z} from 'zod';
 import {records} from '../../../db/schema/records.js';
+import {DAY_MS} from '../../../durations.js';
 import {ApiError, createValidationError} from '../../../errors.js';
 import {
   denyAll,
@@ -10,7 +11,6 @@ import {
   matchAuthorOrAdmin,
 } from './rules.js';
 import {
-  DAY_MS,
   assertCalendarDate,
   hasParentAuthor,
   isAdminForParentAuthor,

@@ -1,10 +1,8 @@
+import {DAY_MS} from '../../../durations.js';
 import {createInvalidRequestError} from '../../../errors.js';
 import {addHistoryEntry} from '../../history/entries.js';
 import {findMember} from '../../orgs/access.js';
 import {isAdmin, isAuthor} from './rules.js';
-
-export const HOUR_MS = 60 * 60 * 1000;
-export const DAY_MS = 24 * HOUR_MS;
 
 export const hasParentAuthor = ({record, parent}) =>
   record.authorId === parent.authorId;

@@ -5,11 +5,12 @@ import {users} from '../src/db/schema/accounts.js';
 import {records} from '../src/db/schema/records.js';
 import {deleteDueAccounts} from '../src/modules/me/deletionJob.js';
 import {RECORD_CASES} from './permissions/recordTypes.js';
+import {findUserRow, readRefreshToken} from './support/accounts.js';
 import {removeMember, requestDeletion} from './support/adminRequests.js';
 import {buildOrgCreation, buildRecord} from './support/factories.js';
 import {
   createRecord,
-  getSnapshot,
+  getUser,
   listRecords,
   putRecord,
   uploadMedia,
@@ -17,19 +18,7 @@ import {
 import {assertSuccess, setUpServer} from './support/testServer.js';
 
 const server = setUpServer();
-const {backend, createOrgFixture, createUser, grantDriveAccess} = server;
-
-const getUser = user => user.sendRequest('GET', '/me');
-
-const findUserRow = async user =>
-  (
-    await backend.context.db.select().from(users).where(eq(users.id, user.id))
-  )[0];
-
-const readRefreshToken = async user =>
-  backend.context.secrets.decryptText(
-    (await findUserRow(user)).encryptedRefreshToken,
-  );
+const {backend, createOrgFixture, createUser} = server;
 
 /** Requests deletion and backdates the request by `dayCount` days. */
 const requestAgedDeletion = async (user, {dayCount = 7, orgs} = {}) => {
@@ -46,40 +35,6 @@ const deleteAccount = async (user, options) => {
   await requestAgedDeletion(user, options);
   await deleteDueAccounts(backend.context);
 };
-
-it('ends every session but the current one', async () => {
-  const firstPhone = await createUser();
-  const secondPhone = await createUser(firstPhone.email);
-
-  await secondPhone.sendRequest('DELETE', '/me/other-sessions');
-
-  expect((await getUser(firstPhone)).status).toBe(401);
-  expect((await getUser(secondPhone)).status).toBe(200);
-});
-
-describe('revoking drive access', () => {
-  it('revokes the grant at Google', async () => {
-    const {owner} = await createOrgFixture();
-    const refreshToken = await readRefreshToken(owner);
-
-    const response = await owner.sendRequest('DELETE', '/me/drive');
-
-    expect(response.body.hasDriveAccess).toBe(false);
-    expect(backend.google.grants.verifyToken(refreshToken)).toBeNull();
-  });
-
-  it("disconnects the user's organisation until the next grant", async () => {
-    const {org, owner, member} = await createOrgFixture();
-
-    await owner.sendRequest('DELETE', '/me/drive');
-    expect((await getSnapshot(member, org)).disconnectReason).toBe(
-      'access_revoked',
-    );
-
-    await grantDriveAccess(owner);
-    expect((await getSnapshot(member, org)).status).toBe('active');
-  });
-});
 
 describe('a deletion request', () => {
   it('is not carried out before 7 days', async () => {
@@ -141,7 +96,7 @@ describe('the deletion job', () => {
 
     await deleteAccount(member);
 
-    expect(await findUserRow(member)).toBeUndefined();
+    expect(await findUserRow(backend, member)).toBeUndefined();
     expect((await getUser(member)).status).toBe(401);
   });
 
@@ -226,7 +181,7 @@ describe('the deletion job', () => {
 
   it("deletes an owner's organisation and folder, then revokes the grant", async () => {
     const {org, owner, member} = await createOrgFixture();
-    const refreshToken = await readRefreshToken(owner);
+    const refreshToken = await readRefreshToken(backend, owner);
 
     await deleteAccount(owner, {orgs: [org]});
 
@@ -242,12 +197,12 @@ describe('the deletion job', () => {
     });
     await deleteAccount(owner, {orgs: [org]});
     expect(
-      backend.google.grants.verifyToken(await readRefreshToken(owner)),
+      backend.google.grants.verifyToken(await readRefreshToken(backend, owner)),
     ).not.toBeNull();
 
     await deleteDueAccounts(backend.context);
 
     expect(backend.google.fileStore.listFolders(owner.email)).toEqual([]);
-    expect(await findUserRow(owner)).toBeUndefined();
+    expect(await findUserRow(backend, owner)).toBeUndefined();
   });
 });
