@@ -14,6 +14,9 @@ export const users = pgTable('users', {
   createdAt: defineCreatedAt(),
 });
 
+/** Tells a phone that an account was deleted. A missing `users` row may only mean a restored database. */
+export const deletedUsers = pgTable('deleted_users', {id: uuid().primaryKey()});
+
 export const defineUserReference = () =>
   uuid().references(() => users.id, {onDelete: 'cascade'});
 
@@ -26,7 +29,7 @@ export const sessions = pgTable(
     expiresAt: defineTimestamp().notNull(),
     createdAt: defineCreatedAt(),
   },
-  table => [index().on(table.userId)],
+  table => [index().on(table.userId), index().on(table.expiresAt)],
 );
 
 /** One OAuth round trip, from its start until the app redeems the one-time code. */

@@ -41,6 +41,7 @@ export const participants = pgTable(
   table => [
     primaryKey({columns: [table.conversationId, table.userId]}),
     uniqueIndex().on(table.userId, table.orgId, table.peerId),
+    index().on(table.orgId),
   ],
 );
 

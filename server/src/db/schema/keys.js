@@ -25,7 +25,7 @@ export const keys = pgTable(
     createdAt: defineCreatedAt(),
   },
   table => [
-    index().on(table.orgId),
+    index().on(table.orgId, table.scopeId),
     uniqueIndex('keys_current_scope_index')
       .on(table.orgId, table.scopeId)
       .where(sql`not is_retired`),

@@ -44,6 +44,9 @@ export const orgs = pgTable(
   table => [index().on(table.ownerId)],
 );
 
+/** Ids that no new organisation may take, because a store purchase may still name them. */
+export const deletedOrgs = pgTable('deleted_orgs', {id: uuid().primaryKey()});
+
 export const defineOrgReference = () =>
   uuid()
     .notNull()
@@ -75,7 +78,10 @@ export const teamMembers = pgTable(
     teamId: uuid().notNull(),
     userId: defineUserReference().notNull(),
   },
-  table => [primaryKey({columns: [table.orgId, table.teamId, table.userId]})],
+  table => [
+    primaryKey({columns: [table.orgId, table.teamId, table.userId]}),
+    index().on(table.userId),
+  ],
 );
 
 export const invites = pgTable(

@@ -46,7 +46,7 @@ export const records = pgTable(
     index().on(table.orgId, table.type, table.createdSequence),
     index().on(table.orgId, table.type, table.effectiveAt),
     index().on(table.parentId, table.createdSequence),
-    index().on(table.authorId),
+    index().on(table.authorId, table.orgId, table.type, table.createdSequence),
   ],
 );
 
@@ -86,5 +86,5 @@ export const unreferencedFiles = pgTable(
     // False once a deletion was scheduled or attempted.
     isUpload: boolean().notNull(),
   },
-  table => [index().on(table.deleteAfter)],
+  table => [index().on(table.ownerId, table.deleteAfter)],
 );

@@ -1,4 +1,4 @@
-import {pgTable, primaryKey} from 'drizzle-orm/pg-core';
+import {index, pgTable, primaryKey} from 'drizzle-orm/pg-core';
 import {defineBigInteger} from '../columns.js';
 import {defineUserReference} from './accounts.js';
 import {defineOrgReference} from './orgs.js';
@@ -11,5 +11,8 @@ export const visits = pgTable(
     userId: defineUserReference().notNull(),
     sequence: defineBigInteger().notNull(),
   },
-  table => [primaryKey({columns: [table.orgId, table.userId]})],
+  table => [
+    primaryKey({columns: [table.orgId, table.userId]}),
+    index().on(table.userId),
+  ],
 );
