@@ -29,6 +29,8 @@ const runServer = async () => {
 };
 
 runServer().catch(error => {
-  console.error(`Server failed to start: ${error.message || error.code}`);
+  // Drizzle wraps PostgreSQL's error, and a refused connection has only a code.
+  const {message, code} = error.cause ?? error;
+  console.error(`Server failed to start: ${message || code}`);
   process.exit(1);
 });

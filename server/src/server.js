@@ -1,17 +1,19 @@
-import {getRequestListener} from '@hono/node-server';
 import {once} from 'node:events';
 import {createServer} from 'node:http';
+import {setTimeout as sleep} from 'node:timers/promises';
+import {getRequestListener} from '@hono/node-server';
 import {createApp} from './app.js';
 import {createContext} from './context.js';
 import {connectDatabase, migrateDatabase} from './db/connection.js';
 import {startJobs} from './jobs/index.js';
-import {MODULES} from './modules/index.js';
 import {attachGateway} from './realtime/gateway.js';
 import {createLocalPubSub} from './realtime/pubSub.js';
 
 const SHUTDOWN_TIMEOUT_MS = 15_000;
 // Long enough to receive a 100 MiB upload over a mobile network.
 const REQUEST_TIMEOUT_MS = 30 * 60_000;
+// Above a proxy's usual 60 s, so that it never reuses a connection that the server is closing.
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 
 const connectPubSub = async (config, logger) => {
   if (!config.REDIS_URL) {
@@ -41,29 +43,27 @@ export const startServer = async ({
 
   const app = createApp(context);
   httpServer.requestTimeout = REQUEST_TIMEOUT_MS;
+  httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   httpServer.on('request', getRequestListener(app.fetch));
   const gateway = attachGateway(context, httpServer);
   if (!httpServer.listening) {
     await once(httpServer.listen(config.PORT, config.HOST), 'listening');
   }
 
-  /** Refuses new connections, lets requests in progress finish, then releases every resource. */
+  /** Refuses new connections, waits a bounded time for requests and jobs, then releases every resource. */
   const stopServer = async () => {
+    const deadline = sleep(SHUTDOWN_TIMEOUT_MS, undefined, {ref: false});
     const closed = once(httpServer.close(), 'close');
     gateway.close();
     const idleTimer = setInterval(() => httpServer.closeIdleConnections(), 50);
-    const forceTimer = setTimeout(
-      () => httpServer.closeAllConnections(),
-      SHUTDOWN_TIMEOUT_MS,
-    );
-    await closed;
+    await Promise.race([
+      Promise.all([closed, jobRunner?.stop(), context.fileCleaner.stop()]),
+      deadline,
+    ]);
     clearInterval(idleTimer);
-    clearTimeout(forceTimer);
-    await jobRunner?.stop();
-    await Promise.all(MODULES.map(module => module.stopServices?.(context)));
-    await context.fileCleaner.stop();
+    httpServer.closeAllConnections();
     await pubSub.close();
-    await db.$client.end();
+    await Promise.race([db.$client.end(), deadline]);
   };
 
   return {app, context, stopServer};

@@ -7,10 +7,11 @@ import {
   recheckSubscriptions,
 } from '../src/modules/billing/jobs.js';
 import {getPlan, listPlanHistory, setUpBilling} from './support/billing.js';
+import {failRowChanges} from './support/database.js';
 import {createRecord, listRecords} from './support/requests.js';
 import {APP_STORE_STATUS} from './support/storeServer.js';
 
-const {appStore, setFailingPath, backend, createProFixture} =
+const {appStore, setFailingPath, backend, createProFixture, createOrgFixture} =
   await setUpBilling();
 
 /** Sets `column` of the organisation's subscriptions to `dayCount` days ago, then runs both jobs. */
@@ -107,5 +108,19 @@ describe('the jobs', () => {
     expect(fixture.purchase.resource.acknowledgementState).toMatch(
       /ACKNOWLEDGED$/,
     );
+  });
+
+  it("update the other plans when one organisation's update fails", async () => {
+    const failing = await createOrgFixture({plan: 'pro'});
+    const other = await createOrgFixture({plan: 'pro'});
+    await failRowChanges(backend, {
+      tableName: 'orgs',
+      operation: 'update',
+      condition: `old.id = '${failing.org.id}'`,
+    });
+
+    await expireSubscriptions(backend.context);
+
+    expect(await getPlan(other)).toBe('free');
   });
 });

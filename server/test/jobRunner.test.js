@@ -1,9 +1,23 @@
 import {describe, expect, it} from 'vitest';
 import {queryDatabase} from '../dev/database.js';
+import {sessions} from '../src/db/schema/accounts.js';
+import {addJob, startBlockedJob} from './support/jobs.js';
 import {setUpServer} from './support/testServer.js';
 
 describe('the job runner', () => {
-  const {backend} = setUpServer({shouldRunJobs: true});
+  const {backend, createUser} = setUpServer({shouldRunJobs: true});
+
+  it('runs other jobs while one outlasts its interval', async () => {
+    const {db} = backend.context;
+    await createUser();
+    await startBlockedJob(backend);
+    await addJob(backend, 'purge_expired_history');
+    await db.update(sessions).set({expiresAt: new Date(0)});
+
+    await addJob(backend, 'delete_expired_rows');
+
+    await expect.poll(async () => db.$count(sessions)).toBe(0);
+  });
 
   it('runs later jobs after losing its connection while releasing one', async () => {
     const runSql = text => queryDatabase(backend.databaseUrl, text);
@@ -16,17 +30,17 @@ describe('the job runner', () => {
       create trigger disconnect_once before delete on graphile_worker._private_jobs
         for each row execute function disconnect_once()`);
 
-    const addJob = () =>
-      runSql("select graphile_worker.add_job('delete_expired_rows')");
-    await addJob();
+    await addJob(backend, 'delete_expired_rows');
     await expect
       .poll(() => runSql('select is_called from attempts'))
       .toEqual([{is_called: true}]);
 
-    await addJob();
+    const jobId = await addJob(backend, 'delete_expired_rows');
 
     await expect
-      .poll(() => runSql('select id from graphile_worker.jobs where id > 1'))
+      .poll(() =>
+        runSql(`select from graphile_worker.jobs where id = ${jobId}`),
+      )
       .toEqual([]);
   });
 });

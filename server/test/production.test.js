@@ -3,6 +3,7 @@ import {once} from 'node:events';
 import {text} from 'node:stream/consumers';
 import {expect, it, onTestFinished} from 'vitest';
 import {REQUIRED_VARIABLES} from './support/environment.js';
+import {startBlockedJob} from './support/jobs.js';
 import {setUpServer} from './support/testServer.js';
 
 const {backend, sendRequest} = setUpServer();
@@ -33,6 +34,28 @@ it('exits with code 0 on SIGTERM', async () => {
   child.kill('SIGTERM');
 
   expect(await once(child, 'exit')).toEqual([0, null]);
+});
+
+it('exits on SIGTERM while a job is blocked', async () => {
+  const child = spawnServer();
+  await once(child.stdout, 'data');
+  await startBlockedJob(backend);
+
+  child.kill('SIGTERM');
+
+  expect(await once(child, 'exit')).toEqual([0, null]);
+});
+
+it("prints PostgreSQL's reason when a migration fails", async () => {
+  const readOnlyUrl = new URL(backend.databaseUrl);
+  readOnlyUrl.searchParams.set(
+    'options',
+    '-c default_transaction_read_only=on',
+  );
+
+  expect(
+    await text(spawnServer({DATABASE_URL: readOnlyUrl.href}).stderr),
+  ).toContain('read-only transaction');
 });
 
 it('reports its health', async () => {

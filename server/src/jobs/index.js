@@ -5,10 +5,9 @@ import {JOBS} from '../modules/index.js';
 
 const RESTART_DELAY_MS = 1000;
 
-const startRunner = context =>
+const startRunner = (context, startJob) =>
   run({
     pgPool: context.db.$client,
-    concurrency: 2,
     noHandleSignals: true,
     // Without batching, a connection lost while releasing a job is an unhandled rejection that ends the process.
     preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
@@ -17,16 +16,7 @@ const startRunner = context =>
         context.logger[level === 'error' ? 'error' : 'debug'](message),
     ),
     taskList: Object.fromEntries(
-      JOBS.map(job => [
-        job.name,
-        // The next scheduled run is the retry.
-        () =>
-          job
-            .run(context)
-            .catch(error =>
-              context.logger.error({err: error, job: job.name}, 'job failed'),
-            ),
-      ]),
+      JOBS.map(job => [job.name, () => startJob(job)]),
     ),
     parsedCronItems: parseCronItems(
       JOBS.map(job => ({
@@ -42,14 +32,28 @@ const startRunner = context =>
  * A runner stops itself when it cannot release a job, and is then replaced.
  */
 export const startJobs = async context => {
+  const runsByJobName = new Map();
+
+  /** The runner does not wait for the job, so a long run delays no other. The next scheduled run is the retry. */
+  const startJob = job => {
+    if (!runsByJobName.has(job.name)) {
+      const logger = context.logger.child({job: job.name});
+      const jobRun = job
+        .run({...context, logger})
+        .catch(error => logger.error({err: error}, 'job failed'))
+        .finally(() => runsByJobName.delete(job.name));
+      runsByJobName.set(job.name, jobRun);
+    }
+  };
+
   const controller = new AbortController();
   const stopRequest = once(controller.signal, 'abort');
-  let runner = await startRunner(context);
+  let runner = await startRunner(context, startJob);
 
   const superviseRunner = async () => {
     while (!controller.signal.aborted) {
       try {
-        runner ??= await startRunner(context);
+        runner ??= await startRunner(context, startJob);
         await Promise.race([runner.promise, stopRequest]);
         await runner.stop();
       } catch (error) {
@@ -62,9 +66,10 @@ export const startJobs = async context => {
   const supervision = superviseRunner();
 
   return {
-    stop: () => {
+    stop: async () => {
       controller.abort();
-      return supervision;
+      await supervision;
+      await Promise.all(runsByJobName.values());
     },
   };
 };

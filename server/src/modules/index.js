@@ -37,7 +37,6 @@ const coreModule = {
  * - `events`: WebSocket events, whose shape `realtime/events.js` describes
  * - `jobs`: `{name, schedule, run(context)}`, with `schedule` as a UTC cron expression
  * - `createServices(context)`: resolves to per-instance state, which is added to the context
- * - `stopServices(context)`
  */
 export const MODULES = [
   coreModule,

@@ -1,6 +1,7 @@
 import {and, eq, gt, isNotNull, lte, not, or, sql} from 'drizzle-orm';
 import PQueue from 'p-queue';
 import {subscriptions} from '../../db/schema/billing.js';
+import {processEachRow} from '../../jobs/processEachRow.js';
 import {listOrgsWithStalePlan, updatePlan} from './plan.js';
 import {matchSubscription} from './purchases.js';
 import {recheckSubscription} from './service.js';
@@ -70,9 +71,10 @@ export const expireSubscriptions = async context => {
         lte(subscriptions.renewsAt, sql`now() - ${STORE_OUTAGE_TOLERANCE}`),
       ),
     );
-  for (const org of await listOrgsWithStalePlan(context.db)) {
-    await updatePlan(context, org.id);
-  }
+  const rows = await listOrgsWithStalePlan(context.db);
+  await processEachRow(context.logger, rows, ({orgId}) =>
+    updatePlan(context, orgId),
+  );
 };
 
 export const billingJobs = [

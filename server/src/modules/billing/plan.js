@@ -42,6 +42,6 @@ export const updatePlan = (context, orgId, actorId = null) =>
 
 export const listOrgsWithStalePlan = db =>
   db
-    .select({id: orgs.id})
+    .select({orgId: orgs.id})
     .from(orgs)
     .where(ne(orgs.plan, selectPaidPlan(db)));

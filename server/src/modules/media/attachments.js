@@ -3,6 +3,7 @@ import {media} from '../../db/schema/records.js';
 import {scheduleFileDeletion} from '../../drive/unreferencedFiles.js';
 import {DAY_MS} from '../../durations.js';
 import {ApiError} from '../../errors.js';
+import {processEachRow} from '../../jobs/processEachRow.js';
 import {runOrgTransaction} from '../orgs/transaction.js';
 
 const UNATTACHED_MEDIA_TTL_MS = DAY_MS;
@@ -77,9 +78,9 @@ export const expireUnattachedMedia = async context => {
     .selectDistinct({orgId: media.orgId})
     .from(media)
     .where(isExpired);
-  for (const {orgId} of rows) {
-    await runOrgTransaction(context, orgId, transaction =>
+  await processEachRow(context.logger, rows, ({orgId}) =>
+    runOrgTransaction(context, orgId, transaction =>
       deleteMedia(transaction, isExpired),
-    );
-  }
+    ),
+  );
 };
