@@ -74,11 +74,14 @@ const environmentSchema = z.object({
   PLAY_PRIVATE_KEY: privateKey.optional(),
 });
 
-/** Validates the environment and returns it with defaults applied. */
+/** Validates the environment and returns it with defaults applied. An empty variable counts as unset. */
 export const parseConfig = environment => {
+  const setVariables = Object.entries(environment).filter(
+    ([, value]) => value !== '',
+  );
   const result = environmentSchema
     .superRefine(checkStoreCredentials)
-    .safeParse(environment);
+    .safeParse(Object.fromEntries(setVariables));
   if (!result.success) {
     throw new Error(`Invalid environment:\n${z.prettifyError(result.error)}`);
   }

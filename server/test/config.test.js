@@ -21,3 +21,14 @@ it("names the variable that a store's credentials lack", () => {
     parseConfig({...REQUIRED_VARIABLES, PLAY_PRIVATE_KEY: pem}),
   ).toThrow('PLAY_CLIENT_EMAIL');
 });
+
+it('treats an empty variable as unset', () => {
+  expect(
+    parseConfig({
+      ...REQUIRED_VARIABLES,
+      PORT: '',
+      REDIS_URL: '',
+      TRUSTED_PROXY_COUNT: '',
+    }),
+  ).toEqual(parseConfig(REQUIRED_VARIABLES));
+});
