@@ -3,7 +3,6 @@ import {except} from 'hono/combine';
 import {cors} from 'hono/cors';
 import {HTTPException} from 'hono/http-exception';
 import {requestId} from 'hono/request-id';
-import {routePath} from 'hono/route';
 import {
   ApiError,
   createInvalidRequestError,
@@ -11,6 +10,7 @@ import {
   toApiError,
 } from './errors.js';
 import {createRouter} from './http/contract.js';
+import {logRequest} from './http/logRequest.js';
 import {MAX_BODY_BYTES} from './limits.js';
 import {ROUTERS} from './modules/index.js';
 
@@ -41,22 +41,14 @@ export const createApp = context => {
   const app = createRouter();
 
   app.use(requestId());
-  app.use(async (c, next) => {
-    const startMs = performance.now();
+  app.use((c, next) => {
     c.set('context', context);
     c.set('logger', context.logger.child({requestId: c.var.requestId}));
-    await next();
-    // The route pattern is logged instead of the URL, whose query may hold an OAuth code.
-    c.var.logger.info(
-      {
-        method: c.req.method,
-        route: routePath(c, -1),
-        status: c.res.status,
-        durationMs: Math.round(performance.now() - startMs),
-      },
-      'request',
-    );
+    // iOS would otherwise keep the response, and the request's token, in its unencrypted URL cache.
+    c.header('Cache-Control', 'no-store');
+    return next();
   });
+  app.use(logRequest);
   app.use(
     cors({
       origin: context.config.CORS_ORIGINS,

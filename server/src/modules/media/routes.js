@@ -64,7 +64,6 @@ mediaRouter.openapi(
     return c.body(ReadableStream.from(chunks), 200, {
       'Content-Type': 'application/octet-stream',
       'Content-Length': String(byteLength),
-      'Cache-Control': 'no-store',
     });
   },
 );

@@ -1,3 +1,5 @@
+import {Readable} from 'node:stream';
+import {finished} from 'node:stream/promises';
 import {and, eq} from 'drizzle-orm';
 import {media, records} from '../../db/schema/records.js';
 import {commitUpload, reserveUpload} from '../../drive/unreferencedFiles.js';
@@ -29,6 +31,8 @@ export const uploadMedia = async (
   assertConnected(org);
   assertNotPaused({org, member});
   if ((await context.db.$count(media, eq(media.id, mediaRef))) > 0) {
+    // An earlier answer would close the connection while the phone is still sending.
+    await finished(Readable.from(stream).resume());
     return;
   }
 
