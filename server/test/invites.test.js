@@ -90,4 +90,17 @@ describe('invites', () => {
       429,
     ]);
   });
+
+  it("cannot store more than the organisation's keys need", async () => {
+    const {org, owner} = await createOrgFixture();
+    const invite = buildInvite(org, {wrappedKeys: generateBase64(100_000)});
+
+    const {body} = await owner.sendRequest(
+      'POST',
+      `/orgs/${org.id}/invites`,
+      invite,
+    );
+
+    expect(body.message).toMatch(/^wrappedKeys length/);
+  });
 });

@@ -1,11 +1,18 @@
 import {and, desc, eq, gt} from 'drizzle-orm';
 import {invites} from '../../db/schema/orgs.js';
 import {DAY_MS} from '../../durations.js';
-import {ApiError, createNotFoundError} from '../../errors.js';
+import {
+  ApiError,
+  createInvalidRequestError,
+  createNotFoundError,
+} from '../../errors.js';
 import {addHistoryEntry} from '../history/entries.js';
-import {assertCurrentKey} from '../keys/grants.js';
+import {assertCurrentKey, listScopeKeys} from '../keys/grants.js';
 import {requireAdmin} from '../orgs/access.js';
 import {runOrgTransaction} from '../orgs/transaction.js';
+
+// Base64 length of a key with its id, with a wide margin.
+const MAX_WRAPPED_LENGTH_PER_KEY = 512;
 
 const computeExpiry = expiresInDays =>
   new Date(Date.now() + expiresInDays * DAY_MS);
@@ -31,6 +38,16 @@ export const listInvites = async ({db, secrets}, orgId, userId) => {
   return Promise.all(rows.map(row => serializeInvite(secrets, row)));
 };
 
+const assertWrappedKeysLength = async ({db, org}, wrappedKeys) => {
+  const orgKeys = await listScopeKeys(db, org.id, org.id);
+  const maxLength = orgKeys.length * MAX_WRAPPED_LENGTH_PER_KEY;
+  if (wrappedKeys.length > maxLength) {
+    throw createInvalidRequestError(
+      `wrappedKeys length must be at most ${maxLength}, received ${wrappedKeys.length}`,
+    );
+  }
+};
+
 export const createInvite = (context, orgId, userId, request) =>
   runOrgTransaction(context, orgId, async transaction => {
     const {db} = transaction;
@@ -38,6 +55,7 @@ export const createInvite = (context, orgId, userId, request) =>
     const {id, keyId, wrappedKeys, wrappedCode} = request;
     await requireAdmin(db, orgId, userId);
     await assertCurrentKey(db, {scopeId: orgId, keyId, userId});
+    await assertWrappedKeysLength(transaction, wrappedKeys);
     const lookupHash = secrets.computeHmac(request.lookupToken);
     const {rowCount} = await db
       .insert(invites)
