@@ -1,8 +1,9 @@
+import {createFileCleaner} from './drive/fileCleaner.js';
 import {createOrgStorage} from './drive/orgStorage.js';
 import {createOwnerDriveProvider} from './drive/ownerDrive.js';
-import {createFileCleaner} from './drive/unreferencedFiles.js';
 import {createRateLimiter} from './http/rateLimits.js';
 import {MODULES} from './modules/index.js';
+import {createOrgQueueProvider} from './modules/orgs/transaction.js';
 import {createRecordFiles} from './modules/records/recordFiles.js';
 import {createHub} from './realtime/hub.js';
 import {createSecrets} from './secrets.js';
@@ -18,6 +19,7 @@ export const createContext = async dependencies => {
   };
   context.consumeRateLimit = createRateLimiter(context);
   context.hub = await createHub(context);
+  context.getOrgQueue = createOrgQueueProvider();
   context.getOwnerDrive = createOwnerDriveProvider(context);
   context.orgStorage = createOrgStorage(context);
   context.recordFiles = await createRecordFiles(context);

@@ -28,6 +28,13 @@ export const createForbiddenError = message =>
 export const createNotFoundError = (parameterName, value) =>
   new ApiError(404, 'not_found', `${parameterName} ${value} was not found`);
 
+export const createIdConflictError = (parameterName, value) =>
+  new ApiError(
+    409,
+    'id_conflict',
+    `${parameterName} ${value} is already in use`,
+  );
+
 /** Logs an unexpected error and replaces it with one that reveals nothing. */
 export const toApiError = (error, logger) => {
   if (error instanceof ApiError) {

@@ -1,4 +1,4 @@
-import {randomBytes} from 'node:crypto';
+import {randomBytes, randomUUID} from 'node:crypto';
 import {eq, sql} from 'drizzle-orm';
 import {describe, expect, it} from 'vitest';
 import {users} from '../src/db/schema/accounts.js';
@@ -6,7 +6,11 @@ import {records} from '../src/db/schema/records.js';
 import {deleteDueAccounts} from '../src/modules/me/deletionJob.js';
 import {RECORD_CASES} from './permissions/recordTypes.js';
 import {findUserRow, readRefreshToken} from './support/accounts.js';
-import {removeMember, requestDeletion} from './support/adminRequests.js';
+import {
+  recreateOrg,
+  removeMember,
+  requestDeletion,
+} from './support/adminRequests.js';
 import {buildOrgCreation, buildRecord} from './support/factories.js';
 import {
   createRecord,
@@ -87,6 +91,15 @@ describe('a deletion request', () => {
     expect(
       (await user.sendRequest('POST', '/orgs', buildOrgCreation())).body.code,
     ).toBe('account_deletion_pending');
+  });
+
+  it('prevents the replacement of an organisation', async () => {
+    const {org, owner} = await createOrgFixture();
+    await requestDeletion(owner, [org]);
+
+    expect((await recreateOrg({org, owner})).body.code).toBe(
+      'account_deletion_pending',
+    );
   });
 });
 
@@ -204,5 +217,29 @@ describe('the deletion job', () => {
 
     expect(backend.google.fileStore.listFolders(owner.email)).toEqual([]);
     expect(await findUserRow(backend, owner)).toBeUndefined();
+  });
+});
+
+describe("a user's status", () => {
+  const getIsDeleted = async ({id}) =>
+    assertSuccess(await server.sendRequest('GET', `/users/${id}/status`))
+      .isDeleted;
+
+  it.each([
+    [false, 6],
+    [true, 7],
+  ])(
+    'has isDeleted %s %i days after the request',
+    async (isDeleted, dayCount) => {
+      const user = await createUser();
+
+      await deleteAccount(user, {dayCount});
+
+      expect(await getIsDeleted(user)).toBe(isDeleted);
+    },
+  );
+
+  it('has isDeleted false for an unknown id', async () => {
+    expect(await getIsDeleted({id: randomUUID()})).toBe(false);
   });
 });

@@ -1,6 +1,7 @@
 import {eq} from 'drizzle-orm';
 import {describe, expect, it} from 'vitest';
 import {orgs} from '../src/db/schema/orgs.js';
+import {deleteOrg, recreateOrg} from './support/adminRequests.js';
 import {
   getPlan,
   listPlanHistory,
@@ -8,6 +9,7 @@ import {
   submitReceipt,
 } from './support/billing.js';
 import {buildOrgCreation} from './support/factories.js';
+import {getSnapshot} from './support/requests.js';
 import {assertSuccess} from './support/testServer.js';
 
 const {
@@ -17,6 +19,7 @@ const {
   backend,
   createOrgFixture,
   createProFixture,
+  grantDriveAccess,
 } = await setUpBilling();
 
 describe('a receipt', () => {
@@ -125,6 +128,30 @@ describe('a purchase', () => {
 
     expect(await getPlan(first)).toBe('free');
     expect(await getPlan(second)).toBe('pro');
+  });
+
+  it('follows an organisation that is recreated', async () => {
+    const fixture = await createProFixture();
+    const creation = buildOrgCreation();
+
+    assertSuccess(await recreateOrg(fixture, creation));
+
+    expect((await getSnapshot(fixture.owner, creation)).plan).toBe('pro');
+  });
+
+  it("cannot be taken by a former member who reuses its deleted organisation's id", async () => {
+    const fixture = await createProFixture();
+    const successor = await createOrgFixture();
+    assertSuccess(await deleteOrg(fixture));
+    await grantDriveAccess(fixture.member);
+
+    await fixture.member.sendRequest(
+      'POST',
+      '/orgs',
+      buildOrgCreation(fixture.org.id),
+    );
+
+    expect((await submitReceipt(successor, fixture.purchase)).status).toBe(200);
   });
 
   it('retires the Google Play token that it replaces', async () => {

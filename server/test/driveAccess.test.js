@@ -1,6 +1,6 @@
 import {describe, expect, it} from 'vitest';
 import {readRefreshToken} from './support/accounts.js';
-import {getSnapshot} from './support/requests.js';
+import {checkStorage, getSnapshot} from './support/requests.js';
 import {setUpServer} from './support/testServer.js';
 
 const {backend, createOrgFixture, createUser, grantDriveAccess} = setUpServer();
@@ -52,4 +52,15 @@ describe('revoking drive access', () => {
 
     expect((await getSnapshot(member, org)).status).toBe('active');
   });
+});
+
+it("shows a revocation at Google in the owner's organisation list", async () => {
+  const {org, owner} = await createOrgFixture();
+  backend.google.grants.revokeAccess(owner.email);
+
+  await checkStorage(owner, org);
+
+  expect((await owner.sendRequest('GET', '/orgs')).body.orgs).toMatchObject([
+    {disconnectReason: 'access_revoked'},
+  ]);
 });

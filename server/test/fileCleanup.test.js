@@ -1,12 +1,17 @@
+import {randomUUID} from 'node:crypto';
 import {eq} from 'drizzle-orm';
-import {expect, it} from 'vitest';
+import {expect, it, vi} from 'vitest';
 import {unreferencedFiles} from '../src/db/schema/records.js';
-import {blockDriveCall, countDriveFiles} from './support/drive.js';
+import {
+  blockDriveCall,
+  countDriveFiles,
+  createBarrier,
+} from './support/drive.js';
 import {buildEnvelope, buildRecord} from './support/factories.js';
-import {putRecord} from './support/requests.js';
+import {createRecord, deleteRecord, putRecord} from './support/requests.js';
 import {setUpServer} from './support/testServer.js';
 
-const {backend, createOrgFixture} = setUpServer();
+const {backend, createOrgFixture, createUser} = setUpServer();
 
 const uploadUncommittedFile = org =>
   backend.context.recordFiles.writeFile(org, buildEnvelope());
@@ -60,4 +65,41 @@ it('retries a deletion that Drive refused with 403', async () => {
   await deleteUnreferencedFiles();
 
   expect(countDriveFiles(backend, org)).toBe(initialCount);
+});
+
+it("deletes an owner's files while another owner's deletions wait", async () => {
+  const {context} = backend;
+  const slow = await createOrgFixture();
+  const {org, member} = await createOrgFixture();
+  const initialCount = countDriveFiles(backend, org);
+  const deleteFile = vi
+    .spyOn(context.getOwnerDrive(slow.owner.id), 'deleteFile')
+    .mockReturnValueOnce(createBarrier().promise);
+  await deleteRecord(slow.member, await createRecord(slow.org, slow.member));
+  await expect.poll(() => deleteFile).toHaveBeenCalled();
+
+  await deleteRecord(member, await createRecord(org, member));
+
+  await expect.poll(() => countDriveFiles(backend, org)).toBe(initialCount);
+});
+
+it("ends an owner's run after a batch in which every deletion fails", async () => {
+  const {context} = backend;
+  const userWithoutGrant = await createUser();
+  await context.db.insert(unreferencedFiles).values(
+    Array.from({length: 100}, () => ({
+      driveFileId: randomUUID(),
+      ownerId: userWithoutGrant.id,
+      deleteAfter: new Date(0),
+      isUpload: false,
+    })),
+  );
+  const deleteFile = vi.spyOn(
+    context.getOwnerDrive(userWithoutGrant.id),
+    'deleteFile',
+  );
+
+  await context.fileCleaner.deleteDueFiles();
+
+  expect(deleteFile).toHaveBeenCalledTimes(20);
 });

@@ -1,5 +1,5 @@
-import {describe, expect, it} from 'vitest';
-import {createIdleOrgFixture} from './support/drive.js';
+import {describe, expect, it, vi} from 'vitest';
+import {createBarrier, createIdleOrgFixture} from './support/drive.js';
 import {checkStorage, getSnapshot} from './support/requests.js';
 import {setUpServer} from './support/testServer.js';
 
@@ -44,5 +44,22 @@ describe('the folder check', () => {
       statusAfterRevocation,
       (await getSnapshot(owner, org)).status,
     ]).toEqual(['disconnected', 'active']);
+  });
+
+  it('does not reuse the result of a check that began earlier', async () => {
+    const {org, member} = await createIdleOrgFixture(server);
+    const {driveStorage, orgStorage} = backend.context;
+    const barrier = createBarrier();
+    const getMetadata = vi
+      .spyOn(driveStorage, 'getMetadata')
+      .mockReturnValueOnce(barrier.promise.then(() => ({trashed: true})));
+    const earlierCheck = orgStorage.checkFolder(org);
+    await expect.poll(() => getMetadata).toHaveBeenCalled();
+
+    const laterCheck = orgStorage.checkFolder(org);
+    barrier.release();
+    await Promise.all([earlierCheck, laterCheck]);
+
+    expect((await getSnapshot(member, org)).status).toBe('active');
   });
 });

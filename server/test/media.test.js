@@ -1,5 +1,10 @@
 import {randomBytes} from 'node:crypto';
+import {truncateSync} from 'node:fs';
+import {Readable} from 'node:stream';
 import {expect, it} from 'vitest';
+import {media} from '../src/db/schema/records.js';
+import {uploadMedia as storeUpload} from '../src/modules/media/service.js';
+import {getDriveFilePath} from './support/drive.js';
 import {buildRecord} from './support/factories.js';
 import {
   createRecord,
@@ -46,6 +51,32 @@ it("resumes an upload after Drive's answer to a chunk is lost", async () => {
 
   expect((await owner.sendRequest('GET', mediaPath)).body.equals(content)).toBe(
     true,
+  );
+});
+
+it('reads the whole body of a repeated upload', async () => {
+  const {org, member} = await createOrgFixture();
+  const content = randomBytes(1000);
+  const {mediaRef} = (await uploadMedia(member, org, content)).body;
+  const stream = Readable.from([content]);
+
+  await storeUpload(backend.context, member.id, {
+    orgId: org.id,
+    mediaRef,
+    byteLength: content.length,
+    stream,
+  });
+
+  expect(stream.readableEnded).toBe(true);
+});
+
+it('reports a truncated drive file as missing', async () => {
+  const {org, member} = await createOrgFixture();
+  const {mediaPath, post} = await postMedia(org, member);
+  truncateSync(await getDriveFilePath(backend, media, post.mediaRefs[0]), 500);
+
+  expect((await member.sendRequest('GET', mediaPath)).body.code).toBe(
+    'file_missing',
   );
 });
 

@@ -3,7 +3,7 @@ import {buildOrgCreation} from './support/factories.js';
 import {listSortedStatuses} from './support/requests.js';
 import {setUpServer} from './support/testServer.js';
 
-const {backend, createUser, grantDriveAccess} = setUpServer();
+const {backend, createUser, grantDriveAccess, createOrgFixture} = setUpServer();
 
 const createDriveUser = async () => {
   const user = await createUser();
@@ -42,5 +42,15 @@ describe('creating an organisation', () => {
     );
 
     expect(listSortedStatuses(responses)).toEqual([200, 403, 403]);
+  });
+
+  it('leaves no folder when it is refused after creating one', async () => {
+    const {org} = await createOrgFixture();
+    const user = await createDriveUser();
+    await user.sendRequest('POST', '/orgs', buildOrgCreation(org.id));
+
+    await backend.context.fileCleaner.deleteDueFiles();
+
+    expect(backend.google.fileStore.listFolders(user.email)).toEqual([]);
   });
 });

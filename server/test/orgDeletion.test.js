@@ -1,16 +1,11 @@
 import {sql} from 'drizzle-orm';
 import {describe, expect, it} from 'vitest';
+import {deleteOrg, recreateOrg} from './support/adminRequests.js';
 import {buildOrgCreation} from './support/factories.js';
-import {setUpServer} from './support/testServer.js';
+import {assertSuccess, setUpServer} from './support/testServer.js';
 
 const {backend, createOrgFixture, grantDriveAccess, updateOrgRow} =
   setUpServer();
-
-const deleteOrg = ({org, owner}) =>
-  owner.sendRequest('DELETE', `/orgs/${org.id}`);
-
-const recreateOrg = ({org, owner}, creation) =>
-  owner.sendRequest('POST', `/orgs/${org.id}/replacement`, creation);
 
 const listFolders = owner => backend.google.fileStore.listFolders(owner.email);
 
@@ -61,6 +56,18 @@ describe('deleting an organisation', () => {
     expect(await listOrgIds(fixture.member)).toEqual([fixture.org.id]);
   });
 
+  it('deletes the folder later when Drive refuses once with 403', async () => {
+    const fixture = await createOrgFixture();
+    backend.google.faults.setSwitches(fixture.owner.email, {
+      failures: [{status: 403, reason: 'forbidden', operation: 'delete'}],
+    });
+    assertSuccess(await deleteOrg(fixture));
+
+    await backend.context.fileCleaner.deleteDueFiles();
+
+    expect(listFolders(fixture.owner)).toEqual([]);
+  });
+
   it('deletes the folder after the next grant when access was revoked', async () => {
     const fixture = await createOrgFixture();
     backend.google.grants.revokeAccess(fixture.owner.email);
@@ -107,7 +114,7 @@ describe('recreating an organisation', () => {
     await fixture.owner.sendRequest('POST', '/orgs', buildOrgCreation());
     await updateOrgRow(fixture.org, {plan: 'free'});
 
-    expect((await recreateOrg(fixture, buildOrgCreation())).status).toBe(204);
+    expect((await recreateOrg(fixture)).status).toBe(204);
     expect(await listOrgIds(fixture.owner)).toHaveLength(2);
   });
 
@@ -115,9 +122,7 @@ describe('recreating an organisation', () => {
     const fixture = await createOrgFixture();
     backend.google.faults.setSwitches(fixture.owner.email, {isFull: true});
 
-    expect((await recreateOrg(fixture, buildOrgCreation())).body.code).toBe(
-      'drive_full',
-    );
+    expect((await recreateOrg(fixture)).body.code).toBe('drive_full');
     expect(await listOrgIds(fixture.owner)).toEqual([fixture.org.id]);
   });
 });

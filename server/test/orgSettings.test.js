@@ -1,5 +1,6 @@
 import {describe, expect, it} from 'vitest';
 import {getHistoryPage, updateOrg} from './support/adminRequests.js';
+import {getSnapshot} from './support/requests.js';
 import {setUpServer} from './support/testServer.js';
 
 const {createOrgFixture} = setUpServer();
@@ -27,6 +28,14 @@ describe('a settings update', () => {
       },
       {action: 'member.joined'},
     ]);
+  });
+
+  it('accepts a name that was truncated inside an emoji', async () => {
+    const {org, owner} = await createOrgFixture();
+
+    await updateOrg(owner, org, {name: 'Runners 🏃'.slice(0, -1)});
+
+    expect((await getSnapshot(owner, org)).name).toBe('Runners');
   });
 
   it.each([{historyRetentionDays: 7}, {name: ' '}, {plan: 'pro'}])(

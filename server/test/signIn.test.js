@@ -41,6 +41,17 @@ describe('sign-in', () => {
     );
   });
 
+  it('returns to the app with an error when the flow is unknown or expired', async () => {
+    const {headers} = await sendRequest(
+      'GET',
+      '/auth/google/callback?state=unknown&code=unused',
+    );
+
+    expect(headers.get('location')).toBe(
+      'ourfold://auth?error=authorization_failed',
+    );
+  });
+
   it('requires the age confirmation', async () => {
     const response = await createSession({
       ...(await authorizeSignIn()),

@@ -1,36 +1,17 @@
 import {eq} from 'drizzle-orm';
 import {LRUCache} from 'lru-cache';
+import {createCoalescer} from '../coalescer.js';
 import {orgs} from '../db/schema/orgs.js';
 import {ApiError} from '../errors.js';
 import {addHistoryEntry} from '../modules/history/entries.js';
 import {createDisconnectedError} from '../modules/orgs/access.js';
 import {runOrgTransaction} from '../modules/orgs/transaction.js';
-import {DriveError} from './driveError.js';
+import {toDriveApiError} from './apiErrors.js';
 
 const FOLDER_CHECK_INTERVAL_MS = 60_000;
-const RETRY_AFTER_SEC = 5;
 const DISCONNECT_REASON_BY_KIND = {
   inaccessible: 'folder_missing',
   access_revoked: 'access_revoked',
-};
-
-/** Maps a `DriveError` that says nothing about a folder to its API error. */
-export const toDriveApiError = (error, logger) => {
-  if (!(error instanceof DriveError)) {
-    return error;
-  }
-  if (error.kind === 'full') {
-    return new ApiError(507, 'drive_full', error.message);
-  }
-  if (error.kind === 'misconfigured') {
-    logger.error(
-      {err: error},
-      'Google rejected the project configuration or quota',
-    );
-  }
-  return new ApiError(503, 'drive_busy', error.message, {
-    retryAfterSec: RETRY_AFTER_SEC,
-  });
 };
 
 /** Tracks whether each organisation's folder is reachable, and turns Drive failures into API errors. */
@@ -71,34 +52,35 @@ export const createOrgStorage = context => {
     }
   };
 
-  const folderChecks = new LRUCache({
+  const recentlyCheckedOrgIds = new LRUCache({
     max: 10_000,
     ttl: FOLDER_CHECK_INTERVAL_MS,
-    ignoreFetchAbort: true,
-    fetchMethod: async (orgId, staleValue, {context: org}) => {
-      const disconnectReason = await probeFolder(org);
-      await updateOrg(
-        orgId,
-        {disconnectReason},
-        disconnectReason ? 'org.disconnected' : 'org.reconnected',
-      );
-      if (disconnectReason) {
-        context.recordFiles.evictOrg(orgId);
-      }
-      return {disconnectReason};
-    },
   });
 
-  /** Checks the folder now, sharing a check in progress. Resolves to `{disconnectReason}`. */
-  const checkFolder = org =>
-    folderChecks.fetch(org.id, {context: org, forceRefresh: true});
+  const folderChecks = createCoalescer(async (orgId, org) => {
+    recentlyCheckedOrgIds.set(orgId, true);
+    const disconnectReason = await probeFolder(org);
+    await updateOrg(
+      orgId,
+      {disconnectReason},
+      disconnectReason ? 'org.disconnected' : 'org.reconnected',
+    );
+    if (disconnectReason) {
+      context.recordFiles.evictOrg(orgId);
+    }
+    return {disconnectReason};
+  });
+
+  /** Resolves to the `{disconnectReason}` of a check that starts after this call. */
+  const checkFolder = org => folderChecks.requestRun(org.id, org);
 
   /** Starts a background check unless one ran within the interval. Drive accepts writes into a trashed folder. */
   const monitorFolder = org => {
-    folderChecks.fetch(org.id, {context: org}).catch(error => {
-      folderChecks.set(org.id, {disconnectReason: org.disconnectReason});
-      logger.info({err: error, orgId: org.id}, 'folder check failed');
-    });
+    if (!recentlyCheckedOrgIds.has(org.id)) {
+      checkFolder(org).catch(error =>
+        logger.info({err: error, orgId: org.id}, 'folder check failed'),
+      );
+    }
   };
 
   /** Runs `call(ownerDrive)`. Throws `file_missing` when a file is gone but the folder is reachable. */

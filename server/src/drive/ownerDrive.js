@@ -162,12 +162,31 @@ const createOwnerDrive = ({
 
   async function* downloadChunks(fileId, byteLength) {
     for (let start = 0; start < byteLength; start += TRANSFER_CHUNK_BYTES) {
-      yield await downloadFile(fileId, {
-        start,
-        end: Math.min(start + TRANSFER_CHUNK_BYTES, byteLength) - 1,
-      });
+      const end = Math.min(start + TRANSFER_CHUNK_BYTES, byteLength) - 1;
+      const chunk = await downloadFile(fileId, {start, end});
+      if (start + chunk.length <= end) {
+        throw new DriveError(
+          'inaccessible',
+          `fileId ${fileId} has ${start + chunk.length} bytes, expected ${byteLength}`,
+        );
+      }
+      yield chunk;
     }
   }
+
+  /** Resolves once the file is gone. Only a 404 shows that it already was; a 403 may be temporary. */
+  const deleteFile = async fileId => {
+    try {
+      await runWrite(
+        token => driveStorage.deleteFile(token, fileId),
+        WRITE_PRIORITY.background,
+      );
+    } catch (error) {
+      if (error.status !== 404) {
+        throw error;
+      }
+    }
+  };
 
   return {
     generateId,
@@ -177,11 +196,7 @@ const createOwnerDrive = ({
     uploadStream,
     downloadFile,
     downloadChunks,
-    deleteFile: fileId =>
-      runWrite(
-        token => driveStorage.deleteFile(token, fileId),
-        WRITE_PRIORITY.background,
-      ),
+    deleteFile,
     clearAccessToken: () => accessTokens.delete(ownerId),
   };
 };

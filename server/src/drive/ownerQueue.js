@@ -1,5 +1,5 @@
 import PQueue from 'p-queue';
-import {ApiError} from '../errors.js';
+import {createDriveBusyError} from './apiErrors.js';
 
 export const WRITE_PRIORITY = {message: 2, record: 1, background: 0};
 
@@ -12,13 +12,9 @@ const READS_PER_SECOND = 256;
 
 const assertWaitWithinLimit = waitSec => {
   if (waitSec > MAX_WAIT_SEC) {
-    throw new ApiError(
-      503,
-      'drive_busy',
+    throw createDriveBusyError(
       `Drive queue wait ${Math.ceil(waitSec)} s exceeds ${MAX_WAIT_SEC} s`,
-      {
-        retryAfterSec: Math.ceil(waitSec / 2),
-      },
+      Math.ceil(waitSec / 2),
     );
   }
 };

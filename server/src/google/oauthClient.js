@@ -15,6 +15,12 @@ class OAuthError extends Error {
   }
 }
 
+/** Whether Google refused the server's own credentials. */
+export const isClientRejected = error =>
+  ['invalid_client', 'deleted_client', 'unauthorized_client'].includes(
+    error.code,
+  );
+
 const postForm = (url, fields) =>
   fetch(url, {
     method: 'POST',

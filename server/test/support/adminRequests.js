@@ -1,4 +1,4 @@
-import {buildInvite} from './factories.js';
+import {buildInvite, buildOrgCreation} from './factories.js';
 import {getSnapshot} from './requests.js';
 import {assertSuccess} from './testServer.js';
 
@@ -50,3 +50,9 @@ export const createInvite = async (admin, org) => {
 /** Newest first. `actions` is comma-separated. */
 export const listHistoryEntries = async (admin, org, actions) =>
   (await getHistoryPage(admin, org, {actions})).entries;
+
+export const deleteOrg = ({org, owner}) =>
+  owner.sendRequest('DELETE', `/orgs/${org.id}`);
+
+export const recreateOrg = ({org, owner}, creation = buildOrgCreation()) =>
+  owner.sendRequest('POST', `/orgs/${org.id}/replacement`, creation);

@@ -36,6 +36,7 @@ export const setUpServer = options => {
         ...(isJson && {'content-type': 'application/json'}),
       },
       body: isJson ? JSON.stringify(body) : body,
+      redirect: 'manual',
     });
     const bytes = Buffer.from(await response.arrayBuffer());
     const isJsonResponse = response.headers

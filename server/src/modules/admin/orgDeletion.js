@@ -1,8 +1,12 @@
 import {eq} from 'drizzle-orm';
-import {orgs} from '../../db/schema/orgs.js';
+import {subscriptions} from '../../db/schema/billing.js';
+import {deletedOrgs, orgs} from '../../db/schema/orgs.js';
 import {unreferencedFiles} from '../../db/schema/records.js';
-import {toDriveApiError} from '../../drive/orgStorage.js';
+import {toDriveApiError} from '../../drive/apiErrors.js';
+import {PAST_TIME} from '../../drive/unreferencedFiles.js';
 import {createForbiddenError, createInvalidRequestError} from '../../errors.js';
+import {updatePlan} from '../billing/plan.js';
+import {assertNoDeletionRequest} from '../me/deletionRequest.js';
 import {
   createNotMemberError,
   findMember,
@@ -19,23 +23,28 @@ const requireOwnedOrg = async (db, orgId, userId) => {
   return org;
 };
 
-/** Permanently deletes a file, or a folder with its files. Resolves to false when the owner's grant is revoked. */
+/** Permanently deletes a file, or a folder with its files. Resolves to false when Drive denies access. */
 export const deleteDriveItem = async (context, ownerId, driveFileId) => {
   try {
     await context.getOwnerDrive(ownerId).deleteFile(driveFileId);
+    return true;
   } catch (error) {
-    if (error.kind === 'access_revoked') {
+    if (['access_revoked', 'inaccessible'].includes(error.kind)) {
       return false;
     }
-    if (error.kind !== 'inaccessible') {
-      throw toDriveApiError(error, context.logger);
-    }
+    throw toDriveApiError(error, context.logger);
   }
-  return true;
 };
 
-/** Deletes the organisation's row and, by cascade, all that reference it. Returns the ids of its members. */
-const deleteOrgRows = async (db, org, isFolderDeleted) => {
+/**
+ * Deletes the organisation's row and, by cascade, all that reference it. Its purchases pass to `successorId`.
+ * Returns the ids of its members.
+ */
+const deleteOrgRows = async (
+  db,
+  org,
+  {isFolderDeleted, successorId = null},
+) => {
   const lockedRows = await db
     .select({id: orgs.id})
     .from(orgs)
@@ -45,13 +54,18 @@ const deleteOrgRows = async (db, org, isFolderDeleted) => {
     throw createNotMemberError(org.id);
   }
   const memberIds = await listMemberIds(db, org.id);
+  await db
+    .update(subscriptions)
+    .set({orgId: successorId})
+    .where(eq(subscriptions.orgId, org.id));
   await db.delete(orgs).where(eq(orgs.id, org.id));
+  await db.insert(deletedOrgs).values({id: org.id});
   if (!isFolderDeleted) {
-    // The file cleaner deletes the folder after the owner's next grant.
+    // The file cleaner retries until Drive allows it, as after the owner's next grant.
     await db.insert(unreferencedFiles).values({
       driveFileId: org.driveFolderId,
       ownerId: org.ownerId,
-      deleteAfter: new Date(),
+      deleteAfter: PAST_TIME,
       isUpload: false,
     });
   }
@@ -73,7 +87,7 @@ export const deleteOrg = async (context, orgId, userId) => {
     org.driveFolderId,
   );
   const memberIds = await context.db.transaction(db =>
-    deleteOrgRows(db, org, isFolderDeleted),
+    deleteOrgRows(db, org, {isFolderDeleted}),
   );
   publishOrgDeletion(context, orgId, memberIds);
 };
@@ -82,22 +96,27 @@ export const deleteOrg = async (context, orgId, userId) => {
  * Replaces the organisation with the empty one that `request` describes. One transaction swaps the rows,
  * so the ownership limit does not apply. Idempotent on `request.id`.
  */
-export const recreateOrg = async (context, orgId, userId, request) => {
+export const recreateOrg = async (context, orgId, user, request) => {
   if (request.id === orgId) {
     throw createInvalidRequestError(`id must differ from orgId ${orgId}`);
   }
-  if (await findMember(context.db, request.id, userId)) {
+  if (await findMember(context.db, request.id, user.id)) {
     return;
   }
-  const org = await requireOwnedOrg(context.db, orgId, userId);
+  const org = await requireOwnedOrg(context.db, orgId, user.id);
+  assertNoDeletionRequest(user);
   const isFolderDeleted = await deleteDriveItem(
     context,
-    userId,
+    user.id,
     org.driveFolderId,
   );
   let memberIds = [];
-  await insertOrg(context, userId, request, async db => {
-    memberIds = await deleteOrgRows(db, org, isFolderDeleted);
+  await insertOrg(context, user.id, request, async db => {
+    memberIds = await deleteOrgRows(db, org, {
+      isFolderDeleted,
+      successorId: request.id,
+    });
   });
+  await updatePlan(context, request.id, user.id);
   publishOrgDeletion(context, orgId, memberIds);
 };

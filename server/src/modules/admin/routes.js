@@ -64,7 +64,7 @@ adminRouter.openapi(
   async c => {
     const {context, user} = c.var;
     const {orgId} = c.req.valid('param');
-    await recreateOrg(context, orgId, user.id, c.req.valid('json'));
+    await recreateOrg(context, orgId, user, c.req.valid('json'));
     return c.body(null, 204);
   },
 );

@@ -1,9 +1,9 @@
 import {and, eq, gt, isNull} from 'drizzle-orm';
 import {authFlows, users} from '../../db/schema/accounts.js';
-import {orgs} from '../../db/schema/orgs.js';
 import {ApiError, createInvalidRequestError} from '../../errors.js';
-import {DRIVE_FILE_SCOPE} from '../../google/oauthClient.js';
+import {DRIVE_FILE_SCOPE, isClientRejected} from '../../google/oauthClient.js';
 import {computeSha256, generateToken} from '../../secrets.js';
+import {setRefreshToken} from '../me/driveAccess.js';
 import {createSession} from './sessions.js';
 
 const FLOW_TIMEOUT_MS = 15 * 60_000;
@@ -37,7 +37,7 @@ export const startFlow = async (
 
 /** Handles Google's redirect. Returns the app URL, which carries a one-time `code` or an `error`. */
 export const completeFlow = async (
-  {db, oauth, secrets, logger},
+  {config, db, oauth, secrets, logger},
   {state, code, error},
 ) => {
   const isOpenFlow = and(
@@ -46,12 +46,10 @@ export const completeFlow = async (
     gt(authFlows.expiresAt, new Date()),
   );
   const [flow] = await db.select().from(authFlows).where(isOpenFlow);
-  if (!flow) {
-    throw createInvalidRequestError('state is unknown, used or expired');
-  }
+  const redirectUri = flow?.redirectUri ?? config.APP_REDIRECT_URIS[0];
   const buildAppUrl = parameters =>
-    `${flow.redirectUri}?${new URLSearchParams(parameters)}`;
-  if (!code) {
+    `${redirectUri}?${new URLSearchParams(parameters)}`;
+  if (!flow || !code) {
     return buildAppUrl({
       error: error === 'access_denied' ? error : 'authorization_failed',
     });
@@ -61,7 +59,8 @@ export const completeFlow = async (
   try {
     grant = await oauth.exchangeCode({code, nonce: flow.nonce});
   } catch (exchangeError) {
-    logger.warn({err: exchangeError}, 'authorization code exchange failed');
+    const level = isClientRejected(exchangeError) ? 'error' : 'warn';
+    logger[level]({err: exchangeError}, 'authorization code exchange failed');
     return buildAppUrl({error: 'authorization_failed'});
   }
   const oneTimeCode = generateToken();
@@ -111,13 +110,12 @@ export const signIn = async (context, request) => {
 
 /** Stores the user's refresh token and reconnects the organisations that they own. */
 export const saveDriveGrant = async (context, user, request) => {
-  const {db, secrets, getOwnerDrive, orgStorage} = context;
   const grant = await redeemCode(context, request, user.id);
   if (grant.subject !== user.googleSubject) {
     throw new ApiError(
       403,
       'drive_account_mismatch',
-      'The grant belongs to a different Google account',
+      `The grant belongs to a Google account other than that of userId ${user.id}`,
     );
   }
   if (!grant.scopes.includes(DRIVE_FILE_SCOPE) || !grant.refreshToken) {
@@ -127,16 +125,5 @@ export const saveDriveGrant = async (context, user, request) => {
       `The grant lacks offline access to ${DRIVE_FILE_SCOPE}`,
     );
   }
-  const [updatedUser] = await db
-    .update(users)
-    .set({encryptedRefreshToken: await secrets.encryptText(grant.refreshToken)})
-    .where(eq(users.id, user.id))
-    .returning();
-  getOwnerDrive(user.id).clearAccessToken();
-  const ownedOrgs = await db
-    .select()
-    .from(orgs)
-    .where(eq(orgs.ownerId, user.id));
-  await Promise.allSettled(ownedOrgs.map(orgStorage.checkFolder));
-  return updatedUser;
+  return setRefreshToken(context, user.id, grant.refreshToken);
 };

@@ -72,3 +72,6 @@ export const endSession = (context, session) =>
 
 export const endOtherSessions = (context, session) =>
   deleteSessions(context, session.userId, ne(sessions.id, session.id));
+
+export const endAllSessions = (context, userId) =>
+  deleteSessions(context, userId);

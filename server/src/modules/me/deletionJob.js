@@ -1,17 +1,18 @@
 import {and, eq, inArray, isNull, not, notExists} from 'drizzle-orm';
-import {sessions, users} from '../../db/schema/accounts.js';
+import {deletedUsers, users} from '../../db/schema/accounts.js';
 import {memberships} from '../../db/schema/orgs.js';
 import {media, records, unreferencedFiles} from '../../db/schema/records.js';
+import {processEachRow} from '../../jobs/processEachRow.js';
 import {deleteDriveItem, deleteOrg} from '../admin/orgDeletion.js';
-import {endSession} from '../auth/sessions.js';
+import {endAllSessions} from '../auth/sessions.js';
 import {addHistoryEntry} from '../history/entries.js';
 import {deleteMedia} from '../media/attachments.js';
 import {endMembership} from '../members/removal.js';
-import {findMember} from '../orgs/access.js';
+import {findMember, listOwnedOrgs} from '../orgs/access.js';
 import {runOrgTransaction} from '../orgs/transaction.js';
 import {tombstoneRecords} from '../records/delete.js';
 import {matchDueDeletions} from './deletionRequest.js';
-import {listOwnedOrgs, revokeDriveAccess} from './driveAccess.js';
+import {revokeDriveAccess} from './driveAccess.js';
 
 /** Deleted with their author's account. Work records, events, results and reports belong to the organisation. */
 const PERSONAL_RECORD_TYPES = [
@@ -31,14 +32,6 @@ const RECORD_BATCH_SIZE = 200;
 
 const selectMemberships = (db, userId) =>
   db.select().from(memberships).where(eq(memberships.userId, userId));
-
-const endAllSessions = async (context, userId) => {
-  const userSessions = await context.db
-    .select()
-    .from(sessions)
-    .where(eq(sessions.userId, userId));
-  await Promise.all(userSessions.map(session => endSession(context, session)));
-};
 
 /** Resolves to the number of the user's records that it deleted. */
 const deleteRecordBatch = async (transaction, userId) => {
@@ -106,37 +99,29 @@ const clearOwnDrive = async (context, userId) => {
 };
 
 /** Every step is idempotent, so the next run resumes after a failure. */
-const deleteAccount = async (context, user) => {
+const deleteAccount = async (context, userId) => {
   const {db} = context;
-  await endAllSessions(context, user.id);
-  await clearOwnDrive(context, user.id);
-  for (const membership of await selectMemberships(db, user.id)) {
+  await db.insert(deletedUsers).values({id: userId}).onConflictDoNothing();
+  await endAllSessions(context, userId);
+  await clearOwnDrive(context, userId);
+  for (const membership of await selectMemberships(db, userId)) {
     await purgeMember(context, membership);
   }
-  await revokeDriveAccess(context, user);
+  await revokeDriveAccess(context, userId);
   // A membership that began during this run postpones the deletion to the next.
   await db
     .delete(users)
-    .where(
-      and(eq(users.id, user.id), notExists(selectMemberships(db, user.id))),
-    );
+    .where(and(eq(users.id, userId), notExists(selectMemberships(db, userId))));
 };
 
 export const deleteDueAccounts = async context => {
-  const dueUsers = await context.db
-    .select()
+  const rows = await context.db
+    .select({userId: users.id})
     .from(users)
     .where(matchDueDeletions());
-  for (const user of dueUsers) {
-    try {
-      await deleteAccount(context, user);
-    } catch (error) {
-      context.logger.warn(
-        {err: error, userId: user.id},
-        'account deletion postponed',
-      );
-    }
-  }
+  await processEachRow(context.logger, rows, ({userId}) =>
+    deleteAccount(context, userId),
+  );
 };
 
 export const accountJobs = [

@@ -1,12 +1,25 @@
 import {and, eq, isNull, not, or, sql} from 'drizzle-orm';
-import {users} from '../../db/schema/accounts.js';
+import {deletedUsers, users} from '../../db/schema/accounts.js';
 import {ApiError} from '../../errors.js';
-import {listOwnedOrgs} from './driveAccess.js';
+import {listOwnedOrgs} from '../orgs/access.js';
 
 const DELETION_DELAY_DAYS = 7;
 
 export const matchDueDeletions = () =>
   sql`(${users.deletionRequestedAt} <= now() - make_interval(days => ${DELETION_DELAY_DAYS}))`;
+
+export const isAccountDeleted = async ({db}, userId) =>
+  (await db.$count(deletedUsers, eq(deletedUsers.id, userId))) > 0;
+
+export const assertNoDeletionRequest = user => {
+  if (user.deletionRequestedAt) {
+    throw new ApiError(
+      409,
+      'account_deletion_pending',
+      `userId ${user.id} has requested account deletion`,
+    );
+  }
+};
 
 /** `confirmedOrgIds` must include every organisation that the user owns. A repeated request keeps the first date. */
 export const requestDeletion = async ({db}, userId, confirmedOrgIds) => {

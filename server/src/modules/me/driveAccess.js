@@ -1,37 +1,33 @@
 import {eq} from 'drizzle-orm';
 import {users} from '../../db/schema/accounts.js';
-import {orgs} from '../../db/schema/orgs.js';
-import {ApiError} from '../../errors.js';
+import {findRefreshToken} from '../../drive/accessTokens.js';
+import {createDriveBusyError} from '../../drive/apiErrors.js';
+import {listOwnedOrgs} from '../orgs/access.js';
 
-const RETRY_AFTER_SEC = 5;
-
-export const listOwnedOrgs = (db, userId) =>
-  db.select().from(orgs).where(eq(orgs.ownerId, userId));
-
-const revokeRefreshToken = async ({oauth, secrets}, encryptedRefreshToken) => {
-  const refreshToken = await secrets.decryptText(encryptedRefreshToken);
-  try {
-    await oauth.revokeToken(refreshToken);
-  } catch (error) {
-    throw new ApiError(503, 'drive_busy', error.message, {
-      retryAfterSec: RETRY_AFTER_SEC,
-    });
-  }
+/** Stores the token, or deletes it when null, then checks the user's organisations. Returns the user's row. */
+export const setRefreshToken = async (context, userId, refreshToken) => {
+  const {db, secrets, getOwnerDrive, orgStorage} = context;
+  const [user] = await db
+    .update(users)
+    .set({
+      encryptedRefreshToken:
+        refreshToken && (await secrets.encryptText(refreshToken)),
+    })
+    .where(eq(users.id, userId))
+    .returning();
+  getOwnerDrive(userId).clearAccessToken();
+  const ownedOrgs = await listOwnedOrgs(db, userId);
+  await Promise.allSettled(ownedOrgs.map(orgStorage.checkFolder));
+  return user;
 };
 
 /** Revokes the grant at Google, deletes the token and disconnects the organisations that the user owns. */
-export const revokeDriveAccess = async (context, user) => {
-  const {db, getOwnerDrive, orgStorage} = context;
-  if (user.encryptedRefreshToken) {
-    await revokeRefreshToken(context, user.encryptedRefreshToken);
+export const revokeDriveAccess = async (context, userId) => {
+  const refreshToken = await findRefreshToken(context, userId);
+  if (refreshToken) {
+    await context.oauth.revokeToken(refreshToken).catch(error => {
+      throw createDriveBusyError(error.message);
+    });
   }
-  const [updatedUser] = await db
-    .update(users)
-    .set({encryptedRefreshToken: null})
-    .where(eq(users.id, user.id))
-    .returning();
-  getOwnerDrive(user.id).clearAccessToken();
-  const ownedOrgs = await listOwnedOrgs(db, user.id);
-  await Promise.allSettled(ownedOrgs.map(orgStorage.checkFolder));
-  return updatedUser;
+  return setRefreshToken(context, userId, null);
 };

@@ -1,7 +1,11 @@
 import {z} from '@hono/zod-openapi';
 import {IdSchema, createRouter, defineRoute} from '../../http/contract.js';
 import {endOtherSessions} from '../auth/sessions.js';
-import {cancelDeletion, requestDeletion} from './deletionRequest.js';
+import {
+  cancelDeletion,
+  isAccountDeleted,
+  requestDeletion,
+} from './deletionRequest.js';
 import {revokeDriveAccess} from './driveAccess.js';
 import {IdentitySchema, UserSchema, serializeUser} from './schemas.js';
 import {createIdentity, resetIdentity} from './service.js';
@@ -71,7 +75,9 @@ meRouter.openapi(
     response: UserSchema,
   }),
   async c =>
-    c.json(serializeUser(await revokeDriveAccess(c.var.context, c.var.user))),
+    c.json(
+      serializeUser(await revokeDriveAccess(c.var.context, c.var.user.id)),
+    ),
 );
 
 meRouter.openapi(
@@ -105,4 +111,22 @@ meRouter.openapi(
   }),
   async c =>
     c.json(serializeUser(await cancelDeletion(c.var.context, c.var.user.id))),
+);
+
+meRouter.openapi(
+  defineRoute({
+    method: 'get',
+    path: '/users/{userId}/status',
+    summary:
+      'Report whether an account was deleted, so that a signed-out phone can erase its keys',
+    isPublic: true,
+    params: z.object({userId: IdSchema}),
+    response: z
+      .object({isDeleted: z.boolean().describe('False for an unknown id')})
+      .openapi('UserStatus'),
+  }),
+  async c => {
+    const {userId} = c.req.valid('param');
+    return c.json({isDeleted: await isAccountDeleted(c.var.context, userId)});
+  },
 );

@@ -14,6 +14,9 @@ export const listMemberIds = async (db, orgId) => {
   return rows.map(row => row.userId);
 };
 
+export const listOwnedOrgs = (db, userId) =>
+  db.select().from(orgs).where(eq(orgs.ownerId, userId));
+
 /** Also the answer for an organisation that does not exist, so that ids cannot be probed. */
 export const createNotMemberError = orgId =>
   new ApiError(403, 'not_member', `The user is not a member of orgId ${orgId}`);

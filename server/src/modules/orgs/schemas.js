@@ -8,6 +8,8 @@ export const RoleSchema = z.enum(['admin', 'member']);
 
 export const NameSchema = z
   .string()
+  // Truncating an emoji leaves a lone surrogate, which PostgreSQL's jsonb refuses.
+  .overwrite(name => name.replace(/\p{Surrogate}/gu, ''))
   .trim()
   .min(1)
   .max(60)
@@ -29,6 +31,7 @@ const OrgSummarySchema = z
     ownerId: IdSchema,
     plan: z.enum(['free', 'pro']),
     status: z.enum(['active', 'paused', 'disconnected']),
+    disconnectReason: z.enum(DISCONNECT_REASONS).nullable(),
     role: RoleSchema,
     memberCount: z.int(),
     createdAt: TimestampSchema,
@@ -64,7 +67,6 @@ const MemberSchema = z
 export const OrgSnapshotSchema = OrgSummarySchema.extend({
   isPaused: z.boolean(),
   isDriveFull: z.boolean(),
-  disconnectReason: z.enum(DISCONNECT_REASONS).nullable(),
   driveFolderId: z
     .string()
     .nullable()

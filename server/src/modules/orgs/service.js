@@ -1,66 +1,56 @@
 import {eq} from 'drizzle-orm';
 import {users} from '../../db/schema/accounts.js';
 import {keys} from '../../db/schema/keys.js';
-import {memberships, orgs} from '../../db/schema/orgs.js';
-import {toDriveApiError} from '../../drive/orgStorage.js';
+import {deletedOrgs, memberships, orgs} from '../../db/schema/orgs.js';
+import {toDriveApiError} from '../../drive/apiErrors.js';
 import {commitUpload, reserveUpload} from '../../drive/unreferencedFiles.js';
-import {ApiError} from '../../errors.js';
+import {ApiError, createIdConflictError} from '../../errors.js';
 import {addHistoryEntry} from '../history/entries.js';
 import {saveGrants} from '../keys/grants.js';
+import {assertNoDeletionRequest} from '../me/deletionRequest.js';
 import {commitWrite, toProfileInput} from '../records/write.js';
-import {findMember} from './access.js';
+import {findMember, listOwnedOrgs} from './access.js';
 import {runOrgTransaction} from './transaction.js';
 
 const FREE_OWNED_ORG_LIMIT = 1;
 const PRO_OWNED_ORG_LIMIT = 10;
 
-const assertCanOwnAnotherOrg = async (db, userId) => {
-  const ownedOrgs = await db
-    .select({plan: orgs.plan})
-    .from(orgs)
-    .where(eq(orgs.ownerId, userId));
-  const limit = ownedOrgs.some(org => org.plan === 'pro')
+const assertCanOwnOrg = async (db, userId, orgId) => {
+  const otherOrgs = (await listOwnedOrgs(db, userId)).filter(
+    org => org.id !== orgId,
+  );
+  const limit = otherOrgs.some(org => org.plan === 'pro')
     ? PRO_OWNED_ORG_LIMIT
     : FREE_OWNED_ORG_LIMIT;
-  if (ownedOrgs.length >= limit) {
+  if (otherOrgs.length >= limit) {
     throw new ApiError(
       403,
       'org_limit_reached',
-      `userId ${userId} owns ${ownedOrgs.length} organisations, limit ${limit}`,
+      `userId ${userId} owns ${otherOrgs.length} organisations, limit ${limit}`,
     );
   }
 };
 
-/** Creates the folder and the owner's profile file, both as uncommitted uploads. */
-const createDriveFiles = async (context, ownerId, {id, name, profile}) => {
-  try {
-    const driveFolderId = await reserveUpload(context, ownerId);
-    await context
-      .getOwnerDrive(ownerId)
-      .createFolder({folderId: driveFolderId, name: `Ourfold - ${name}`});
-    const profileFile = await context.recordFiles.uploadFile(
-      {id, ownerId, driveFolderId},
-      profile.envelope,
-    );
-    return {driveFolderId, profileFile};
-  } catch (error) {
-    if (error.kind === 'access_revoked') {
-      throw new ApiError(403, 'drive_access_required', error.message);
-    }
-    throw toDriveApiError(error, context.logger);
+/** Returns false when `id` belongs to another organisation, a deleted one or a key. */
+const insertOrgAndKey = async (db, org) => {
+  const {id} = org;
+  const orgInsert = await db.insert(orgs).values(org).onConflictDoNothing();
+  if (
+    orgInsert.rowCount === 0 ||
+    (await db.$count(deletedOrgs, eq(deletedOrgs.id, id))) > 0
+  ) {
+    return false;
   }
+  const keyInsert = await db
+    .insert(keys)
+    .values({id, orgId: id, scopeId: id})
+    .onConflictDoNothing();
+  return keyInsert.rowCount > 0;
 };
 
-/** Creates the folder, then the rows. `beforeInsert(db)` runs in their transaction, under the lock on the user's row. */
-export const insertOrg = async (context, userId, request, beforeInsert) => {
-  const {id, name, wrappedKey, profile} = request;
-  const {driveFolderId, profileFile} = await createDriveFiles(
-    context,
-    userId,
-    request,
-  );
-
-  await context.db.transaction(async db => {
+const commitOrg = (context, {org, request, profileFile, beforeCommit}) =>
+  context.db.transaction(async db => {
+    const {id, ownerId: userId} = org;
     // The lock on the user's row serializes the limit check.
     await db
       .select({id: users.id})
@@ -70,34 +60,54 @@ export const insertOrg = async (context, userId, request, beforeInsert) => {
     if (await findMember(db, id, userId)) {
       return;
     }
-    await beforeInsert(db);
-    const orgInsert = await db
-      .insert(orgs)
-      .values({id, name, ownerId: userId, driveFolderId})
-      .onConflictDoNothing();
-    const keyInsert = await db
-      .insert(keys)
-      .values({id, orgId: id, scopeId: id})
-      .onConflictDoNothing();
-    if (orgInsert.rowCount === 0 || keyInsert.rowCount === 0) {
-      throw new ApiError(409, 'id_conflict', `id ${id} is already in use`);
+    if (!(await insertOrgAndKey(db, org))) {
+      throw createIdConflictError('id', id);
     }
-    await commitUpload(db, driveFolderId);
+    await commitUpload(db, org.driveFolderId);
     await db.insert(memberships).values({orgId: id, userId, role: 'admin'});
-    await saveGrants(db, [{keyId: id, userId, wrappedKey}]);
+    await saveGrants(db, [{keyId: id, userId, wrappedKey: request.wrappedKey}]);
+    await beforeCommit(db);
     await runOrgTransaction({...context, db}, id, async transaction => {
-      await commitWrite(
-        transaction,
-        userId,
-        toProfileInput(id, userId, profile),
-        profileFile,
-      );
+      const input = toProfileInput(id, userId, request.profile);
+      await commitWrite(transaction, userId, input, profileFile);
       await addHistoryEntry(transaction, {
         actorId: userId,
         action: 'org.created',
       });
     });
   });
+
+/** Runs `work(driveFolderId)` with a new folder, which is then deleted unless `work` committed it. */
+const runWithNewFolder = async (context, {ownerId, name}, work) => {
+  const folderId = await reserveUpload(context, ownerId);
+  await context
+    .getOwnerDrive(ownerId)
+    .createFolder({folderId, name: `Ourfold - ${name}`});
+  try {
+    await work(folderId);
+  } finally {
+    await context.fileCleaner.deleteNow(folderId);
+  }
+};
+
+/** Creates the folder, then the rows. `beforeCommit(db)` runs in their transaction, under the lock on the owner's row. */
+export const insertOrg = async (context, ownerId, request, beforeCommit) => {
+  const {id, name, profile} = request;
+  try {
+    await runWithNewFolder(context, {ownerId, name}, async driveFolderId => {
+      const org = {id, name, ownerId, driveFolderId};
+      const profileFile = await context.recordFiles.uploadFile(
+        org,
+        profile.envelope,
+      );
+      await commitOrg(context, {org, request, profileFile, beforeCommit});
+    });
+  } catch (error) {
+    if (error.kind === 'access_revoked') {
+      throw new ApiError(403, 'drive_access_required', error.message);
+    }
+    throw toDriveApiError(error, context.logger);
+  }
 };
 
 /** Idempotent on `request.id`, which is also the id of the organisation's first key. */
@@ -105,15 +115,8 @@ export const createOrg = async (context, user, request) => {
   if (await findMember(context.db, request.id, user.id)) {
     return;
   }
-  if (user.deletionRequestedAt) {
-    throw new ApiError(
-      409,
-      'account_deletion_pending',
-      `userId ${user.id} has requested account deletion`,
-    );
-  }
-  await assertCanOwnAnotherOrg(context.db, user.id);
-  await insertOrg(context, user.id, request, db =>
-    assertCanOwnAnotherOrg(db, user.id),
-  );
+  assertNoDeletionRequest(user);
+  const assertWithinLimit = db => assertCanOwnOrg(db, user.id, request.id);
+  await assertWithinLimit(context.db);
+  await insertOrg(context, user.id, request, assertWithinLimit);
 };

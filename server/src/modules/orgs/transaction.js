@@ -1,7 +1,12 @@
 import {eq, sql} from 'drizzle-orm';
+import {LRUCache} from 'lru-cache';
+import PQueue from 'p-queue';
 import {definePreparedQuery} from '../../db/preparedQueries.js';
 import {orgs} from '../../db/schema/orgs.js';
 import {createNotMemberError, listMemberIds} from './access.js';
+
+// One holds the lock, and the next already waits for it.
+const MAX_CONNECTIONS_PER_ORG = 2;
 
 const lockOrg = definePreparedQuery('lock_org', db =>
   db
@@ -17,6 +22,15 @@ const updateSequence = definePreparedQuery('update_org_sequence', db =>
     .set({sequence: sql.placeholder('sequence')})
     .where(eq(orgs.id, sql.placeholder('orgId'))),
 );
+
+/** Returns `getOrgQueue(orgId)`. Transactions wait there, so that one organisation's lock cannot exhaust the pool. */
+export const createOrgQueueProvider = () => {
+  const queues = new LRUCache({
+    max: 10_000,
+    memoMethod: () => new PQueue({concurrency: MAX_CONNECTIONS_PER_ORG}),
+  });
+  return orgId => queues.memo(orgId);
+};
 
 /**
  * Runs `work(transaction)` while holding the lock on the organisation's row. `work` must not call Drive,
@@ -38,7 +52,7 @@ export const runOrgTransaction = async (context, orgId, work) => {
       ),
     );
 
-  const result = await context.db.transaction(async db => {
+  const runWithLock = async db => {
     const [org] = await lockOrg(db, {orgId});
     if (!org) {
       throw createNotMemberError(orgId);
@@ -52,7 +66,11 @@ export const runOrgTransaction = async (context, orgId, work) => {
     };
 
     return work({db, org, allocateSequences, afterCommit, notifyOrgChanged});
-  });
+  };
+
+  const result = await context
+    .getOrgQueue(orgId)
+    .add(() => context.db.transaction(runWithLock));
 
   for (const callback of commitCallbacks) {
     try {

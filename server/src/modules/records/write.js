@@ -56,6 +56,7 @@ export const commitWrite = async (transaction, userId, input, file) => {
       actorId: userId,
       action,
       targetRef: row.id,
+      details: {version: row.version},
     });
   }
   await policy.onWrite?.(transaction, {...write, row});
