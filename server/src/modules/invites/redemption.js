@@ -6,6 +6,7 @@ import {addHistoryEntry} from '../history/entries.js';
 import {runHooks} from '../hooks.js';
 import {listScopeKeys, saveGrants} from '../keys/grants.js';
 import {hasSameIds} from '../keys/service.js';
+import {announceJoin} from '../members/joinAnnouncement.js';
 import {
   assertConnected,
   assertNotPaused,
@@ -120,7 +121,7 @@ export const redeemInvite = async (
     if (!isMember) {
       await assertCanJoin(transaction);
     }
-    await db
+    const [{accessVersion}] = await db
       .insert(memberships)
       .values({orgId, userId, role: 'member'})
       .onConflictDoUpdate({
@@ -129,7 +130,8 @@ export const redeemInvite = async (
           status: 'active',
           accessVersion: sql`${memberships.accessVersion} + 1`,
         },
-      });
+      })
+      .returning();
     await saveGrants(
       db,
       grants.map(grant => ({...grant, userId})),
@@ -143,6 +145,11 @@ export const redeemInvite = async (
       details: {invitedBy: invite.createdBy},
     });
     await runHooks('onMemberJoined', transaction, {userId});
-    transaction.notifyOrgChanged();
+    // A returning member also changes other members' conversation keys and reports.
+    if (accessVersion > 1) {
+      transaction.notifyOrgChanged();
+    } else {
+      await announceJoin(transaction, userId);
+    }
   });
 };

@@ -47,7 +47,7 @@ export const OrgListEntrySchema = OrgSummarySchema.extend({
     .describe('Posts, messages and events since that visit, up to 100'),
 }).openapi('OrgListEntry');
 
-const MemberSchema = z
+export const MemberSchema = z
   .object({
     userId: IdSchema,
     displayName: z.string(),

@@ -40,7 +40,8 @@ export const listOrgs = async ({db}, userId) => {
   return rows.map(serializeSummary);
 };
 
-const listMembers = (db, orgId) =>
+/** Selects the snapshot's entries for the members that match the optional `condition`. */
+export const selectMembers = (db, orgId, condition) =>
   db
     .select({
       userId: memberships.userId,
@@ -66,13 +67,13 @@ const listMembers = (db, orgId) =>
         eq(teamMembers.userId, memberships.userId),
       ),
     )
-    .where(eq(memberships.orgId, orgId))
+    .where(and(eq(memberships.orgId, orgId), condition))
     .groupBy(memberships.orgId, memberships.userId, users.id, keyGrants.keyId)
     .orderBy(memberships.joinedAt, memberships.userId);
 
 const readSnapshot = async (db, orgId, userId) => {
   const {org, member} = await requireMember(db, orgId, userId);
-  const members = await listMembers(db, orgId);
+  const members = await selectMembers(db, orgId);
   const grants = await listGrants(db, orgId, userId);
   const grantedKeyIds = new Set(grants.map(grant => grant.keyId));
   const orgKeys = await listScopeKeys(db, orgId, orgId);
