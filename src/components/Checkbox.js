@@ -1,9 +1,8 @@
 import {StyleSheet, View} from 'react-native';
-import {MIN_TOUCH_SIZE, RADII, SPACING} from '../constants/theme';
+import {RADII, SPACING} from '../constants/theme';
 import {useThemedStyles} from '../hooks/useThemedStyles';
+import ChoiceRow from './ChoiceRow';
 import Icon from './Icon';
-import Text from './Text';
-import Touchable from './Touchable';
 
 /** The box alone, for a row that is itself the control. */
 export const CheckboxMark = ({isChecked, style}) => {
@@ -15,32 +14,21 @@ export const CheckboxMark = ({isChecked, style}) => {
   );
 };
 
-const Checkbox = ({label, isChecked, onChange}) => {
-  const styles = useThemedStyles(createStyles);
-  return (
-    <Touchable
-      role="checkbox"
-      aria-checked={isChecked}
-      aria-label={label}
-      feedback="opacity"
-      onPress={() => onChange(!isChecked)}
-      style={styles.row}>
-      <CheckboxMark isChecked={isChecked} style={styles.mark} />
-      <Text variant="titleSmall" style={styles.label}>
-        {label}
-      </Text>
-    </Touchable>
-  );
-};
+const Checkbox = ({label, isChecked, onChange}) => (
+  <ChoiceRow
+    role="checkbox"
+    aria-checked={isChecked}
+    label={label}
+    onPress={() => onChange(!isChecked)}>
+    <CheckboxMark
+      isChecked={isChecked}
+      style={useThemedStyles(createStyles).mark}
+    />
+  </ChoiceRow>
+);
 
 const createStyles = ({colors}) =>
   StyleSheet.create({
-    row: {
-      minHeight: MIN_TOUCH_SIZE,
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: SPACING.md,
-    },
     mark: {marginHorizontal: SPACING.sm},
     box: {
       width: 24,
@@ -55,7 +43,6 @@ const createStyles = ({colors}) =>
       borderColor: colors.primaryFixed,
       backgroundColor: colors.primaryFixed,
     },
-    label: {flex: 1},
   });
 
 export default Checkbox;

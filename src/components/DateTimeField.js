@@ -1,10 +1,9 @@
 import {useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
-import {RADII, SPACING} from '../constants/theme';
 import {useAdapters} from '../hooks/useClient';
-import {useThemedStyles} from '../hooks/useThemedStyles';
 import {formatDate, formatTime} from '../i18n/formatters';
+import FieldFrame from './FieldFrame';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -20,7 +19,6 @@ const DateTimeField = ({
   style,
 }) => {
   const {dark} = useTheme();
-  const styles = useThemedStyles(createStyles);
   const {DateTimePicker} = useAdapters();
   const [isOpen, setIsOpen] = useState(false);
   const text = mode === 'date' ? formatDate(value) : formatTime(value);
@@ -36,27 +34,21 @@ const DateTimeField = ({
   };
 
   return (
-    <View style={[styles.field, style]}>
-      <Text variant="labelMedium" color="onSurfaceVariant">
-        {label}
-      </Text>
-      <Touchable
+    <View style={style}>
+      <FieldFrame
+        BoxComponent={Touchable}
+        label={label}
+        error={error}
         feedback="opacity"
         aria-label={`${label}, ${text}`}
-        onPress={openPicker}
-        style={[styles.box, Boolean(error) && styles.invalidBox]}>
+        onPress={openPicker}>
         <Icon
           name={mode === 'date' ? 'calendar-blank-outline' : 'clock-outline'}
           size={20}
           color="primary"
         />
         <Text style={styles.value}>{text}</Text>
-      </Touchable>
-      {Boolean(error) && (
-        <Text role="alert" variant="bodySmall" color="error">
-          {error}
-        </Text>
-      )}
+      </FieldFrame>
       <DateTimePicker
         isVisible={isOpen}
         isDark={dark}
@@ -70,22 +62,6 @@ const DateTimeField = ({
   );
 };
 
-const createStyles = ({colors}) =>
-  StyleSheet.create({
-    field: {gap: SPACING.sm},
-    box: {
-      minHeight: 56,
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: SPACING.sm,
-      paddingHorizontal: SPACING.md,
-      borderWidth: 1,
-      borderColor: colors.outline,
-      borderRadius: RADII.card,
-      backgroundColor: colors.surface,
-    },
-    invalidBox: {borderColor: colors.error},
-    value: {flexShrink: 1},
-  });
+const styles = StyleSheet.create({value: {flexShrink: 1}});
 
 export default DateTimeField;

@@ -1,8 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import {MIN_TOUCH_SIZE, RADII, SPACING} from '../constants/theme';
+import {RADII} from '../constants/theme';
 import {useThemedStyles} from '../hooks/useThemedStyles';
-import Text from './Text';
-import Touchable from './Touchable';
+import ChoiceRow from './ChoiceRow';
 
 /** The circle alone, for a row or card that is itself the control. */
 export const RadioMark = ({isSelected}) => {
@@ -14,33 +13,19 @@ export const RadioMark = ({isSelected}) => {
   );
 };
 
-const RadioRow = ({label, isSelected, onPress}) => {
-  const styles = useThemedStyles(createStyles);
-  return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
-      feedback="opacity"
-      onPress={() => onPress()}
-      style={styles.row}>
-      <RadioMark isSelected={isSelected} />
-      <Text
-        variant={isSelected ? 'titleSmall' : 'bodyMedium'}
-        style={styles.label}>
-        {label}
-      </Text>
-    </Touchable>
-  );
-};
+const RadioRow = ({label, isSelected, onPress}) => (
+  <ChoiceRow
+    role="radio"
+    aria-checked={isSelected}
+    label={label}
+    labelVariant={isSelected ? 'titleSmall' : 'bodyMedium'}
+    onPress={() => onPress()}>
+    <RadioMark isSelected={isSelected} />
+  </ChoiceRow>
+);
 
 const createStyles = ({colors}) =>
   StyleSheet.create({
-    row: {
-      minHeight: MIN_TOUCH_SIZE,
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: SPACING.md,
-    },
     ring: {
       width: 22,
       height: 22,
@@ -57,7 +42,6 @@ const createStyles = ({colors}) =>
       borderRadius: RADII.pill,
       backgroundColor: colors.primary,
     },
-    label: {flex: 1},
   });
 
 export default RadioRow;
