@@ -7,7 +7,7 @@ const POST_BODY = 'Track is closed tonight';
 
 const test = baseTest.extend({
   /** A member's page on the empty feed, and the owner's simulated phone. */
-  scene: async ({openAs, createOrgPhones}, provide) => {
+  devices: async ({openAs, createOrgPhones}, provide) => {
     const [owner, member] = await createOrgPhones(
       'Maya Okafor',
       'Tom Whitlock',
@@ -22,7 +22,7 @@ const expectPostDetail = page =>
   expect(page.getByRole('heading', {name: 'Post', exact: true})).toBeVisible();
 
 test('a banner announces a post on another tab and opens it', async ({
-  scene: {owner, page},
+  devices: {owner, page},
 }) => {
   await openTab(page, 'Profile');
 
@@ -35,7 +35,7 @@ test('a banner announces a post on another tab and opens it', async ({
 });
 
 test('on the feed, a post marks the bell and shows no banner', async ({
-  scene: {owner, page},
+  devices: {owner, page},
 }) => {
   await commitPost(owner, POST_BODY);
 
@@ -43,7 +43,7 @@ test('on the feed, a post marks the bell and shows no banner', async ({
   expect(await page.getByTestId('notification-banner').count()).toBe(0);
 });
 
-test('an inbox entry opens its post', async ({scene: {owner, page}}) => {
+test('an inbox entry opens its post', async ({devices: {owner, page}}) => {
   await commitPost(owner, POST_BODY);
   await openInbox(page);
 
@@ -53,7 +53,7 @@ test('an inbox entry opens its post', async ({scene: {owner, page}}) => {
 });
 
 test('leaving the inbox clears the unread dot', async ({
-  scene: {owner, page},
+  devices: {owner, page},
 }) => {
   await commitPost(owner, POST_BODY);
   await getButton(page, 'Notifications, 1 unread').click();
@@ -64,7 +64,7 @@ test('leaving the inbox clears the unread dot', async ({
 });
 
 test('a kind that is switched off does not notify', async ({
-  scene: {owner, page},
+  devices: {owner, page},
 }) => {
   await openProfileRow(page, 'Notifications On');
   await page.getByRole('switch', {name: 'New posts'}).click();
@@ -80,7 +80,7 @@ test('a kind that is switched off does not notify', async ({
 });
 
 test('a tapped push notification opens its post', async ({
-  scene: {owner, page},
+  devices: {owner, page},
 }) => {
   const post = await commitPost(owner, POST_BODY);
 

@@ -28,3 +28,30 @@ test('an empty inbox and a banner', async ({openAs, createOrgPhones}) => {
   await page.getByTestId('notification-banner').waitFor();
   await captureScreen(page, 'notifications/banner');
 });
+
+test('notifications switched off', async ({openAs, createOrgPhones}) => {
+  const [owner] = await createOrgPhones('Maya Okafor');
+  const page = await openAs(owner.account);
+  await openInbox(page);
+  await getButton(page, 'Notification settings').click();
+  await page.getByRole('switch', {name: 'Allow notifications'}).click();
+  await captureScreen(page, 'notifications/settings-off');
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'notifications/inbox-off');
+});
+
+test('a partly read inbox, offline', async ({openAs, createOrgPhones}) => {
+  const [owner, member] = await createOrgPhones(
+    'Maximiliana Featherstonehaugh',
+    'Tom Whitlock',
+  );
+  const page = await openAs(member.account);
+  await commitPost(owner, 'Track is closed tonight');
+  await getButton(page, 'Notifications, 1 unread').click();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Notifications').waitFor();
+  await commitPost(owner, 'أهلاً بالجميع 🎂');
+  await getButton(page, 'Notifications, 1 unread').click();
+  await page.context().setOffline(true);
+  await captureScreen(page, 'notifications/inbox-offline');
+});

@@ -73,7 +73,7 @@ const InboxScreen = ({navigation}) => {
       }>
       {items.length === 0 ? (
         <StateView
-          illustration="empty-chats"
+          illustration="empty-inbox"
           title={t(`notifications.inbox.${emptyState}.title`)}
           body={t(`notifications.inbox.${emptyState}.body`)}>
           <Button

@@ -52,7 +52,7 @@ export const buildEntry = async (org, change) => {
 };
 
 /** Replaces the text that `entry` quotes after an edit, so that removed text does not remain in the inbox. */
-export const requoteEntry = async (org, entry) => {
+export const refreshEntryText = async (org, entry) => {
   const record = org.records.getRecord(entry.recordId);
   const match =
     record?.data && (await findRule(entry).matchChange({record}, org));

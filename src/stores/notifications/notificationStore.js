@@ -5,7 +5,7 @@ import {
   createSerialQueue,
   runInBackground,
 } from '../../services/concurrency';
-import {buildEntry, findRule, requoteEntry} from './entries';
+import {buildEntry, findRule, refreshEntryText} from './entries';
 
 const STORAGE_NAME = 'inbox';
 
@@ -62,7 +62,7 @@ export const createNotificationStore = org => {
       removeEntries(isAffected);
     }
     for (const entry of getEntries().filter(isAffected)) {
-      putEntry(await requoteEntry(org, entry));
+      putEntry(await refreshEntryText(org, entry));
     }
   };
 

@@ -4,6 +4,7 @@ import IconCircle from '../../../components/IconCircle';
 import MemberAvatar from '../../../components/MemberAvatar';
 import Text from '../../../components/Text';
 import {RADII, SPACING} from '../../../constants/theme';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import {findRule} from '../../../stores/notifications/entries';
 import {useEntryText} from '../hooks/useEntryText';
 
@@ -11,6 +12,7 @@ import {useEntryText} from '../hooks/useEntryText';
 const EntrySummary = ({entry, caption, backgroundRole}) => {
   const backgroundColor = useTheme().colors[backgroundRole];
   const text = useEntryText(entry);
+  const titleLineCount = useIsLargeText() ? 5 : 3;
   const {icon, tone} = findRule(entry);
 
   return (
@@ -22,11 +24,14 @@ const EntrySummary = ({entry, caption, backgroundRole}) => {
         </View>
       </View>
       <View style={styles.text}>
-        <Text variant="titleSmall" numberOfLines={2}>
+        <Text
+          variant="titleSmall"
+          numberOfLines={titleLineCount}
+          style={styles.line}>
           {text}
         </Text>
         {Boolean(entry.preview) && (
-          <Text variant="bodySmall" numberOfLines={2}>
+          <Text variant="bodySmall" numberOfLines={2} style={styles.line}>
             {entry.preview}
           </Text>
         )}
@@ -55,6 +60,8 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
   },
   text: {flex: 1, alignSelf: 'center', gap: 2},
+  // Right-to-left text stays beside the avatar.
+  line: {textAlign: 'left'},
 });
 
 export default EntrySummary;
