@@ -5,12 +5,14 @@ import Illustration from '../../../components/Illustration';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import {DARK_THEME, RADII, SPACING} from '../../../constants/theme';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import AdFrame from './AdFrame';
 
 /** The release's `AdSlot`: an ad for Pro, which involves no ad network. */
 const HouseAd = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   return (
     <AdFrame>
       <Touchable
@@ -27,7 +29,9 @@ const HouseAd = () => {
             {t('billing.ad.action')}
           </Text>
         </View>
-        <Illustration name="upgrade-dark" width="38%" height={72} />
+        {!isLargeText && (
+          <Illustration name="upgrade-dark" width="38%" height={72} />
+        )}
       </Touchable>
     </AdFrame>
   );

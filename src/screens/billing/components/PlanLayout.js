@@ -9,6 +9,7 @@ import PageTitle from '../../../components/PageTitle';
 import Screen from '../../../components/Screen';
 import {SPACING} from '../../../constants/theme';
 import {useGoBack} from '../../../hooks/useGoBack';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import PlanTable from './PlanTable';
 
 /** What every state of the Upgrade screen shares. Without `footer` it ends in Done. */
@@ -19,6 +20,8 @@ const PlanLayout = ({org, action, footer, children}) => {
   const topColor = dark
     ? colors.gameBackgroundEnd
     : teamColors.indigo.container;
+  // With large text, `footer` can be taller than the screen, so it scrolls, above the table.
+  const isFooterInline = useIsLargeText() && Boolean(footer);
   const textKey = org?.plan === 'pro' ? 'billing.active' : 'billing.offer';
 
   return (
@@ -30,25 +33,25 @@ const PlanLayout = ({org, action, footer, children}) => {
         />
       }
       header={<AppBar isModal>{action}</AppBar>}
+      footer={
+        !isFooterInline &&
+        (footer ?? <Button label={t('common.done')} onPress={goBack} />)
+      }
       contentStyle={styles.content}>
       <View style={styles.artwork}>
         <Illustration name="upgrade" style={StyleSheet.absoluteFill} />
       </View>
-      <View style={styles.title}>
-        <PageTitle
-          isCentered
-          title={t(`${textKey}.title`)}
-          subtitle={
-            org &&
-            t(`${textKey}.coverage`, {count: org.memberCount, name: org.name})
-          }
-        />
-      </View>
+      <PageTitle
+        isCentered
+        title={t(`${textKey}.title`)}
+        subtitle={
+          org &&
+          t(`${textKey}.coverage`, {count: org.memberCount, name: org.name})
+        }
+      />
+      {isFooterInline && footer}
       <PlanTable />
       {children}
-      <View style={styles.footer}>
-        {footer ?? <Button label={t('common.done')} onPress={goBack} />}
-      </View>
     </Screen>
   );
 };
@@ -57,9 +60,6 @@ const styles = StyleSheet.create({
   content: {gap: SPACING.md, paddingBottom: SPACING.sm},
   // The artwork takes only the height that the rest leaves.
   artwork: {flexGrow: 1, maxHeight: 156},
-  // It scrolls with the content, because with large text it can be taller than the screen.
-  footer: {gap: SPACING.sm, marginTop: 'auto', paddingTop: SPACING.xs},
-  title: {maxWidth: 290, alignSelf: 'center', marginBottom: SPACING.xs},
 });
 
 export default PlanLayout;

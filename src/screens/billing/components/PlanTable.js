@@ -13,7 +13,8 @@ import {useThemedStyles} from '../../../hooks/useThemedStyles';
 
 const PRO_COLUMN_WIDTH = 100;
 // The columns have fixed widths, which larger text would overflow.
-const MAX_CELL_FONT_SCALE = 1.25;
+const MAX_CELL_FONT_SCALE = 1.15;
+const MAX_LABEL_FONT_SCALE = 1.6;
 
 const ROWS = [
   {name: 'events', freeLimit: FREE_UPCOMING_EVENT_LIMIT},
@@ -37,7 +38,10 @@ const PlanRow = ({label, free, pro, proVariant = 'titleSmall', isLast}) => {
       aria-label={t('billing.table.row', {label, free, pro})}
       style={styles.row}>
       <View style={[styles.freeCells, !isLast && styles.divided]}>
-        <Text variant="titleSmall" style={styles.label}>
+        <Text
+          variant="titleSmall"
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          style={styles.label}>
           {label}
         </Text>
         <Text

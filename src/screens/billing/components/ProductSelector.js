@@ -10,11 +10,12 @@ import {
   YEARLY_PRODUCT_ID,
   countFreeMonths,
 } from '../../../domain/billing';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
 
 const CARD_HEIGHT = 66;
 
-const ProductCard = ({product, freeMonthCount, isSelected, onPress}) => {
+const ProductCard = ({product, freeMonthCount, isSelected, onPress, style}) => {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
   const textKey = `billing.products.${product.id}`;
@@ -23,7 +24,7 @@ const ProductCard = ({product, freeMonthCount, isSelected, onPress}) => {
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.fill, styles.card, isSelected && styles.selectedCard]}>
+      style={[styles.card, isSelected && styles.selectedCard, style]}>
       <RadioMark isSelected={isSelected} />
       <View style={styles.fill}>
         <Text variant="titleSmall">
@@ -47,6 +48,7 @@ const ProductCard = ({product, freeMonthCount, isSelected, onPress}) => {
 const ProductSelector = ({products, selectedId, onSelect}) => {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
+  const cellStyle = useIsLargeText() ? styles.fullWidth : styles.fill;
 
   if (!products) {
     return (
@@ -56,7 +58,7 @@ const ProductSelector = ({products, selectedId, onSelect}) => {
             key={id}
             height={CARD_HEIGHT}
             radius={RADII.card}
-            style={styles.fill}
+            style={cellStyle}
           />
         ))}
       </Skeleton>
@@ -76,6 +78,7 @@ const ProductSelector = ({products, selectedId, onSelect}) => {
           }
           isSelected={product.id === selectedId}
           onPress={() => onSelect(product.id)}
+          style={cellStyle}
         />
       ))}
     </View>
@@ -84,8 +87,14 @@ const ProductSelector = ({products, selectedId, onSelect}) => {
 
 const createStyles = ({colors}) =>
   StyleSheet.create({
-    row: {flexDirection: 'row', gap: SPACING.sm, marginBottom: SPACING.xs},
+    row: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      gap: SPACING.sm,
+      marginBottom: SPACING.xs,
+    },
     fill: {flex: 1},
+    fullWidth: {width: '100%'},
     card: {
       minHeight: CARD_HEIGHT,
       flexDirection: 'row',
