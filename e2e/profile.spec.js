@@ -6,7 +6,7 @@ const DARK_SURFACE = 'rgb(22, 34, 59)';
 
 const test = baseTest.extend({
   /** A member's page, and the simulated phones of that member and the owner. */
-  scene: async ({openAs, createOrgPhones}, provide) => {
+  devices: async ({openAs, createOrgPhones}, provide) => {
     const [owner, member] = await createOrgPhones(
       'Sofia Marín',
       'Tom Whitlock',
@@ -21,7 +21,7 @@ const editName = async (page, name) => {
 };
 
 test('a new name and photo reach other members', async ({
-  scene: {owner, member, page},
+  devices: {owner, member, page},
 }) => {
   await editName(page, '  Thomas   Whitlock ');
   await chooseFiles(page, 'Choose photo', ['outdoors-puffin.jpg']);
@@ -38,7 +38,7 @@ test('a new name and photo reach other members', async ({
     });
 });
 
-test('a blank name cannot be saved', async ({scene: {page}}) => {
+test('a blank name cannot be saved', async ({devices: {page}}) => {
   await editName(page, '   ');
 
   await expect(page.getByRole('alert')).toContainText('Enter a name');
@@ -46,7 +46,7 @@ test('a blank name cannot be saved', async ({scene: {page}}) => {
 });
 
 test('closing the form asks before it discards a name', async ({
-  scene: {page},
+  devices: {page},
 }) => {
   await editName(page, 'Thomas');
 
@@ -57,7 +57,7 @@ test('closing the form asks before it discards a name', async ({
 });
 
 test('a member gets the Admin Console row on promotion', async ({
-  scene: {owner, member, page},
+  devices: {owner, member, page},
 }) => {
   await openTab(page, 'Profile');
   await getButton(page, 'Switch organisation').waitFor();
@@ -68,7 +68,7 @@ test('a member gets the Admin Console row on promotion', async ({
   await expect(getButton(page, /^Admin Console/)).toBeVisible();
 });
 
-test('the chosen appearance survives a restart', async ({scene: {page}}) => {
+test('the chosen appearance survives a restart', async ({devices: {page}}) => {
   await openProfileRow(page, 'Appearance');
   await page.getByRole('radio', {name: 'Dark'}).click();
   await page.getByRole('dialog').waitFor({state: 'hidden'});
@@ -82,7 +82,7 @@ test('the chosen appearance survives a restart', async ({scene: {page}}) => {
 });
 
 test('the directory search ignores case and accents', async ({
-  scene: {page},
+  devices: {page},
 }) => {
   await openProfileRow(page, 'Member directory');
 
@@ -94,7 +94,7 @@ test('the directory search ignores case and accents', async ({
 });
 
 test("a member's profile opens a conversation with them", async ({
-  scene: {page},
+  devices: {page},
 }) => {
   await openProfileRow(page, 'Member directory');
   await getButton(page, /^Sofia Marín/).click();

@@ -58,3 +58,35 @@ test('editing a profile', async ({openAs, createOrgPhones}) => {
   await getButton(page, 'Retry').waitFor();
   await captureScreen(page, 'profile/profile-failed');
 });
+
+test('account commands', async ({openAs, createOrgPhones}) => {
+  const [, member] = await createOrgPhones('Maya Okafor', 'Tom Whitlock');
+  const page = await openAs(member.account);
+  await openProfileRow(page, 'Recovery key');
+  await captureScreen(page, 'profile/recovery-key');
+  await getButton(page, 'Done').click();
+  await openProfileRow(page, 'Terms');
+  await captureScreen(page, 'profile/terms');
+  await getButton(page, 'Back').click();
+  for (const [label, name] of [
+    ['Sign out', 'sign-out'],
+    ['Sign out other phones', 'other-phones'],
+    ['Leave organisation', 'leave'],
+  ]) {
+    await getButton(page, label).click();
+    await captureScreen(page, `profile/${name}-dialog`);
+    await confirmDialog(page, 'Cancel');
+  }
+});
+
+test('a member who is removed', async ({openAs, createOrgPhones}) => {
+  const [owner, member] = await createOrgPhones('Maya Okafor', LONG_NAME);
+  await owner.org.admin.setRole(member.userId, 'admin');
+  const page = await openAs(owner.account);
+  await openProfileRow(page, 'Member directory');
+  await page.getByTestId('directory-member').getByText(LONG_NAME).click();
+  await captureScreen(page, 'profile/member-long-name');
+  await owner.org.admin.removeMember(member.userId);
+  await page.getByText('No longer in').waitFor();
+  await captureScreen(page, 'profile/member-removed');
+});

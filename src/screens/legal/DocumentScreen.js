@@ -5,6 +5,7 @@ import LinkedText from '../../components/LinkedText';
 import PageTitle from '../../components/PageTitle';
 import Screen from '../../components/Screen';
 import SectionHeader from '../../components/SectionHeader';
+import Text from '../../components/Text';
 import {SPACING} from '../../constants/theme';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 
@@ -12,13 +13,21 @@ import {useThemedStyles} from '../../hooks/useThemedStyles';
 const DocumentScreen = ({route}) => {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const {title, summary, sections} = t(`legal.${route.params.documentName}`, {
-    returnObjects: true,
-  });
+  const {title, summary, revisionDate, sections} = t(
+    `legal.${route.params.documentName}`,
+    {
+      returnObjects: true,
+    },
+  );
 
   return (
     <Screen isScrollable header={<AppBar />}>
       <PageTitle title={title} subtitle={summary} />
+      {revisionDate && (
+        <Text variant="labelMedium" color="onSurfaceVariant">
+          {t('legal.lastUpdated', {date: revisionDate})}
+        </Text>
+      )}
       {sections.map(({heading, paragraphs}) => (
         <View key={heading} style={styles.section}>
           <SectionHeader title={heading} />

@@ -1,5 +1,8 @@
+import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Screen from '../../components/Screen';
+import Text from '../../components/Text';
+import {APP_VERSION} from '../../config/version';
 import {SPACING} from '../../constants/theme';
 import {useUser} from '../../hooks/useClient';
 import AccountActions from '../account/AccountActions';
@@ -12,6 +15,7 @@ import ProfileCover from './components/ProfileCover';
 
 /** The Profile tab. As the stack's Account route it omits the organisation's rows. */
 const ProfileScreen = ({route}) => {
+  const {t} = useTranslation();
   const user = useUser();
   const isTab = route.name === 'Profile';
 
@@ -28,13 +32,16 @@ const ProfileScreen = ({route}) => {
         <ProfileCover
           hasBackButton
           member={{userId: user.id, name: user.displayName}}
-          caption={user.email}
+          email={user.email}
         />
       )}
       <PreferenceSection />
       {isTab && <PeopleSection />}
       <AboutSection />
       <AccountActions />
+      <Text variant="bodySmall" color="onSurfaceVariant" isCentered>
+        {t('profile.version', {version: APP_VERSION})}
+      </Text>
     </Screen>
   );
 };

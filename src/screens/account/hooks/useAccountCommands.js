@@ -63,7 +63,6 @@ export const useRequestDeletion = () => {
       ),
       confirmLabel: t('account.deletion.confirm'),
       onConfirm: () => session.requestDeletion(ownedOrgs.map(org => org.id)),
-      successMessage: t('account.deletion.requested'),
     };
   });
 };

@@ -30,7 +30,9 @@ const MembershipSection = () => {
     <View style={styles.section}>
       <ProfileCover
         member={member}
-        caption={joinDetails(...member.teamNames, member.email)}
+        caption={joinDetails(...member.teamNames)}
+        captionLineCount={2}
+        email={member.email}
         action={<EditProfileButton />}
       />
       {profile?.syncState === 'pending' && (

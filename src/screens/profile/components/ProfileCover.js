@@ -12,7 +12,14 @@ import CoverArtwork from './CoverArtwork';
 const AVATAR_SIZE = 92;
 
 /** `member` is `{userId, name, role?, avatar?}`. `action` sits beside the avatar. */
-const ProfileCover = ({member, caption, action, hasBackButton = false}) => {
+const ProfileCover = ({
+  member,
+  caption,
+  captionLineCount,
+  email,
+  action,
+  hasBackButton = false,
+}) => {
   const {t} = useTranslation();
   const goBack = useGoBack();
   const styles = useThemedStyles(createStyles);
@@ -48,9 +55,24 @@ const ProfileCover = ({member, caption, action, hasBackButton = false}) => {
           <Tag tone="primary" label={t('common.roles.admin')} />
         )}
       </View>
-      <Text variant="bodySmall" color="onSurfaceVariant">
-        {caption}
-      </Text>
+      {Boolean(caption) && (
+        <Text
+          variant="bodySmall"
+          color="onSurfaceVariant"
+          numberOfLines={captionLineCount}
+          style={styles.caption}>
+          {caption}
+        </Text>
+      )}
+      {Boolean(email) && (
+        <Text
+          variant="bodySmall"
+          color="onSurfaceVariant"
+          ellipsizeMode="middle"
+          numberOfLines={1}>
+          {email}
+        </Text>
+      )}
     </View>
   );
 };
@@ -63,9 +85,11 @@ const createStyles = ({colors}) =>
       flexDirection: 'row',
       alignItems: 'flex-end',
       justifyContent: 'space-between',
+      gap: SPACING.sm,
+      paddingTop: SPACING.sm,
     },
     avatar: {
-      marginTop: -42,
+      marginTop: -50,
       marginLeft: -SPACING.xs,
       borderWidth: 4,
       borderColor: colors.background,
@@ -77,7 +101,9 @@ const createStyles = ({colors}) =>
       marginTop: SPACING.sm,
       marginBottom: 2,
     },
-    name: {flexShrink: 1},
+    // Right-to-left text stays below the avatar.
+    name: {flexShrink: 1, textAlign: 'left'},
+    caption: {textAlign: 'left'},
   });
 
 export default ProfileCover;
