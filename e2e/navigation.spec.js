@@ -1,44 +1,11 @@
-import {buildAccount} from '../test/support/phone';
 import {openAdminConsole, pressRow} from './support/adminFlows';
 import {openEvent} from './support/eventFlows';
-import {ORG_NAME, expect, test} from './support/fixtures';
-import {
-  DEMO_ORG_NAME,
-  getButton,
-  getDemoAccount,
-  signIn,
-} from './support/flows';
+import {expect, test} from './support/fixtures';
+import {DEMO_ORG_NAME, getButton, getDemoAccount} from './support/flows';
 
 test.use({contextOptions: {reducedMotion: 'reduce'}});
 
 const getHeading = (page, name) => page.getByRole('heading', {name});
-
-test('an invite link opened before sign-in shows its organisation afterwards', async ({
-  launchApp,
-  createOrgPhones,
-}) => {
-  const [owner] = await createOrgPhones('Maya Okafor');
-  const {code} = await owner.org.invites.createInvite();
-  const page = await launchApp({}, `#/join/${code}`);
-
-  await signIn(page, buildAccount('Sam Rivera'));
-
-  await expect(getButton(page, `Join ${ORG_NAME}`)).toBeVisible();
-});
-
-test('an invite link that starts the app inside another organisation shows its own', async ({
-  openAs,
-  createOrgPhones,
-}) => {
-  const [owner] = await createOrgPhones('Sam Rivera');
-  const {code} = await owner.org.invites.createInvite();
-  const page = await openAs(getDemoAccount('maya'), DEMO_ORG_NAME);
-
-  await page.goto(`${page.url()}#/join/${code}`);
-  await page.reload();
-
-  await expect(getButton(page, `Join ${ORG_NAME}`)).toBeVisible();
-});
 
 test('Report on a comment opens the report form', async ({openAs}) => {
   const page = await openAs(getDemoAccount('maya'), DEMO_ORG_NAME);

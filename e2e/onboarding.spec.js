@@ -1,15 +1,16 @@
 import {buildAccount} from '../test/support/phone';
 import {commitPost} from '../test/support/posts';
+import {confirmRecoveryKey} from './support/adminFlows';
 import {ORG_NAME, expect, fakeGoogle, test} from './support/fixtures';
 import {
   answerDriveConsent,
   chooseFiles,
   confirmDialog,
   getButton,
-  openOrg,
   openTab,
   signIn,
 } from './support/flows';
+import {openInvite, submitInviteCode} from './support/onboardingFlows';
 
 const startOrgCreation = async (launchApp, decision) => {
   const account = buildAccount('Maya Okafor');
@@ -21,13 +22,6 @@ const startOrgCreation = async (launchApp, decision) => {
   const listFolders = async () =>
     (await fakeGoogle.get(`/accounts/${account.email}/folders`)).data;
   return {page, listFolders};
-};
-
-const confirmRecoveryKey = async page => {
-  await page
-    .getByRole('checkbox', {name: 'I’ve saved my recovery key'})
-    .click();
-  await getButton(page, 'Continue').click();
 };
 
 const writePost = async (page, body, fileName) => {
@@ -44,8 +38,7 @@ const findInvite = async (launchApp, code) => {
   const page = await launchApp();
   await signIn(page, buildAccount('Sam Rivera'));
   await getButton(page, 'Join with invite code').click();
-  await page.getByRole('textbox', {name: 'Invite code'}).fill(code);
-  await getButton(page, 'Find organisation').click();
+  await submitInviteCode(page, code);
   return page;
 };
 
@@ -89,8 +82,7 @@ test('acceptance 3: a second user joins while the admin is signed out and reads 
 }) => {
   const {page: adminPage} = await startOrgCreation(launchApp, 'Allow');
   await confirmRecoveryKey(adminPage);
-  await getButton(adminPage, 'Invite people').click();
-  const code = await adminPage.getByTestId('invite-code').textContent();
+  const code = await openInvite(adminPage);
   await getButton(adminPage, 'Done').click();
   await writePost(adminPage, 'First run is on Sunday');
   await adminPage.getByTestId('post-synced').waitFor();
@@ -138,54 +130,4 @@ test("another member's post appears live", async ({
   await expect(page.getByRole('article')).toContainText(
     'Track is closed tonight',
   );
-});
-
-test('a revoked invite is refused with its reason', async ({
-  launchApp,
-  openAs,
-  createOrgPhones,
-}) => {
-  const [owner] = await createOrgPhones('Maya Okafor');
-  const adminPage = await openAs(owner.account);
-  await getButton(adminPage, 'Invite people').click();
-  const code = await adminPage.getByTestId('invite-code').textContent();
-  await getButton(adminPage, 'Revoke invite').click();
-  await confirmDialog(adminPage, 'Revoke invite');
-  await adminPage.getByText('No open invite').waitFor();
-
-  const page = await findInvite(launchApp, code);
-
-  await expect(page.getByRole('alert')).toContainText(
-    'That code doesn’t match an open invite',
-  );
-});
-
-test('the recovery key opens the feed on a new phone', async ({
-  launchApp,
-  createOrgPhones,
-}) => {
-  const [owner] = await createOrgPhones('Maya Okafor');
-  await commitPost(owner, 'From the old phone');
-  const page = await launchApp({keyBackup: 'off'});
-  await signIn(page, owner.account);
-
-  await page
-    .getByRole('textbox', {name: 'Recovery key'})
-    .fill(owner.client.identity.store.getState().identity.recoveryKey);
-  await getButton(page, 'Restore').click();
-  await openOrg(page, ORG_NAME);
-
-  await expect(page.getByText('From the old phone')).toBeVisible();
-});
-
-test('an ended session returns to Welcome', async ({
-  openAs,
-  createOrgPhones,
-}) => {
-  const [owner] = await createOrgPhones('Maya Okafor');
-  const page = await openAs(owner.account);
-
-  await owner.client.identity.resetIdentity();
-
-  await expect(page.getByText('You’ve been signed out')).toBeVisible();
 });

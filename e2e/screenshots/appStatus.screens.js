@@ -1,4 +1,9 @@
-import {API_URL, GOOGLE_URL} from '../../dev/urls';
+import {
+  openCrashScreen,
+  openStartFailedScreen,
+  openStorageUnavailableScreen,
+  openUpdateScreen,
+} from '../support/appStatusFlows';
 import {ORG_NAME, test} from '../support/fixtures';
 import {getButton, signIn} from '../support/flows';
 import {captureLoadStates} from './captureLoadStates';
@@ -6,12 +11,7 @@ import {captureScreen} from './captureScreen';
 
 test('an outdated app', async ({launchApp}) => {
   const page = await launchApp();
-  await page.route('**/app-requirements', async route => {
-    const requirements = await (await route.fetch()).json();
-    await route.fulfill({json: {...requirements, minimumVersion: '99.0.0'}});
-  });
-  await page.reload();
-  await getButton(page, 'Update Ourfold').waitFor();
+  await openUpdateScreen(page);
   await captureScreen(page, 'app-status/update');
 });
 
@@ -29,18 +29,29 @@ test('a first load', async ({launchApp, createOrgPhones}) => {
   );
 });
 
-// `launchApp` would fail on the error that React logs.
 test('a crash', async ({page, createOrgPhones}) => {
   const [owner] = await createOrgPhones('Maya Okafor');
-  await page.route(`**/orgs/${owner.org.orgId}`, async route => {
-    const snapshot = await (await route.fetch()).json();
-    await route.fulfill({json: {...snapshot, name: null}});
-  });
-  const query = new URLSearchParams({apiUrl: API_URL, googleUrl: GOOGLE_URL});
-  await page.goto(`${process.env.PREVIEW_URL}/?${query}`);
-  await signIn(page, owner.account);
-  await page.getByRole('button', {name: ORG_NAME}).click();
-  await getButton(page, /^Restart/).waitFor();
+  await openCrashScreen(page, owner);
   await captureScreen(page, 'app-status/crash');
-  await page.unrouteAll({behavior: 'ignoreErrors'});
+});
+
+test('a failed start', async ({page}) => {
+  await openStartFailedScreen(page);
+  await captureScreen(page, 'app-status/start-failed');
+});
+
+test('unavailable storage', async ({openAs, createOrgPhones}) => {
+  const [owner, member] = await createOrgPhones(
+    'Maximiliana Featherstonehaugh',
+    'Tom Whitlock',
+  );
+  const page = await openAs(member.account);
+  await page.route('**/records/*', () => {});
+  await getButton(page, 'Write a post').click();
+  await page.getByLabel('Post text').fill('Track is closed tonight');
+  await getButton(page, 'Post').click();
+  await openStorageUnavailableScreen(page, owner);
+  await captureScreen(page, 'app-status/storage-unavailable');
+  await getButton(page, 'More options').click();
+  await captureScreen(page, 'app-status/storage-menu');
 });

@@ -13,6 +13,9 @@ export const ORG_NAME = 'Harbourside Runners';
 
 export const fakeGoogle = axios.create({baseURL: `${GOOGLE_URL}/control`});
 
+export const buildPreviewUrl = query =>
+  `${process.env.PREVIEW_URL}/?${new URLSearchParams({apiUrl: API_URL, googleUrl: GOOGLE_URL, ...query})}`;
+
 export const test = baseTest.extend({
   /** `launchApp(query)` opens the preview on a new device. A console error fails the test. */
   launchApp: async ({browser}, provide) => {
@@ -32,9 +35,7 @@ export const test = baseTest.extend({
           !EXPECTED_CONSOLE_ERROR.test(message.text()) &&
           errors.push(message.text()),
       );
-      await page.goto(
-        `${process.env.PREVIEW_URL}/?${new URLSearchParams({apiUrl: API_URL, googleUrl: GOOGLE_URL, ...query})}${hash}`,
-      );
+      await page.goto(buildPreviewUrl(query) + hash);
       return page;
     });
     await Promise.all(contexts.map(context => context.close()));

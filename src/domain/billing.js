@@ -1,3 +1,5 @@
+import {listOwnedOrgs} from './orgLimits';
+
 export const YEARLY_PRODUCT_ID = 'pro_yearly';
 const MONTHLY_PRODUCT_ID = 'pro_monthly';
 const MONTHS_PER_YEAR = 12;
@@ -24,7 +26,7 @@ export const isUpgradable = org => org.plan === 'free' && org.role === 'admin';
  * bought for or, when the user no longer has that one, the only one that they own.
  */
 export const findPurchaseTarget = (purchase, orgs, userId) => {
-  const ownedOrgs = orgs.filter(org => org.ownerId === userId);
+  const ownedOrgs = listOwnedOrgs(orgs, userId);
   const target =
     orgs.find(org => org.id === purchase.accountToken) ??
     (ownedOrgs.length === 1 ? ownedOrgs[0] : undefined);

@@ -1,7 +1,9 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
-import {useSnapshot} from '../hooks/useOrg';
+import {useStore} from 'zustand';
+import {useOrg} from '../hooks/useOrg';
 import JoinGameBanner from '../screens/games/components/JoinGameBanner';
 import InviteNeededScreen from '../screens/orgStatus/InviteNeededScreen';
+import OrgLoadingScreen from '../screens/orgStatus/OrgLoadingScreen';
 import StorageUnavailableScreen from '../screens/orgStatus/StorageUnavailableScreen';
 import TabBar from './TabBar';
 import {TABS} from './tabs';
@@ -16,20 +18,8 @@ const renderTabBar = props => (
   </>
 );
 
-/** The tabs, or the reason why the organisation cannot be opened. */
-const OrgHome = () => {
-  const isDisconnected = useSnapshot(
-    snapshot => snapshot.status === 'disconnected',
-  );
-  const needsInvite = useSnapshot(snapshot => snapshot.needsInvite);
+const OrgTabs = () => {
   useVisitReporting();
-
-  if (isDisconnected) {
-    return <StorageUnavailableScreen />;
-  }
-  if (needsInvite) {
-    return <InviteNeededScreen />;
-  }
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
       {TABS.map(({name, component}) => (
@@ -37,6 +27,22 @@ const OrgHome = () => {
       ))}
     </Tab.Navigator>
   );
+};
+
+const selectScreen = ({snapshot}) => {
+  if (!snapshot) {
+    return OrgLoadingScreen;
+  }
+  if (snapshot.status === 'disconnected') {
+    return StorageUnavailableScreen;
+  }
+  return snapshot.needsInvite ? InviteNeededScreen : OrgTabs;
+};
+
+/** The tabs, or the reason why the organisation cannot be shown. */
+const OrgHome = () => {
+  const HomeScreen = useStore(useOrg().snapshot.store, selectScreen);
+  return <HomeScreen />;
 };
 
 export default OrgHome;

@@ -27,7 +27,17 @@ const REDUCED_MOTION_OPTIONS = {
   transitionSpec: {open: FADE_SPEC, close: FADE_SPEC},
 };
 
-const renderScreenLayout = ({children}) => <FocusGuard>{children}</FocusGuard>;
+// A screen's `layout` would replace the navigator's `screenLayout`, so each screen gets the guard here.
+const renderScreen = ([name, {layout, ...screenProps}]) => (
+  <Stack.Screen
+    key={name}
+    name={name}
+    layout={props => (
+      <FocusGuard>{layout?.(props) ?? props.children}</FocusGuard>
+    )}
+    {...screenProps}
+  />
+);
 
 const RootNavigator = ({stackOptions}) => {
   const theme = useTheme();
@@ -49,17 +59,12 @@ const RootNavigator = ({stackOptions}) => {
           theme={theme.navigation}
           onReady={openPendingInvite}>
           <Stack.Navigator
-            screenLayout={renderScreenLayout}
             screenOptions={{
               headerShown: false,
               ...(isMotionReduced && REDUCED_MOTION_OPTIONS),
               ...stackOptions,
             }}>
-            {Object.entries(SCREENS_BY_STAGE[stage]).map(
-              ([name, screenProps]) => (
-                <Stack.Screen key={name} name={name} {...screenProps} />
-              ),
-            )}
+            {Object.entries(SCREENS_BY_STAGE[stage]).map(renderScreen)}
           </Stack.Navigator>
           {stage === 'inOrg' && (
             <NotificationBanner navigationRef={navigationRef} />

@@ -1,4 +1,5 @@
 import {ACTIVITIES_SCREENS} from '../screens/activities/screens';
+import AdminGuard from '../screens/admin/components/AdminGuard';
 import {ADMIN_SCREENS} from '../screens/admin/screens';
 import {CHAT_SCREENS} from '../screens/chat/screens';
 import {EVENTS_SCREENS} from '../screens/events/screens';
@@ -13,7 +14,6 @@ import OrgPickerScreen from '../screens/onboarding/OrgPickerScreen';
 import RecoveryKeyScreen from '../screens/onboarding/RecoveryKeyScreen';
 import RestoreScreen from '../screens/onboarding/RestoreScreen';
 import WelcomeScreen from '../screens/onboarding/WelcomeScreen';
-import OrgLoadingScreen from '../screens/orgStatus/OrgLoadingScreen';
 import {
   ACCOUNT_SCREENS,
   LEGAL_SCREENS,
@@ -43,10 +43,12 @@ export const SCREENS_BY_STAGE = {
       initialParams: {isRequired: true},
     },
   },
-  loadingOrg: {Home: {component: OrgLoadingScreen}, ...SIGNED_IN_SCREENS},
   inOrg: {
     Home: {component: OrgHome},
-    Invite: {component: InviteScreen},
+    Invite: {
+      component: InviteScreen,
+      layout: ({children}) => <AdminGuard>{children}</AdminGuard>,
+    },
     ...SIGNED_IN_SCREENS,
     ...ACTIVITIES_SCREENS,
     ...ADMIN_SCREENS,

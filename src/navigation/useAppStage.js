@@ -1,4 +1,3 @@
-import {useCallback, useSyncExternalStore} from 'react';
 import {useStore} from 'zustand';
 import {useClient} from '../hooks/useClient';
 
@@ -16,13 +15,6 @@ export const useAppStage = activeOrg => {
   const isOwner = useStore(orgList.store, state =>
     state.orgs?.some(org => org.ownerId === userId),
   );
-  const subscribeToSnapshot = useCallback(
-    listener => activeOrg?.snapshot.store.subscribe(listener) ?? (() => {}),
-    [activeOrg],
-  );
-  const hasSnapshot = useSyncExternalStore(subscribeToSnapshot, () =>
-    Boolean(activeOrg?.snapshot.getSnapshot()),
-  );
 
   if (!userId) {
     return 'signedOut';
@@ -39,5 +31,5 @@ export const useAppStage = activeOrg => {
   ) {
     return 'savingRecoveryKey';
   }
-  return hasSnapshot ? 'inOrg' : 'loadingOrg';
+  return 'inOrg';
 };

@@ -1,5 +1,5 @@
 import {useCallback, useEffect, useRef} from 'react';
-import {normalizeInviteCode} from '../domain/inviteCode';
+import {extractLinkedCode} from '../domain/inviteCode';
 import {useAdapters} from '../hooks/useClient';
 
 /**
@@ -26,7 +26,7 @@ export const useInviteLinks = navigationRef => {
     () =>
       links.subscribe(url => {
         pendingCodeRef.current =
-          normalizeInviteCode(url) ?? pendingCodeRef.current;
+          extractLinkedCode(url) ?? pendingCodeRef.current;
         openPendingInvite();
       }),
     [links, openPendingInvite],

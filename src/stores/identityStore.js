@@ -49,11 +49,12 @@ export const createIdentityStore = client => {
       )
       .catch(() => null);
 
+  const backUpRecoveryKey = (userId, {recoveryKey}) =>
+    recoveryKeyBackup.saveKey(userId, recoveryKey).catch(() => {});
+
   const registerIdentity = async (identity, sendIdentity) => {
     const user = await sendIdentity(toPublicIdentity(identity));
-    await recoveryKeyBackup
-      .saveKey(user.id, identity.recoveryKey)
-      .catch(() => {});
+    await backUpRecoveryKey(user.id, identity);
     await client.session.setUser(user);
   };
 
@@ -103,10 +104,10 @@ export const createIdentityStore = client => {
           'recoveryKeyText must hold 32 Crockford base32 characters',
         );
       }
-      store.setState({
-        status: 'ready',
-        identity: await saveRecoveredIdentity(getUser(), recoveryKey),
-      });
+      const user = getUser();
+      const identity = await saveRecoveredIdentity(user, recoveryKey);
+      await backUpRecoveryKey(user.id, identity);
+      store.setState({status: 'ready', identity});
     },
 
     resetIdentity: async () =>

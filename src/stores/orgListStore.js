@@ -1,5 +1,7 @@
 import {createStore} from 'zustand/vanilla';
+import {getErrorCode} from '../domain/appError';
 import {normalizeName} from '../domain/names';
+import {listOwnedOrgs} from '../domain/orgLimits';
 import {
   buildInviteRedemption,
   buildOrgCreation,
@@ -117,7 +119,7 @@ export const createOrgListStore = client => {
       }
     } catch (error) {
       if (isSameSession()) {
-        store.setState({errorCode: error.code});
+        store.setState({errorCode: getErrorCode(error)});
       }
       throw error;
     }
@@ -147,6 +149,8 @@ export const createOrgListStore = client => {
           orgs &&
           orgs.map(org => (org.id === orgId ? {...org, memberCount} : org)),
       })),
+    /** The next launch opens no organisation. */
+    clearActiveOrgId: async () => userCache?.removeItem('active-org-id'),
 
     openOrg: async orgId => {
       const {activeOrg} = store.getState();
@@ -206,7 +210,7 @@ export const createOrgListStore = client => {
 
     loadOwnedOrgs: async () => {
       const {orgs} = await api.listOrgs();
-      return orgs.filter(org => org.ownerId === getUser().id);
+      return listOwnedOrgs(orgs, getUser().id);
     },
 
     resolveInvite: code => resolveInvite({api, scrypt: adapters.scrypt}, code),

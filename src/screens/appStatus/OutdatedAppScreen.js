@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 import Button from '../../components/Button';
 import {useAdapters} from '../../hooks/useClient';
+import {runInBackground} from '../../services/concurrency';
 import BlockingScreen from './BlockingScreen';
 
 const OutdatedAppScreen = ({requirements}) => {
@@ -14,13 +15,13 @@ const OutdatedAppScreen = ({requirements}) => {
 
   return (
     <BlockingScreen
-      illustration="upgrade"
+      illustration="app-update"
       title={t('common.outdated.title')}
       body={t('common.outdated.body')}>
       <Button
         icon="tray-arrow-down"
         label={t('common.outdated.action')}
-        onPress={() => links.openUrl(storeUrl)}
+        onPress={() => runInBackground(links.openUrl(storeUrl))}
       />
     </BlockingScreen>
   );

@@ -12,8 +12,9 @@ import Screen from '../../components/Screen';
 import TextField from '../../components/TextField';
 import {MAX_NAME_LENGTH} from '../../constants/limits';
 import {SPACING} from '../../constants/theme';
+import {getErrorCode} from '../../domain/appError';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
-import {useClient} from '../../hooks/useClient';
+import {useClient, useUser} from '../../hooks/useClient';
 import {useIsShortScreen} from '../../hooks/useIsShortScreen';
 import {formatError} from '../../i18n/formatters';
 import {generateId} from '../../services/crypto/primitives';
@@ -27,6 +28,9 @@ const CreateOrgScreen = () => {
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [errorCode, setErrorCode] = useState(null);
   const isNameMissing = name.trim() === '';
+  const submitKey = useUser().hasDriveAccess
+    ? 'onboarding.create.submit'
+    : 'onboarding.create.connectAndSubmit';
   const isDenied = errorCode === 'drive_access_required';
 
   const [createOrg, isCreating] = useAsyncAction(
@@ -37,7 +41,7 @@ const CreateOrgScreen = () => {
         await orgList.createOrg({name, orgId});
       }
     },
-    {onError: error => setErrorCode(error.code ?? 'unknown')},
+    {onError: error => setErrorCode(getErrorCode(error))},
   );
 
   return (
@@ -47,7 +51,7 @@ const CreateOrgScreen = () => {
       footer={
         <Button
           icon={errorCode ? 'refresh' : 'google-drive'}
-          label={t(errorCode ? 'common.retry' : 'onboarding.create.submit')}
+          label={t(errorCode ? 'common.retry' : submitKey)}
           isLoading={isCreating}
           onPress={createOrg}
         />

@@ -1,5 +1,6 @@
 import {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {useStore} from 'zustand';
 import AppBar from '../../components/AppBar';
 import Button from '../../components/Button';
@@ -8,20 +9,24 @@ import PageTitle from '../../components/PageTitle';
 import Screen from '../../components/Screen';
 import Skeleton, {SkeletonBlock} from '../../components/Skeleton';
 import StateView from '../../components/StateView';
-import {RADII} from '../../constants/theme';
+import {GUTTER, RADII, SPACING} from '../../constants/theme';
+import {getErrorCode} from '../../domain/appError';
 import {buildInviteLink, formatInviteCode} from '../../domain/inviteCode';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useAdapters} from '../../hooks/useClient';
+import {useGoBack} from '../../hooks/useGoBack';
 import {useOrg, useSnapshot} from '../../hooks/useOrg';
+import {runInBackground} from '../../services/concurrency';
 import InviteSettings from './components/InviteSettings';
 import InviteTicket from './components/InviteTicket';
 
 /** Shows the invite `params.inviteId`, or else the newest open one, creating it when there is none. */
-const InviteScreen = ({navigation, route}) => {
+const InviteScreen = ({route}) => {
   const {t} = useTranslation();
   const {sharing} = useAdapters();
-  const {invites} = useOrg();
-  const orgName = useSnapshot(snapshot => snapshot.name);
+  const {invites, snapshot} = useOrg();
+  const goBack = useGoBack();
+  const orgName = useSnapshot(({name}) => name);
   const requestedId = route.params?.inviteId;
   const [{inviteId, errorCode}, setLoadResult] = useState({});
   const invite = useStore(invites.store, state =>
@@ -33,7 +38,7 @@ const InviteScreen = ({navigation, route}) => {
     try {
       setLoadResult({inviteId: (await getInvite()).id});
     } catch (error) {
-      setLoadResult({errorCode: error.code ?? 'unknown'});
+      setLoadResult({errorCode: getErrorCode(error)});
     }
   }, []);
 
@@ -49,6 +54,14 @@ const InviteScreen = ({navigation, route}) => {
   useEffect(() => {
     loadInvite(findOrCreateInvite);
   }, [findOrCreateInvite, loadInvite]);
+
+  // A join consumes a use and a removal revokes the invite. Both change the snapshot.
+  useEffect(
+    () =>
+      inviteId &&
+      snapshot.store.subscribe(() => runInBackground(invites.refreshInvites())),
+    [inviteId, invites, snapshot],
+  );
 
   const [shareInvite] = useAsyncAction(() =>
     sharing.shareText(
@@ -97,8 +110,9 @@ const InviteScreen = ({navigation, route}) => {
             <InviteSettings invite={invite} />
           </>
         ) : (
-          <Skeleton>
+          <Skeleton style={styles.skeleton}>
             <SkeletonBlock height={400} radius={RADII.hero} />
+            <SkeletonBlock height={110} radius={RADII.card} />
           </Skeleton>
         )}
       </>
@@ -113,7 +127,8 @@ const InviteScreen = ({navigation, route}) => {
           <Button
             variant="text"
             label={t('common.done')}
-            onPress={navigation.goBack}
+            onPress={goBack}
+            style={styles.doneButton}
           />
         </AppBar>
       }
@@ -130,5 +145,10 @@ const InviteScreen = ({navigation, route}) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  doneButton: {marginRight: -GUTTER},
+  skeleton: {gap: SPACING.lg},
+});
 
 export default InviteScreen;

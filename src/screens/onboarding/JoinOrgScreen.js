@@ -3,27 +3,29 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import AppBar from '../../components/AppBar';
 import Button from '../../components/Button';
-import FeatureRow from '../../components/FeatureRow';
 import Illustration from '../../components/Illustration';
 import Notice from '../../components/Notice';
 import PageTitle from '../../components/PageTitle';
 import Screen from '../../components/Screen';
 import TextField from '../../components/TextField';
 import {FONT_FAMILIES} from '../../constants/theme';
+import {getErrorCode} from '../../domain/appError';
 import {normalizeInviteCode} from '../../domain/inviteCode';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useClient} from '../../hooks/useClient';
+import {useIsShortScreen} from '../../hooks/useIsShortScreen';
 import {formatError} from '../../i18n/formatters';
-import OrgCard from './components/OrgCard';
+import JoinConfirmation from './components/JoinConfirmation';
+import PasteButton from './components/PasteButton';
 
 const JoinOrgScreen = ({route}) => {
   const {t} = useTranslation();
-  const {orgList, adapters} = useClient();
+  const {orgList} = useClient();
+  const isShortScreen = useIsShortScreen();
   const linkCode = route.params?.code;
   const [codeText, setCodeText] = useState(linkCode ?? '');
   const [invite, setInvite] = useState(null);
   const [errorCode, setErrorCode] = useState(null);
-  const onError = error => setErrorCode(error.code ?? 'unknown');
 
   const changeCodeText = text => {
     // A pasted link is reduced to its code.
@@ -32,12 +34,6 @@ const JoinOrgScreen = ({route}) => {
     setErrorCode(null);
   };
 
-  const [pasteCode] = useAsyncAction(async () =>
-    changeCodeText(await adapters.clipboard.getText()),
-  );
-  const [joinOrg, isJoining] = useAsyncAction(() => orgList.joinOrg(invite), {
-    onError,
-  });
   const [findInvite, isFinding] = useAsyncAction(
     async () => {
       const code = normalizeInviteCode(codeText);
@@ -46,7 +42,7 @@ const JoinOrgScreen = ({route}) => {
         setInvite(await orgList.resolveInvite(code));
       }
     },
-    {onError},
+    {onError: error => setErrorCode(getErrorCode(error))},
   );
 
   const findLinkedInvite = useEffectEvent(findInvite);
@@ -58,43 +54,10 @@ const JoinOrgScreen = ({route}) => {
 
   if (invite) {
     return (
-      <Screen
-        isScrollable
-        header={<AppBar />}
-        footer={
-          <>
-            <Button
-              label={t('onboarding.join.submit', {name: invite.orgName})}
-              isLoading={isJoining}
-              onPress={joinOrg}
-            />
-            <Button
-              variant="text"
-              label={t('onboarding.join.changeCode')}
-              isDisabled={isJoining}
-              onPress={() => changeCodeText('')}
-            />
-          </>
-        }>
-        <PageTitle title={t('onboarding.invite.invitedTo')} />
-        {errorCode && <Notice tone="error" body={formatError(errorCode)} />}
-        <OrgCard
-          name={invite.orgName}
-          subtitle={t('common.memberCount', {count: invite.memberCount})}
-        />
-        <FeatureRow
-          tone="teal"
-          icon="history"
-          title={t('onboarding.join.historyTitle')}
-          body={t('onboarding.join.historyBody')}
-        />
-        <FeatureRow
-          tone="indigo"
-          icon="account-eye-outline"
-          title={t('onboarding.join.visibilityTitle')}
-          body={t('onboarding.join.visibilityBody')}
-        />
-      </Screen>
+      <JoinConfirmation
+        invite={invite}
+        onChangeCode={() => changeCodeText('')}
+      />
     );
   }
 
@@ -116,14 +79,7 @@ const JoinOrgScreen = ({route}) => {
       <TextField
         label={t('onboarding.join.code')}
         placeholder={t('onboarding.join.codePlaceholder')}
-        trailing={
-          <Button
-            isCompact
-            variant="secondary"
-            label={t('onboarding.join.paste')}
-            onPress={pasteCode}
-          />
-        }
+        trailing={<PasteButton onPaste={changeCodeText} />}
         error={errorCode && formatError(errorCode)}
         autoCapitalize="characters"
         autoComplete="off"
@@ -135,7 +91,7 @@ const JoinOrgScreen = ({route}) => {
         onSubmitEditing={findInvite}
         inputStyle={styles.codeInput}
       />
-      <Illustration name="empty-chats" height={200} />
+      {!isShortScreen && <Illustration name="empty-chats" height={200} />}
       <Notice
         icon="qrcode-scan"
         title={t('onboarding.join.hintTitle')}

@@ -6,17 +6,17 @@ import Button from '../../components/Button';
 import ErrorState from '../../components/ErrorState';
 import PageTitle from '../../components/PageTitle';
 import Screen from '../../components/Screen';
-import Skeleton, {SkeletonBlock} from '../../components/Skeleton';
 import StateView from '../../components/StateView';
 import Text from '../../components/Text';
-import {RADII} from '../../constants/theme';
 import {getFirstName} from '../../domain/names';
 import {canCreateOrg} from '../../domain/orgLimits';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useClient, useUser} from '../../hooks/useClient';
 import {useIsShortScreen} from '../../hooks/useIsShortScreen';
+import {useOwnedOrgs} from '../../hooks/useOwnedOrgs';
 import {runInBackground} from '../../services/concurrency';
 import AccountNotices from '../account/AccountNotices';
+import {OrgCardSkeleton} from './components/OrgCard';
 import OrgLimitSheet from './components/OrgLimitSheet';
 import OrgList from './components/OrgList';
 import OrgPickerHeader from './components/OrgPickerHeader';
@@ -35,6 +35,8 @@ const OrgPickerScreen = ({navigation}) => {
   const isShortScreen = useIsShortScreen();
   const user = useUser();
   const {orgs, errorCode, activeOrg} = useStore(orgList.store);
+  const ownedOrgs = useOwnedOrgs();
+  const hasLoadFailed = !orgs && errorCode !== null;
   const [isLimitVisible, setIsLimitVisible] = useState(false);
 
   useFocusEffect(
@@ -46,7 +48,7 @@ const OrgPickerScreen = ({navigation}) => {
     orgId === activeOrg?.orgId ? navigation.popToTop() : orgList.openOrg(orgId),
   );
   const startCreation = () =>
-    canCreateOrg(orgs ?? [], user.id)
+    canCreateOrg(ownedOrgs)
       ? navigation.navigate('CreateOrg')
       : setIsLimitVisible(true);
 
@@ -70,7 +72,7 @@ const OrgPickerScreen = ({navigation}) => {
         />
       );
     }
-    if (errorCode) {
+    if (hasLoadFailed) {
       return (
         <ErrorState
           isInline
@@ -80,11 +82,7 @@ const OrgPickerScreen = ({navigation}) => {
         />
       );
     }
-    return (
-      <Skeleton>
-        <SkeletonBlock height={255} radius={RADII.hero} />
-      </Skeleton>
-    );
+    return <OrgCardSkeleton />;
   };
 
   return (
@@ -92,24 +90,26 @@ const OrgPickerScreen = ({navigation}) => {
       isScrollable
       header={<OrgPickerHeader />}
       footer={
-        <>
-          <Button
-            icon="ticket-confirmation-outline"
-            label={t('onboarding.picker.join')}
-            onPress={() => navigation.navigate('JoinOrg')}
-          />
-          <Button
-            variant={isShortScreen ? 'text' : 'outlined'}
-            icon="plus"
-            label={t('onboarding.picker.create')}
-            onPress={startCreation}
-          />
-          {!isShortScreen && (
-            <Text variant="bodySmall" color="onSurfaceVariant" isCentered>
-              {t('onboarding.picker.limits')}
-            </Text>
-          )}
-        </>
+        !hasLoadFailed && (
+          <>
+            <Button
+              icon="ticket-confirmation-outline"
+              label={t('onboarding.picker.join')}
+              onPress={() => navigation.navigate('JoinOrg')}
+            />
+            <Button
+              variant={isShortScreen ? 'text' : 'outlined'}
+              icon="plus"
+              label={t('onboarding.picker.create')}
+              onPress={startCreation}
+            />
+            {!isShortScreen && (
+              <Text variant="bodySmall" color="onSurfaceVariant" isCentered>
+                {t('onboarding.picker.limits')}
+              </Text>
+            )}
+          </>
+        )
       }>
       <PageTitle
         title={t(`onboarding.picker.${getDayPeriod()}`, {
@@ -124,7 +124,7 @@ const OrgPickerScreen = ({navigation}) => {
       <AccountNotices />
       {renderOrgs()}
       <OrgLimitSheet
-        orgs={orgs ?? []}
+        ownedOrgs={ownedOrgs}
         isVisible={isLimitVisible}
         onDismiss={() => setIsLimitVisible(false)}
       />

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'zustand';
 import AppBar from '../../components/AppBar';
 import Button from '../../components/Button';
 import Checkbox from '../../components/Checkbox';
@@ -9,29 +8,29 @@ import Illustration from '../../components/Illustration';
 import PageTitle from '../../components/PageTitle';
 import Screen from '../../components/Screen';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
-import {useClient, useUser} from '../../hooks/useClient';
+import {useClient} from '../../hooks/useClient';
+import {useGoBack} from '../../hooks/useGoBack';
 import {useIsShortScreen} from '../../hooks/useIsShortScreen';
+import {useOwnedOrgs} from '../../hooks/useOwnedOrgs';
 import RecoveryKeyCard from './components/RecoveryKeyCard';
 
 /** `params.isRequired`: shown after the first create or join, where only a non-owner may postpone it. */
-const RecoveryKeyScreen = ({navigation, route}) => {
+const RecoveryKeyScreen = ({route}) => {
   const {t} = useTranslation();
-  const {identity, orgList} = useClient();
-  const user = useUser();
+  const {identity} = useClient();
+  const goBack = useGoBack();
   const isShortScreen = useIsShortScreen();
   const isRequired = route.params?.isRequired ?? false;
-  const isOwner = useStore(orgList.store, state =>
-    state.orgs?.some(org => org.ownerId === user.id),
-  );
+  const isOwner = useOwnedOrgs().length > 0;
   const [{recoveryKey, recoveryKeyStatus}] = useState(
     identity.store.getState().identity,
   );
-  const [isSaved, setIsSaved] = useState(recoveryKeyStatus === 'saved');
+  const [isSaved, setIsSaved] = useState(false);
 
   const [submitStatus] = useAsyncAction(async status => {
     await identity.setRecoveryKeyStatus(status);
     if (!isRequired) {
-      navigation.goBack();
+      goBack();
     }
   });
 
@@ -40,25 +39,29 @@ const RecoveryKeyScreen = ({navigation, route}) => {
       isScrollable
       header={!isRequired && <AppBar />}
       footer={
-        <>
-          <Checkbox
-            label={t('onboarding.recoveryKey.confirmation')}
-            isChecked={isSaved}
-            onChange={setIsSaved}
-          />
-          <Button
-            label={t('common.continue')}
-            isDisabled={!isSaved}
-            onPress={() => submitStatus('saved')}
-          />
-          {isRequired && !isOwner && (
-            <Button
-              variant="text"
-              label={t('onboarding.recoveryKey.postpone')}
-              onPress={() => submitStatus('postponed')}
+        recoveryKeyStatus === 'saved' ? (
+          <Button label={t('common.done')} onPress={goBack} />
+        ) : (
+          <>
+            <Checkbox
+              label={t('onboarding.recoveryKey.confirmation')}
+              isChecked={isSaved}
+              onChange={setIsSaved}
             />
-          )}
-        </>
+            <Button
+              label={t('common.continue')}
+              isDisabled={!isSaved}
+              onPress={() => submitStatus('saved')}
+            />
+            {isRequired && !isOwner && (
+              <Button
+                variant="text"
+                label={t('onboarding.recoveryKey.postpone')}
+                onPress={() => submitStatus('postponed')}
+              />
+            )}
+          </>
+        )
       }>
       <Illustration name="recovery-key" height={isShortScreen ? 64 : 120} />
       <PageTitle

@@ -15,6 +15,7 @@ import Text from '../../components/Text';
 import {BRAND_COLORS, DARK_THEME, SPACING} from '../../constants/theme';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useClient} from '../../hooks/useClient';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {useIsShortScreen} from '../../hooks/useIsShortScreen';
 import {useOverlays} from '../../hooks/useOverlays';
 import WelcomeArtwork from './components/WelcomeArtwork';
@@ -33,6 +34,7 @@ const WelcomeScreen = () => {
   const {t} = useTranslation();
   const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_LARGE_HEADLINE;
   const isShortScreen = useIsShortScreen();
+  const isLargeText = useIsLargeText();
   const {session} = useClient();
   const {showError} = useOverlays();
   const hasExpired = useStore(session.store, state => state.hasExpired);
@@ -48,7 +50,8 @@ const WelcomeScreen = () => {
     <ThemeProvider theme={DARK_THEME}>
       <Screen
         isScrollable
-        edges={['bottom']}
+        // Large text shrinks the artwork, whose margin then no longer clears the status bar.
+        edges={isLargeText ? ['top', 'bottom'] : ['bottom']}
         background={<GradientFill colors={BRAND_COLORS.welcomeGradient} />}
         contentStyle={styles.content}
         footer={

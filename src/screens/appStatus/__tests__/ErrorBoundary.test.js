@@ -11,15 +11,14 @@ import {initializeI18n} from '../../../i18n';
 import StartupGate from '../../../navigation/StartupGate';
 import ErrorBoundary from '../ErrorBoundary';
 
-jest.mock('../../../navigation/useRequiredUpdate', () => ({
-  useRequiredUpdate: () => null,
-}));
-
 /** Renders an app whose screen throws until the client has started more than `crashCount` times. */
 const renderCrashingApp = async crashCount => {
   const client = {
     start: jest.fn(),
     stop: jest.fn(),
+    api: {getAppRequirements: async () => ({minimumVersion: '0.0.0'})},
+    realtime: {subscribe: () => {}},
+    orgList: {clearActiveOrgId: async () => {}},
     adapters: {splashScreen: {hide: () => {}}},
   };
   const CrashingScreen = () => {

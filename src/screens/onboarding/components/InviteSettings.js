@@ -3,6 +3,7 @@ import ListGroup from '../../../components/ListGroup';
 import ListRow from '../../../components/ListRow';
 import {buildInviteLink} from '../../../domain/inviteCode';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useConfirmedAction} from '../../../hooks/useConfirmedAction';
 import {useCopyText} from '../../../hooks/useCopyText';
 import {useOrg} from '../../../hooks/useOrg';
 import {useOverlays} from '../../../hooks/useOverlays';
@@ -14,23 +15,18 @@ const USE_COUNTS = [1, 10, 50, 250, 1000];
 const InviteSettings = ({invite}) => {
   const {t} = useTranslation();
   const {invites} = useOrg();
-  const {confirmAction, showActionSheet} = useOverlays();
+  const {showActionSheet} = useOverlays();
   const copyText = useCopyText();
   const [updateInvite] = useAsyncAction(limits =>
     invites.updateInvite(invite.id, limits),
   );
 
-  const [revokeInvite] = useAsyncAction(async () => {
-    const isConfirmed = await confirmAction({
-      title: t('onboarding.invite.revokeTitle'),
-      body: t('onboarding.invite.revokeBody'),
-      confirmLabel: t('onboarding.invite.revoke'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await invites.revokeInvite(invite.id);
-    }
-  });
+  const [revokeInvite] = useConfirmedAction(() => ({
+    title: t('onboarding.invite.revokeTitle'),
+    body: t('onboarding.invite.revokeBody'),
+    confirmLabel: t('onboarding.invite.revoke'),
+    onConfirm: () => invites.revokeInvite(invite.id),
+  }));
 
   const chooseExpiry = () =>
     showActionSheet({

@@ -4,12 +4,39 @@ import FoldedCorner from '../../../components/FoldedCorner';
 import Illustration from '../../../components/Illustration';
 import ListRow from '../../../components/ListRow';
 import OrgAvatar from '../../../components/OrgAvatar';
+import Skeleton, {SkeletonBlock} from '../../../components/Skeleton';
 import {DARK_THEME, RADII, SPACING} from '../../../constants/theme';
 import {useIsShortScreen} from '../../../hooks/useIsShortScreen';
 
-const OrgCard = ({name, subtitle, trailing}) => {
+const AVATAR_SIZE = 44;
+
+const useCoverAspectRatio = () => (useIsShortScreen() ? 3 : 2);
+
+export const OrgCardSkeleton = () => {
+  const {colors} = useTheme();
+  const aspectRatio = useCoverAspectRatio();
+  return (
+    <Skeleton style={[styles.card, {backgroundColor: colors.surface}]}>
+      <SkeletonBlock height="auto" radius={0} style={{aspectRatio}} />
+      <View style={[styles.row, styles.skeletonRow]}>
+        <SkeletonBlock
+          width={AVATAR_SIZE}
+          height={AVATAR_SIZE}
+          radius={RADII.control}
+        />
+        <View style={styles.skeletonTitles}>
+          <SkeletonBlock width="60%" />
+          <SkeletonBlock width="35%" />
+        </View>
+      </View>
+    </Skeleton>
+  );
+};
+
+/** `rowProps` are those of the `ListRow` below the cover. */
+const OrgCard = ({name, ...rowProps}) => {
   const {teamColors} = useTheme();
-  const aspectRatio = useIsShortScreen() ? 3 : 2;
+  const aspectRatio = useCoverAspectRatio();
   return (
     <View>
       <View style={styles.card}>
@@ -21,11 +48,10 @@ const OrgCard = ({name, subtitle, trailing}) => {
         />
         <ThemeProvider theme={DARK_THEME}>
           <ListRow
-            leading={<OrgAvatar name={name} size={44} />}
+            leading={<OrgAvatar name={name} size={AVATAR_SIZE} />}
             title={name}
-            subtitle={subtitle}
-            trailing={trailing}
             style={styles.row}
+            {...rowProps}
           />
         </ThemeProvider>
       </View>
@@ -41,6 +67,8 @@ const styles = StyleSheet.create({
     backgroundColor: DARK_THEME.colors.surface,
   },
   row: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.lg},
+  skeletonRow: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+  skeletonTitles: {flex: 1, gap: SPACING.sm},
 });
 
 export default OrgCard;

@@ -3,15 +3,12 @@ import {useTranslation} from 'react-i18next';
 import Notice from '../../../components/Notice';
 import Sheet from '../../../components/Sheet';
 import {PRO_OWNED_ORG_LIMIT} from '../../../constants/limits';
-import {useUser} from '../../../hooks/useClient';
 import UpgradePrompt from '../../billing/components/UpgradePrompt';
 
 /** Explains why the user cannot create another organisation, and offers Pro when that would allow one. */
-const OrgLimitSheet = ({orgs, isVisible, onDismiss}) => {
+const OrgLimitSheet = ({ownedOrgs, isVisible, onDismiss}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const user = useUser();
-  const ownedOrgs = orgs.filter(org => org.ownerId === user.id);
   const orgId = ownedOrgs[0]?.id;
 
   const openUpgrade = () => {

@@ -5,6 +5,7 @@ import ListRow from '../../../components/ListRow';
 import OrgAvatar from '../../../components/OrgAvatar';
 import Tag from '../../../components/Tag';
 import Touchable from '../../../components/Touchable';
+import {joinDetails} from '../../../i18n/formatters';
 import OrgCard from './OrgCard';
 import OrgStatusTag from './OrgStatusTag';
 
@@ -17,12 +18,10 @@ const OrgList = ({orgs, activeOrgId, onSelect}) => {
   const otherOrgs = orgs.filter(org => org !== featuredOrg);
 
   const describeOrg = ({role, memberCount}) =>
-    [
+    joinDetails(
       role === 'admin' && t('common.roles.admin'),
       t('common.memberCount', {count: memberCount}),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    );
 
   // The user has just come from the open organisation, so its count is out of date.
   const newCount =
@@ -32,6 +31,7 @@ const OrgList = ({orgs, activeOrgId, onSelect}) => {
     <>
       <Touchable onPress={() => onSelect(featuredOrg.id)}>
         <OrgCard
+          hasChevron
           name={featuredOrg.name}
           subtitle={describeOrg(featuredOrg)}
           trailing={

@@ -37,6 +37,8 @@ const RecoveryKeyCard = ({recoveryKey}) => {
       <Text
         variant="labelMedium"
         color={LIGHT_THEME.colors.onSurfaceVariant}
+        ellipsizeMode="middle"
+        maxFontSizeMultiplier={1.3}
         numberOfLines={1}
         style={styles.email}>
         {email}
@@ -103,7 +105,7 @@ const styles = StyleSheet.create({
   wideGroup: {flexBasis: '45%'},
   groupText: {fontFamily: FONT_FAMILIES.extraBold, letterSpacing: 1},
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
-  action: {flexGrow: 1},
+  action: {flexGrow: 1, minWidth: '42%'},
 });
 
 export default RecoveryKeyCard;
