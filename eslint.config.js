@@ -36,11 +36,23 @@ const MISSING_IN_HERMES = [
   {object: 'Object', property: 'groupBy'},
   {object: 'Map', property: 'groupBy'},
   {object: 'Array', property: 'fromAsync'},
+  {object: 'RegExp', property: 'escape'},
   {object: 'Uint8Array', property: 'fromBase64'},
-  ...['RelativeTimeFormat', 'PluralRules', 'Segmenter', 'ListFormat'].map(
-    property => ({object: 'Intl', property}),
-  ),
+  {object: 'Uint8Array', property: 'fromHex'},
+  {property: 'toBase64'},
+  {property: 'toHex'},
+  {object: 'Iterator'},
+  {
+    object: 'Intl',
+    allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'],
+  },
 ].map(restriction => ({...restriction, message: 'Hermes lacks this API.'}));
+
+const ITERATOR_HELPER_CALL = {
+  selector:
+    'MemberExpression[property.name!="next"] > CallExpression.object[arguments.length=0][callee.property.name=/^(entries|keys|values)$/]',
+  message: 'Hermes lacks iterator helpers. Spread the iterator into an array.',
+};
 
 module.exports = [
   {ignores: ['android/', 'ios/', 'build/', 'server/', '.data/', '**/*.d.ts']},
@@ -84,6 +96,9 @@ module.exports = [
   ),
   {
     files: ['App.js', 'src/**'],
-    rules: {'no-restricted-properties': ['error', ...MISSING_IN_HERMES]},
+    rules: {
+      'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
+      'no-restricted-syntax': ['error', ITERATOR_HELPER_CALL],
+    },
   },
 ];

@@ -1,10 +1,9 @@
 // Renders the launcher icons and splash logos in android/ and ios/ from src/assets/app-icon.svg.
 import {mkdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
-import {fileURLToPath} from 'node:url';
 import sharp from 'sharp';
+import {PROJECT_DIRECTORY} from './expo/index.mjs';
 
-const PROJECT_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 const ANDROID_DIRECTORY = 'android/app/src/main/res';
 const IOS_DIRECTORY = 'ios/Ourfold/Images.xcassets';
 const SOURCE_SIZE = 1024;
