@@ -18,6 +18,11 @@ import {
 
 test.use({contextOptions: {reducedMotion: 'reduce'}});
 
+const revokeInvite = async page => {
+  await getButton(page, 'Revoke invite').click();
+  await confirmDialog(page, 'Revoke invite');
+};
+
 const openLinkAsNewUser = async (launchApp, code) => {
   const page = await launchApp({}, `#/join/${code}`);
   await signIn(page, buildAccount('Sam Rivera'));
@@ -113,8 +118,7 @@ test('a revoked invite is refused with its reason', async ({
   const [owner] = await createOrgPhones('Maya Okafor');
   const adminPage = await openAs(owner.account);
   const code = normalizeInviteCode(await openInvite(adminPage));
-  await getButton(adminPage, 'Revoke invite').click();
-  await confirmDialog(adminPage, 'Revoke invite');
+  await revokeInvite(adminPage);
   await adminPage.getByText('No open invite').waitFor();
 
   const page = await openLinkAsNewUser(launchApp, code);
@@ -149,6 +153,21 @@ test('an invite leaves the screen once it is used up', async ({
   await joinOrg(invitee, code);
 
   await expect(page.getByText('No open invite')).toBeVisible();
+});
+
+test('revoking one of two invites says that the other is still open', async ({
+  openAs,
+  createOrgPhones,
+}) => {
+  const [owner] = await createOrgPhones('Maya Okafor');
+  await owner.org.invites.createInvite();
+  await owner.org.invites.createInvite();
+  const page = await openAs(owner.account);
+  await openInvite(page);
+
+  await revokeInvite(page);
+
+  await expect(page.getByText('Another invite is still open')).toBeVisible();
 });
 
 test('a demoted admin loses the Invite screen', async ({

@@ -11,7 +11,8 @@ const MAX_ILLUSTRATION_HEIGHT = 240;
 const StateView = ({illustration, title, body, isInline = false, children}) => {
   const {height} = useWindowDimensions();
   const maxHeight = Math.min(MAX_ILLUSTRATION_HEIGHT, height * 0.27);
-  const minHeight = useIsShortScreen() ? MIN_ILLUSTRATION_HEIGHT : maxHeight;
+  const isShortScreen = useIsShortScreen();
+  const minHeight = isShortScreen ? MIN_ILLUSTRATION_HEIGHT : maxHeight;
   const content = (
     <View style={styles.content}>
       <View style={[styles.artwork, {minHeight, maxHeight}]}>
@@ -19,7 +20,7 @@ const StateView = ({illustration, title, body, isInline = false, children}) => {
       </View>
       <Text
         role="heading"
-        variant="headlineSmall"
+        variant={isShortScreen ? 'titleLarge' : 'headlineSmall'}
         isCentered
         style={styles.title}>
         {title}

@@ -71,7 +71,7 @@ const CreateOrgScreen = () => {
         onChangeText={setName}
       />
       <Illustration
-        name={isDenied ? 'drive-denied' : 'drive-access'}
+        name={errorCode ? 'drive-denied' : 'drive-access'}
         height={isShortScreen ? 80 : 124}
       />
       {errorCode && (

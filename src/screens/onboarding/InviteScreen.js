@@ -29,9 +29,8 @@ const InviteScreen = ({route}) => {
   const orgName = useSnapshot(({name}) => name);
   const requestedId = route.params?.inviteId;
   const [{inviteId, errorCode}, setLoadResult] = useState({});
-  const invite = useStore(invites.store, state =>
-    state.invites?.find(({id}) => id === inviteId),
-  );
+  const openInvites = useStore(invites.store, state => state.invites);
+  const invite = openInvites?.find(({id}) => id === inviteId);
 
   const loadInvite = useCallback(async getInvite => {
     setLoadResult({});
@@ -43,10 +42,10 @@ const InviteScreen = ({route}) => {
   }, []);
 
   const findOrCreateInvite = useCallback(async () => {
-    const openInvites = await invites.refreshInvites();
+    const fetchedInvites = await invites.refreshInvites();
     return (
-      openInvites.find(({id}) => id === requestedId) ??
-      openInvites[0] ??
+      fetchedInvites.find(({id}) => id === requestedId) ??
+      fetchedInvites[0] ??
       invites.createInvite()
     );
   }, [invites, requestedId]);
@@ -88,8 +87,8 @@ const InviteScreen = ({route}) => {
         <StateView
           isInline
           illustration="empty-chats"
-          title={t('onboarding.invite.noneTitle')}
-          body={t('onboarding.invite.noneBody')}>
+          title={t('onboarding.invite.endedTitle', {count: openInvites.length})}
+          body={t('onboarding.invite.endedBody', {count: openInvites.length})}>
           <Button
             icon="plus"
             label={t('onboarding.invite.create')}

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import AppBar from '../../components/AppBar';
 import Button from '../../components/Button';
 import Checkbox from '../../components/Checkbox';
@@ -7,6 +8,7 @@ import FeatureRow from '../../components/FeatureRow';
 import Illustration from '../../components/Illustration';
 import PageTitle from '../../components/PageTitle';
 import Screen from '../../components/Screen';
+import {SPACING} from '../../constants/theme';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useClient} from '../../hooks/useClient';
 import {useGoBack} from '../../hooks/useGoBack';
@@ -38,6 +40,7 @@ const RecoveryKeyScreen = ({route}) => {
     <Screen
       isScrollable
       header={!isRequired && <AppBar />}
+      contentStyle={isRequired && styles.headerlessContent}
       footer={
         recoveryKeyStatus === 'saved' ? (
           <Button label={t('common.done')} onPress={goBack} />
@@ -63,7 +66,7 @@ const RecoveryKeyScreen = ({route}) => {
           </>
         )
       }>
-      <Illustration name="recovery-key" height={isShortScreen ? 64 : 120} />
+      {!isShortScreen && <Illustration name="recovery-key" height={120} />}
       <PageTitle
         isCentered
         title={t('onboarding.recoveryKey.title')}
@@ -85,5 +88,7 @@ const RecoveryKeyScreen = ({route}) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({headerlessContent: {paddingTop: SPACING.lg}});
 
 export default RecoveryKeyScreen;

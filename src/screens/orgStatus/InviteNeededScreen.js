@@ -13,7 +13,7 @@ import OrgStatusHeader from './components/OrgStatusHeader';
 const MAX_CONTACT_COUNT = 3;
 
 /** Only an admin who holds the keys can create an invite. Without one, an admin promotes a key holder or the owner recreates. */
-const selectRemedy = ({role, isOwner, keyHolders}) => {
+const selectRecoveryAction = ({role, isOwner, keyHolders}) => {
   if (role !== 'admin' || keyHolders.some(member => member.role === 'admin')) {
     return 'invite';
   }
@@ -35,7 +35,7 @@ const InviteNeededScreen = () => {
     member => member.hasKeys && member.userId !== userId,
   );
   const admins = keyHolders.filter(member => member.role === 'admin');
-  const remedy = selectRemedy({role, isOwner, keyHolders});
+  const recoveryAction = selectRecoveryAction({role, isOwner, keyHolders});
 
   const join = {
     icon: 'ticket-confirmation-outline',
@@ -70,7 +70,7 @@ const InviteNeededScreen = () => {
       },
       secondaryProps: join,
     },
-  }[remedy];
+  }[recoveryAction];
 
   return (
     <Screen
@@ -86,7 +86,7 @@ const InviteNeededScreen = () => {
         isInline
         illustration="recovery-key"
         title={t(
-          remedy === 'recreate'
+          recoveryAction === 'recreate'
             ? 'admin.chooseAdmin.recreateTitle'
             : 'onboarding.inviteNeeded.title',
         )}

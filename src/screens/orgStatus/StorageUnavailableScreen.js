@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import ListGroup from '../../components/ListGroup';
-import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import StateView from '../../components/StateView';
 import {useMember} from '../../hooks/useMembers';
 import {useIsOwner, useSnapshot} from '../../hooks/useOrg';
 import {useRecordSelector} from '../../hooks/useRecords';
+import {joinLines} from '../../i18n/formatters';
 import ContactRow from './components/ContactRow';
 import OrgStatusHeader from './components/OrgStatusHeader';
 import StorageActions from './components/StorageActions';
@@ -33,23 +33,21 @@ const StorageUnavailableScreen = () => {
             ? `admin.storage.${disconnectReason}.title`
             : 'errors.org_disconnected',
         )}
-        body={t(
-          isOwner
-            ? `admin.storage.${disconnectReason}.body`
-            : 'onboarding.storage.body',
-          {name},
+        body={joinLines(
+          t(
+            isOwner
+              ? `admin.storage.${disconnectReason}.body`
+              : 'onboarding.storage.body',
+            {name},
+          ),
+          unsentCount > 0 &&
+            t('onboarding.storage.unsent', {count: unsentCount}),
         )}
       />
       {!isOwner && (
         <ListGroup>
           <ContactRow member={owner} subtitle={t('onboarding.storage.owner')} />
         </ListGroup>
-      )}
-      {unsentCount > 0 && (
-        <Notice
-          icon="clock-outline"
-          body={t('onboarding.storage.unsent', {count: unsentCount})}
-        />
       )}
     </Screen>
   );

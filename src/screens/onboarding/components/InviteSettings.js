@@ -60,7 +60,7 @@ const InviteSettings = ({invite}) => {
         tone="teal"
         icon="account-multiple-outline"
         title={t('onboarding.invite.usesLeft')}
-        value={invite.usesLeft}
+        value={t('onboarding.invite.useCount', {count: invite.usesLeft})}
         onPress={chooseUseCount}
       />
       <ListRow

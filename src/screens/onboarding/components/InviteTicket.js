@@ -14,6 +14,8 @@ import {useIsShortScreen} from '../../../hooks/useIsShortScreen';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
 
 const NOTCH_SIZE = 24;
+// The header fits between the avatar and the folded corner.
+const MAX_HEADER_FONT_SCALE = 1.4;
 
 const InviteTicket = ({orgName, code}) => {
   const {t} = useTranslation();
@@ -26,10 +28,18 @@ const InviteTicket = ({orgName, code}) => {
       <View style={styles.header}>
         <OrgAvatar name={orgName} />
         <View style={styles.fill}>
-          <Text variant="bodySmall" color="onPrimaryFixed">
+          <Text
+            variant="bodySmall"
+            color="onPrimaryFixed"
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
             {t('onboarding.invite.invitedTo')}
           </Text>
-          <Text variant="titleMedium" color="onPrimaryFixed" numberOfLines={2}>
+          <Text
+            variant="titleMedium"
+            color="onPrimaryFixed"
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            numberOfLines={2}
+            style={styles.orgName}>
             {orgName}
           </Text>
         </View>
@@ -113,6 +123,8 @@ const createStyles = ({colors}) =>
       paddingLeft: SPACING.lg,
       paddingRight: 60,
     },
+    // A right-to-left name stays beside its avatar.
+    orgName: {textAlign: 'left'},
     qrCode: {
       alignSelf: 'center',
       alignItems: 'center',

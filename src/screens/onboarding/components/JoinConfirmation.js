@@ -34,6 +34,15 @@ const JoinConfirmation = ({invite, onChangeCode}) => {
       header={<AppBar />}
       footer={
         <>
+          {errorCode && (
+            <Notice
+              tone="error"
+              body={t(
+                `onboarding.join.refusals.${errorCode}`,
+                formatError(errorCode),
+              )}
+            />
+          )}
           <Button
             label={
               orgName.length > MAX_NAME_LENGTH_IN_LABEL
@@ -52,20 +61,18 @@ const JoinConfirmation = ({invite, onChangeCode}) => {
         </>
       }>
       <PageTitle title={t(`${textKey}.title`)} />
-      {errorCode && (
-        <Notice
-          tone="error"
-          body={t(
-            `onboarding.join.refusals.${errorCode}`,
-            formatError(errorCode),
-          )}
-        />
-      )}
       <OrgCard
         name={orgName}
         subtitle={t('common.memberCount', {count: memberCount})}
       />
-      {!wasMember && (
+      {wasMember ? (
+        <FeatureRow
+          tone="teal"
+          icon="account-check-outline"
+          title={t('onboarding.join.memberTitle')}
+          body={t('onboarding.join.memberBody')}
+        />
+      ) : (
         <>
           <FeatureRow
             tone="teal"

@@ -2,13 +2,10 @@ import {StyleSheet, View} from 'react-native';
 import {ThemeProvider, useTheme} from 'react-native-paper';
 import FoldedCorner from '../../../components/FoldedCorner';
 import Illustration from '../../../components/Illustration';
-import ListRow from '../../../components/ListRow';
-import OrgAvatar from '../../../components/OrgAvatar';
 import Skeleton, {SkeletonBlock} from '../../../components/Skeleton';
 import {DARK_THEME, RADII, SPACING} from '../../../constants/theme';
 import {useIsShortScreen} from '../../../hooks/useIsShortScreen';
-
-const AVATAR_SIZE = 44;
+import OrgRow, {ORG_AVATAR_SIZE} from './OrgRow';
 
 const useCoverAspectRatio = () => (useIsShortScreen() ? 3 : 2);
 
@@ -20,8 +17,8 @@ export const OrgCardSkeleton = () => {
       <SkeletonBlock height="auto" radius={0} style={{aspectRatio}} />
       <View style={[styles.row, styles.skeletonRow]}>
         <SkeletonBlock
-          width={AVATAR_SIZE}
-          height={AVATAR_SIZE}
+          width={ORG_AVATAR_SIZE}
+          height={ORG_AVATAR_SIZE}
           radius={RADII.control}
         />
         <View style={styles.skeletonTitles}>
@@ -33,8 +30,8 @@ export const OrgCardSkeleton = () => {
   );
 };
 
-/** `rowProps` are those of the `ListRow` below the cover. */
-const OrgCard = ({name, ...rowProps}) => {
+/** `rowProps` are those of the `OrgRow` below the cover. */
+const OrgCard = rowProps => {
   const {teamColors} = useTheme();
   const aspectRatio = useCoverAspectRatio();
   return (
@@ -47,12 +44,7 @@ const OrgCard = ({name, ...rowProps}) => {
           style={{aspectRatio}}
         />
         <ThemeProvider theme={DARK_THEME}>
-          <ListRow
-            leading={<OrgAvatar name={name} size={AVATAR_SIZE} />}
-            title={name}
-            style={styles.row}
-            {...rowProps}
-          />
+          <OrgRow style={styles.row} {...rowProps} />
         </ThemeProvider>
       </View>
       <FoldedCorner flapColor={teamColors.indigo.base} />

@@ -1,16 +1,24 @@
 import {useTranslation} from 'react-i18next';
 import Button from '../../../components/Button';
+import IconButton from '../../../components/IconButton';
 import MemberRow from '../../../components/MemberRow';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useAdapters} from '../../../hooks/useClient';
+import {useIsNarrowScreen} from '../../../hooks/useIsNarrowScreen';
 
 /** A member who can help, with a button that opens an email to them. */
 const ContactRow = ({member, subtitle}) => {
   const {t} = useTranslation();
   const {links} = useAdapters();
+  const isNarrow = useIsNarrowScreen();
   const [composeEmail] = useAsyncAction(() =>
     links.openUrl(`mailto:${member.email}`),
   );
+  const buttonProps = {
+    icon: 'email-outline',
+    label: t('onboarding.storage.email'),
+    onPress: composeEmail,
+  };
 
   return (
     <MemberRow
@@ -18,13 +26,11 @@ const ContactRow = ({member, subtitle}) => {
       subtitle={subtitle}
       subtitleLineCount={2}
       trailing={
-        <Button
-          isCompact
-          variant="secondary"
-          icon="email-outline"
-          label={t('onboarding.storage.email')}
-          onPress={composeEmail}
-        />
+        isNarrow ? (
+          <IconButton tone="neutral" {...buttonProps} />
+        ) : (
+          <Button isCompact variant="secondary" {...buttonProps} />
+        )
       }
     />
   );
