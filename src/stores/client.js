@@ -8,6 +8,7 @@ import {createRealtimeConnection} from '../services/realtime/realtimeConnection'
 import {createEncryptedStorage} from '../services/storage/encryptedStorage';
 import {createBillingStore} from './billing/billingStore';
 import {createConnectionStore} from './connectionStore';
+import {observeDeletedUsers} from './deletedUsers';
 import {createIdentityStore} from './identityStore';
 import {subscribeToPushGateway} from './notifications/pushSubscription';
 import {createOrgListStore} from './orgListStore';
@@ -69,6 +70,7 @@ export const createClient = ({apiUrl, adapters}) => {
       client.connection.observeDevice(),
       client.billing.observePurchases(),
       subscribeToPushGateway(client),
+      observeDeletedUsers(client),
     ];
     runInBackground(client.fileExport.clearExports());
     await client.preferences.load();

@@ -113,6 +113,12 @@ export const createIdentityStore = client => {
     resetIdentity: async () =>
       registerIdentity(await saveNewIdentity(getUser().id), api.resetIdentity),
 
+    removeIdentity: userId =>
+      Promise.all([
+        keychain.removeItem(getKeychainName(userId)),
+        recoveryKeyBackup.removeKey(userId),
+      ]),
+
     setRecoveryKeyStatus: async recoveryKeyStatus =>
       store.setState({
         identity: await saveIdentity(getUser().id, {

@@ -5,14 +5,17 @@ import {createSerialQueue, runInBackground} from '../services/concurrency';
 
 const KEYCHAIN_NAME = 'session';
 
-/** The signed-in user. `status` is `starting`, `signedOut` or `signedIn`. */
+/**
+ * The signed-in user. `status` is `starting`, `signedOut` or `signedIn`. After the server has ended a session,
+ * `endReason` is `expired` or `deleted`.
+ */
 export const createSessionStore = client => {
   const {api, adapters, realtime} = client;
   const store = createStore(() => ({
     status: 'starting',
     token: null,
     user: null,
-    hasExpired: false,
+    endReason: null,
   }));
   const enqueueTransition = createSerialQueue();
 
@@ -24,18 +27,18 @@ export const createSessionStore = client => {
       store.setState({token, user});
       await client.identity.loadIdentity(user);
       await client.orgList.loadFromCache();
-      store.setState({status: 'signedIn', hasExpired: false});
+      store.setState({status: 'signedIn', endReason: null});
       realtime.start();
     });
 
   /** Wipes the cache and decrypted media. The identity, the outbox and drafts remain for the next sign-in. */
-  const endSession = ({hasExpired}) =>
+  const endSession = endReason =>
     enqueueTransition(async () => {
       if (store.getState().status !== 'signedIn') {
         return;
       }
       realtime.stop();
-      store.setState({status: 'signedOut', token: null, hasExpired});
+      store.setState({status: 'signedOut', token: null, endReason});
       await client.orgList.clear();
       client.identity.store.setState(client.identity.store.getInitialState());
       await Promise.all([
@@ -59,7 +62,13 @@ export const createSessionStore = client => {
     store,
     setUser,
     refreshUser: async () => setUser(await api.getUser()),
-    expireSession: () => endSession({hasExpired: true}),
+    expireSession: () => endSession('expired'),
+    markUserDeleted: userId => {
+      const {user, endReason} = store.getState();
+      if (endReason && user.id === userId) {
+        store.setState({endReason: 'deleted'});
+      }
+    },
 
     restoreSession: async () => {
       const session = JSON.parse(
@@ -84,7 +93,7 @@ export const createSessionStore = client => {
 
     signOut: async () => {
       const {token} = store.getState();
-      await endSession({hasExpired: false});
+      await endSession(null);
       runInBackground(api.deleteSession(token));
     },
 

@@ -37,7 +37,7 @@ const WelcomeScreen = () => {
   const isLargeText = useIsLargeText();
   const {session} = useClient();
   const {showError} = useOverlays();
-  const hasExpired = useStore(session.store, state => state.hasExpired);
+  const endReason = useStore(session.store, state => state.endReason);
   const [ageConfirmed, setAgeConfirmed] = useState(false);
   const [signIn, isSigningIn] = useAsyncAction(
     () => session.signIn({ageConfirmed}),
@@ -91,10 +91,10 @@ const WelcomeScreen = () => {
             {t('onboarding.welcome.headline')}
           </Text>
         </View>
-        {hasExpired ? (
+        {endReason ? (
           <Notice
-            title={t('onboarding.welcome.expired')}
-            body={t('onboarding.welcome.expiredBody')}
+            title={t(`onboarding.welcome.${endReason}.title`)}
+            body={t(`onboarding.welcome.${endReason}.body`)}
           />
         ) : (
           <View style={styles.features}>

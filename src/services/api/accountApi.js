@@ -23,6 +23,10 @@ export const createAccountApi = httpClient => ({
   /** @returns {Promise<Schemas['User']>} */
   getUser: () => httpClient.get('/me').then(getResponseBody),
 
+  /** @returns {Promise<Schemas['UserStatus']>} */
+  getUserStatus: userId =>
+    httpClient.get(`/users/${userId}/status`).then(getResponseBody),
+
   /** @type {(request: Schemas['AuthFlowRequest']) => Promise<Schemas['AuthFlow']>} */
   startDriveConsent: request =>
     httpClient.post('/me/drive/flows', request).then(getResponseBody),

@@ -84,6 +84,15 @@ export const createEncryptedStorage = ({keychain, storage}) => {
             entries.map(([key, base64]) => decryptValue(key, base64)),
           );
         }),
+      /** Resolves to the names of the entries and namespaces directly under this one. */
+      listNames: () =>
+        runOperation(async () => [
+          ...new Set(
+            (await listKeys()).map(
+              key => key.slice(prefix.length).split('/')[0],
+            ),
+          ),
+        ]),
       removeItem: name => runWrite(() => storage.removeMany([prefix + name])),
       clear: () => runWrite(async () => storage.removeMany(await listKeys())),
       getNamespace: name => createNamespace(`${prefix}${name}/`, isClosed),
