@@ -1,4 +1,4 @@
-import {expect, it, vi} from 'vitest';
+import {describe, expect, it, vi} from 'vitest';
 import {setUpBackend} from '../support/backend';
 import {createOrg} from '../support/orgActions';
 import {createNetworkError} from '../support/phone';
@@ -56,4 +56,55 @@ it('moves Pro to the organisation that replaces a deleted one', async () => {
   await createOrg(owner, 'Tuesday Choir');
 
   await expectPro(owner);
+});
+
+describe('Recreate keeps Pro', () => {
+  const recreateOrg = async (owner, replacedOrgId) => {
+    const org = await owner.client.orgList.createOrg({
+      name: 'Harbourside Runners',
+      replacedOrgId,
+    });
+    await org.synchronize();
+  };
+
+  it('that the owner bought', async () => {
+    const [owner] = await createOrgPhones('Maya Okafor');
+    await purchasePro(owner);
+
+    await recreateOrg(owner, owner.org.orgId);
+
+    await expectPro(owner);
+  });
+
+  it('when the owner has a second organisation', async () => {
+    const [owner] = await createOrgPhones('Maya Okafor');
+    const {orgId} = owner.org;
+    await purchasePro(owner);
+    await createOrg(owner, 'Tuesday Choir');
+
+    await recreateOrg(owner, orgId);
+
+    await expectPro(owner);
+  });
+
+  it('that was bought by an admin who owns another organisation', async () => {
+    const [owner, admin] = await createOrgPhones('Maya Okafor', 'Tom Whitlock');
+    await owner.org.admin.setRole(admin.userId, 'admin');
+    await purchasePro(admin);
+    await createOrg(admin, 'Tuesday Choir');
+
+    await recreateOrg(owner, owner.org.orgId);
+
+    await expectPro(owner);
+  });
+
+  it('through a later Restore purchase', async () => {
+    const [owner] = await createOrgPhones('Maya Okafor');
+    await purchasePro(owner);
+    await recreateOrg(owner, owner.org.orgId);
+
+    await owner.client.billing.restorePro(owner.org.orgId);
+
+    await expectPro(owner);
+  });
 });

@@ -57,7 +57,7 @@ export const useRecreateOrg = () => {
     title: t('account.recreateOrg.title', {name}),
     body: joinParagraphs(
       t('account.recreateOrg.body'),
-      plan === 'pro' && t('account.recreateOrg.restorePro'),
+      plan === 'pro' && t('account.recreateOrg.keepsPro'),
     ),
     confirmLabel: t('account.recreateOrg.confirm'),
     onConfirm: () =>
