@@ -1,9 +1,10 @@
 import {describe, expect, it} from 'vitest';
 import {terminateConnections} from '../dev/database.js';
+import {isConnectionError} from '../src/db/connection.js';
 import {setUpServer} from './support/testServer.js';
 
 describe('a lost database connection', () => {
-  const {backend, createUser} = setUpServer();
+  const {backend, createUser, sendRequest} = setUpServer();
 
   /** The connection that the pool hands out next fails its first statement. */
   const breakNextConnection = () =>
@@ -29,6 +30,13 @@ describe('a lost database connection', () => {
     expect([status, headers.get('retry-after')]).toEqual([503, '2']);
   });
 
+  it('fails the health check', async () => {
+    await sendRequest('GET', '/health');
+    breakNextConnection();
+
+    expect((await sendRequest('GET', '/health')).status).toBe(503);
+  });
+
   it('is replaced by a new one', async () => {
     const user = await createUser();
 
@@ -39,3 +47,10 @@ describe('a lost database connection', () => {
       .toBe(200);
   });
 });
+
+it.each(['ECONNREFUSED', 'EAI_AGAIN', 'ENETUNREACH', '57P01'])(
+  'treats error code %s as an outage',
+  code => {
+    expect(isConnectionError({code})).toBe(true);
+  },
+);

@@ -11,7 +11,7 @@ const MIGRATION_LOCK_ID = 7_140_001;
 
 // SQLSTATE classes 08 and 57P, too_many_connections, and socket errors.
 const CONNECTION_ERROR_CODE =
-  /^(08|57P|53300|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND)/;
+  /^(08|57P|53300|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)/;
 // pg gives these errors no code.
 const CONNECTION_ERROR_MESSAGE =
   /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect)/;

@@ -7,7 +7,6 @@ import {gamesHooks} from './games/hooks.js';
  *
  * - `onMemberJoined({userId})`, also when a member redeems an invite after an identity reset
  * - `onMemberRemoved({userId})`
- * - `onRoleChanged({userId})`
  * - `onIdentityReset({userId})`
  * - `onTeamMembersChanged({teamId})`, also when the team is deleted
  */

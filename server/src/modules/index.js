@@ -1,6 +1,7 @@
 import {cleanupJobs} from '../jobs/cleanup.js';
 import {coreEvents} from '../realtime/events.js';
-import {adminModule} from './admin/index.js';
+import {adminRouter} from './admin/routes.js';
+import {appRequirementsRouter} from './appRequirements/routes.js';
 import {archiveJob} from './archives/job.js';
 import {authRouter} from './auth/routes.js';
 import {billingModule} from './billing/index.js';
@@ -8,10 +9,14 @@ import {chatModule} from './chat/index.js';
 import {eventsModule} from './events/index.js';
 import {gamesModule} from './games/index.js';
 import {healthRouter} from './health/routes.js';
+import {historyJobs} from './history/retention.js';
+import {historyRouter} from './history/routes.js';
 import {invitesRouter} from './invites/routes.js';
 import {keysRouter} from './keys/routes.js';
+import {accountJobs} from './me/deletionJob.js';
 import {meRouter} from './me/routes.js';
 import {mediaRouter} from './media/routes.js';
+import {membersRouter} from './members/routes.js';
 import {orgsRouter} from './orgs/routes.js';
 import {recordsRouter} from './records/routes.js';
 
@@ -19,15 +24,19 @@ const coreModule = {
   routers: [
     authRouter,
     healthRouter,
+    appRequirementsRouter,
     invitesRouter,
     keysRouter,
     meRouter,
     mediaRouter,
     orgsRouter,
     recordsRouter,
+    adminRouter,
+    historyRouter,
+    membersRouter,
   ],
   events: coreEvents,
-  jobs: [...cleanupJobs, archiveJob],
+  jobs: [...accountJobs, ...cleanupJobs, ...historyJobs, archiveJob],
 };
 
 /**
@@ -40,7 +49,6 @@ const coreModule = {
  */
 export const MODULES = [
   coreModule,
-  adminModule,
   billingModule,
   chatModule,
   eventsModule,

@@ -40,7 +40,7 @@ export const attemptAsEachActor = async (server, {arrange, makeAttempt}) =>
 // An outcome is ALLOWED or an error code.
 export const ALLOWED = 'allowed';
 
-export const expectForAll = outcome =>
+const expectForAll = outcome =>
   Object.fromEntries(Object.keys(ACTOR_FACTORIES).map(name => [name, outcome]));
 
 /** Every member has `memberOutcome`. The outsider and the removed member get `nonMemberCode`. */

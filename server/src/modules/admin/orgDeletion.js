@@ -59,7 +59,7 @@ const deleteOrgRows = async (
     .set({orgId: successorId})
     .where(eq(subscriptions.orgId, org.id));
   await db.delete(orgs).where(eq(orgs.id, org.id));
-  await db.insert(deletedOrgs).values({id: org.id});
+  await db.insert(deletedOrgs).values({id: org.id}).onConflictDoNothing();
   if (!isFolderDeleted) {
     // The file cleaner retries until Drive allows it, as after the owner's next grant.
     await db.insert(unreferencedFiles).values({

@@ -1,14 +1,11 @@
 import {z} from '@hono/zod-openapi';
-import {and, count, countDistinct, eq, not} from 'drizzle-orm';
-import {records} from '../../db/schema/records.js';
 import {
   IdSchema,
   OrgParamsSchema,
   createRouter,
   defineRoute,
 } from '../../http/contract.js';
-import {requireReadAccess} from '../records/read.js';
-import {matchReadableRecordsOfType} from '../records/visibility.js';
+import {getGallerySummary} from './gallerySummary.js';
 
 export const eventsRouter = createRouter();
 
@@ -24,21 +21,8 @@ eventsRouter.openapi(
   }),
   async c => {
     const {context, user} = c.var;
-    const {orgId, eventId} = c.req.valid('param');
-    const {member} = await requireReadAccess(context, orgId, user.id);
-    const [summary] = await context.db
-      .select({
-        itemCount: count(),
-        contributorCount: countDistinct(records.authorId),
-      })
-      .from(records)
-      .where(
-        and(
-          matchReadableRecordsOfType(member, 'gallery_item'),
-          eq(records.parentId, eventId),
-          not(records.isDeleted),
-        ),
-      );
-    return c.json(summary);
+    return c.json(
+      await getGallerySummary(context, c.req.valid('param'), user.id),
+    );
   },
 );

@@ -17,6 +17,9 @@ import {runOrgTransaction} from '../orgs/transaction.js';
 import {isMutationApplied} from '../records/authorization.js';
 import {commitWrite, toProfileInput} from '../records/write.js';
 
+const countMembers = (db, orgId) =>
+  db.$count(memberships, matchActiveMembers(orgId));
+
 const requireInvite = async (db, lookupHash) => {
   const [row] = await db
     .select({invite: invites, org: orgs})
@@ -54,17 +57,14 @@ export const lookUpInvite = async (
   return {
     orgId: org.id,
     orgName: org.name,
-    memberCount: await db.$count(memberships, matchActiveMembers(org.id)),
+    memberCount: await countMembers(db, org.id),
     wrappedKeys,
   };
 };
 
 const assertCanJoin = async ({db, org}) => {
   assertNotPaused({org, member: {role: 'member'}});
-  if (
-    (await db.$count(memberships, matchActiveMembers(org.id))) >=
-    MAX_MEMBER_COUNT
-  ) {
+  if ((await countMembers(db, org.id)) >= MAX_MEMBER_COUNT) {
     throw new ApiError(
       403,
       'member_limit_reached',
@@ -114,7 +114,7 @@ export const redeemInvite = async (
       )
     ) {
       throw createInvalidRequestError(
-        `grants must list the organisation's ${orgKeys.length} keys`,
+        `grants must list the organisation's ${orgKeys.length} keys, received ${grants.length}`,
       );
     }
     const isMember = Boolean(await findMember(db, orgId, userId));

@@ -2,7 +2,7 @@ import {and, desc, eq, gt} from 'drizzle-orm';
 import {invites} from '../../db/schema/orgs.js';
 import {DAY_MS} from '../../durations.js';
 import {
-  ApiError,
+  createIdConflictError,
   createInvalidRequestError,
   createNotFoundError,
 } from '../../errors.js';
@@ -82,11 +82,7 @@ export const createInvite = (context, orgId, userId, request) =>
         ),
       );
     if (!invite) {
-      throw new ApiError(
-        409,
-        'id_conflict',
-        `id ${id} or its lookupToken is already in use`,
-      );
+      throw createIdConflictError('id or lookupToken of inviteId', id);
     }
     if (rowCount > 0) {
       await addHistoryEntry(transaction, {

@@ -8,7 +8,7 @@ import {endAllSessions} from '../auth/sessions.js';
 import {addHistoryEntry} from '../history/entries.js';
 import {deleteMedia} from '../media/attachments.js';
 import {endMembership} from '../members/removal.js';
-import {findMember, listOwnedOrgs} from '../orgs/access.js';
+import {findMember, listOwnedOrgs, matchMembership} from '../orgs/access.js';
 import {runOrgTransaction} from '../orgs/transaction.js';
 import {tombstoneRecords} from '../records/delete.js';
 import {matchDueDeletions} from './deletionRequest.js';
@@ -62,9 +62,7 @@ const deleteMembership = async (transaction, userId) => {
     transaction,
     and(eq(media.uploaderId, userId), isNull(media.recordId)),
   );
-  await db
-    .delete(memberships)
-    .where(and(eq(memberships.orgId, org.id), eq(memberships.userId, userId)));
+  await db.delete(memberships).where(matchMembership(org.id, userId));
   await addHistoryEntry(transaction, {
     actorId: null,
     action: 'member.account_deleted',

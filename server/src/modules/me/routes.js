@@ -7,8 +7,8 @@ import {
   requestDeletion,
 } from './deletionRequest.js';
 import {revokeDriveAccess} from './driveAccess.js';
+import {createIdentity, resetIdentity} from './identity.js';
 import {IdentitySchema, UserSchema, serializeUser} from './schemas.js';
-import {createIdentity, resetIdentity} from './service.js';
 
 export const meRouter = createRouter();
 

@@ -2,6 +2,7 @@ import {and, eq} from 'drizzle-orm';
 import {invites, memberships, teamMembers} from '../../db/schema/orgs.js';
 import {runHooks} from '../hooks.js';
 import {deleteGrants, retireKey} from '../keys/grants.js';
+import {matchMembership} from '../orgs/access.js';
 
 /** Ends a member's access, revokes open invites and retires the organisation key. */
 export const endMembership = async (transaction, userId) => {
@@ -9,7 +10,7 @@ export const endMembership = async (transaction, userId) => {
   await db
     .update(memberships)
     .set({status: 'removed', role: 'member'})
-    .where(and(eq(memberships.orgId, org.id), eq(memberships.userId, userId)));
+    .where(matchMembership(org.id, userId));
   await db
     .delete(teamMembers)
     .where(and(eq(teamMembers.orgId, org.id), eq(teamMembers.userId, userId)));

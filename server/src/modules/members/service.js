@@ -2,8 +2,12 @@ import {and, eq, sql} from 'drizzle-orm';
 import {invites, memberships} from '../../db/schema/orgs.js';
 import {ApiError, createNotFoundError} from '../../errors.js';
 import {addHistoryEntry} from '../history/entries.js';
-import {runHooks} from '../hooks.js';
-import {findMember, requireAdmin, requireMember} from '../orgs/access.js';
+import {
+  findMember,
+  matchMembership,
+  requireAdmin,
+  requireMember,
+} from '../orgs/access.js';
 import {runOrgTransaction} from '../orgs/transaction.js';
 import {endMembership} from './removal.js';
 
@@ -33,7 +37,7 @@ export const setRole = (context, {orgId, userId}, actorId, role) =>
     await db
       .update(memberships)
       .set({role, accessVersion: sql`${memberships.accessVersion} + 1`})
-      .where(and(eq(memberships.orgId, orgId), eq(memberships.userId, userId)));
+      .where(matchMembership(orgId, userId));
     if (role === 'member') {
       await db
         .delete(invites)
@@ -44,7 +48,6 @@ export const setRole = (context, {orgId, userId}, actorId, role) =>
       action: role === 'admin' ? 'member.promoted' : 'member.demoted',
       targetRef: userId,
     });
-    await runHooks('onRoleChanged', transaction, {userId});
     transaction.notifyOrgChanged();
   });
 

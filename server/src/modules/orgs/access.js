@@ -6,6 +6,9 @@ import {ApiError, createForbiddenError} from '../../errors.js';
 export const matchActiveMembers = orgId =>
   and(eq(memberships.orgId, orgId), eq(memberships.status, 'active'));
 
+export const matchMembership = (orgId, userId) =>
+  and(eq(memberships.orgId, orgId), eq(memberships.userId, userId));
+
 export const listMemberIds = async (db, orgId) => {
   const rows = await db
     .select({userId: memberships.userId})

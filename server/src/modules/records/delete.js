@@ -76,7 +76,11 @@ const applyDeletion = async (transaction, {member, existing, mutationId}) => {
     mutationId,
   });
   await insertMutation(db, {recordId: existing.id, mutationId});
-  if (policy.isLogged || existing.authorId !== userId) {
+  if (
+    policy.isLogged ||
+    policy.isDeletionLogged ||
+    existing.authorId !== userId
+  ) {
     await addHistoryEntry(transaction, {
       actorId: userId,
       action: `${existing.type}.deleted`,

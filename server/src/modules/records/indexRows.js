@@ -1,7 +1,7 @@
 import {eq, getTableColumns, sql} from 'drizzle-orm';
 import {definePreparedQuery} from '../../db/preparedQueries.js';
 import {recordMutations, records} from '../../db/schema/records.js';
-import {ApiError} from '../../errors.js';
+import {createIdConflictError} from '../../errors.js';
 
 const upsertRow = definePreparedQuery('upsert_record', db => {
   // Inside `sql`, a placeholder bypasses the column's encoder, which throws for a null timestamp.
@@ -52,11 +52,7 @@ export const saveIndexRow = async (
     isDeleted: false,
   });
   if (!row) {
-    throw new ApiError(
-      409,
-      'id_conflict',
-      `recordId ${record.id} is already in use`,
-    );
+    throw createIdConflictError('recordId', record.id);
   }
   await insertMutation(transaction.db, {recordId: row.id, mutationId});
   return row;

@@ -70,7 +70,7 @@ recordsRouter.openapi(
     const query = c.req.valid('query');
     if ((query.since === undefined) === (query.type === undefined)) {
       throw createInvalidRequestError(
-        'Exactly one of since and type is required',
+        `Exactly one of since and type is required, received ${query.since} and ${query.type}`,
       );
     }
     const access = await requireReadAccess(

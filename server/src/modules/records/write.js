@@ -64,19 +64,12 @@ export const commitWrite = async (transaction, userId, input, file) => {
   return row;
 };
 
-/**
- * Creates or updates a record: authorize, write the drive file, then commit the index row.
- * `onAuthorized(write)` runs before the drive call.
- */
-export const writeRecord = async (
-  context,
-  {orgId, userId, input, onAuthorized},
-) => {
+/** Creates or updates a record: authorize, write the drive file, then commit the index row. */
+export const writeRecord = async (context, {orgId, userId, input}) => {
   const write = await authorizeWrite(context.db, orgId, userId, input);
   if (write.isRepeated) {
     return getRecord(context, write, input.id);
   }
-  await onAuthorized?.(write);
   context.orgStorage.monitorFolder(write.org);
   const file = await context.recordFiles.writeFile(
     write.org,

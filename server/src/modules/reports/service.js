@@ -1,7 +1,11 @@
 import {and, eq, ne} from 'drizzle-orm';
 import {keyGrants, keys} from '../../db/schema/keys.js';
 import {reports} from '../../db/schema/reports.js';
-import {ApiError, createInvalidRequestError} from '../../errors.js';
+import {
+  ApiError,
+  createIdConflictError,
+  createInvalidRequestError,
+} from '../../errors.js';
 import {addHistoryEntry} from '../history/entries.js';
 import {retireKey} from '../keys/grants.js';
 import {requireMember} from '../orgs/access.js';
@@ -40,7 +44,7 @@ const grantReportKey = async ({db}, report, grants) => {
 };
 
 /** The reported member receives no frame and cannot see the history entry. */
-const announceChange = async (transaction, report, actorId, action) => {
+const publishReportChange = async (transaction, report, actorId, action) => {
   const reviewerIds = await listEligibleReviewerIds(transaction.db, report);
   await addHistoryEntry(transaction, {
     actorId,
@@ -74,7 +78,7 @@ const insertReportKey = async ({db, org}, id) => {
     .values({id, orgId: org.id, scopeId: id})
     .onConflictDoNothing();
   if (rowCount === 0) {
-    throw new ApiError(409, 'id_conflict', `reportId ${id} is already in use`);
+    throw createIdConflictError('reportId', id);
   }
 };
 
@@ -107,7 +111,7 @@ export const createReport = (context, orgId, userId, input) =>
     if (report.subjectType === 'conversation') {
       await retireKey(transaction, report.subjectId);
     }
-    await announceChange(transaction, report, userId, 'report.created');
+    await publishReportChange(transaction, report, userId, 'report.created');
     return report;
   });
 
@@ -146,6 +150,6 @@ export const setReportStatus = (context, {orgId, reportId}, userId, status) =>
       })
       .where(eq(reports.id, reportId))
       .returning();
-    await announceChange(transaction, report, userId, `report.${status}`);
+    await publishReportChange(transaction, report, userId, `report.${status}`);
     return updatedReport;
   });

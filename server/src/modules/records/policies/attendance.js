@@ -5,7 +5,6 @@ import {
   assertCalendarDate,
   isAdminForActiveMember,
   isAdminForParentAuthor,
-  logOwnDeletion,
   logWorkChange,
 } from './workRules.js';
 
@@ -61,7 +60,7 @@ export const ATTENDANCE_POLICIES = {
     uniqueBy: ['authorId', 'effectiveAt'],
     requiresEffectiveAt: true,
     validateWrite: validateAttendance,
-    onDelete: logOwnDeletion,
+    isDeletionLogged: true,
   },
   attendance_correction: {
     readers: matchAuthorOrAdmin,

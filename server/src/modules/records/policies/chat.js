@@ -1,11 +1,11 @@
-import {or, sql} from 'drizzle-orm';
+import {sql} from 'drizzle-orm';
 import {participants} from '../../../db/schema/chat.js';
 import {records} from '../../../db/schema/records.js';
 import {WRITE_PRIORITY} from '../../../drive/ownerQueue.js';
 import {ApiError} from '../../../errors.js';
 import {assertPeerReachable, findParticipant} from '../../chat/access.js';
-import {REPORT_POLICIES, matchTranscriptReaders} from './reports.js';
-import {isAuthor} from './rules.js';
+import {matchTranscriptReaders} from './reports.js';
+import {isAuthor, matchAnyRule} from './rules.js';
 
 const EDIT_WINDOW_MS = 15 * 60_000;
 
@@ -42,13 +42,14 @@ const validateMessageWrite = async write => {
 };
 
 export const CHAT_POLICIES = {
-  ...REPORT_POLICIES,
   message: {
     hasScopeParent: true,
     writePriority: WRITE_PRIORITY.message,
     readers: matchConversationReaders,
-    mediaReaders: viewer =>
-      or(matchConversationReaders(viewer), matchTranscriptReaders(viewer)),
+    mediaReaders: matchAnyRule(
+      matchConversationReaders,
+      matchTranscriptReaders,
+    ),
     canCreate: isParticipatingAuthor,
     canUpdate: isParticipatingAuthor,
     canDelete: write => isAuthor(write) && isWithinEditWindow(write.existing),

@@ -4,7 +4,13 @@ import {
 } from '../../events/cancellation.js';
 import {assertActivityQuota, assertEventQuota} from '../../events/quotas.js';
 import {addHistoryEntry} from '../../history/entries.js';
-import {denyAll, isAuthor, isAuthorOrAdmin, matchAllMembers} from './rules.js';
+import {
+  ONE_PER_MEMBER_AND_PARENT,
+  denyAll,
+  isAuthor,
+  isAuthorOrAdmin,
+  matchAllMembers,
+} from './rules.js';
 
 const logEventAction = (transaction, {member, record}, actionName) =>
   addHistoryEntry(transaction, {
@@ -23,13 +29,6 @@ const commitEventWrite = async (transaction, write) => {
   await logEventAction(transaction, write, actionName);
 };
 
-// The record path logs a deletion by another member.
-const logDeletionByAuthor = async (transaction, write) => {
-  if (isAuthor(write)) {
-    await logEventAction(transaction, write, 'deleted');
-  }
-};
-
 const canManageActivity = write =>
   isAuthorOrAdmin(write) || write.parent.authorId === write.member.userId;
 
@@ -42,16 +41,12 @@ export const EVENTS_POLICIES = {
     requiresEffectiveAt: true,
     validateWrite: assertEventQuota,
     onWrite: commitEventWrite,
-    onDelete: logDeletionByAuthor,
+    isDeletionLogged: true,
   },
   rsvp: {
+    ...ONE_PER_MEMBER_AND_PARENT,
     readers: matchAllMembers,
-    canCreate: isAuthor,
-    canUpdate: isAuthor,
-    canDelete: isAuthor,
     parentTypes: ['event'],
-    uniqueBy: ['parentId', 'authorId'],
-    isLastWriteWins: true,
   },
   activity: {
     readers: matchAllMembers,

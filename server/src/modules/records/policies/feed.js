@@ -2,6 +2,7 @@ import {sql} from 'drizzle-orm';
 import {records} from '../../../db/schema/records.js';
 import {matchConversationReaders} from './chat.js';
 import {
+  ONE_PER_MEMBER_AND_PARENT,
   denyAll,
   isAdmin,
   isAuthor,
@@ -16,14 +17,6 @@ const MODERATED_CONTENT = {
   canCreate: isAuthor,
   canUpdate: isAuthor,
   canDelete: isAuthorOrAdmin,
-};
-
-const ONE_PER_MEMBER_AND_PARENT = {
-  canCreate: isAuthor,
-  canUpdate: isAuthor,
-  canDelete: isAuthor,
-  uniqueBy: ['parentId', 'authorId'],
-  isLastWriteWins: true,
 };
 
 export const FEED_POLICIES = {

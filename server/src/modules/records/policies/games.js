@@ -1,17 +1,15 @@
 import {and, eq, isNull, sql} from 'drizzle-orm';
 import {gamePlayers, games} from '../../../db/schema/games.js';
 import {records} from '../../../db/schema/records.js';
-import {denyAll, isAuthor, isAuthorOrAdmin, matchAllMembers} from './rules.js';
-
-const matchAnyRule =
-  (...rules) =>
-  viewer =>
-    sql`(${sql.join(
-      rules.map(rule => rule(viewer)),
-      sql` or `,
-    )})`;
-
-const matchAuthor = viewer => sql`${records.authorId} = ${viewer.userId}`;
+import {
+  ONE_PER_MEMBER_AND_PARENT,
+  denyAll,
+  isAuthor,
+  isAuthorOrAdmin,
+  matchAllMembers,
+  matchAnyRule,
+  matchAuthor,
+} from './rules.js';
 
 const matchActivityAuthor = viewer => sql`exists (
   select from ${records} activity
@@ -56,9 +54,8 @@ export const GAMES_POLICIES = {
     canDelete: isAuthor,
   },
   photo_submission: {
+    ...ONE_PER_MEMBER_AND_PARENT,
     parentTypes: ['activity'],
-    uniqueBy: ['parentId', 'authorId'],
-    isLastWriteWins: true,
     readers: matchAnyRule(matchAuthor, matchActivityAuthor, matchHost),
     mediaReaders: matchAnyRule(
       matchAuthor,
@@ -66,9 +63,6 @@ export const GAMES_POLICIES = {
       matchHost,
       matchPlayers,
     ),
-    canCreate: isAuthor,
-    canUpdate: isAuthor,
-    canDelete: isAuthor,
   },
   game_result: {
     parentTypes: ['event'],

@@ -3,6 +3,7 @@ import {EVENTS_POLICIES} from './events.js';
 import {FEED_POLICIES} from './feed.js';
 import {GAMES_POLICIES} from './games.js';
 import {ORG_POLICIES} from './org.js';
+import {REPORT_POLICIES} from './reports.js';
 import {WORK_POLICIES} from './work.js';
 
 /**
@@ -27,7 +28,8 @@ import {WORK_POLICIES} from './work.js';
  * @property {boolean} [isLastWriteWins] `expectedVersion` is ignored.
  * @property {boolean} [requiresEffectiveAt]
  * @property {boolean} [isWritableWhilePaused]
- * @property {boolean} [isLogged] Every change enters the history. A deletion by another member always does.
+ * @property {boolean} [isLogged] Every change enters the history.
+ * @property {boolean} [isDeletionLogged] The author's deletion enters the history. Another member's always does.
  * @property {number} [writePriority] A `WRITE_PRIORITY` value.
  * @property {(write: Write) => Promise<void>} [validateWrite] Throws when a quota or another rule forbids a create or update.
  * @property {(write: Write) => Promise<void>} [validateChildWrite] Like `validateWrite`, for a child of a record of this type.
@@ -39,6 +41,7 @@ import {WORK_POLICIES} from './work.js';
 export const RECORD_POLICIES = {
   ...FEED_POLICIES,
   ...CHAT_POLICIES,
+  ...REPORT_POLICIES,
   ...EVENTS_POLICIES,
   ...GAMES_POLICIES,
   ...WORK_POLICIES,

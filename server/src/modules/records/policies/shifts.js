@@ -1,13 +1,9 @@
 import {desc, eq} from 'drizzle-orm';
 import {historyEntries} from '../../../db/schema/orgs.js';
 import {isAdmin, matchAllMembers} from './rules.js';
-import {
-  isAdminForActiveMember,
-  logOwnDeletion,
-  logWorkChange,
-} from './workRules.js';
+import {isAdminForActiveMember, logWorkChange} from './workRules.js';
 
-const BATCH_WINDOW_MS = 10 * 60 * 1000;
+const BATCH_WINDOW_MS = 10 * 60_000;
 
 /** Returns the latest history entry, if it is the same admin's recent addition to the same team. */
 const findOpenBatch = async ({db, org}, row) => {
@@ -37,7 +33,7 @@ const extendBatch = ({db}, {id, details}, row) =>
     })
     .where(eq(historyEntries.id, id));
 
-/** Consecutive additions share one entry, so that a copied week does not flood the history. */
+/** Consecutive additions share one entry, so that copying a week does not add one per shift. */
 const logShiftWrite = async (transaction, write) => {
   const {existing, row} = write;
   const batch = !existing && (await findOpenBatch(transaction, row));
@@ -61,6 +57,6 @@ export const SHIFT_POLICIES = {
     parentTypes: ['team'],
     requiresEffectiveAt: true,
     onWrite: logShiftWrite,
-    onDelete: logOwnDeletion,
+    isDeletionLogged: true,
   },
 };

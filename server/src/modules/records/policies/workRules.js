@@ -2,7 +2,7 @@ import {DAY_MS} from '../../../durations.js';
 import {createInvalidRequestError} from '../../../errors.js';
 import {addHistoryEntry} from '../../history/entries.js';
 import {findMember} from '../../orgs/access.js';
-import {isAdmin, isAuthor} from './rules.js';
+import {isAdmin} from './rules.js';
 
 export const hasParentAuthor = ({record, parent}) =>
   record.authorId === parent.authorId;
@@ -36,13 +36,3 @@ export const logWorkChange = (
       userIds: [record.authorId],
     },
   });
-
-/** The record path logs only the deletion of another member's record. */
-export const logOwnDeletion = async (transaction, write) => {
-  if (isAuthor(write)) {
-    await logWorkChange(transaction, write, {
-      action: `${write.record.type}.deleted`,
-      targetRef: write.record.id,
-    });
-  }
-};
