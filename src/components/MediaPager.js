@@ -2,19 +2,36 @@ import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ThemeProvider} from 'react-native-paper';
-import {BRAND_COLORS, DARK_THEME} from '../constants/theme';
+import {BRAND_COLORS, DARK_THEME, SPACING} from '../constants/theme';
 import {useAsyncAction} from '../hooks/useAsyncAction';
 import {useGoBack} from '../hooks/useGoBack';
+import {useMember} from '../hooks/useMembers';
 import {useOrg} from '../hooks/useOrg';
+import {useServerTime} from '../hooks/useServerTime';
+import {formatRelativeTime} from '../i18n/formatters';
 import AppBar from './AppBar';
 import IconButton from './IconButton';
 import MediaStage from './MediaStage';
+import MemberAvatar from './MemberAvatar';
 import Screen from './Screen';
 import Text from './Text';
 
 const VIEWER_THEME = {
   ...DARK_THEME,
   colors: {...DARK_THEME.colors, background: BRAND_COLORS.black},
+};
+
+const ViewerAppBar = ({attribution, ...props}) => {
+  const author = useMember(attribution?.authorId);
+  const nowMs = useServerTime();
+  const titles = attribution && {
+    title: author.name,
+    subtitle: formatRelativeTime(attribution.createdAt, nowMs),
+    leading: (
+      <MemberAvatar userId={author.userId} size={36} style={styles.avatar} />
+    ),
+  };
+  return <AppBar isModal {...titles} {...props} />;
 };
 
 const PageControls = ({index, count, onSelectIndex}) => {
@@ -46,13 +63,14 @@ const PageControls = ({index, count, onSelectIndex}) => {
 
 /**
  * A whole screen that shows one or more media `items`, with swipe, zoom, playback and Share. Its slots receive
- * the current index: `getHeader` returns the `AppBar`'s `{title, subtitle, leading}`, and `renderActions`
+ * the current index: `getAttribution` returns the item's `{authorId, createdAt}`, and `renderActions`
  * returns the icon buttons that follow Share.
  */
 const MediaPager = ({
   items,
   initialIndex = 0,
   getHeader,
+  getAttribution,
   renderActions,
   onIndexChange,
 }) => {
@@ -84,7 +102,9 @@ const MediaPager = ({
     <ThemeProvider theme={VIEWER_THEME}>
       <Screen
         header={
-          <AppBar isModal {...getHeader?.(index)}>
+          <ViewerAppBar
+            attribution={getAttribution?.(index)}
+            {...getHeader?.(index)}>
             <IconButton
               icon="share-variant-outline"
               label={t('media.share')}
@@ -92,7 +112,7 @@ const MediaPager = ({
               onPress={shareItem}
             />
             {renderActions?.(index)}
-          </AppBar>
+          </ViewerAppBar>
         }
         footer={
           items.length > 1 && (
@@ -119,6 +139,7 @@ const MediaPager = ({
 };
 
 const styles = StyleSheet.create({
+  avatar: {marginRight: SPACING.sm},
   controls: {
     flexDirection: 'row',
     alignItems: 'center',

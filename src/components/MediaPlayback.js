@@ -1,18 +1,32 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {BRAND_COLORS, GUTTER, RADII, SPACING} from '../constants/theme';
-import {useAdapters} from '../hooks/useClient';
+import {useAdapters, useClient} from '../hooks/useClient';
 import {useMediaUri} from '../hooks/useMediaUri';
 import {useOverlays} from '../hooks/useOverlays';
-import {formatError} from '../i18n/formatters';
+import ErrorNotice from './ErrorNotice';
 import IconCircle from './IconCircle';
-import Notice from './Notice';
-import Button from './Button';
 import Spinner from './Spinner';
+import Text from './Text';
 import Touchable from './Touchable';
 
-const DecryptedVideo = ({file, size, onStop, onRetry}) => {
+/** `fraction` is null until the first bytes arrive. */
+const DownloadProgress = ({fraction}) => {
+  const {t} = useTranslation();
+  return (
+    <View style={styles.progress}>
+      <Spinner />
+      {fraction !== null && (
+        <Text variant="labelLarge">
+          {t('media.downloading', {percent: Math.floor(fraction * 100)})}
+        </Text>
+      )}
+    </View>
+  );
+};
+
+const DecryptedVideo = ({file, size, downloadedFraction, onStop, onRetry}) => {
   const {t} = useTranslation();
   const {VideoPlayer} = useAdapters();
   const {showSnackbar} = useOverlays();
@@ -23,51 +37,64 @@ const DecryptedVideo = ({file, size, onStop, onRetry}) => {
     onStop();
   };
 
-  if (errorCode) {
+  if (uri) {
     return (
-      <Notice tone="error" body={formatError(errorCode)} style={styles.notice}>
-        <Button
-          isCompact
-          variant="danger"
-          icon="refresh"
-          label={t('common.tryAgain')}
-          onPress={onRetry}
-        />
-      </Notice>
+      <VideoPlayer
+        uri={uri}
+        onEnd={onStop}
+        onError={handleError}
+        style={size}
+      />
     );
   }
-  return uri ? (
-    <VideoPlayer uri={uri} onEnd={onStop} onError={handleError} style={size} />
+  // `errorCode` stays set while a retry downloads.
+  return errorCode && downloadedFraction === null ? (
+    <View style={styles.notice}>
+      <ErrorNotice errorCode={errorCode} onRetry={onRetry} />
+    </View>
   ) : (
-    <Spinner size="large" style={styles.spinner} />
+    <DownloadProgress fraction={downloadedFraction} />
   );
 };
 
-/** The layer over a video's page. The video is downloaded only once it is played. */
-const MediaPlayback = ({item, size, startsPlaying}) => {
+/** The layer over a video's page. The video is downloaded only once it is played or shared. */
+const MediaPlayback = ({item: {file}, size, startsPlaying}) => {
   const {t} = useTranslation();
+  const {mediaCache} = useClient();
   const [isPlaying, setIsPlaying] = useState(startsPlaying);
   const [attemptCount, setAttemptCount] = useState(1);
+  const [downloadedFraction, setDownloadedFraction] = useState(null);
 
-  return (
-    <View style={styles.layer}>
-      {isPlaying ? (
+  useEffect(
+    () => mediaCache.subscribeToDownload(file.ref, setDownloadedFraction),
+    [mediaCache, file.ref],
+  );
+
+  const renderContent = () => {
+    if (isPlaying) {
+      return (
         <DecryptedVideo
           key={attemptCount}
-          file={item.file}
+          file={file}
           size={size}
+          downloadedFraction={downloadedFraction}
           onStop={() => setIsPlaying(false)}
           onRetry={() => setAttemptCount(attemptCount + 1)}
         />
-      ) : (
-        <Touchable
-          aria-label={t('media.play')}
-          onPress={() => setIsPlaying(true)}>
-          <IconCircle icon="play" tone="brand" size={72} />
-        </Touchable>
-      )}
-    </View>
-  );
+      );
+    }
+    return downloadedFraction === null ? (
+      <Touchable
+        aria-label={t('media.play')}
+        onPress={() => setIsPlaying(true)}>
+        <IconCircle icon="play" tone="brand" size={72} />
+      </Touchable>
+    ) : (
+      <DownloadProgress fraction={downloadedFraction} />
+    );
+  };
+
+  return <View style={styles.layer}>{renderContent()}</View>;
 };
 
 const styles = StyleSheet.create({
@@ -79,7 +106,10 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   notice: {alignSelf: 'stretch', margin: GUTTER},
-  spinner: {
+  progress: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
     padding: SPACING.lg,
     borderRadius: RADII.pill,
     backgroundColor: BRAND_COLORS.navy,

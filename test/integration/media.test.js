@@ -170,6 +170,19 @@ describe('a video of 134 MiB', () => {
   });
 });
 
+it('reports the progress of a download, then its end', async () => {
+  const [owner, member] = await createOrgPhones('Ada', 'Ben');
+  const {file} = await postPhoto(member);
+  const fractions = [];
+  owner.client.mediaCache.subscribeToDownload(file.ref, fraction =>
+    fractions.push(fraction),
+  );
+
+  await owner.org.media.getFileUri(file);
+
+  expect(fractions.slice(-2)).toEqual([1, null]);
+});
+
 describe('files on the phone', () => {
   it.each([
     ['photo', PHOTO_PATH],
@@ -196,6 +209,21 @@ describe('files on the phone', () => {
       expect(await readdir(phone.directory)).toEqual([]);
     },
   );
+
+  it('include no upload of a video without a picture', async () => {
+    const [phone] = await createOrgPhones('Ada');
+    vi.spyOn(phone.adapters.videoProcessor, 'extractFrame').mockRejectedValue(
+      new Error('No video track'),
+    );
+
+    await expect(
+      phone.org.media.prepareMedia({
+        kind: 'video',
+        uri: GEOTAGGED_VIDEO_PATHS.ios,
+      }),
+    ).rejects.toMatchObject({code: 'media_unsupported'});
+    expect(await phone.org.uploadQueue.listQueuedFiles()).toEqual([]);
+  });
 
   it("lose orphaned uploads on restart, but not a draft's", async () => {
     const [phone] = await createOrgPhones('Ada');

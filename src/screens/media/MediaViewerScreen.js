@@ -1,8 +1,12 @@
 import MediaPager from '../../components/MediaPager';
 
-/** Route params are `{items, initialIndex?}`. */
+/** Route params are `{items, initialIndex?, attribution?}`. */
 const MediaViewerScreen = ({route: {params}}) => (
-  <MediaPager items={params.items} initialIndex={params.initialIndex} />
+  <MediaPager
+    items={params.items}
+    initialIndex={params.initialIndex}
+    getAttribution={() => params.attribution}
+  />
 );
 
 export default MediaViewerScreen;

@@ -1,8 +1,9 @@
+import EventEmitter from 'eventemitter3';
 import {MAX_DECRYPTED_MEDIA_BYTES} from '../../constants/limits';
 import {AppError} from '../../domain/appError';
 import {EXTENSION_BY_MIME_TYPE} from '../../domain/records/media';
 import {coalesceCalls, runInBackground} from '../concurrency';
-import {decryptFile} from '../crypto/mediaCipher';
+import {decryptFile, getEncryptedLength} from '../crypto/mediaCipher';
 import {generateId} from '../crypto/primitives';
 
 /** Downloads and decrypts media into the cache directory, whose size is bounded. */
@@ -14,6 +15,8 @@ export const createMediaCache = ({
 }) => {
   const directory = `${files.cacheDirectory}/media`;
   const requestsByRef = new Map();
+  // Each event is named after a `mediaRef`.
+  const downloadEvents = new EventEmitter();
   // Incremented by `clear`, which invalidates the downloads in flight.
   let generation = 0;
 
@@ -35,6 +38,8 @@ export const createMediaCache = ({
       url: `${apiUrl}/media/${file.ref}`,
       headers: {Authorization: `Bearer ${getToken()}`},
       path,
+      onProgress: receivedBytes =>
+        downloadEvents.emit(file.ref, receivedBytes / getEncryptedLength(file)),
     };
     const status = await files.downloadFile(request).catch(error => {
       throw new AppError('network_error', error.message);
@@ -75,6 +80,7 @@ export const createMediaCache = ({
       await downloadFile(file, downloadPath);
       return await decryptToCache(file, downloadPath, targetPath);
     } finally {
+      downloadEvents.emit(file.ref, null);
       await files.remove(downloadPath);
     }
   };
@@ -109,6 +115,13 @@ export const createMediaCache = ({
         );
       }
       return requestsByRef.get(file.ref);
+    },
+    /** `listener(fraction)` follows the download of `ref`, and receives null at its end. Returns `unsubscribe()`. */
+    subscribeToDownload: (ref, listener) => {
+      downloadEvents.on(ref, listener);
+      return () => {
+        downloadEvents.off(ref, listener);
+      };
     },
     clear: () => {
       generation += 1;

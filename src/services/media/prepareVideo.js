@@ -34,15 +34,16 @@ export const prepareVideo = async (dependencies, uri, onProgress) => {
       bitrate,
       onProgress,
     }),
-    async video => ({
-      kind: 'video',
-      durationSec,
-      file: await uploadQueue.addFile(
-        video.uri,
-        'video/mp4',
-        await createMetadataEraser(files, video.uri),
-      ),
-      ...(await describeFirstFrame(dependencies, video.uri)),
-    }),
+    async video => {
+      // Both steps can refuse the file, so they precede its encryption.
+      const eraseMetadata = await createMetadataEraser(files, video.uri);
+      const frameFields = await describeFirstFrame(dependencies, video.uri);
+      return {
+        kind: 'video',
+        durationSec,
+        ...frameFields,
+        file: await uploadQueue.addFile(video.uri, 'video/mp4', eraseMetadata),
+      };
+    },
   );
 };
