@@ -1,4 +1,5 @@
 import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
+import chunk from 'lodash/chunk';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -24,20 +25,16 @@ const ICON_BY_GROUP = {
   flags: 'flag-outline',
 };
 
-const splitIntoColumns = entries =>
-  Array.from({length: Math.ceil(entries.length / ROW_COUNT)}, (_, index) =>
-    entries.slice(index * ROW_COUNT, (index + 1) * ROW_COUNT),
-  );
-
 /** Every emoji, by group or by name. It must be inside a `Sheet`. */
 const EmojiPicker = ({selectedEmoji, onSelect}) => {
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
   const [group, setGroup] = useState('smileys_emotion');
   const columns = useMemo(
-    () => splitIntoColumns(query ? searchEmoji(query) : listGroupEmoji(group)),
+    () => chunk(query ? searchEmoji(query) : listGroupEmoji(group), ROW_COUNT),
     [group, query],
   );
+  const selectedGroup = query ? null : group;
 
   const selectGroup = slug => {
     setQuery('');
@@ -93,9 +90,11 @@ const EmojiPicker = ({selectedEmoji, onSelect}) => {
         {Object.entries(ICON_BY_GROUP).map(([slug, icon]) => (
           <IconButton
             key={slug}
+            role="radio"
+            aria-checked={slug === selectedGroup}
             icon={icon}
             color="onSurfaceVariant"
-            tone={slug === group && !query ? 'primary' : undefined}
+            tone={slug === selectedGroup ? 'primary' : undefined}
             label={t(`feed.emoji.groups.${slug}`)}
             onPress={() => selectGroup(slug)}
           />

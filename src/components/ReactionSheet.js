@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {SPACING} from '../constants/theme';
-import {QUICK_EMOJI} from '../domain/reactions';
+import {listQuickEmoji} from '../domain/reactions';
 import {useThemedStyles} from '../hooks/useThemedStyles';
 import EmojiButton from './EmojiButton';
 import EmojiPicker from './EmojiPicker';
@@ -36,7 +36,7 @@ const ReactionSheet = ({
       ) : (
         <>
           <View style={styles.quickRow}>
-            {QUICK_EMOJI.map(emoji => (
+            {listQuickEmoji(selectedEmoji).map(emoji => (
               <EmojiButton
                 key={emoji}
                 emoji={emoji}

@@ -1,7 +1,13 @@
 import sumBy from 'lodash/sumBy';
 
 export const LIKE_EMOJI = '❤️';
-export const QUICK_EMOJI = [LIKE_EMOJI, '😂', '👍', '🎉', '😮', '🙏'];
+const QUICK_EMOJI = [LIKE_EMOJI, '😂', '👍', '🎉', '😮', '🙏'];
+
+/** Any other `selectedEmoji` replaces the last one, so that it can be seen and removed. */
+export const listQuickEmoji = selectedEmoji =>
+  !selectedEmoji || QUICK_EMOJI.includes(selectedEmoji)
+    ? QUICK_EMOJI
+    : [...QUICK_EMOJI.slice(0, -1), selectedEmoji];
 
 /** Returns `{emoji, count, isOwn}` per emoji of the `reactions` records, most used first. */
 export const groupReactions = (reactions, userId) => {

@@ -1,5 +1,5 @@
 import {searchEmoji} from '../emoji';
-import {groupReactions, summarizeReactions} from '../reactions';
+import {groupReactions, listQuickEmoji, summarizeReactions} from '../reactions';
 import {FEED_RECORD_TYPES} from '../records/feed';
 
 it("shows Like, the most used emoji and the member's own, and counts the rest", () => {
@@ -18,6 +18,10 @@ it("shows Like, the most used emoji and the member's own, and counts the rest", 
     ],
     hiddenCount: 2,
   });
+});
+
+it('offers a selected emoji from the picker among the six quick ones', () => {
+  expect(listQuickEmoji('🍕')).toEqual(['❤️', '😂', '👍', '🎉', '😮', '🍕']);
 });
 
 it('accepts every emoji that the picker offers as a reaction', () => {
