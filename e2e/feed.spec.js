@@ -1,4 +1,8 @@
-import {commitPost} from '../test/support/posts';
+import {
+  commitComment,
+  commitNumberedPosts,
+  commitPost,
+} from '../test/support/posts';
 import {
   choosePostAction,
   closeScreen,
@@ -30,12 +34,6 @@ const getReaction = (scope, name) =>
 const sendComment = async (page, body) => {
   await page.getByLabel('Comment text').fill(body);
   await getButton(page, 'Send comment').click();
-};
-
-const commitNumberedPosts = async (phone, postCount) => {
-  for (let number = 1; number <= postCount; number++) {
-    await commitPost(phone, `Training note ${number}.`);
-  }
 };
 
 test('a reaction and a comment made offline show at once and arrive on reconnect', async ({
@@ -129,6 +127,21 @@ test('an author edits a post to add a mention, and an admin removes it', async (
   await expect(tom.getByText('No posts yet')).toBeVisible();
 });
 
+test('typing continues after a mention that was completed inside the text', async ({
+  pages: {tom},
+}) => {
+  await getButton(tom, 'Write a post').click();
+  const input = tom.getByLabel('Post text');
+  await input.fill('won');
+  await input.press('Home');
+  await tom.keyboard.type('@oka');
+
+  await getButton(tom, 'Mention Maya Okafor').click();
+  await tom.keyboard.type('has ');
+
+  await expect(input).toHaveValue('@Maya Okafor has won');
+});
+
 test('an admin pins an announcement and sees who has not tapped Got it', async ({
   pages: {maya, tom},
 }) => {
@@ -195,6 +208,61 @@ test('search reaches a post that was not on the phone', async ({
   await expect(page.getByTestId('post-detail')).toContainText(
     'The café opens at seven',
   );
+});
+
+test('search finds a comment on an older post and opens the post at it', async ({
+  createOrgPhones,
+  openAs,
+}) => {
+  const [owner, member] = await createOrgPhones('Maya Okafor', 'Tom Whitlock');
+  const post = await commitPost(owner, POST_BODY);
+  for (let distance = 1; distance <= 40; distance++) {
+    await commitComment(member, post, `${distance} km?`);
+  }
+  await commitNumberedPosts(owner, 30);
+  const page = await openAs(member.account);
+  await getButton(page, 'Search posts').click();
+
+  await page.getByLabel('Words or a name').fill('25 km');
+  await getButton(page, 'Search older posts').click();
+  await page
+    .getByRole('button', {name: `25 km? On Maya’s post ${POST_BODY}`})
+    .click();
+
+  await expect(
+    page.getByTestId('comment-synced').getByText('25 km?'),
+  ).toBeInViewport();
+});
+
+test("a comment's notification opens the post at that comment", async ({
+  createOrgPhones,
+  openAs,
+}) => {
+  const [owner, member] = await createOrgPhones('Maya Okafor', 'Tom Whitlock');
+  const post = await commitPost(member, 'One more lap.\n'.repeat(60));
+  const page = await openAs(member.account);
+  await getPost(page, 'One more lap.').waitFor();
+
+  await Promise.all([
+    page.getByTestId('notification-banner').getByText('Count me in').click(),
+    commitComment(owner, post, 'Count me in'),
+  ]);
+
+  await expect(page.getByTestId('comment-synced')).toBeInViewport();
+});
+
+test('a restored draft is discarded after a confirmation', async ({
+  pages: {tom},
+}) => {
+  await getButton(tom, 'Write a post').click();
+  await tom.getByLabel('Post text').fill('Half a thought');
+  await closeScreen(tom);
+  await getButton(tom, 'Write a post').click();
+
+  await getButton(tom, 'Start again').click();
+  await confirmDialog(tom, 'Discard');
+
+  await expect(tom.getByLabel('Post text')).toHaveValue('');
 });
 
 test("Report opens the report form for a colleague's post", async ({

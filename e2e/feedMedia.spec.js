@@ -7,8 +7,9 @@ import {
   inspectImage,
 } from '../test/support/mediaFixtures';
 import {PHOTO_ASSET, commitPost, loadPostBodies} from '../test/support/posts';
+import {closeScreen, suspendImageEncoding} from './support/feedFlows';
 import {expect, test} from './support/fixtures';
-import {getButton} from './support/flows';
+import {chooseFiles, getButton} from './support/flows';
 
 /** Presses `buttonName` in the composer and waits until `file` is attachment number `position`. */
 const attachFile = async (page, buttonName, file, position) => {
@@ -92,6 +93,29 @@ test('a geotagged video shows upload progress, loses its coordinates and still p
   expect(
     await readFile(await owner.org.media.getFileUri(item.file), 'latin1'),
   ).not.toContain(VIDEO_COORDINATES);
+});
+
+test('a reopened composer waits for the photos that are still being prepared', async ({
+  createOrgPhones,
+  openAs,
+}) => {
+  const [owner] = await createOrgPhones('Maya Okafor');
+  const page = await openAs(owner.account);
+  const resumeEncoding = await suspendImageEncoding(page);
+  await getButton(page, 'Write a post').click();
+  await page.getByLabel('Post text').fill('Coffee');
+  await chooseFiles(page, 'Photo or video', [
+    'food-espresso.jpg',
+    'pets-two-dogs.jpg',
+  ]);
+
+  await closeScreen(page);
+  await getButton(page, 'Write a post').click();
+
+  await expect(getButton(page, 'Post')).toBeDisabled();
+  await resumeEncoding();
+  await getButton(page, 'Post').click();
+  await expect(getButton(page, 'Photo 2 of 2')).toBeVisible();
 });
 
 test('the feed loads thumbnails only, and the viewer swipes, zooms and shares', async ({

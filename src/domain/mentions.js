@@ -62,6 +62,9 @@ export const suggestMembers = (members, query) => {
     .slice(0, MAX_SUGGESTION_COUNT);
 };
 
+/** Returns the cursor index after the text that `completeMention` inserts. */
+export const getMentionEnd = ({start}, {name}) => start + `@${name} `.length;
+
 /** Returns the draft's `{body, mentions}` with `mentionInput` replaced by the member's full name. */
 export const completeMention = (
   {body, mentions},

@@ -1,8 +1,15 @@
 import {describe, expect, it} from 'vitest';
 import {FEED_NOTIFICATION_RULES} from '../../src/stores/notifications/rules/feed';
+import {SEARCH_QUERY} from '../../src/stores/feed/queries';
 import {setUpBackend} from '../support/backend';
+import {commitRecord} from '../support/orgActions';
 import {createNetworkError} from '../support/phone';
-import {commitPost, loadPostBodies, queuePost} from '../support/posts';
+import {
+  commitComment,
+  commitPost,
+  loadPostBodies,
+  queuePost,
+} from '../support/posts';
 
 const {createOrgPhones} = setUpBackend();
 
@@ -123,6 +130,50 @@ it('replaces the announcement when another post is pinned', async () => {
   expect(await loadRecords(member, 'announcement')).toMatchObject([
     {parentId: nextPost.id},
   ]);
+});
+
+describe('searching older posts', () => {
+  /** Returns the client of a phone whose cache lacks a post, its comment and a reaction to each. */
+  const createSearchFixture = async () => {
+    const [phone] = await createOrgPhones('Ada');
+    const {orgId} = phone.org;
+    const post = await commitPost(phone, 'Run on Sunday');
+    const comment = await commitComment(phone, post, 'Bring water');
+    for (const {id} of [post, comment]) {
+      await commitRecord(phone, {
+        type: 'reaction',
+        parentId: id,
+        data: {emoji: '🎉'},
+      });
+    }
+    await phone.client.session.signOut();
+    await phone.signIn();
+    await phone.client.orgList.refreshOrgs();
+    await phone.client.orgList.openOrg(orgId);
+    await phone.org.synchronize();
+    return phone.org;
+  };
+
+  it('downloads posts and comments, but no reactions', async () => {
+    const {feed, records} = await createSearchFixture();
+
+    await feed.loadOlderPosts();
+
+    expect(
+      ['post', 'comment', 'reaction'].map(
+        type => records.listRecords(type).length,
+      ),
+    ).toEqual([1, 1, 0]);
+    expect(feed.hasOlderPosts()).toBe(false);
+  });
+
+  it('is still offered when every post is cached without its comments', async () => {
+    const {feed, records} = await createSearchFixture();
+
+    await records.loadAllPages(SEARCH_QUERY);
+
+    expect(feed.hasOlderPosts()).toBe(true);
+  });
 });
 
 describe('notification rules', () => {

@@ -1,5 +1,7 @@
 import {resolveMentions} from '../mentions';
 import {normalizeName} from '../names';
+import {MIN_POLL_OPTION_COUNT, postSchema} from '../records/feed';
+import {findDuplicateOptionIndex} from './polls';
 
 const POSTS_PER_AD = 8;
 const MAX_EXPANDED_LENGTH = 360;
@@ -12,14 +14,38 @@ const selectPostKind = ({media, pollOptions}) => {
   return media.length > 0 ? 'media' : 'text';
 };
 
+/** Reduces each run of blank lines to one, so that pasted text does not fold to an empty block. */
+export const collapseBlankLines = text => text.replace(/\n\s*\n/g, '\n\n');
+
+const listFilledOptions = draft =>
+  draft.pollOptions?.map(normalizeName).filter(Boolean);
+
 /** Converts a draft, `{body, media, mentions, pollOptions?}`, to record data. Blank poll options are dropped. */
 export const buildPostData = (draft, members) => ({
   kind: selectPostKind(draft),
-  body: draft.body,
+  body: collapseBlankLines(draft.body),
   media: draft.media,
-  pollOptions: draft.pollOptions?.map(normalizeName).filter(Boolean),
+  pollOptions: listFilledOptions(draft),
   mentions: resolveMentions(draft, members),
 });
+
+/** The length limit applies to the body as typed, which is what its counter shows. */
+export const isDraftValid = draft =>
+  postSchema.safeParse({...buildPostData(draft, []), body: draft.body})
+    .success && findDuplicateOptionIndex(draft.pollOptions ?? []) === -1;
+
+export const hasDraftContent = draft =>
+  draft.body.trim() !== '' ||
+  draft.media.length > 0 ||
+  listFilledOptions(draft)?.length > 0;
+
+/** Returns `question` or `options` when a poll's draft lacks it, otherwise null. */
+export const findMissingPollField = draft => {
+  if (listFilledOptions(draft).length < MIN_POLL_OPTION_COUNT) {
+    return 'options';
+  }
+  return draft.body.trim() === '' ? 'question' : null;
+};
 
 /** Returns `posts` with an item of type `ad` after every eighth. */
 export const insertAdItems = posts =>

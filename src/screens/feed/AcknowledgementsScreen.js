@@ -6,6 +6,7 @@ import Screen from '../../components/Screen';
 import StateView from '../../components/StateView';
 import {useRecord} from '../../hooks/useRecords';
 import MemberList from './components/MemberList';
+import MissingState from './components/MissingState';
 import {useAudience} from './hooks/useAudience';
 
 const STATUSES = ['pending', 'acknowledged'];
@@ -51,9 +52,9 @@ const AcknowledgementsScreen = ({route}) => {
       {announcement ? (
         <AudienceList announcement={announcement} />
       ) : (
-        <StateView
-          illustration="empty-feed"
-          title={t('feed.announcement.missing')}
+        <MissingState
+          title={t('feed.announcement.missingTitle')}
+          body={t('feed.announcement.missingBody')}
         />
       )}
     </Screen>

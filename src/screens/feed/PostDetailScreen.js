@@ -1,47 +1,58 @@
 import {FlashList} from '@shopify/flash-list';
-import {useCallback, useRef, useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import Button from '../../components/Button';
 import ErrorState from '../../components/ErrorState';
 import OrgAppBar from '../../components/OrgAppBar';
 import PagingFooter from '../../components/PagingFooter';
 import Screen from '../../components/Screen';
-import StateView from '../../components/StateView';
 import {SPACING} from '../../constants/theme';
+import {useGoBack} from '../../hooks/useGoBack';
 import {useCanWrite} from '../../hooks/useOrg';
 import {useRecords} from '../../hooks/useRecords';
 import CommentBar from './components/CommentBar';
 import CommentRow from './components/CommentRow';
 import FeedSkeleton from './components/FeedSkeleton';
+import MissingState from './components/MissingState';
 import PostContent from './components/PostContent';
 import PostMenuButton from './components/PostMenuButton';
+import {useCommentScroll} from './hooks/useCommentScroll';
 import {usePostThread} from './hooks/usePostThread';
 
-/** Route params are `{postId, focusesComment?}`. */
-const PostDetailScreen = ({navigation, route}) => {
+/** Route params are `{postId, commentId?, focusesComment?}`. The screen opens at the comment `commentId`. */
+const PostDetailScreen = ({route}) => {
   const {t} = useTranslation();
-  const {postId, focusesComment = false} = route.params;
+  const goBack = useGoBack();
+  const {postId, commentId, focusesComment = false} = route.params;
   const {post, query} = usePostThread(postId);
   const comments = useRecords('comment', postId);
   const canWrite = useCanWrite();
-  const listRef = useRef(null);
+  const {listRef, handleListLoad} = useCommentScroll({
+    comments,
+    commentId,
+    isLoading: query.isLoading,
+  });
   const [editedComment, setEditedComment] = useState(null);
+  const highlightedId = editedComment?.id ?? commentId;
 
   const renderComment = useCallback(
-    ({item}) => <CommentRow comment={item} onEdit={setEditedComment} />,
-    [],
+    ({item}) => (
+      <CommentRow
+        comment={item}
+        isHighlighted={item.id === highlightedId}
+        onEdit={setEditedComment}
+      />
+    ),
+    [highlightedId],
   );
 
   const renderMissingPost = () => {
     if (query.isLoaded) {
       return (
-        <StateView
-          illustration="empty-feed"
+        <MissingState
           title={t('feed.missingTitle')}
-          body={t('feed.missingBody')}>
-          <Button label={t('feed.goBack')} onPress={navigation.goBack} />
-        </StateView>
+          body={t('feed.missingBody')}
+        />
       );
     }
     return query.errorCode ? (
@@ -55,7 +66,7 @@ const PostDetailScreen = ({navigation, route}) => {
     <Screen
       header={
         <OrgAppBar title={t('feed.detailTitle')}>
-          {post && <PostMenuButton post={post} onDeleted={navigation.goBack} />}
+          {post && <PostMenuButton post={post} onDeleted={goBack} />}
         </OrgAppBar>
       }>
       {post ? (
@@ -64,8 +75,10 @@ const PostDetailScreen = ({navigation, route}) => {
           data={comments}
           keyExtractor={comment => comment.id}
           renderItem={renderComment}
+          keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{disabled: true}}
+          onLoad={handleListLoad}
           ListHeaderComponent={
             <PostContent post={post} isThreadLoaded={query.isLoaded} />
           }

@@ -1,53 +1,62 @@
 import {FlashList} from '@shopify/flash-list';
 import {useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import OrgAppBar from '../../components/OrgAppBar';
-import Screen from '../../components/Screen';
-import SearchField from '../../components/SearchField';
+import SearchFooter from '../../components/SearchFooter';
+import SearchScreenFrame from '../../components/SearchScreenFrame';
 import StateView from '../../components/StateView';
-import {GUTTER, SPACING} from '../../constants/theme';
 import {searchPosts} from '../../domain/feed/postSearch';
 import {useMemberNames} from '../../hooks/useMembers';
-import {useRecords} from '../../hooks/useRecords';
-import SearchFooter from './components/SearchFooter';
+import {useOrg} from '../../hooks/useOrg';
+import {useRecordSelector, useRecords} from '../../hooks/useRecords';
 import SearchResultRow from './components/SearchResultRow';
 
-/** The server cannot read posts, so the search runs over those on the phone. */
+/** The server cannot read posts or comments, so the search runs over those on the phone. */
 const PostSearchScreen = () => {
   const {t} = useTranslation();
+  const {feed} = useOrg();
   const posts = useRecords('post');
+  const comments = useRecords('comment');
+  const hasOlderPosts = useRecordSelector(feed.hasOlderPosts);
   const getMemberName = useMemberNames();
-  const [text, setText] = useState('');
-  const searchText = useDeferredValue(text.trim());
+  const [inputText, setInputText] = useState('');
+  const searchText = useDeferredValue(inputText.trim());
   const results = useMemo(
-    () => (searchText ? searchPosts(posts, searchText, getMemberName) : []),
-    [posts, searchText, getMemberName],
+    () =>
+      searchText
+        ? searchPosts([...posts, ...comments], searchText, getMemberName)
+        : [],
+    [posts, comments, searchText, getMemberName],
   );
 
   return (
-    <Screen header={<OrgAppBar title={t('feed.search.title')} />}>
-      <SearchField
-        autoFocus
-        placeholder={t('feed.search.placeholder')}
-        value={text}
-        onChangeText={setText}
-        style={styles.field}
-      />
+    <SearchScreenFrame
+      title={t('feed.search.title')}
+      placeholder={t('feed.search.placeholder')}
+      value={inputText}
+      onChangeText={setInputText}>
       {searchText ? (
         <FlashList
           testID="search-results"
           data={results}
-          keyExtractor={post => post.id}
+          keyExtractor={record => record.id}
           renderItem={({item}) => (
-            <SearchResultRow post={item} searchText={searchText} />
+            <SearchResultRow record={item} searchText={searchText} />
           )}
+          keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{disabled: true}}
           ListFooterComponent={
             <SearchFooter
-              postCount={posts.length}
-              hasResults={results.length > 0}
+              emptyTitle={results.length === 0 && t('feed.search.noResults')}
+              summary={t(
+                hasOlderPosts
+                  ? 'feed.search.searchedRecent'
+                  : 'feed.search.searchedAll',
+                {count: posts.length},
+              )}
+              hasMore={hasOlderPosts}
+              loadMoreLabel={t('feed.search.older')}
+              onLoadMore={feed.loadOlderPosts}
             />
           }
         />
@@ -58,12 +67,8 @@ const PostSearchScreen = () => {
           body={t('feed.search.promptBody')}
         />
       )}
-    </Screen>
+    </SearchScreenFrame>
   );
 };
-
-const styles = StyleSheet.create({
-  field: {marginHorizontal: GUTTER, marginVertical: SPACING.sm},
-});
 
 export default PostSearchScreen;

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import AppBar from '../../components/AppBar';
 import ChipSelector from '../../components/ChipSelector';
+import OrgAppBar from '../../components/OrgAppBar';
 import Screen from '../../components/Screen';
-import StateView from '../../components/StateView';
 import MemberList from './components/MemberList';
+import MissingState from './components/MissingState';
 import {useReactions} from './hooks/useReactions';
 
 /** Who reacted to the record `route.params.recordId`. */
@@ -21,11 +21,11 @@ const ReactionsScreen = ({route}) => {
     .filter(item => filterEmoji === null || item.emoji === filterEmoji);
 
   return (
-    <Screen header={<AppBar title={t('feed.reactions.title')} />}>
+    <Screen header={<OrgAppBar title={t('feed.reactions.title')} />}>
       {reactions.length === 0 ? (
-        <StateView
-          illustration="empty-feed"
-          title={t('feed.reactions.empty')}
+        <MissingState
+          title={t('feed.reactions.missingTitle')}
+          body={t('feed.reactions.missingBody')}
         />
       ) : (
         <>

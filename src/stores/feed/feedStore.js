@@ -1,8 +1,9 @@
-import {buildPostData} from '../../domain/feed/posts';
+import {buildPostData, collapseBlankLines} from '../../domain/feed/posts';
 import {resolveMentions} from '../../domain/mentions';
 import {getCommittedVersion} from '../../domain/syncState';
 import {deleteOrDiscardRecord, toggleReaction} from '../records/actions';
-import {FEED_QUERY, SEARCH_QUERY} from './queries';
+import {createAttachmentStore} from './attachmentStore';
+import {createSearchActions} from './searchActions';
 
 // These hold nothing that a member typed.
 const RESPONSE_TYPES = [
@@ -29,23 +30,9 @@ export const createFeedStore = org => {
         .map(({id}) => records.deleteRecord(id)),
     );
 
-  const hasOlderPosts = () =>
-    [FEED_QUERY, SEARCH_QUERY].every(
-      query => records.getQueryProgress(query)?.hasMore !== false,
-    );
-
   return {
-    hasOlderPosts,
-    /** Extends the search. It continues past pages whose posts the feed has already loaded. */
-    loadOlderPosts: async () => {
-      const postCount = records.listRecords('post').length;
-      while (
-        hasOlderPosts() &&
-        records.listRecords('post').length === postCount
-      ) {
-        await records.loadNextPage(SEARCH_QUERY);
-      }
-    },
+    ...createSearchActions(org),
+    attachments: createAttachmentStore(org),
     /** Creates a post, or replaces the `original` record. */
     savePost: (draft, original) =>
       records.saveRecord({
@@ -59,14 +46,12 @@ export const createFeedStore = org => {
         type: 'comment',
         parentId: postId,
         data: {
-          body: draft.body,
+          body: collapseBlankLines(draft.body),
           mentions: resolveMentions(draft, getMembers()),
         },
       }),
     deleteContent: id => deleteOrDiscardRecord(org, id),
-
     toggleReaction: (id, emoji) => toggleReaction(org, {id}, emoji),
-
     castVote: (postId, optionIndex) =>
       records.saveRecord({
         type: 'poll_vote',

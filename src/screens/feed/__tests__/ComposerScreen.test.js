@@ -45,3 +45,30 @@ it('explains a denied photo permission and links to the settings', async () => {
 
   expect(mediaPicker.openSettings).toHaveBeenCalledTimes(1);
 });
+
+it.each([
+  ['Option 2', 'Add a question'],
+  ['Post text', 'Add at least 2 options'],
+])(
+  'says what a poll with only Option 1 and %s lacks',
+  async (label, expectedHint) => {
+    await renderScreen(ComposerScreen);
+    await userEvent.press(getButton('Poll'));
+
+    await enterText('Option 1', 'Pizza');
+    await enterText(label, 'Salad');
+
+    expect(screen.getByText(expectedHint)).toBeOnTheScreen();
+  },
+);
+
+it('keeps typed options when the removal of a poll is cancelled', async () => {
+  await renderScreen(ComposerScreen);
+  await userEvent.press(getButton('Poll'));
+  await enterText('Option 1', 'Pizza');
+
+  await userEvent.press(getButton('Remove poll'));
+  await userEvent.press(getButton('Cancel'));
+
+  expect(screen.getByLabelText('Option 1')).toHaveDisplayValue('Pizza');
+});

@@ -56,7 +56,7 @@ const AnnouncementActions = ({announcement}) => {
   });
 
   if (failedRecord) {
-    return <FailedWriteNotice record={failedRecord} />;
+    return <FailedWriteNotice record={failedRecord} style={styles.notice} />;
   }
   return (
     (canAcknowledge || isAdmin) && (
@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.lg,
   },
+  notice: {width: '100%'},
   link: {flexDirection: 'row', alignItems: 'center'},
 });
 

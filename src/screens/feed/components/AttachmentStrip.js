@@ -1,24 +1,33 @@
 import {useNavigation} from '@react-navigation/native';
-import {useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import IconButton from '../../../components/IconButton';
 import MediaTile from '../../../components/MediaTile';
 import Spinner from '../../../components/Spinner';
-import Text from '../../../components/Text';
 import {GUTTER, RADII, SPACING} from '../../../constants/theme';
+import {useIsShortScreen} from '../../../hooks/useIsShortScreen';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
 
-const AttachmentStrip = ({
-  items,
-  isPreparing,
-  compressionProgress,
-  onRemove,
-}) => {
+const TILE_SIZE = {width: 160, height: 224};
+const SMALL_TILE_SIZE = {width: 120, height: 120};
+
+/** A draft's media `items`, followed by one placeholder for each of the `pendingCount` that are being prepared. */
+const AttachmentStrip = ({items, pendingCount, onRemove}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const styles = useThemedStyles(createStyles);
+  const tileSize = useIsShortScreen() ? SMALL_TILE_SIZE : TILE_SIZE;
   const scrollRef = useRef(null);
+
+  // Keeps the newest item and the one in preparation in view.
+  useEffect(() => {
+    if (pendingCount > 0) {
+      scrollRef.current.scrollTo({
+        x: Math.max(0, items.length - 1) * (tileSize.width + SPACING.sm),
+      });
+    }
+  }, [items.length, pendingCount, tileSize]);
 
   return (
     <ScrollView
@@ -26,7 +35,6 @@ const AttachmentStrip = ({
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={() => isPreparing && scrollRef.current.scrollToEnd()}
       style={styles.strip}
       contentContainerStyle={styles.content}>
       {items.map((item, index) => (
@@ -37,7 +45,7 @@ const AttachmentStrip = ({
             onPress={() =>
               navigation.navigate('MediaViewer', {items, initialIndex: index})
             }
-            style={styles.tile}
+            style={[styles.tile, tileSize]}
           />
           <IconButton
             tone="overlay"
@@ -49,18 +57,11 @@ const AttachmentStrip = ({
           />
         </View>
       ))}
-      {isPreparing && (
-        <View style={[styles.tile, styles.progressTile]}>
-          <Spinner />
-          {compressionProgress !== null && (
-            <Text variant="bodySmall" color="onSurfaceVariant" isCentered>
-              {t('feed.composer.compressing', {
-                percent: Math.round(compressionProgress * 100),
-              })}
-            </Text>
-          )}
+      {Array.from({length: pendingCount}, (_, index) => (
+        <View key={index} style={[styles.tile, tileSize, styles.progressTile]}>
+          {index === 0 && <Spinner />}
         </View>
-      )}
+      ))}
     </ScrollView>
   );
 };
@@ -69,11 +70,10 @@ const createStyles = ({colors}) =>
   StyleSheet.create({
     strip: {flexGrow: 0, marginHorizontal: -GUTTER},
     content: {gap: SPACING.sm, paddingHorizontal: GUTTER},
-    tile: {width: 160, height: 224, borderRadius: RADII.card},
+    tile: {borderRadius: RADII.card},
     progressTile: {
       alignItems: 'center',
       justifyContent: 'center',
-      gap: SPACING.sm,
       backgroundColor: colors.surfaceVariant,
     },
     removeButton: {position: 'absolute', top: SPACING.sm, right: SPACING.sm},

@@ -8,9 +8,12 @@ import TextAction from './TextAction';
 
 const COLLAPSED_LINE_COUNT = 5;
 
-const CollapsibleText = ({record, ...props}) => {
+const CollapsibleText = ({record, startsExpanded = false, ...props}) => {
   const {t} = useTranslation();
-  const [isCollapsed, setIsCollapsed] = useRecyclingState(true, [record.id]);
+  const [isCollapsed, setIsCollapsed] = useRecyclingState(!startsExpanded, [
+    record.id,
+    startsExpanded,
+  ]);
 
   if (!shouldCollapseText(record.data.body)) {
     return <ContentText record={record} {...props} />;

@@ -3,7 +3,6 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import BodyInput from '../../../components/BodyInput';
 import IconButton from '../../../components/IconButton';
-import IconLabel from '../../../components/IconLabel';
 import {MAX_COMMENT_LENGTH} from '../../../constants/limits';
 import {
   GUTTER,
@@ -17,9 +16,9 @@ import {useDraft} from '../../../hooks/useDraft';
 import {useOrg} from '../../../hooks/useOrg';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
 import {useMentionInput} from '../hooks/useMentionInput';
+import DraftStatus from './DraftStatus';
 import LengthCounter from './LengthCounter';
 import MentionSuggestions from './MentionSuggestions';
-import TextAction from './TextAction';
 
 const EMPTY_DRAFT = {body: '', mentions: []};
 const COUNTER_THRESHOLD = MAX_COMMENT_LENGTH * 0.8;
@@ -35,6 +34,9 @@ const CommentBar = ({postId, editedComment, autoFocus, onAdded, onEditEnd}) => {
     editedComment?.data ?? EMPTY_DRAFT,
   );
   const {inputProps, suggestionProps} = useMentionInput(draft, setDraft);
+  const canSubmit =
+    commentSchema.safeParse(draft).success &&
+    draft.body.trim() !== editedComment?.data.body;
 
   const cancelEdit = () => {
     setDraft(undefined);
@@ -63,14 +65,12 @@ const CommentBar = ({postId, editedComment, autoFocus, onAdded, onEditEnd}) => {
         <MentionSuggestions {...suggestionProps} />
       )}
       {editedComment && (
-        <View style={styles.editing}>
-          <IconLabel
-            icon="pencil-outline"
-            label={t('feed.comments.editing')}
-            style={styles.editingLabel}
-          />
-          <TextAction label={t('common.cancel')} onPress={cancelEdit} />
-        </View>
+        <DraftStatus
+          icon="pencil-outline"
+          label={t('feed.comments.editing')}
+          actionLabel={t('common.cancel')}
+          onPress={cancelEdit}
+        />
       )}
       {draft.body.length > COUNTER_THRESHOLD && (
         <LengthCounter text={draft.body} limit={MAX_COMMENT_LENGTH} />
@@ -87,7 +87,7 @@ const CommentBar = ({postId, editedComment, autoFocus, onAdded, onEditEnd}) => {
           tone="brand"
           icon={editedComment ? 'check' : 'arrow-up'}
           label={t(editedComment ? 'feed.comments.save' : 'feed.comments.send')}
-          isDisabled={!commentSchema.safeParse(draft).success}
+          isDisabled={!canSubmit}
           onPress={submitComment}
         />
       </View>
@@ -97,7 +97,6 @@ const CommentBar = ({postId, editedComment, autoFocus, onAdded, onEditEnd}) => {
 
 const createStyles = ({colors}) =>
   StyleSheet.create({
-    editingLabel: {flex: 1},
     bar: {
       gap: SPACING.sm,
       paddingHorizontal: GUTTER,
@@ -106,7 +105,6 @@ const createStyles = ({colors}) =>
       borderTopColor: colors.outlineVariant,
       backgroundColor: colors.surface,
     },
-    editing: {flexDirection: 'row', justifyContent: 'space-between'},
     row: {flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm},
     input: {
       ...TYPOGRAPHY.bodyMedium,

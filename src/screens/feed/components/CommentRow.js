@@ -1,12 +1,15 @@
+import {useNavigation} from '@react-navigation/native';
 import {useRecyclingState} from '@shopify/flash-list';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useTheme} from 'react-native-paper';
 import FailedWriteNotice from '../../../components/FailedWriteNotice';
 import IconButton from '../../../components/IconButton';
 import IconLabel from '../../../components/IconLabel';
 import MemberAvatar from '../../../components/MemberAvatar';
 import Text from '../../../components/Text';
+import Touchable from '../../../components/Touchable';
 import {GUTTER, SPACING} from '../../../constants/theme';
 import {summarizeReactions} from '../../../domain/reactions';
 import {findFailedRecord} from '../../../domain/syncState';
@@ -50,8 +53,22 @@ const CommentByline = ({comment}) => {
   );
 };
 
-const CommentRow = ({comment, onEdit}) => {
+const AuthorAvatar = ({userId}) => {
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      feedback="opacity"
+      aria-label={useMember(userId).name}
+      hitSlop={SPACING.xs}
+      onPress={() => navigation.navigate('MemberProfile', {userId})}>
+      <MemberAvatar userId={userId} size={36} />
+    </Touchable>
+  );
+};
+
+const CommentRow = ({comment, isHighlighted, onEdit}) => {
   const {t} = useTranslation();
+  const {colors} = useTheme();
   const {haptics} = useAdapters();
   const {showActionSheet} = useOverlays();
   const canWrite = useCanWrite();
@@ -73,9 +90,14 @@ const CommentRow = ({comment, onEdit}) => {
   };
 
   return (
-    <View testID={`comment-${comment.syncState}`} style={styles.comment}>
+    <View
+      testID={`comment-${comment.syncState}`}
+      style={[
+        styles.comment,
+        isHighlighted && {backgroundColor: colors.primaryContainer},
+      ]}>
       <View style={styles.row}>
-        <MemberAvatar userId={comment.authorId} size={36} />
+        <AuthorAvatar userId={comment.authorId} />
         <View style={styles.content}>
           <View style={styles.row}>
             <CommentByline comment={comment} />
@@ -91,6 +113,7 @@ const CommentRow = ({comment, onEdit}) => {
           <CollapsibleText
             suppressHighlighting
             record={comment}
+            startsExpanded={isHighlighted}
             onLongPress={handleLongPress}
           />
           {otherGroups.length > 0 && (

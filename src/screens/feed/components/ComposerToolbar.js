@@ -1,32 +1,63 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View, useWindowDimensions} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Chip from '../../../components/Chip';
+import IconButton from '../../../components/IconButton';
 import Text from '../../../components/Text';
 import {MAX_POST_LENGTH, MAX_POST_MEDIA_COUNT} from '../../../constants/limits';
-import {GUTTER, MIN_TOUCH_SIZE, SPACING} from '../../../constants/theme';
+import {MIN_TOUCH_SIZE, SPACING} from '../../../constants/theme';
+import {findMissingPollField} from '../../../domain/feed/posts';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
+import {useIsNarrowScreen} from '../../../hooks/useIsNarrowScreen';
 import {useOverlays} from '../../../hooks/useOverlays';
 import LengthCounter from './LengthCounter';
 
-const MIN_WIDTH_FOR_FULL_LABELS = 375;
+/** With large text, three labels do not fit in a row, so each tool is its icon. */
+const ToolButton = ({label, shortLabel = label, isEnabled, ...props}) => {
+  const isNarrowScreen = useIsNarrowScreen();
+  return useIsLargeText() ? (
+    <IconButton
+      tone="neutral"
+      label={label}
+      isDisabled={!isEnabled}
+      style={styles.tool}
+      {...props}
+    />
+  ) : (
+    <Chip
+      aria-label={label}
+      label={isNarrowScreen ? shortLabel : label}
+      disabled={!isEnabled}
+      style={[styles.tool, !isEnabled && styles.disabled]}
+      {...props}
+    />
+  );
+};
 
-const ToolChip = ({isEnabled, ...props}) => (
-  <Chip
-    disabled={!isEnabled}
-    style={[styles.chip, !isEnabled && styles.disabled]}
-    {...props}
-  />
-);
+/** Returns why the draft cannot be posted yet, or else its number of attachments. */
+const formatHint = (t, draft, {isPreparing, compressedFraction}) => {
+  if (draft.pollOptions) {
+    const missingField = findMissingPollField(draft);
+    return missingField && t(`feed.poll.missing.${missingField}`);
+  }
+  if (isPreparing) {
+    return compressedFraction === null
+      ? t('feed.composer.preparing')
+      : t('feed.composer.compressing', {
+          percent: Math.round(compressedFraction * 100),
+        });
+  }
+  const count = draft.media.length;
+  return (
+    count > 0 &&
+    t('feed.composer.mediaCount', {count, limit: MAX_POST_MEDIA_COUNT})
+  );
+};
 
-const ComposerToolbar = ({
-  draft,
-  canAddMedia,
-  canAddPoll,
-  onAddMedia,
-  onAddPoll,
-}) => {
+/** Without `onAddPoll` there is no Poll tool. */
+const ComposerToolbar = ({draft, attachments, canAddPoll, onAddPoll}) => {
   const {t} = useTranslation();
   const {showActionSheet} = useOverlays();
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_FULL_LABELS;
+  const {addMedia, canAddMedia} = attachments;
 
   const chooseCameraMode = () =>
     showActionSheet({
@@ -34,71 +65,57 @@ const ComposerToolbar = ({
         {
           icon: 'camera-outline',
           label: t('feed.composer.takePhoto'),
-          onPress: () => onAddMedia('camera'),
+          onPress: () => addMedia('camera'),
         },
         {
           icon: 'video-outline',
           label: t('feed.composer.recordVideo'),
-          onPress: () => onAddMedia('videoCamera'),
+          onPress: () => addMedia('videoCamera'),
         },
       ],
     });
 
   return (
     <>
-      <View style={styles.counters}>
+      <View style={[styles.row, styles.counters]}>
         <Text variant="bodySmall" color="onSurfaceVariant">
-          {draft.media.length > 0 &&
-            t('feed.composer.mediaCount', {
-              count: draft.media.length,
-              limit: MAX_POST_MEDIA_COUNT,
-            })}
+          {formatHint(t, draft, attachments)}
         </Text>
         <LengthCounter text={draft.body} limit={MAX_POST_LENGTH} />
       </View>
       {!draft.pollOptions && (
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          style={styles.tools}
-          contentContainerStyle={styles.toolsContent}>
-          <ToolChip
+        <View style={styles.row}>
+          <ToolButton
             icon="image-multiple-outline"
-            aria-label={t('feed.composer.library')}
-            label={t(
-              isNarrow ? 'feed.composer.libraryShort' : 'feed.composer.library',
-            )}
+            label={t('feed.composer.library')}
+            shortLabel={t('feed.composer.libraryShort')}
             isEnabled={canAddMedia}
-            onPress={() => onAddMedia('library')}
+            onPress={() => addMedia('library')}
           />
-          <ToolChip
+          <ToolButton
             icon="camera-outline"
             label={t('feed.composer.camera')}
             isEnabled={canAddMedia}
             onPress={chooseCameraMode}
           />
-          <ToolChip
-            icon="chart-box-outline"
-            label={t('feed.composer.poll')}
-            isEnabled={canAddPoll}
-            onPress={onAddPoll}
-          />
-        </ScrollView>
+          {onAddPoll && (
+            <ToolButton
+              icon="chart-box-outline"
+              label={t('feed.composer.poll')}
+              isEnabled={canAddPoll}
+              onPress={onAddPoll}
+            />
+          )}
+        </View>
       )}
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  counters: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-  },
-  tools: {marginHorizontal: -GUTTER},
-  toolsContent: {flexGrow: 1, gap: SPACING.sm, paddingHorizontal: GUTTER},
-  chip: {flexGrow: 1, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 10},
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+  counters: {justifyContent: 'space-between', rowGap: 0},
+  tool: {flexGrow: 1, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 10},
   disabled: {opacity: 0.45},
 });
 

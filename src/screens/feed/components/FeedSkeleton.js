@@ -1,9 +1,10 @@
 import {StyleSheet, View} from 'react-native';
+import {useTheme} from 'react-native-paper';
 import Skeleton, {SkeletonBlock} from '../../../components/Skeleton';
 import {GUTTER, RADII, SPACING} from '../../../constants/theme';
 
 const PostSkeleton = ({hasMedia = false}) => (
-  <View style={styles.post}>
+  <View style={[styles.post, {borderColor: useTheme().colors.outlineVariant}]}>
     <View style={styles.header}>
       <SkeletonBlock width={40} height={40} />
       <View style={styles.lines}>
@@ -43,7 +44,7 @@ const FeedSkeleton = () => (
 
 const styles = StyleSheet.create({
   skeleton: {flex: 1, overflow: 'hidden'},
-  post: {gap: SPACING.lg, padding: GUTTER},
+  post: {gap: SPACING.lg, padding: GUTTER, borderBottomWidth: 1},
   header: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
   mosaic: {
     flexDirection: 'row',

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
@@ -8,10 +7,9 @@ import MediaTile from '../../../components/MediaTile';
 import Tag from '../../../components/Tag';
 import {GUTTER, SPACING} from '../../../constants/theme';
 
-/** A post's media at full width, one item a page. */
-const MediaCarousel = ({items}) => {
+/** A post's media at full width, one item a page. `onPressItem` receives an index. */
+const MediaCarousel = ({items, onPressItem}) => {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const [{width, height}, setSize] = useState({width: 0, height: 0});
   const [pageIndex, setPageIndex] = useState(0);
 
@@ -38,9 +36,7 @@ const MediaCarousel = ({items}) => {
                 position: index + 1,
                 count: items.length,
               })}
-              onPress={() =>
-                navigation.navigate('MediaViewer', {items, initialIndex: index})
-              }
+              onPress={() => onPressItem(index)}
               style={{width, height}}>
               {item.kind === 'video' && (
                 <IconCircle icon="play" tone="overlay" size={56} />

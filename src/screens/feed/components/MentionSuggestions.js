@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import MemberAvatar from '../../../components/MemberAvatar';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
@@ -24,12 +24,19 @@ const MentionSuggestions = ({members, onSelect}) => {
           onPress={() => onSelect(member)}
           style={styles.suggestion}>
           <MemberAvatar userId={member.userId} size={32} />
-          <Text variant="labelMedium">{member.name}</Text>
-          {member.teamNames.length > 0 && (
-            <Text variant="bodySmall" color="onSurfaceVariant">
-              {member.teamNames[0]}
+          <View style={styles.titles}>
+            <Text variant="labelMedium" numberOfLines={1}>
+              {member.name}
             </Text>
-          )}
+            {member.teamNames.length > 0 && (
+              <Text
+                variant="labelSmall"
+                color="onSurfaceVariant"
+                numberOfLines={1}>
+                {member.teamNames[0]}
+              </Text>
+            )}
+          </View>
         </Touchable>
       ))}
     </ScrollView>
@@ -41,15 +48,18 @@ const createStyles = ({colors}) =>
     row: {flexGrow: 0, marginHorizontal: -GUTTER},
     content: {gap: SPACING.sm, paddingHorizontal: GUTTER},
     suggestion: {
+      maxWidth: 280,
       minHeight: MIN_TOUCH_SIZE,
       flexDirection: 'row',
       alignItems: 'center',
       gap: SPACING.sm,
+      paddingVertical: SPACING.xs,
       paddingLeft: 6,
       paddingRight: SPACING.lg,
       borderRadius: RADII.pill,
       backgroundColor: colors.surfaceVariant,
     },
+    titles: {flexShrink: 1},
   });
 
 export default MentionSuggestions;

@@ -2,23 +2,21 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import FoldedCorner from '../../../components/FoldedCorner';
-import Icon from '../../../components/Icon';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import {BRAND_COLORS, GUTTER, RADII, SPACING} from '../../../constants/theme';
 import {splitHeadline} from '../../../domain/feed/posts';
-import {useMemberFirstNames} from '../../../hooks/useMembers';
 import {useRecordQuery} from '../../../hooks/useRecordQuery';
 import {ANNOUNCEMENT_QUERY} from '../../../stores/feed/queries';
 import {usePostThread} from '../hooks/usePostThread';
 import AnnouncementActions from './AnnouncementActions';
+import PinnedLabel from './PinnedLabel';
 
 const MAX_LARGE_HEADLINE_LENGTH = 60;
 
 const AnnouncementCard = ({announcement}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const getMemberFirstName = useMemberFirstNames();
   const {post} = usePostThread(announcement.parentId);
   if (!post) {
     return null;
@@ -33,18 +31,7 @@ const AnnouncementCard = ({announcement}) => {
         feedback="opacity"
         onPress={() => navigation.navigate('PostDetail', {postId: post.id})}
         style={styles.summary}>
-        <View style={styles.attribution}>
-          <Icon name="pin-outline" size={16} color="onPrimaryFixed" />
-          <Text
-            variant="labelMedium"
-            color="onPrimaryFixed"
-            numberOfLines={1}
-            style={styles.name}>
-            {t('feed.announcement.pinnedBy', {
-              name: getMemberFirstName(announcement.authorId),
-            })}
-          </Text>
-        </View>
+        <PinnedLabel announcement={announcement} style={styles.label} />
         <Text
           variant={
             headline.length > MAX_LARGE_HEADLINE_LENGTH
@@ -83,13 +70,7 @@ const styles = StyleSheet.create({
     backgroundColor: BRAND_COLORS.apricot,
   },
   summary: {gap: 3},
-  attribution: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    marginRight: SPACING.xl,
-  },
-  name: {flexShrink: 1},
+  label: {marginRight: SPACING.xl},
 });
 
 export default PinnedAnnouncement;

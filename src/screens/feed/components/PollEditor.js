@@ -1,8 +1,8 @@
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Button from '../../../components/Button';
 import IconButton from '../../../components/IconButton';
-import IconLabel from '../../../components/IconLabel';
 import TextField from '../../../components/TextField';
 import {SPACING} from '../../../constants/theme';
 import {findDuplicateOptionIndex} from '../../../domain/feed/polls';
@@ -11,12 +11,29 @@ import {
   MAX_POLL_OPTION_LENGTH,
   MIN_POLL_OPTION_COUNT,
 } from '../../../domain/records/feed';
+import {useConfirmedAction} from '../../../hooks/useConfirmedAction';
 
-/** `onChange(undefined)` removes the poll. A posted poll is read-only, because votes refer to its options by index. */
-const PollEditor = ({options, isReadOnly, onChange}) => {
+/** `onChange(undefined)` removes the poll. */
+const PollEditor = ({options, onChange}) => {
   const {t} = useTranslation();
+  const inputRefs = useRef([]);
+  const [addedIndex, setAddedIndex] = useState(null);
   const duplicateIndex = findDuplicateOptionIndex(options);
-  const canRemoveOption = !isReadOnly && options.length > MIN_POLL_OPTION_COUNT;
+  const canRemoveOption = options.length > MIN_POLL_OPTION_COUNT;
+  const isBlank = options.every(option => option.trim() === '');
+
+  const addOption = () => {
+    setAddedIndex(options.length);
+    onChange([...options, '']);
+  };
+
+  const removePoll = () => onChange(undefined);
+  const [confirmRemoval] = useConfirmedAction(() => ({
+    title: t('feed.poll.removeTitle'),
+    body: t('feed.poll.removeBody'),
+    confirmLabel: t('feed.poll.remove'),
+    onConfirm: removePoll,
+  }));
 
   const getError = (option, index) => {
     if (option.trim().length > MAX_POLL_OPTION_LENGTH) {
@@ -33,10 +50,18 @@ const PollEditor = ({options, isReadOnly, onChange}) => {
       {options.map((option, index) => (
         <TextField
           key={index}
+          ref={input => {
+            inputRefs.current[index] = input;
+          }}
+          autoFocus={index === addedIndex}
           label={t('feed.poll.option', {position: index + 1})}
           value={option}
           error={getError(option, index)}
-          readOnly={isReadOnly}
+          {...(index < options.length - 1 && {
+            returnKeyType: 'next',
+            submitBehavior: 'submit',
+            onSubmitEditing: () => inputRefs.current[index + 1].focus(),
+          })}
           onChangeText={text =>
             onChange(
               options.map((other, otherIndex) =>
@@ -61,30 +86,22 @@ const PollEditor = ({options, isReadOnly, onChange}) => {
           }
         />
       ))}
-      {isReadOnly ? (
-        <IconLabel
-          icon="lock-outline"
-          numberOfLines={3}
-          label={t('feed.poll.readOnly')}
+      <View style={styles.actions}>
+        <Button
+          isCompact
+          variant="secondary"
+          icon="plus"
+          label={t('feed.poll.addOption')}
+          isDisabled={options.length === MAX_POLL_OPTION_COUNT}
+          onPress={addOption}
         />
-      ) : (
-        <View style={styles.actions}>
-          <Button
-            isCompact
-            variant="secondary"
-            icon="plus"
-            label={t('feed.poll.addOption')}
-            isDisabled={options.length === MAX_POLL_OPTION_COUNT}
-            onPress={() => onChange([...options, ''])}
-          />
-          <Button
-            isCompact
-            variant="text"
-            label={t('feed.poll.remove')}
-            onPress={() => onChange(undefined)}
-          />
-        </View>
-      )}
+        <Button
+          isCompact
+          variant="text"
+          label={t('feed.poll.remove')}
+          onPress={isBlank ? removePoll : confirmRemoval}
+        />
+      </View>
     </>
   );
 };

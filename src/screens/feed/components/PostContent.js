@@ -9,6 +9,8 @@ import Touchable from '../../../components/Touchable';
 import {GUTTER, SPACING} from '../../../constants/theme';
 import {useRecords} from '../../../hooks/useRecords';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
+import {useOpenMedia} from '../hooks/useOpenMedia';
+import AnnouncementBar from './AnnouncementBar';
 import ContentText from './ContentText';
 import MediaCarousel from './MediaCarousel';
 import Poll from './Poll';
@@ -22,6 +24,7 @@ const PostContent = ({post, isThreadLoaded}) => {
   const styles = useThemedStyles(createStyles);
   const reactions = useRecords('reaction', post.id);
   const commentCount = useRecords('comment', post.id).length;
+  const openMedia = useOpenMedia(post);
   const {kind, media} = post.data;
 
   return (
@@ -31,39 +34,44 @@ const PostContent = ({post, isThreadLoaded}) => {
         <ContentText selectable record={post} />
         {post.syncState === 'failed' && <FailedWriteNotice record={post} />}
       </View>
-      {media.length > 0 && <MediaCarousel key={media.length} items={media} />}
-      {isThreadLoaded && (
-        <>
-          <View style={styles.section}>
-            {kind === 'poll' && <Poll post={post} />}
-            <ReactionBar recordId={post.id}>
-              {reactions.length > 0 && (
-                <Touchable
-                  aria-label={t('feed.reactions.seeWho')}
-                  hitSlop={SPACING.sm}
-                  onPress={() =>
-                    navigation.navigate('Reactions', {recordId: post.id})
-                  }>
-                  <AvatarStack
-                    userIds={reactions.map(reaction => reaction.authorId)}
-                  />
-                </Touchable>
-              )}
-            </ReactionBar>
-          </View>
-          <View style={styles.commentsHeading}>
-            <Text role="heading" variant="titleMedium">
-              {t('feed.comments.count', {count: commentCount})}
-            </Text>
-            <DamagedRecordsNotice
-              query={{type: 'comment', parentId: post.id}}
-            />
-            {commentCount === 0 && (
-              <Text color="onSurfaceVariant">{t('feed.comments.empty')}</Text>
-            )}
-          </View>
-        </>
+      {media.length > 0 && (
+        <MediaCarousel
+          key={media.length}
+          items={media}
+          onPressItem={openMedia}
+        />
       )}
+      {isThreadLoaded && (
+        <View style={styles.section}>
+          {kind === 'poll' && <Poll post={post} />}
+          <AnnouncementBar postId={post.id} />
+          <ReactionBar recordId={post.id}>
+            {reactions.length > 0 && (
+              <Touchable
+                aria-label={t('feed.reactions.seeWho')}
+                hitSlop={SPACING.sm}
+                onPress={() =>
+                  navigation.navigate('Reactions', {recordId: post.id})
+                }>
+                <AvatarStack
+                  userIds={reactions.map(reaction => reaction.authorId)}
+                />
+              </Touchable>
+            )}
+          </ReactionBar>
+        </View>
+      )}
+      <View style={styles.commentsHeading}>
+        <Text role="heading" variant="titleMedium">
+          {isThreadLoaded
+            ? t('feed.comments.count', {count: commentCount})
+            : t('feed.comments.title')}
+        </Text>
+        <DamagedRecordsNotice query={{type: 'comment', parentId: post.id}} />
+        {isThreadLoaded && commentCount === 0 && (
+          <Text color="onSurfaceVariant">{t('feed.comments.empty')}</Text>
+        )}
+      </View>
     </View>
   );
 };

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import BodyInput from '../../../components/BodyInput';
@@ -9,32 +8,38 @@ import OrgAppBar from '../../../components/OrgAppBar';
 import Screen from '../../../components/Screen';
 import Text from '../../../components/Text';
 import {SPACING, TYPOGRAPHY} from '../../../constants/theme';
-import {findDuplicateOptionIndex} from '../../../domain/feed/polls';
-import {buildPostData} from '../../../domain/feed/posts';
-import {postSchema} from '../../../domain/records/feed';
+import {isDraftValid} from '../../../domain/feed/posts';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useGoBack} from '../../../hooks/useGoBack';
+import {useIsNarrowScreen} from '../../../hooks/useIsNarrowScreen';
 import {useMember} from '../../../hooks/useMembers';
 import {useCanWrite, useOrg, useSnapshot} from '../../../hooks/useOrg';
-import {useAttachments} from '../hooks/useAttachments';
 import {useMentionInput} from '../hooks/useMentionInput';
 import AttachmentStrip from './AttachmentStrip';
 import ComposerToolbar from './ComposerToolbar';
 import MentionSuggestions from './MentionSuggestions';
 import PollEditor from './PollEditor';
+import PostedPollOptions from './PostedPollOptions';
 
-const isDraftValid = draft =>
-  postSchema.safeParse(buildPostData(draft, [])).success &&
-  findDuplicateOptionIndex(draft.pollOptions ?? []) === -1;
-
-/** The screen that writes a new post, or edits the `original` record. It closes once saved. */
-const PostForm = ({title, submitLabel, original, draft, setDraft, onSaved}) => {
+/** The screen that writes a new post, or edits the `original` record. It closes once saved. `children` precede the author. */
+const PostForm = ({
+  title,
+  submitLabel,
+  original,
+  draft,
+  setDraft,
+  attachments,
+  hasChanges = true,
+  onSaved,
+  children,
+}) => {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const {feed, userId} = useOrg();
   const orgName = useSnapshot(snapshot => snapshot.name);
   const author = useMember(userId);
+  const isNarrowScreen = useIsNarrowScreen();
   const canWrite = useCanWrite();
-  const attachments = useAttachments(draft, setDraft, original?.data.media);
   const {inputProps, suggestionProps} = useMentionInput(draft, setDraft);
   const hasAttachments = draft.media.length > 0 || attachments.isPreparing;
 
@@ -44,7 +49,7 @@ const PostForm = ({title, submitLabel, original, draft, setDraft, onSaved}) => {
   const [submitPost, isSubmitting] = useAsyncAction(async () => {
     await feed.savePost(draft, original);
     onSaved();
-    navigation.goBack();
+    goBack();
   });
 
   return (
@@ -59,7 +64,7 @@ const PostForm = ({title, submitLabel, original, draft, setDraft, onSaved}) => {
             isDisabled={
               !canWrite ||
               attachments.isPreparing ||
-              draft === original?.data ||
+              !hasChanges ||
               !isDraftValid(draft)
             }
             isLoading={isSubmitting}
@@ -74,20 +79,28 @@ const PostForm = ({title, submitLabel, original, draft, setDraft, onSaved}) => {
         ) : (
           <ComposerToolbar
             draft={draft}
-            canAddMedia={attachments.canAddMedia}
-            canAddPoll={!hasAttachments && !original}
-            onAddMedia={attachments.addMedia}
-            onAddPoll={() => setPollOptions(['', ''])}
+            attachments={attachments}
+            canAddPoll={!hasAttachments}
+            onAddPoll={original ? undefined : () => setPollOptions(['', ''])}
           />
         )
       }>
+      {children}
       <View style={styles.author}>
         <MemberAvatar userId={userId} />
         <View style={styles.titles}>
-          <Text variant="titleSmall">{author.name}</Text>
+          <Text variant="titleSmall" numberOfLines={1}>
+            {author.name}
+          </Text>
           <IconLabel
             icon="lock-outline"
-            label={t('feed.composer.audience', {name: orgName})}
+            numberOfLines={2}
+            label={t(
+              isNarrowScreen
+                ? 'feed.composer.audienceShort'
+                : 'feed.composer.audience',
+              {name: orgName},
+            )}
           />
         </View>
       </View>
@@ -108,18 +121,16 @@ const PostForm = ({title, submitLabel, original, draft, setDraft, onSaved}) => {
       {hasAttachments && (
         <AttachmentStrip
           items={draft.media}
-          isPreparing={attachments.isPreparing}
-          compressionProgress={attachments.compressionProgress}
+          pendingCount={attachments.pendingCount}
           onRemove={attachments.removeMedia}
         />
       )}
-      {draft.pollOptions && (
-        <PollEditor
-          options={draft.pollOptions}
-          isReadOnly={Boolean(original)}
-          onChange={setPollOptions}
-        />
-      )}
+      {draft.pollOptions &&
+        (original ? (
+          <PostedPollOptions options={draft.pollOptions} />
+        ) : (
+          <PollEditor options={draft.pollOptions} onChange={setPollOptions} />
+        ))}
     </Screen>
   );
 };

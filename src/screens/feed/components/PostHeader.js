@@ -6,7 +6,9 @@ import SyncTag from '../../../components/SyncTag';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import {SPACING} from '../../../constants/theme';
+import {isCommitted} from '../../../domain/syncState';
 import {useIsOffline} from '../../../hooks/useClient';
+import {useIsNarrowScreen} from '../../../hooks/useIsNarrowScreen';
 import {useMember} from '../../../hooks/useMembers';
 import {useServerTime} from '../../../hooks/useServerTime';
 import {
@@ -22,6 +24,7 @@ const PostHeader = ({post, showsExactTime = false, children}) => {
   const navigation = useNavigation();
   const author = useMember(post.authorId);
   const isOffline = useIsOffline();
+  const isNarrowScreen = useIsNarrowScreen();
   const nowMs = useServerTime();
   const isPending = post.syncState === 'pending';
   const time = showsExactTime
@@ -30,8 +33,9 @@ const PostHeader = ({post, showsExactTime = false, children}) => {
         time: formatTime(post.createdAt),
       })
     : formatRelativeTime(post.createdAt, nowMs);
+  const pendingKey = `feed.pending.${isCommitted(post) ? 'edit' : 'post'}`;
   const subtitle = isPending
-    ? t(isOffline ? 'feed.postsWhenOnline' : 'feed.posting')
+    ? t(`${pendingKey}.${isOffline ? 'offline' : 'online'}`)
     : joinDetails(
         author.teamNames[0],
         time,
@@ -52,12 +56,16 @@ const PostHeader = ({post, showsExactTime = false, children}) => {
           <Text variant="titleSmall" numberOfLines={1}>
             {author.name}
           </Text>
-          <Text variant="bodySmall" color="onSurfaceVariant">
-            {subtitle}
-          </Text>
+          {isPending && isNarrowScreen ? (
+            <SyncTag syncState="pending" style={styles.stackedTag} />
+          ) : (
+            <Text variant="bodySmall" color="onSurfaceVariant">
+              {subtitle}
+            </Text>
+          )}
         </View>
       </Touchable>
-      {isPending && <SyncTag syncState="pending" />}
+      {isPending && !isNarrowScreen && <SyncTag syncState="pending" />}
       {children}
     </View>
   );
@@ -73,6 +81,7 @@ const styles = StyleSheet.create({
     marginRight: 'auto',
   },
   titles: {flexShrink: 1},
+  stackedTag: {minHeight: 20, alignSelf: 'flex-start'},
 });
 
 export default PostHeader;

@@ -5,7 +5,7 @@ import IconButton from '../../../components/IconButton';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useIsAdmin, useOrg} from '../../../hooks/useOrg';
 import {useOverlays} from '../../../hooks/useOverlays';
-import {useRecordSelector} from '../../../hooks/useRecords';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useContentActions} from '../hooks/useContentActions';
 
 const PostMenuButton = ({post, onDeleted}) => {
@@ -14,9 +14,7 @@ const PostMenuButton = ({post, onDeleted}) => {
   const {feed} = useOrg();
   const isAdmin = useIsAdmin();
   const {confirmAction, showActionSheet, showSnackbar} = useOverlays();
-  const pinnedPostId = useRecordSelector(
-    records => records.listRecords('announcement').at(-1)?.parentId,
-  );
+  const pinnedPostId = useAnnouncement()?.parentId;
   const actions = useContentActions(post, {
     onEdit: () => navigation.navigate('EditPost', {post}),
     onDeleted,
@@ -56,16 +54,17 @@ const PostMenuButton = ({post, onDeleted}) => {
         };
 
   return (
-    <IconButton
-      icon="dots-horizontal"
-      color="onSurfaceVariant"
-      label={t('feed.postOptions')}
-      onPress={() =>
-        showActionSheet({actions: [isAdmin && pinAction, ...actions]})
-      }
-      isDisabled={actions.length === 0}
-      style={styles.button}
-    />
+    actions.length > 0 && (
+      <IconButton
+        icon="dots-horizontal"
+        color="onSurfaceVariant"
+        label={t('feed.postOptions')}
+        onPress={() =>
+          showActionSheet({actions: [isAdmin && pinAction, ...actions]})
+        }
+        style={styles.button}
+      />
+    )
   );
 };
 

@@ -3,15 +3,16 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import FailedWriteNotice from '../../../components/FailedWriteNotice';
 import MediaMosaic from '../../../components/MediaMosaic';
-import MediaTile from '../../../components/MediaTile';
-import {GUTTER, RADII, SPACING} from '../../../constants/theme';
+import {GUTTER} from '../../../constants/theme';
 import {isCommitted} from '../../../domain/syncState';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
+import {useOpenMedia} from '../hooks/useOpenMedia';
 import CollapsibleText from './CollapsibleText';
 import CommentCountButton from './CommentCountButton';
 import Poll from './Poll';
 import PostHeader from './PostHeader';
 import PostMenuButton from './PostMenuButton';
+import QueuedPostContent from './QueuedPostContent';
 import ReactionBar from './ReactionBar';
 import UploadProgress from './UploadProgress';
 
@@ -20,9 +21,7 @@ const PostRow = ({post}) => {
   const styles = useThemedStyles(createStyles);
   const {kind, media} = post.data;
   const isQueued = !isCommitted(post);
-
-  const openMedia = initialIndex =>
-    navigation.navigate('MediaViewer', {items: media, initialIndex});
+  const openMedia = useOpenMedia(post);
 
   return (
     <View role="article" testID={`post-${post.syncState}`} style={styles.post}>
@@ -30,16 +29,7 @@ const PostRow = ({post}) => {
         <PostMenuButton post={post} />
       </PostHeader>
       {isQueued && media.length > 0 ? (
-        <View style={styles.queuedContent}>
-          <View style={styles.queuedBody}>
-            <CollapsibleText record={post} />
-          </View>
-          <MediaTile
-            item={media[0]}
-            onPress={() => openMedia(0)}
-            style={styles.thumbnail}
-          />
-        </View>
+        <QueuedPostContent post={post} onPressItem={openMedia} />
       ) : (
         <>
           <CollapsibleText
@@ -72,9 +62,6 @@ const createStyles = ({colors}) =>
       borderBottomWidth: 1,
       borderBottomColor: colors.outlineVariant,
     },
-    queuedContent: {flexDirection: 'row', gap: SPACING.md},
-    queuedBody: {flex: 1},
-    thumbnail: {width: 112, height: 84, borderRadius: RADII.control},
   });
 
 export default memo(PostRow);

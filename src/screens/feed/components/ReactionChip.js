@@ -11,6 +11,8 @@ import {usePulse} from '../../../hooks/usePulse';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
 
 export const CHIP_HEIGHT = 34;
+// Keeps the emoji's line no higher than that of its count.
+const MAX_EMOJI_FONT_SCALE = 1.6;
 
 /** One emoji with its count. `onToggle(emoji)` adds or removes the member's reaction. */
 const ReactionChip = ({
@@ -40,12 +42,16 @@ const ReactionChip = ({
       hitSlop={(MIN_TOUCH_SIZE - CHIP_HEIGHT) / 2}
       onPress={handlePress}
       onLongPress={onLongPress}
-      style={[styles.chip, isOwn && styles.ownChip]}>
+      style={[
+        styles.chip,
+        isOwn && styles.ownChip,
+        !canWrite && count === 0 && styles.disabled,
+      ]}>
       <Animated.View style={pulseStyle}>
         {count === 0 ? (
           <Icon name="heart-outline" size={18} color="onSurfaceVariant" />
         ) : (
-          <Text>{emoji}</Text>
+          <Text maxFontSizeMultiplier={MAX_EMOJI_FONT_SCALE}>{emoji}</Text>
         )}
       </Animated.View>
       <Text
@@ -70,6 +76,7 @@ const createStyles = ({colors}) =>
       borderRadius: RADII.pill,
       backgroundColor: colors.surfaceVariant,
     },
+    disabled: {opacity: 0.45},
     ownChip: {
       borderColor: colors.primary,
       backgroundColor: colors.primaryContainer,

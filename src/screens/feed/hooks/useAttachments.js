@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useStore} from 'zustand';
 import {MAX_POST_MEDIA_COUNT} from '../../../constants/limits';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useMediaPicker} from '../../../hooks/useMediaPicker';
@@ -6,46 +6,52 @@ import {useOrg} from '../../../hooks/useOrg';
 import {useOverlays} from '../../../hooks/useOverlays';
 
 /** Adds and removes a draft's `media`. The files of `savedMedia` belong to a record, so they are never deleted here. */
-export const useAttachments = (draft, setDraft, savedMedia = []) => {
-  const {media} = useOrg();
+export const useAttachments = ({
+  draftName,
+  draft,
+  setDraft,
+  savedMedia = [],
+}) => {
+  const {feed, media} = useOrg();
   const {showError} = useOverlays();
   const pickMedia = useMediaPicker();
-  const [compressionProgress, setCompressionProgress] = useState(null);
+  const preparation = useStore(
+    feed.attachments.store,
+    state => state[draftName],
+  );
   const remainingCount = MAX_POST_MEDIA_COUNT - draft.media.length;
 
-  const appendItem = item =>
-    setDraft(current => ({...current, media: [...current.media, item]}));
+  const [addMedia, isAdding] = useAsyncAction(async source =>
+    feed.attachments.prepareAssets(
+      draftName,
+      await pickMedia({source, limit: remainingCount, allowsVideo: true}),
+      {
+        onItem: item =>
+          setDraft(current => ({...current, media: [...current.media, item]})),
+        onError: showError,
+      },
+    ),
+  );
 
-  const [addMedia, isPreparing] = useAsyncAction(async source => {
-    const assets = await pickMedia({
-      source,
-      limit: remainingCount,
-      allowsVideo: true,
-    });
-    // One unreadable file does not stop the others.
-    for (const asset of assets) {
-      await media
-        .prepareMedia(asset, setCompressionProgress)
-        .then(appendItem, showError);
-      setCompressionProgress(null);
-    }
-  });
-
-  const [removeMedia] = useAsyncAction(async item => {
+  const removeMedia = item => {
     setDraft(current => ({
       ...current,
       media: current.media.filter(other => other !== item),
     }));
     if (!savedMedia.includes(item)) {
-      await media.discardMedia([item]);
+      media.discardMedia([item]).catch(showError);
     }
-  });
+  };
+
+  // The picker copies the chosen files before it returns them, which takes seconds for a video.
+  const pendingCount = preparation?.pendingCount ?? (isAdding ? 1 : 0);
 
   return {
     addMedia,
     removeMedia,
-    isPreparing,
-    compressionProgress,
-    canAddMedia: remainingCount > 0 && !isPreparing,
+    pendingCount,
+    isPreparing: pendingCount > 0,
+    compressedFraction: preparation?.fraction ?? null,
+    canAddMedia: remainingCount > 0 && pendingCount === 0,
   };
 };

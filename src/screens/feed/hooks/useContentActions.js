@@ -10,19 +10,23 @@ import {useRecordSelector} from '../../../hooks/useRecords';
 export const useContentActions = (record, {onEdit, onDeleted}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {feed, userId} = useOrg();
+  const {feed, records, userId} = useOrg();
   const copyText = useCopyText();
   const canWrite = useCanWrite();
   const canDelete = useCanManage(record);
   const hasReactions = useRecordSelector(
-    records => records.listRecords('reaction', record.id).length > 0,
+    () => records.listRecords('reaction', record.id).length > 0,
   );
   const isOwn = record.authorId === userId;
   const deletionKey = `feed.${isOwn ? 'delete' : 'remove'}.${record.type}`;
 
   const [deleteContent] = useConfirmedAction(() => ({
     title: t(`${deletionKey}.title`),
-    body: t(`${deletionKey}.body`),
+    body: t(
+      records.isRecordUnsent(record.id)
+        ? 'common.sync.discardBody'
+        : `${deletionKey}.body`,
+    ),
     confirmLabel: t(`${deletionKey}.action`),
     onConfirm: async () => {
       await feed.deleteContent(record.id);

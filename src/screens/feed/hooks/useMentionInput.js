@@ -2,6 +2,7 @@ import {useRef, useState} from 'react';
 import {
   completeMention,
   findMentionInput,
+  getMentionEnd,
   suggestMembers,
 } from '../../../domain/mentions';
 import {useMembers} from '../../../hooks/useMembers';
@@ -13,6 +14,8 @@ export const useMentionInput = (draft, setDraft) => {
   const members = useMembers();
   const inputRef = useRef(null);
   const [cursorIndex, setCursorIndex] = useState(0);
+  // Set only from a completed mention until the next input event, so that the input otherwise owns its cursor.
+  const [selection, setSelection] = useState(undefined);
   const mentionInput = findMentionInput(draft.body, cursorIndex);
 
   const selectMember = member => {
@@ -20,8 +23,9 @@ export const useMentionInput = (draft, setDraft) => {
       ...current,
       ...completeMention(current, mentionInput, member),
     }));
-    // Hides the suggestions until the input reports its new selection.
-    setCursorIndex(0);
+    const endIndex = getMentionEnd(mentionInput, member);
+    setSelection({start: endIndex, end: endIndex});
+    setCursorIndex(endIndex);
     inputRef.current.focus();
   };
 
@@ -29,9 +33,15 @@ export const useMentionInput = (draft, setDraft) => {
     inputProps: {
       ref: inputRef,
       value: draft.body,
-      onChangeText: body => setDraft(current => ({...current, body})),
-      onSelectionChange: event =>
-        setCursorIndex(event.nativeEvent.selection.end),
+      selection,
+      onChangeText: body => {
+        setSelection(undefined);
+        setDraft(current => ({...current, body}));
+      },
+      onSelectionChange: event => {
+        setSelection(undefined);
+        setCursorIndex(event.nativeEvent.selection.end);
+      },
     },
     suggestionProps: {
       members: mentionInput

@@ -12,7 +12,12 @@ const hasMention = (record, userId) =>
   Boolean(record?.data?.mentions?.some(mention => mention.userId === userId));
 
 const describeContent = (postId, record) => ({
-  route: {name: 'PostDetail', params: {postId}},
+  route: {
+    name: 'PostDetail',
+    params: {postId},
+    targetParams:
+      record?.type === 'comment' ? {commentId: record.id} : undefined,
+  },
   preview: record?.data?.body,
 });
 
