@@ -1,8 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {commitActivity, joinRunningGame} from '../../test/support/games';
+import {commitPoll} from '../../test/support/posts';
 import {commitTeam} from '../../test/support/work';
 import {openAdminConsole, pressRow} from '../support/adminFlows';
 import {openEvent} from '../support/eventFlows';
+import {goBack} from '../support/feedFlows';
 import {ORG_NAME, test as baseTest} from '../support/fixtures';
 import {getButton, openOrg, openTab, signIn} from '../support/flows';
 import {getChoice, hostActivity} from '../support/gameFlows';
@@ -89,7 +91,21 @@ const test = baseTest.extend({
 
 test.use({contextOptions: {reducedMotion: 'reduce'}});
 
-const goBack = page => getButton(page, 'Back').click();
+test('an announcement and mentions for 500 members', async ({
+  scene: {page, owner},
+}) => {
+  const poll = await commitPoll(owner, 'Which route?', ['Harbour', 'Hills']);
+  await owner.org.feed.castVote(poll.id, 0);
+  await owner.org.feed.pinPost(poll.id);
+  await getButton(page, '0 of 499 got it').waitFor();
+  await captureScreen(page, 'large-org/feed');
+  await getButton(page, '0 of 499 got it').click();
+  await captureScreen(page, 'large-org/acknowledgements');
+  await goBack(page);
+  await getButton(page, 'Write a post').click();
+  await page.getByLabel('Post text').pressSequentially('Well done @fea');
+  await captureScreen(page, 'large-org/mentions');
+});
 
 test('lists of 500 members and 8 teams', async ({scene: {page}}) => {
   await openTab(page, 'Chats');
@@ -117,6 +133,7 @@ test('lists of 500 members and 8 teams', async ({scene: {page}}) => {
 test('a game of 500 players in 8 teams', async ({
   scene: {page, owner, member},
 }) => {
+  test.slow();
   await commitActivity(owner);
   await openEvent(page, 'Quiz night');
   await hostActivity(page);
