@@ -11,7 +11,7 @@ import {commitRound} from '../support/activities';
 import {setUpBackend} from '../support/backend';
 import {commitEvent} from '../support/eventActions';
 import {commitRecord} from '../support/orgActions';
-import {PHOTO_PATH} from '../support/posts';
+import {PHOTO_ASSET} from '../support/posts';
 
 const {createOrgPhones} = setUpBackend();
 
@@ -118,7 +118,7 @@ describe('saving a draft', () => {
     const {author, eventId} = await createEventFixture();
     const {activities, records, media} = author.org;
     const questions = buildLargestQuestions(
-      await media.preparePhoto(PHOTO_PATH),
+      await media.prepareMedia(PHOTO_ASSET),
     );
     const draft = await activities.buildNewDraft({
       eventId,
@@ -135,7 +135,7 @@ describe('saving a draft', () => {
 
   it('writes no activity when the question set is too large', async () => {
     const {author, eventId} = await createEventFixture();
-    const photo = await author.org.media.preparePhoto(PHOTO_PATH);
+    const photo = await author.org.media.prepareMedia(PHOTO_ASSET);
     const questions = buildLargestQuestions({
       ...photo,
       placeholder: 'A'.repeat(4096),

@@ -20,7 +20,7 @@ import {
   waitForView,
 } from '../support/games';
 import {commitRecord} from '../support/orgActions';
-import {PHOTO_PATH} from '../support/posts';
+import {PHOTO_ASSET} from '../support/posts';
 
 const {createOrgPhones, createLobby, createOpenQuestion} = setUpGames();
 
@@ -123,6 +123,22 @@ describe('a live game', () => {
     });
   });
 
+  it('tells the players how many picked each choice, only at the reveal', async () => {
+    const {tom, priya} = await createOpenQuestion();
+    await answerQuestion(tom, 'Canberra');
+    const openState = await waitForView(
+      priya,
+      ({view}) => view.answerCount > 0,
+    );
+
+    await answerQuestion(priya, 'Perth');
+
+    expect(openState.view.choiceCounts).toBeUndefined();
+    expect((await waitForPhase(priya, 'reveal')).view.choiceCounts).toEqual([
+      0, 1, 0, 1,
+    ]);
+  });
+
   it('saves a result that every member can read', async () => {
     const fixture = await createOpenQuestion({
       questions: [buildQuestion({sourceId: 'trivia-001'})],
@@ -148,7 +164,7 @@ describe('a live game', () => {
     const result = await playToResult(fixture, questions[0].answer);
 
     await priya.org.records.loadAllPages({type: 'game_result'});
-    await priya.org.games.hostGame(activity.id, result.data);
+    await priya.org.games.hostGame(activity.id, {previousResult: result.data});
 
     const state = await waitForState(
       getHostSession(priya).store,
@@ -171,7 +187,7 @@ describe('a live game', () => {
     const {priya, activity} = fixture;
     const result = await playToResult(fixture, question.answer);
 
-    await priya.org.games.hostGame(activity.id, result.data);
+    await priya.org.games.hostGame(activity.id, {previousResult: result.data});
 
     expect(getHostSession(priya).store.getState().questions).toEqual([
       question,
@@ -198,6 +214,45 @@ describe('hosting', () => {
     expect(host.org.records.listRecords('question_set')).toEqual([]);
   });
 
+  it('lets an author who has seen the answers only watch another host’s game', async () => {
+    const [author, host, player] = await createOrgPhones(
+      'Maya',
+      'Tom',
+      'Priya',
+    );
+    const activity = await commitActivity(author, {hasAuthorSeenAnswers: true});
+    const {gameId} = await host.org.games.hostGame(activity.id);
+
+    await author.org.games.joinGame(gameId);
+    const {view} = await joinRunningGame(player);
+
+    expect(view.teams.flatMap(team => team.memberIds)).toEqual([
+      host.userId,
+      player.userId,
+    ]);
+  });
+
+  it('announces no game when the host aborts while the questions load', async () => {
+    const [host] = await createOrgPhones('Maya');
+    const activity = await commitActivity(host);
+    const controller = new AbortController();
+    host.client.httpClient.interceptors.request.use(request => {
+      if (request.params?.type === 'question_set') {
+        controller.abort();
+      }
+      return request;
+    });
+
+    await expect(
+      host.org.games.hostGame(activity.id, {signal: controller.signal}),
+    ).rejects.toMatchObject({code: 'game_ended'});
+
+    expect(getHostSession(host)).toBeNull();
+    expect(await host.client.api.listRunningGames(host.org.orgId)).toEqual({
+      games: [],
+    });
+  });
+
   it('opens a baby photo question once the players have downloaded it', async () => {
     const [author, host, player] = await createOrgPhones(
       'Maya',
@@ -212,7 +267,9 @@ describe('hosting', () => {
     await commitRecord(author, {
       type: 'photo_submission',
       parentId: activity.id,
-      data: {media: await author.org.media.preparePhoto(PHOTO_PATH)},
+      data: {
+        media: await author.org.media.prepareMedia(PHOTO_ASSET),
+      },
     });
     await host.org.games.hostGame(activity.id);
     await joinRunningGame(player);

@@ -1,6 +1,6 @@
 import {DateTime} from 'luxon';
 import {commitRecord} from './orgActions';
-import {PHOTO_PATH} from './posts';
+import {PHOTO_ASSET} from './posts';
 
 /** Commits a three-hour event that starts `startsIn`, a Luxon duration, from now, and resolves to its record. */
 export const commitEvent = async (
@@ -34,7 +34,9 @@ export const commitGalleryPhotos = (phone, event, count) =>
       commitRecord(phone, {
         type: 'gallery_item',
         parentId: event.id,
-        data: {media: await phone.org.media.preparePhoto(PHOTO_PATH)},
+        data: {
+          media: await phone.org.media.prepareMedia(PHOTO_ASSET),
+        },
       }),
     ),
   );

@@ -41,7 +41,10 @@ export const gameViewSchema = z.object({
       answer: z.string().default(''),
     })
     .optional(),
+  spectatorId: z.uuid().optional(),
   correctCount: z.int().optional(),
+  /** The number of players who picked each of `question.choices`. */
+  choiceCounts: z.array(z.int()).optional(),
   fastestUserId: z.uuid().optional(),
   topPlayer: topPlayerSchema.optional(),
 });
@@ -109,6 +112,15 @@ const getCommonTimeLimit = ([{timeLimitSec}, ...otherQuestions]) =>
     ? timeLimitSec
     : null;
 
+const countChoices = (state, answersByUserId) => {
+  const texts = state.players
+    .filter(player => player.points !== null)
+    .map(player => answersByUserId.get(player.userId)?.text);
+  return getCurrentQuestion(state).choices?.map(
+    choice => texts.filter(text => text === choice).length,
+  );
+};
+
 export const buildGameView = (state, answersByUserId) => {
   const activePlayers = listActivePlayers(state);
   return {
@@ -121,9 +133,11 @@ export const buildGameView = (state, answersByUserId) => {
       .length,
     teams: state.teams.map(team => buildTeamView(state, team)),
     players: buildPlayerViews(state),
+    spectatorId: state.spectatorId,
     question: buildQuestionView(state),
     ...(state.phase === 'reveal' && {
       correctCount: state.players.filter(player => player.points > 0).length,
+      choiceCounts: countChoices(state, answersByUserId),
       fastestUserId: state.fastestUserId,
     }),
     ...(state.phase === 'finished' && {topPlayer: findTopPlayer(state)}),

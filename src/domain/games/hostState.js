@@ -20,12 +20,15 @@ export const isSameStep = (first, second) =>
 
 export const getCurrentQuestion = state => state.questions[state.questionIndex];
 
-/** `previousTeams` are those of a result; their members return to the same team. */
+/**
+ * `spectatorId` is the user who has seen the answers, if any. `previousTeams` are those of a result; their
+ * members return to the same team.
+ */
 export const createHostState = ({
   game,
   activity,
   questions,
-  canHostPlay,
+  spectatorId,
   resultId,
   previousTeams = TEAM_IDS.slice(0, MIN_TEAM_COUNT).map(id => ({id})),
 }) => ({
@@ -37,8 +40,9 @@ export const createHostState = ({
   title: activity.title,
   template: activity.template,
   questions,
-  canHostPlay,
-  isHostPlaying: canHostPlay,
+  spectatorId,
+  canHostPlay: game.hostId !== spectatorId,
+  isHostPlaying: game.hostId !== spectatorId,
   phase: 'lobby',
   questionIndex: 0,
   scoredQuestionCount: 0,

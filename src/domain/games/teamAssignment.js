@@ -29,7 +29,10 @@ export const hasUnevenTeams = state =>
     .size > 1;
 
 const needsTeam = (state, {userId, teamId, hasLeft}) =>
-  !teamId && !hasLeft && (userId !== state.hostId || state.isHostPlaying);
+  !teamId &&
+  !hasLeft &&
+  userId !== state.spectatorId &&
+  (userId !== state.hostId || state.isHostPlaying);
 
 const listCandidateTeams = ({phase, teams}, {userId}) => {
   const preferredTeams = teams.filter(team =>

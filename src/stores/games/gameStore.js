@@ -1,4 +1,5 @@
 import {createStore} from 'zustand/vanilla';
+import {AppError} from '../../domain/appError';
 import {createHostState, hasGameEnded} from '../../domain/games/hostState';
 import {coalesceCalls, runInBackground} from '../../services/concurrency';
 import {generateId} from '../../services/crypto/primitives';
@@ -6,6 +7,15 @@ import {HOSTED_GAME_KEY} from './hostPublisher';
 import {createHostSession} from './hostSession';
 import {loadRound} from './loadRound';
 import {createPlayerSession} from './playerSession';
+
+const assertNotAborted = (signal, activityId) => {
+  if (signal?.aborted) {
+    throw new AppError(
+      'game_ended',
+      `Opening the game of activityId ${activityId} was aborted`,
+    );
+  }
+};
 
 /** The organisation's running games, and the sessions of the one that this phone hosts and the one that it shows. */
 export const createGameStore = org => {
@@ -55,12 +65,13 @@ export const createGameStore = org => {
     return playerSession;
   };
 
-  const createGame = async (activityId, previousResult) => {
+  const createGame = async (activityId, {previousResult, signal}) => {
     const game = await api.createGame(orgId, activityId);
     try {
       const round = await loadRound(org, activityId, {
         isRematch: previousResult !== undefined,
       });
+      assertNotAborted(signal, activityId);
       startHosting({
         state: createHostState({
           ...round,
@@ -76,14 +87,18 @@ export const createGameStore = org => {
     return game;
   };
 
-  /** Hosts the activity, or joins its game if one is running. `previousResult` makes it a rematch. Resolves to the player session. */
-  const hostGame = async (activityId, previousResult) => {
+  /**
+   * Hosts the activity, or joins its game if one is running, and resolves to the player session.
+   * `options.previousResult` makes it a rematch. After `options.signal` aborts, no game is announced or joined.
+   */
+  const hostGame = async (activityId, options = {}) => {
     await refreshGames();
+    assertNotAborted(options.signal, activityId);
     const game =
       store
         .getState()
         .runningGames.find(other => other.activityId === activityId) ??
-      (await createGame(activityId, previousResult));
+      (await createGame(activityId, options));
     return joinGame(game.id);
   };
 

@@ -48,6 +48,7 @@ export const createHostSession = (org, {state, answers = []}, onEnd) => {
   const channel = createGameChannel(org, gameId);
   const answersByUserId = new Map(answers);
   const readyUserIds = new Set();
+  const pushedPlayers = [];
 
   const applyTransition = (transition, ...args) => {
     const previousState = store.getState();
@@ -67,7 +68,15 @@ export const createHostSession = (org, {state, answers = []}, onEnd) => {
     }
   };
 
+  // Batched, so that a room joining at once renders the lobby once per tick instead of once per player.
+  const flushPlayers = () => {
+    if (pushedPlayers.length > 0) {
+      applyTransition(updatePlayers, pushedPlayers.splice(0));
+    }
+  };
+
   const checkProgress = () => {
+    flushPlayers();
     const step = publisher.getPublishedStep();
     if (step) {
       const nowMs = org.client.getServerTimeMs();
@@ -98,7 +107,8 @@ export const createHostSession = (org, {state, answers = []}, onEnd) => {
 
   const fetchMissedFrames = async () => {
     const {players} = await channel.sendRequest('game.resume');
-    applyTransition(updatePlayers, players);
+    pushedPlayers.push(...players);
+    flushPlayers();
   };
 
   const stopSession = () => {
@@ -129,7 +139,7 @@ export const createHostSession = (org, {state, answers = []}, onEnd) => {
 
   channel.subscribeToConnection('open', resumeHosting);
   channel.subscribeToPush('game.player', ({player}) =>
-    applyTransition(updatePlayers, [player]),
+    pushedPlayers.push(player),
   );
   channel.subscribeToPush(
     'game.ready',
@@ -142,12 +152,10 @@ export const createHostSession = (org, {state, answers = []}, onEnd) => {
   runInBackground(resumeHosting());
 
   return {
-    ...mapValues(
-      HOST_ACTIONS,
-      transition =>
-        (...args) =>
-          applyTransition(transition, ...args),
-    ),
+    ...mapValues(HOST_ACTIONS, transition => (...args) => {
+      flushPlayers();
+      applyTransition(transition, ...args);
+    }),
     gameId,
     store,
     stopSession,

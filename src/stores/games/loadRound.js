@@ -48,7 +48,7 @@ const buildPhotoRound = async (org, {id, data}) =>
     timeLimitSec: data.timeLimitSec,
   });
 
-/** Resolves to `{activity, questions, canHostPlay}`. A rematch of unedited pack questions draws new ones. */
+/** Resolves to `{activity, questions, spectatorId?}`. A rematch of unedited pack questions draws new ones. */
 export const loadRound = async (org, activityId, {isRematch}) => {
   const [[activityRecord], questionSet] = await Promise.all([
     fetchRecords(org, {type: 'activity', id: activityId}),
@@ -80,11 +80,10 @@ export const loadRound = async (org, activityId, {isRematch}) => {
         questionCount: questions.length,
         timeLimitSec: questions[0].timeLimitSec,
       }),
-      canHostPlay: true,
     };
   }
-  const hasSeenAnswers =
-    questionSet?.authorId === org.userId &&
-    questionSet.data.hasAuthorSeenAnswers;
-  return {activity, questions, canHostPlay: !hasSeenAnswers};
+  const spectatorId = questionSet?.data.hasAuthorSeenAnswers
+    ? questionSet.authorId
+    : undefined;
+  return {activity, questions, spectatorId};
 };

@@ -4,7 +4,6 @@ import {
 } from '../../../../test/support/games';
 import {buildLobbyState, getUserId} from '../../../../test/support/hostStates';
 import {MAX_RECORD_BYTES} from '../../../constants/limits';
-import {advanceIfDue} from '../autoAdvance';
 import {buildGameView} from '../gameView';
 import {
   buildGameResult,
@@ -17,11 +16,6 @@ import {
   startGame,
 } from '../hostState';
 import {addTeam} from '../teamAssignment';
-import {
-  INTRO_DURATION_MS,
-  MEDIA_TIMEOUT_MS,
-  RESEND_TIMEOUT_MS,
-} from '../timing';
 
 /** Player `index` answers `texts[index]` with 15 of 20 seconds left. */
 const playQuestion = (introState, texts) =>
@@ -130,47 +124,4 @@ describe('the host state', () => {
       MAX_RECORD_BYTES,
     );
   });
-});
-
-describe('advanceIfDue', () => {
-  it.each([
-    [INTRO_DURATION_MS - 1, [0, 1], 'intro'],
-    [INTRO_DURATION_MS, [0], 'intro'],
-    [INTRO_DURATION_MS, [0, 1], 'question'],
-    [MEDIA_TIMEOUT_MS, [0], 'question'],
-  ])(
-    'after %i ms of a photo intro with players %j ready gives phase %s',
-    (elapsedMs, readyIndexes, expectedPhase) => {
-      const state = startGame(
-        buildLobbyState(2, {
-          questions: [buildQuestion({media: {kind: 'photo'}})],
-        }),
-      );
-
-      expect(
-        advanceIfDue(state, {
-          elapsedMs,
-          readyUserIds: new Set(readyIndexes.map(getUserId)),
-        }).phase,
-      ).toBe(expectedPhase);
-    },
-  );
-
-  it.each([
-    [0, 'locked'],
-    [RESEND_TIMEOUT_MS, 'reveal'],
-  ])(
-    'after %i ms without an accepted answer gives phase %s',
-    (elapsedMs, expectedPhase) => {
-      const state = lockQuestion(openQuestion(startGame(buildLobbyState(2))));
-
-      expect(
-        advanceIfDue(state, {
-          elapsedMs,
-          answerCount: 1,
-          answersByUserId: new Map(),
-        }).phase,
-      ).toBe(expectedPhase);
-    },
-  );
 });

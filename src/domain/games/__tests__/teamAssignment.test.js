@@ -77,13 +77,19 @@ describe('team assignment', () => {
   });
 
   it('gives no team to a host who has seen the answers', () => {
-    const state = buildLobbyState(3, {canHostPlay: false});
+    const state = buildLobbyState(3, {spectatorId: getUserId(0)});
 
     expect(listTeamIds(setHostPlaying(state, true))).toEqual([
       null,
       'fox',
       'owl',
     ]);
+  });
+
+  it('gives no team to a guest who has seen the answers, even after a shuffle', () => {
+    const state = buildLobbyState(3, {spectatorId: getUserId(1)});
+
+    expect(listTeamIds(shuffleTeams(state))[1]).toBeNull();
   });
 
   it('removes a player who leaves from their team only in the lobby', () => {

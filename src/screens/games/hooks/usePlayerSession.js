@@ -9,16 +9,20 @@ export const usePlayerSession = ({gameId, activityId, previousResultId}) => {
   const [outcome, setOutcome] = useState({});
 
   useEffect(() => {
-    let isCurrent = true;
+    const controller = new AbortController();
+    const {signal} = controller;
     const opening = gameId
       ? games.joinGame(gameId)
-      : games.hostGame(activityId, records.getRecord(previousResultId)?.data);
+      : games.hostGame(activityId, {
+          previousResult: records.getRecord(previousResultId)?.data,
+          signal,
+        });
     opening.then(
-      session => isCurrent && setOutcome({session}),
-      error => isCurrent && setOutcome({errorCode: getErrorCode(error)}),
+      session => !signal.aborted && setOutcome({session}),
+      error => !signal.aborted && setOutcome({errorCode: getErrorCode(error)}),
     );
     return () => {
-      isCurrent = false;
+      controller.abort();
       games.leaveGame();
       setOutcome({});
     };
