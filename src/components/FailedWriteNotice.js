@@ -6,48 +6,70 @@ import {formatError} from '../i18n/formatters';
 import Button from './Button';
 import Notice from './Notice';
 
-/** The reason for a record's failed write, with Retry and Discard. */
-const FailedWriteNotice = ({record, style}) => {
+const PERMANENT_ERROR_CODES = ['record_deleted', 'parent_not_found'];
+
+/**
+ * The reason for the failed write of `record`, with Retry and Discard. Both act on every id in `recordIds`.
+ * `textOverrides` replaces any of `{title, retry, discard, discardTitle, discardBody}`.
+ */
+const FailedWriteNotice = ({
+  record,
+  recordIds = [record.id],
+  textOverrides,
+  style,
+}) => {
   const {t} = useTranslation();
   const {records} = useOrg();
   const {confirmAction} = useOverlays();
-  const [retryWrite] = useAsyncAction(() => records.retryRecord(record.id));
-  const [discardWrite] = useAsyncAction(async () => {
+  const {isDeletionFailed} = record;
+  const text = {
+    title: t(
+      isDeletionFailed ? 'common.sync.deletionFailed' : 'common.sync.failed',
+    ),
+    retry: t('common.retry'),
+    discard: t(isDeletionFailed ? 'common.keep' : 'common.discard'),
+    discardTitle: t('common.sync.discardTitle'),
+    discardBody: t('common.sync.discardBody'),
+    ...textOverrides,
+  };
+
+  const [retryWrites] = useAsyncAction(() =>
+    Promise.all(recordIds.map(id => records.retryRecord(id))),
+  );
+  const [discardWrites] = useAsyncAction(async () => {
     const isConfirmed =
-      record.isDeletionFailed ||
+      isDeletionFailed ||
       (await confirmAction({
-        title: t('common.sync.discardTitle'),
-        body: t('common.sync.discardBody'),
-        confirmLabel: t('common.discard'),
+        title: text.discardTitle,
+        body: text.discardBody,
+        confirmLabel: text.discard,
         isDestructive: true,
       }));
     if (isConfirmed) {
-      await records.discardRecord(record.id);
+      await Promise.all(recordIds.map(id => records.discardRecord(id)));
     }
   });
 
   return (
     <Notice
       tone="error"
-      title={t(
-        record.isDeletionFailed
-          ? 'common.sync.deletionFailed'
-          : 'common.sync.failed',
-      )}
+      title={text.title}
       body={formatError(record.errorCode)}
       style={style}>
-      <Button
-        isCompact
-        variant="danger"
-        icon="refresh"
-        label={t('common.retry')}
-        onPress={retryWrite}
-      />
+      {!PERMANENT_ERROR_CODES.includes(record.errorCode) && (
+        <Button
+          isCompact
+          variant="danger"
+          icon="refresh"
+          label={text.retry}
+          onPress={retryWrites}
+        />
+      )}
       <Button
         isCompact
         variant="plain"
-        label={t(record.isDeletionFailed ? 'common.keep' : 'common.discard')}
-        onPress={discardWrite}
+        label={text.discard}
+        onPress={discardWrites}
       />
     </Notice>
   );

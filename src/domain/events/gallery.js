@@ -16,6 +16,9 @@ export const GALLERY_FILTERS = Object.keys(PREDICATE_BY_FILTER);
 export const filterGalleryItems = (items, filter, userId) =>
   items.filter(item => PREDICATE_BY_FILTER[filter](item, userId));
 
+export const listFailedUploads = items =>
+  items.filter(item => item.syncState === 'failed' && !item.isDeletionFailed);
+
 export const summarizeGallery = items => ({
   itemCount: items.length,
   contributorCount: new Set(items.map(item => item.authorId)).size,

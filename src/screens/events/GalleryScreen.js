@@ -23,6 +23,7 @@ import {
 import {useCanWrite} from '../../hooks/useOrg';
 import {TilesSkeleton} from './components/EventSkeletons';
 import EventUnavailable from './components/EventUnavailable';
+import FailedGalleryItems from './components/FailedGalleryItems';
 import GalleryUploadStatus from './components/GalleryUploadStatus';
 import MosaicRow, {TILE_GAP} from './components/MosaicRow';
 import {useAddToGallery} from './hooks/useAddToGallery';
@@ -77,16 +78,18 @@ const Gallery = ({event}) => {
     <Screen
       edges={['top']}
       header={<OrgAppBar title={event.data.title} subtitle={subtitle} />}>
-      <ChipSelector
-        label={t('events.gallery.filter')}
-        options={GALLERY_FILTERS.map(value => ({
-          value,
-          label: t(`events.gallery.filters.${value}`),
-        }))}
-        value={filter}
-        onChange={setFilter}
-        style={styles.filters}
-      />
+      {(gallery.records.length > 0 || gallery.isLoading) && (
+        <ChipSelector
+          label={t('events.gallery.filter')}
+          options={GALLERY_FILTERS.map(value => ({
+            value,
+            label: t(`events.gallery.filters.${value}`),
+          }))}
+          value={filter}
+          onChange={setFilter}
+          style={styles.filters}
+        />
+      )}
       <DamagedRecordsNotice
         isInset
         query={{type: 'gallery_item', parentId: event.id}}
@@ -105,6 +108,9 @@ const Gallery = ({event}) => {
             )}
             maintainVisibleContentPosition={{disabled: true}}
             onEndReached={gallery.loadMore}
+            ListHeaderComponent={
+              <FailedGalleryItems eventId={event.id} style={styles.notice} />
+            }
             ListFooterComponent={<PagingFooter query={gallery} />}
             contentContainerStyle={{
               paddingBottom: FLOATING_BUTTON_INSET + insets.bottom,
@@ -136,6 +142,7 @@ const GalleryScreen = ({route}) => {
 
 const styles = StyleSheet.create({
   filters: {marginTop: 6, marginBottom: SPACING.md},
+  notice: {marginHorizontal: GUTTER, marginBottom: SPACING.md},
 });
 
 export default GalleryScreen;

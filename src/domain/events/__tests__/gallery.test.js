@@ -1,4 +1,8 @@
-import {buildMosaicRows, selectViewerItems} from '../gallery';
+import {
+  buildMosaicRows,
+  listFailedUploads,
+  selectViewerItems,
+} from '../gallery';
 
 const buildRecords = (...sequences) =>
   sequences.map(sequence => ({id: `id${sequence}`, createdSequence: sequence}));
@@ -21,6 +25,20 @@ describe('buildMosaicRows', () => {
 
   it('keeps an incomplete row uniform', () => {
     expect(describeRows(14).slice(4)).toEqual([['uniform', 2]]);
+  });
+});
+
+describe('listFailedUploads', () => {
+  it('omits pending uploads and failed deletions', () => {
+    const upload = {syncState: 'failed'};
+
+    expect(
+      listFailedUploads([
+        {syncState: 'pending'},
+        {syncState: 'failed', isDeletionFailed: true},
+        upload,
+      ]),
+    ).toEqual([upload]);
   });
 });
 

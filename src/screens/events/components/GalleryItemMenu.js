@@ -5,11 +5,12 @@ import {useCanManage} from '../../../hooks/useCanManage';
 import {useConfirmedAction} from '../../../hooks/useConfirmedAction';
 import {useOrg} from '../../../hooks/useOrg';
 import {useOverlays} from '../../../hooks/useOverlays';
+import {deleteOrDiscardRecord} from '../../../stores/records/actions';
 
 const GalleryItemMenu = ({item}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {records, userId} = useOrg();
+  const org = useOrg();
   const {showActionSheet} = useOverlays();
   const canDelete = useCanManage(item);
 
@@ -17,11 +18,11 @@ const GalleryItemMenu = ({item}) => {
     title: t(`events.gallery.deleteTitle.${item.data.media.kind}`),
     body: t('events.gallery.deleteBody'),
     confirmLabel: t('common.delete'),
-    onConfirm: () => records.deleteRecord(item.id),
+    onConfirm: () => deleteOrDiscardRecord(org, item.id),
   }));
 
   const actions = [
-    item.authorId !== userId && {
+    item.authorId !== org.userId && {
       icon: 'flag-outline',
       label: t('events.gallery.report'),
       isDestructive: true,

@@ -7,6 +7,7 @@ import {GUTTER, RADII, SPACING} from '../../../constants/theme';
 import {useGallery, useGallerySummary} from '../hooks/useGallery';
 import EmptySection from './EmptySection';
 import {TilesSkeleton} from './EventSkeletons';
+import FailedGalleryItems from './FailedGalleryItems';
 import GalleryTile from './GalleryTile';
 
 const PREVIEW_ITEM_COUNT = 6;
@@ -55,6 +56,7 @@ const GallerySection = ({eventId}) => {
           onPress: openGallery,
         }}
       />
+      <FailedGalleryItems eventId={eventId} />
       {gallery.items.length > 0 ? (
         <ScrollView
           horizontal

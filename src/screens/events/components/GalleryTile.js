@@ -40,7 +40,11 @@ const GalleryTile = ({item, filter, showsAuthor = false, style}) => {
           </Text>
         </View>
       )}
-      <SyncTag syncState={item.syncState} style={styles.status} />
+      <SyncTag
+        syncState={item.syncState}
+        maxFontSizeMultiplier={1.2}
+        style={styles.status}
+      />
     </MediaTile>
   );
 };

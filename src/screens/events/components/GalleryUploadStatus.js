@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ProgressBar} from 'react-native-paper';
 import {useStore} from 'zustand';
-import FailedWriteNotice from '../../../components/FailedWriteNotice';
 import Text from '../../../components/Text';
 import {GUTTER, RADII, SPACING} from '../../../constants/theme';
 import {useIsOffline} from '../../../hooks/useClient';
@@ -11,7 +10,7 @@ import {useRecords} from '../../../hooks/useRecords';
 import {useUploadProgress} from '../../../hooks/useUploadProgress';
 import {IDLE_IMPORT} from '../../../stores/events/galleryStore';
 
-/** The progress of the items being compressed or uploaded, and the newest failed one. */
+/** The progress of the items being compressed or uploaded. */
 const GalleryUploadStatus = ({eventId}) => {
   const {t} = useTranslation();
   const isOffline = useIsOffline();
@@ -21,7 +20,6 @@ const GalleryUploadStatus = ({eventId}) => {
     state => state.imports[eventId] ?? IDLE_IMPORT,
   );
   const pendingItems = items.filter(item => item.syncState === 'pending');
-  const failedItem = items.findLast(item => item.syncState === 'failed');
   const uploadFraction = useUploadProgress(pendingItems[0]?.id) ?? 0;
 
   const remainingCount = mediaImport.unpreparedCount + pendingItems.length;
@@ -36,31 +34,29 @@ const GalleryUploadStatus = ({eventId}) => {
       });
 
   return (
-    <>
-      {remainingCount > 0 && (
-        <View style={[styles.section, styles.progress]}>
-          <Text variant="labelMedium" aria-live="polite">
-            {label}
-          </Text>
-          <View style={styles.track}>
-            <ProgressBar
-              aria-label={label}
-              progress={(completedCount + uploadFraction) / totalCount}
-              style={styles.track}
-            />
-          </View>
+    remainingCount > 0 && (
+      <View style={styles.progress}>
+        <Text variant="labelMedium" aria-live="polite">
+          {label}
+        </Text>
+        <View style={styles.track}>
+          <ProgressBar
+            aria-label={label}
+            progress={(completedCount + uploadFraction) / totalCount}
+            style={styles.track}
+          />
         </View>
-      )}
-      {failedItem && (
-        <FailedWriteNotice record={failedItem} style={styles.section} />
-      )}
-    </>
+      </View>
+    )
   );
 };
 
 const styles = StyleSheet.create({
-  section: {marginHorizontal: GUTTER, marginBottom: SPACING.md},
-  progress: {gap: SPACING.sm},
+  progress: {
+    gap: SPACING.sm,
+    marginHorizontal: GUTTER,
+    marginBottom: SPACING.md,
+  },
   track: {height: 6, borderRadius: RADII.pill},
 });
 
