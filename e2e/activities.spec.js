@@ -10,7 +10,7 @@ import {
   openBuilder,
   selectQuestionAction,
 } from './support/activityFlows';
-import {openEvent} from './support/eventFlows';
+import {expectRecordData, openEvent} from './support/eventFlows';
 import {expect, test as baseTest} from './support/fixtures';
 import {confirmDialog, getButton} from './support/flows';
 
@@ -27,11 +27,6 @@ const test = baseTest.extend({
     await provide({owner, member, event, page: await openAs(owner.account)});
   },
 });
-
-const expectRecordData = (phone, type) =>
-  expect.poll(() =>
-    phone.org.records.listRecords(type).map(record => record.data),
-  );
 
 test('a template gives a ready round whose answers stay hidden', async ({
   scene: {owner, page},
@@ -66,11 +61,14 @@ test('a custom activity saves a choice question with a photo and a typed questio
   await choosePhoto(page, 'Add a picture', 'pets-two-dogs.jpg');
   await getButton(page, 'Replace').waitFor();
   await getTextbox(page, 'Choice 1').fill('Tom');
-  await getTextbox(page, 'Choice 2').fill('Leo');
+  await page.keyboard.press('Enter');
+  await page.keyboard.type('Leo');
   await page.getByRole('radio', {name: 'Choice 2 is right'}).click();
   await getButton(page, 'Done').click();
   await getButton(page, 'Write a question').click();
   await getTextbox(page, 'Question').fill('Where was our first office?');
+  await getButton(page, 'Add a clue').click();
+  await getTextbox(page, 'Clue (optional)').fill('🗽');
   await page.getByRole('radio', {name: 'Typed answer'}).click();
   await getTextbox(page, 'Right answer').fill('New York');
   await getButton(page, 'Accept another answer').click();
@@ -98,6 +96,7 @@ test('a custom activity saves a choice question with a photo and a typed questio
           timeLimitSec: 20,
         },
         {
+          clue: '🗽',
           answerType: 'text',
           answer: 'New York',
           alternatives: ['NYC'],
@@ -249,6 +248,20 @@ test('the upgrade prompt replaces the button when a colleague adds the fifth act
 
   await expect(getButton(page, 'Upgrade to Pro')).toBeVisible();
   await expect(getButton(page, 'Add to event')).toBeHidden();
+});
+
+test('the editor gives way to a notice when the event is deleted', async ({
+  scene: {owner, event, page},
+}) => {
+  await openBuilder(page, EVENT_TITLE);
+  await chooseTemplate(page, 'Emoji Puzzle');
+  await getButton(page, 'Add to event').waitFor();
+
+  await owner.org.records.deleteRecord(event.id);
+
+  await expect(getButton(page, 'Add to event')).toBeHidden();
+  await getButton(page, 'Go back').click();
+  await expect(getButton(page, 'See all events')).toBeVisible();
 });
 
 test('an admin can delete another member’s activity but not edit it', async ({

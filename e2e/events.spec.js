@@ -7,12 +7,40 @@ import {
 import {
   addGalleryFiles,
   dragActivity,
+  expectRecordData,
   getEventButton,
   openEvent,
   selectMenuAction,
 } from './support/eventFlows';
-import {expect, test} from './support/fixtures';
+import {expect, fakeGoogle, test as baseTest} from './support/fixtures';
 import {confirmDialog, getButton, openTab, pickDateTime} from './support/flows';
+
+const test = baseTest.extend({
+  /** A member's page, on the detail of their own event. */
+  scene: async ({createOrgPhones, openAs}, provide) => {
+    const [owner, member] = await createOrgPhones('Ada Quill', 'Ben Marsh');
+    await commitEvent(member, 'Picnic');
+    const page = await openAs(member.account);
+    await openEvent(page, 'Picnic');
+    await provide({owner, page});
+  },
+});
+
+const setDriveFull = (owner, isFull) =>
+  fakeGoogle.patch(`/accounts/${owner.account.email}`, {isFull});
+
+const addPhotosToFullDrive = async ({owner, page}) => {
+  await setDriveFull(owner, true);
+  await getButton(page, 'Open gallery').click();
+  await addGalleryFiles(page, 'Add photos and videos', [
+    'outdoors-puffin.jpg',
+    'pets-two-dogs.jpg',
+  ]);
+  await page
+    .getByRole('alert')
+    .getByText('2 photos and videos not sent')
+    .waitFor();
+};
 
 const startEventForm = async (page, title) => {
   await getButton(page, 'New event').click();
@@ -72,13 +100,8 @@ test('a member at the limit is told to ask an admin, until an event is cancelled
   await expect(getButton(page, 'New event')).toBeVisible();
 });
 
-test('a member creates, edits, exports and deletes an event', async ({
-  createOrgPhones,
-  openAs,
-}) => {
+test('a member creates an event', async ({createOrgPhones, openAs}) => {
   const [owner, member] = await createOrgPhones('Ada Quill', 'Ben Marsh');
-  const listLocations = () =>
-    owner.org.records.listRecords('event').map(event => event.data.location);
   const page = await openAs(member.account);
   await openTab(page, 'Events');
 
@@ -86,21 +109,79 @@ test('a member creates, edits, exports and deletes an event', async ({
   await getButton(page, 'Create event').click();
   await expect(page.getByText('Give your event a name.')).toBeVisible();
 
-  await page.getByLabel('Event name').fill('Pizza, games; swim 🎉');
+  await page.getByLabel('Event name').fill(' Picnic ');
+  await page.getByRole('radio', {name: 'Hills'}).click();
   await pickDateTime(page, 'Start date', '2036-06-20');
   await pickDateTime(page, 'End time', '22:30');
-  await getButton(page, 'Create event').click();
+  await getButton(page, 'Create event').dblclick();
+
   await expect(
     page.getByText('Friday 20 June 2036, 18:00–22:30'),
   ).toBeVisible();
+  await expectRecordData(owner, 'event').toMatchObject([
+    {title: 'Picnic', coverName: 'hills'},
+  ]);
+});
 
+test('the organiser edits an event', async ({scene: {owner, page}}) => {
   await selectMenuAction(page, 'Edit event');
   await page.getByLabel('Place').fill('The Boathouse');
   await getButton(page, 'Save changes').click();
-  await expect.poll(listLocations).toEqual(['The Boathouse']);
+
+  await expectRecordData(owner, 'event').toMatchObject([
+    {location: 'The Boathouse'},
+  ]);
+});
+
+test('the organiser deletes an event', async ({scene: {owner, page}}) => {
+  await selectMenuAction(page, 'Delete event');
+  await confirmDialog(page, 'Delete event');
+
+  await expect(page.getByText('Nothing planned yet')).toBeVisible();
+  await expectRecordData(owner, 'event').toEqual([]);
+});
+
+test('an event that is created and deleted offline is never sent', async ({
+  scene: {owner, page},
+}) => {
+  const committedIds = new Set();
+  owner.org.records.subscribeToCommits(changes =>
+    changes
+      .filter(({record}) => record.type === 'event')
+      .forEach(({record}) => committedIds.add(record.id)),
+  );
+  await getButton(page, 'Back').click();
+  await page.context().setOffline(true);
+  await startEventForm(page, 'Surprise party');
+  await getButton(page, 'Create event').click();
+
+  await selectMenuAction(page, 'Delete event');
+  await confirmDialog(page, 'Delete event');
+  // Events are sent in order, so this one arrives after any write of the deleted one.
+  await startEventForm(page, 'Bowling');
+  await getButton(page, 'Create event').click();
+  await page.context().setOffline(false);
+
+  await expectRecordData(owner, 'event').toMatchObject([
+    {title: 'Picnic'},
+    {title: 'Bowling'},
+  ]);
+  expect(committedIds.size).toBe(1);
+});
+
+test('Add to calendar exports an event', async ({createOrgPhones, openAs}) => {
+  const [owner] = await createOrgPhones('Ada Quill');
+  const {data} = await commitEvent(owner, 'Pizza, games; swim 🎉', {
+    startsAt: '2036-06-20T17:00:00Z',
+    endsAt: '2036-06-20T21:30:00Z',
+    location: 'The Boathouse',
+  });
+  const page = await openAs(owner.account);
+  await openEvent(page, data.title);
 
   const download = page.waitForEvent('download');
   await getButton(page, 'Add to calendar').click();
+
   const calendarText = await readFile(await (await download).path(), 'utf8');
   expect(calendarText.split('\r\n')).toEqual(
     expect.arrayContaining([
@@ -110,11 +191,6 @@ test('a member creates, edits, exports and deletes an event', async ({
       'LOCATION:The Boathouse',
     ]),
   );
-
-  await selectMenuAction(page, 'Delete event');
-  await confirmDialog(page, 'Delete event');
-  await expect(page.getByText('Nothing planned yet')).toBeVisible();
-  await expect.poll(listLocations).toEqual([]);
 });
 
 test('an event that started five minutes ago is at the top, marked as on now', async ({
@@ -155,6 +231,21 @@ test('a member replies, changes the reply and finds it in the guest list', async
   await getButton(page, 'Guest list').click();
   await page.getByRole('radio', {name: 'Maybe · 1', checked: false}).click();
   await expect(getButton(page, 'Ben Marsh')).toBeVisible();
+});
+
+test('a member replies to the next event from its card', async ({
+  createOrgPhones,
+  openAs,
+}) => {
+  const [owner, member] = await createOrgPhones('Ada Quill', 'Ben Marsh');
+  await commitEvent(owner, 'Picnic');
+  const page = await openAs(member.account);
+  await openTab(page, 'Events');
+
+  await getButton(page, 'RSVP to Picnic').click();
+  await getButton(page.getByRole('dialog'), 'Going').click();
+
+  await expect(page.getByText('2 going')).toBeVisible();
 });
 
 test('the organiser reorders activities by dragging and from the menu', async ({
@@ -235,6 +326,29 @@ test('a member adds photos offline, and can delete only their own', async ({
   await expect(page.getByRole('dialog').getByRole('button')).toHaveText([
     /Report/,
   ]);
+});
+
+test('Retry all sends every failed upload', async ({scene}) => {
+  const {owner, page} = scene;
+  await addPhotosToFullDrive(scene);
+
+  await setDriveFull(owner, false);
+  await getButton(page, 'Retry all').click();
+
+  await expectRecordData(owner, 'gallery_item').toHaveLength(2);
+  await expect(page.getByRole('alert')).toBeHidden();
+});
+
+test('Discard all removes every failed upload', async ({scene}) => {
+  const {page} = scene;
+  await addPhotosToFullDrive(scene);
+
+  await getButton(page, 'Discard all').click();
+  await confirmDialog(page, 'Discard all');
+
+  await expect(
+    page.getByRole('heading', {name: 'No photos or videos yet'}),
+  ).toBeVisible();
 });
 
 test('the Events tab counts a past gallery without downloading it', async ({

@@ -4,6 +4,7 @@ import {createFakeRecoveryKeyBackup} from '../dev/recoveryKeyBackup.fake';
 import {INTRO_DURATION_MS} from '../src/domain/games/timing';
 import {generateRound} from '../src/domain/activities/questionPacks';
 import {
+  answerQuestion,
   buildQuestion,
   buildTypedQuestion,
   commitActivity,
@@ -12,6 +13,8 @@ import {
 } from '../test/support/games';
 import {assembleOrg} from '../test/support/orgActions';
 import {buildAccount, startPhone} from '../test/support/phone';
+import {openActivity} from './support/activityFlows';
+import {openEvent} from './support/eventFlows';
 import {ORG_NAME, test as baseTest, expect} from './support/fixtures';
 import {confirmDialog, getButton, openTab} from './support/flows';
 import {
@@ -22,7 +25,6 @@ import {
   getTeamCard,
   hostActivity,
   joinGame,
-  openEvent,
 } from './support/gameFlows';
 
 const PLAYER_CLOCK_ERROR_MS = 30_000;
@@ -65,7 +67,7 @@ test('a correct answer with 15 of 20 seconds left adds 175 points, on a phone wh
   await commitActivity(phones[0]);
   const host = await openAs(phones[0].account, ORG_NAME, urls);
   const player = await openAs(phones[1].account, ORG_NAME, urls);
-  await openEvent(host);
+  await openEvent(host, 'Quiz night');
   await hostActivity(host);
   const startMs = Date.now();
   const setElapsedTime = async elapsedMs => {
@@ -123,7 +125,7 @@ test('three members play to the podium, and the result reaches the feed and the 
   const [maya, tom, priya] = await Promise.all(
     phones.map(phone => openAs(phone.account)),
   );
-  await openEvent(tom);
+  await openEvent(tom, 'Quiz night');
   await hostActivity(tom);
   await joinGame(priya);
   await joinGame(maya);
@@ -169,7 +171,7 @@ test('the host moves a player by dragging or tapping', async ({
   const [maya, tom] = await createOrgPhones('Maya Okafor', 'Tom Whitlock');
   await commitActivity(maya);
   const page = await openAs(maya.account);
-  await openEvent(page);
+  await openEvent(page, 'Quiz night');
   await hostActivity(page);
   await joinRunningGame(tom);
 
@@ -199,7 +201,7 @@ test('a song plays when its question opens, and the host can skip it', async ({
     questions,
   });
   const page = await openAs(maya.account);
-  await openEvent(page);
+  await openEvent(page, 'Quiz night');
   await hostActivity(page, 'Guess the Song');
   await joinRunningGame(tom);
 
@@ -228,4 +230,84 @@ test('an admin ends a game whose host is away', async ({
   await confirmDialog(page, 'End game');
 
   await expect(getHeading(page, 'This game has ended')).toBeVisible();
+});
+
+test('an activity offers Play instead of Host while its game runs', async ({
+  createOrgPhones,
+  openAs,
+}) => {
+  const [maya, tom] = await createOrgPhones('Maya Okafor', 'Tom Whitlock');
+  const activity = await commitActivity(maya);
+  const page = await openAs(tom.account);
+  await openEvent(page, 'Quiz night');
+  await getButton(page, 'Host Trivia Quiz').waitFor();
+
+  await maya.org.games.hostGame(activity.id);
+  await expect(page.getByRole('listitem')).toContainText('Maya is hosting');
+  await expect(getButton(page, 'Play Trivia Quiz now')).toHaveText('Play');
+  await getButton(page, 'Play Trivia Quiz now').click();
+  await expect(page.getByText('You’re playing for Owls')).toBeVisible();
+
+  getHostSession(maya).endGame();
+  await getButton(page, 'Done').dblclick();
+  await expect(getButton(page, 'Host Trivia Quiz')).toBeVisible();
+});
+
+test('a host who stepped out returns from the activity', async ({
+  createOrgPhones,
+  openAs,
+}) => {
+  const [maya] = await createOrgPhones('Maya Okafor');
+  await commitActivity(maya);
+  const page = await openAs(maya.account);
+  await openEvent(page, 'Quiz night');
+  await hostActivity(page);
+  await getButton(page, 'Close').click();
+  await chooseSheetAction(page, 'Step out');
+
+  await expect(getButton(page, 'Return to Trivia Quiz')).toBeVisible();
+  await openActivity(page, 'Trivia Quiz');
+  await getButton(page, 'Return to your game').click();
+
+  await expect(getButton(page, 'Start game')).toBeVisible();
+});
+
+test('a member who joins during a reveal is not told that their time is up', async ({
+  createOrgPhones,
+  openAs,
+}) => {
+  const [maya, tom, priya] = await createOrgPhones(
+    'Maya Okafor',
+    'Tom Whitlock',
+    'Priya Nair',
+  );
+  await maya.org.games.hostGame((await commitActivity(maya)).id);
+  await joinRunningGame(tom);
+  getHostSession(maya).startGame();
+  await Promise.all([maya, tom].map(phone => answerQuestion(phone, 'Perth')));
+  const page = await openAs(priya.account);
+
+  await getButton(page, 'Join').click();
+
+  await expect(getHeading(page, 'You’re in!')).toBeVisible();
+});
+
+test('hosting Whose Baby Photo without photos leads to adding one', async ({
+  createOrgPhones,
+  openAs,
+}) => {
+  const [maya] = await createOrgPhones('Maya Okafor');
+  await commitActivity(maya, {
+    template: 'baby_photo',
+    title: 'Babies',
+    questions: [],
+    questionCount: 12,
+  });
+  const page = await openAs(maya.account);
+  await openEvent(page, 'Quiz night');
+
+  await getButton(page, 'Host Babies').click();
+  await getButton(page, 'Add your photo').click();
+
+  await expect(page.getByText('Show us little you')).toBeVisible();
 });

@@ -1,6 +1,4 @@
-import {randomUUID} from 'node:crypto';
 import {DateTime} from 'luxon';
-import {selectCoverName} from '../../src/domain/events/details';
 import {buildEventWrite} from '../../src/stores/events/eventStore';
 import {getAssetPath, seedRecord} from './seedRecord';
 
@@ -67,11 +65,6 @@ const EVENTS = [
   },
 ];
 
-const generateEventId = coverName => {
-  const id = randomUUID();
-  return selectCoverName(id) === coverName ? id : generateEventId(coverName);
-};
-
 const seedRsvps = (orgsByLogin, eventId, rsvps) =>
   Promise.all(
     Object.entries(rsvps).flatMap(([response, logins]) =>
@@ -102,17 +95,17 @@ const seedGallery = async (orgsByLogin, eventId, gallery) => {
 
 const seedEvent = async (
   orgsByLogin,
-  {author, coverName, start, duration, rsvps, gallery = [], ...textFields},
+  {author, start, duration, rsvps, gallery = [], ...details},
 ) => {
   const startTime = DateTime.now().startOf('day').plus(start);
-  const eventId = await seedRecord(orgsByLogin[author], {
-    ...buildEventWrite({
-      ...textFields,
+  const eventId = await seedRecord(
+    orgsByLogin[author],
+    buildEventWrite({
+      ...details,
       startsAt: startTime.toUTC().toISO(),
       endsAt: startTime.plus(duration).toUTC().toISO(),
     }),
-    id: generateEventId(coverName),
-  });
+  );
   await Promise.all([
     seedRsvps(orgsByLogin, eventId, rsvps),
     seedGallery(orgsByLogin, eventId, gallery),

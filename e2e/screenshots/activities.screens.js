@@ -1,7 +1,6 @@
 import {commitRound} from '../../test/support/activities';
 import {commitActivities, commitEvent} from '../../test/support/eventActions';
 import {
-  choosePhoto,
   chooseTemplate,
   getQuestionRows,
   getTextbox,
@@ -13,6 +12,7 @@ import {openEvent} from '../support/eventFlows';
 import {test} from '../support/fixtures';
 import {
   DEMO_ORG_NAME,
+  chooseFiles,
   confirmDialog,
   getButton,
   getDemoAccount,
@@ -35,7 +35,7 @@ test('building from a template', async ({openAs}) => {
   await captureScreen(page, 'activities/show-answers');
   await confirmDialog(page, 'Show answers');
   await getButton(page, 'Play the tune').click();
-  await getButton(page, 'Stop').waitFor();
+  await getButton(page, 'Stop the tune').waitFor();
   await captureScreen(page, 'activities/question-song');
   await getButton(page, 'Done').click();
   await getButton(page, 'Back').click();
@@ -61,6 +61,7 @@ test('building a custom activity', async ({openAs, createOrgPhones}) => {
     'The extraordinarily long end-of-year quiz 🎉 مسابقة نهاية العام',
   );
   await getButton(page, 'Write a question').click();
+  await captureScreen(page, 'activities/question-new');
   await getButton(page, 'Done').click();
   await captureScreen(page, 'activities/question-invalid');
   await getTextbox(page, 'Question').fill('ما هي عاصمة مصر؟');
@@ -104,11 +105,16 @@ test('an activity’s detail', async ({openAs, createOrgPhones}) => {
   await openEvent(page, 'Summer party');
   await openActivity(page, 'Guess the Flag');
   await captureScreen(page, 'activities/detail');
+  await getButton(page, 'Delete activity').click();
+  await captureScreen(page, 'activities/delete-dialog');
+  await confirmDialog(page, 'Cancel');
   await getButton(page, 'Back').click();
   await openActivity(page, 'Whose Baby Photo');
   await captureScreen(page, 'activities/photo-empty');
   await page.context().setOffline(true);
-  await choosePhoto(page, 'Add your photo', 'outdoors-puffin.jpg');
+  await getButton(page, 'Add your photo').click();
+  await captureScreen(page, 'activities/photo-sheet');
+  await chooseFiles(page, 'Choose from library', ['outdoors-puffin.jpg']);
   await getButton(page, 'Replace photo').waitFor();
   await captureScreen(page, 'activities/photo-offline');
   await owner.org.admin.updateSettings({isPaused: true});

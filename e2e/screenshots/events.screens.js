@@ -3,6 +3,8 @@ import {
   commitEvent,
   commitGalleryPhotos,
 } from '../../test/support/eventActions';
+import {commitActivity} from '../../test/support/games';
+import {openActivity} from '../support/activityFlows';
 import {
   addGalleryFiles,
   dragActivity,
@@ -10,7 +12,7 @@ import {
   openEvent,
   selectMenuAction,
 } from '../support/eventFlows';
-import {test} from '../support/fixtures';
+import {fakeGoogle, test} from '../support/fixtures';
 import {
   DEMO_ORG_NAME,
   confirmDialog,
@@ -24,6 +26,11 @@ import {captureScreen} from './captureScreen';
 
 const LONG_TITLE =
   'The extraordinarily long end-of-year celebration and awards evening 🎉🏆';
+
+const LONG_DESCRIPTION = [
+  'Dress up! Drinks start at six, dinner is at seven, and the awards follow once the plates are cleared.',
+  'The menu is at https://example.com/menu',
+].join('\n\n');
 
 const goBack = page => getButton(page, 'Back').click();
 
@@ -67,9 +74,7 @@ test('a new event', async ({createOrgPhones, openAs}) => {
   await page.getByLabel('Event name').fill(LONG_TITLE);
   await pickDateTime(page, 'End time', '23:00');
   await page.getByLabel('Place').fill('قاعة الاحتفالات الكبرى، القاهرة');
-  await page
-    .getByLabel('Description')
-    .fill('Dress up! The menu is at https://example.com/menu');
+  await page.getByLabel('Description').fill(LONG_DESCRIPTION);
   await captureScreen(page, 'events/form');
   await captureLoadStates(
     page,
@@ -92,6 +97,58 @@ test('a new event', async ({createOrgPhones, openAs}) => {
   await captureScreen(page, 'events/gallery-offline');
   await goBack(page);
   await captureScreen(page, 'events/detail-offline');
+  await fakeGoogle.patch(`/accounts/${owner.account.email}`, {isFull: true});
+  await page.context().setOffline(false);
+  await getButton(page, /^See all/).click();
+  await page
+    .getByRole('alert')
+    .getByText(/^3 photos/)
+    .waitFor();
+  await captureScreen(page, 'events/gallery-failed');
+  await getButton(page, 'Discard all').click();
+  await captureScreen(page, 'events/gallery-discard');
+});
+
+test('another member’s event', async ({createOrgPhones, openAs}) => {
+  const [owner, member] = await createOrgPhones(
+    'Maximiliana Featherstonehaugh',
+    'Tom Whitlock',
+  );
+  await commitEvent(owner, 'حفلة الصيف', {
+    startsIn: {days: -40},
+    location: 'قاعة الاحتفالات، القاهرة',
+  });
+  const event = await commitEvent(owner, 'Quiz night', {
+    startsIn: {minutes: -5},
+    coverName: 'confetti',
+  });
+  const activity = await commitActivity(owner, {eventId: event.id});
+  await commitActivities(owner, event, ['Final']);
+  const page = await openAs(member.account);
+  await captureLoadStates(page, 'events/guests', /type=rsvp/, async () => {
+    await openEvent(page, 'Quiz night');
+    await getButton(page, 'Guest list').click();
+  });
+  await page.getByRole('radio', {name: 'Maybe · 0'}).click();
+  await captureScreen(page, 'events/guests-empty');
+  await goBack(page);
+  await owner.org.games.hostGame(activity.id);
+  await getButton(page, 'Play Trivia Quiz now').waitFor();
+  await captureScreen(page, 'events/detail-game-running');
+  await openActivity(page, 'Trivia Quiz');
+  await captureScreen(page, 'activities/detail-game-running');
+  await goBack(page);
+  await goBack(page);
+  await captureScreen(page, 'events/list-unanswered');
+  await getEventButton(page, 'Quiz night').click();
+  await owner.org.records.deleteRecord(event.id);
+  await getButton(page, 'See all events').waitFor();
+  await captureScreen(page, 'events/detail-deleted');
+  await getButton(page, 'See all events').click();
+  await owner.org.admin.updateSettings({isPaused: true});
+  await getButton(page, 'New event').waitFor({state: 'hidden'});
+  await page.context().setOffline(true);
+  await captureScreen(page, 'events/list-past-paused-offline');
 });
 
 test('the limits', async ({createOrgPhones, openAs}) => {
@@ -124,7 +181,12 @@ test('the limits', async ({createOrgPhones, openAs}) => {
   await captureScreen(page, 'events/detail-failed');
   await goBack(page);
   await captureScreen(page, 'events/list-limit');
-  await openEvent(page, 'Games night');
+  await captureLoadStates(page, 'events/detail', /type=activity/, () =>
+    openEvent(page, 'Games night'),
+  );
+  await getButton(page, `Move ${LONG_TITLE}`).press('Enter');
+  await captureScreen(page, 'events/move-sheet');
+  await getButton(page, 'Move down').click();
   await dragActivity(page, 'Flags of the world', -12);
   await page.screenshot({path: 'build/screenshots/events/detail-drag.png'});
   await page.mouse.up();
@@ -135,8 +197,14 @@ test('the limits', async ({createOrgPhones, openAs}) => {
   await confirmDialog(page, 'Cancel event');
   await getButton(page, 'More options').click();
   await captureScreen(page, 'events/detail-menu');
-  await getButton(page, 'Edit event').click();
-  await getButton(page, 'Save changes').click();
+  await getButton(page, 'Delete event').click();
+  await captureScreen(page, 'events/delete-dialog');
+  await confirmDialog(page, 'Keep event');
+  await selectMenuAction(page, 'Edit event');
+  await pickDateTime(page, 'Start date', '2020-01-01');
+  await captureScreen(page, 'events/form-edit-past');
+  await getButton(page, 'Close').click();
+  await confirmDialog(page, 'Discard');
   await owner.org.admin.updateSettings({isPaused: true});
   await getButton(page, 'More options').waitFor({state: 'hidden'});
   await page

@@ -2,6 +2,7 @@ import {generateRound} from '../../src/domain/activities/questionPacks';
 import {
   answerQuestion,
   buildQuestion,
+  buildTypedQuestion,
   commitActivity,
   commitGameEvent,
   getHostSession,
@@ -9,9 +10,16 @@ import {
   waitForState,
 } from '../../test/support/games';
 import {commitRecord} from '../../test/support/orgActions';
-import {PHOTO_PATH} from '../../test/support/posts';
+import {PHOTO_ASSET} from '../../test/support/posts';
+import {commitTeam} from '../../test/support/work';
+import {openEvent} from '../support/eventFlows';
 import {test} from '../support/fixtures';
-import {DEMO_ORG_NAME, getButton, getDemoAccount} from '../support/flows';
+import {
+  DEMO_ORG_NAME,
+  confirmDialog,
+  getButton,
+  getDemoAccount,
+} from '../support/flows';
 import {
   chooseSheetAction,
   dragPlayer,
@@ -19,8 +27,8 @@ import {
   getHeading,
   hostActivity,
   joinGame,
-  openEvent,
 } from '../support/gameFlows';
+import {captureLoadStates} from './captureLoadStates';
 import {captureScreen} from './captureScreen';
 
 const LONG_QUESTION = buildQuestion({
@@ -35,6 +43,17 @@ const LONG_QUESTION = buildQuestion({
   answer: 'A life-size ice sculpture of the office dog',
   timeLimitSec: 60,
 });
+
+const TEAM_NAME_BY_PLAYER = {
+  'Tom Whitlock': 'Track',
+  'Priya Nair': 'Saturday morning beginners and returners',
+  'Maximiliana Featherstonehaugh': 'Juniors',
+  'ليلى حداد': 'فريق الفجر',
+  'Leo Chen': 'Marathon',
+  'Hana Sato': 'Coaches 📣',
+  'Owen Price': 'Fell runners',
+  'Niamh Doyle': 'Engineering',
+};
 
 const buildRound = (template, questionCount = 1) =>
   generateRound({template, questionCount, timeLimitSec: 60});
@@ -74,11 +93,14 @@ test('hosting', async ({createOrgPhones, openAs}) => {
     await commitRecord(maya, {type: 'team', data: {name}});
   }
   const page = await openAs(maya.account);
-  await openEvent(page);
+  await openEvent(page, 'Quiz night');
   await getButton(page, 'Host Whose Baby Photo').click();
-  await captureState(page, getButton(page, 'Try again'), 'error');
+  await captureState(page, getButton(page, 'Add your photo'), 'no-photos');
   await getButton(page, 'Close').click();
-  await hostActivity(page, 'Guess the Flag');
+  await captureLoadStates(page, 'games/opening', /\/games$/, () =>
+    getButton(page, 'Host Guess the Flag').click(),
+  );
+  await getButton(page, 'Start game').waitFor();
   await captureScreen(page, 'games/lobby-empty');
   for (const phone of others) {
     await joinRunningGame(phone);
@@ -113,6 +135,12 @@ test('hosting', async ({createOrgPhones, openAs}) => {
   await captureState(page, getButton(page, 'Play again'), 'podium');
   await getButton(page, 'Share to feed').click();
   await captureScreen(page, 'games/share');
+  await confirmDialog(page, 'Cancel');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Full table').click();
+  await maya.org.records.deleteRecord(activity.parentId);
+  await captureState(page, getHeading(page, 'No medals yet'), 'season-empty');
 });
 
 test('playing', async ({createOrgPhones, openAs}) => {
@@ -139,6 +167,9 @@ test('playing', async ({createOrgPhones, openAs}) => {
   await captureScreen(page, 'games/locked-in');
   getHostSession(maya).lockQuestion();
   await captureState(page, getHeading(page, 'Not quite'), 'reveal-wrong');
+  await getButton(page, 'Close').click();
+  await captureScreen(page, 'games/player-leave');
+  await confirmDialog(page, 'Keep playing');
   getHostSession(maya).showNextQuestion();
   await answerQuestion(maya, 'Canberra');
   getHostSession(maya).lockQuestion();
@@ -150,6 +181,94 @@ test('playing', async ({createOrgPhones, openAs}) => {
   await captureState(page, page.getByText('the game is on hold'), 'paused');
   await maya.org.games.cancelGame(getHostSession(maya).gameId);
   await captureState(page, getButton(page, 'Done'), 'cancelled');
+});
+
+test('eight teams', async ({createOrgPhones, openAs}) => {
+  test.slow();
+  const [maya, ...players] = await createOrgPhones(
+    'Maya Okafor',
+    ...Object.keys(TEAM_NAME_BY_PLAYER),
+  );
+  for (const phone of players) {
+    await commitTeam(maya, [phone], TEAM_NAME_BY_PLAYER[phone.account.name]);
+  }
+  const question = buildQuestion({
+    prompt:
+      'Where did the design team drink this on the last morning of the tour?',
+    clue: 'It is a capital, and it is not the one you think',
+    media: await maya.org.media.prepareMedia(PHOTO_ASSET),
+    timeLimitSec: 60,
+  });
+  await commitActivity(maya, {
+    questions: [question],
+    hasAuthorSeenAnswers: true,
+  });
+  const [tom, ...others] = players;
+  const host = await openAs(maya.account);
+  const player = await openAs(tom.account);
+  await openEvent(host, 'Quiz night');
+  await hostActivity(host);
+  await joinGame(player);
+  await Promise.all(others.map(joinRunningGame));
+  await getButton(host, 'Our teams').click();
+  await captureScreen(host, 'games/eight-lobby');
+  await getButton(host, 'Move Tom Whitlock').press('Enter');
+  await captureScreen(host, 'games/eight-move');
+  await chooseSheetAction(host, TEAM_NAME_BY_PLAYER['Tom Whitlock'], 'radio');
+  await getButton(host, 'Start game').click();
+  await Promise.all(
+    others.map((phone, index) =>
+      answerQuestion(phone, index % 2 ? 'Sydney' : 'Canberra'),
+    ),
+  );
+  await captureScreen(host, 'games/quizmaster-question');
+  await getButton(host, 'Skip ahead').click();
+  await captureScreen(host, 'games/skip');
+  await chooseSheetAction(host, 'Show the answer now');
+  await captureState(host, getHeading(host, 'The answer'), 'quizmaster-reveal');
+  await captureScreen(player, 'games/eight-reveal');
+  await getButton(host, 'Show the podium').click();
+  await getButton(host, 'Play again').click();
+  await captureState(player, getButton(player, 'Join rematch'), 'eight-podium');
+});
+
+test('watching and joining late', async ({createOrgPhones, openAs}) => {
+  const [maya, tom, priya, leo] = await createOrgPhones(
+    'Maya Okafor',
+    'Tom Whitlock',
+    'Priya Nair',
+    'Leo Chen',
+  );
+  const activity = await commitActivity(maya, {
+    questions: [buildTypedQuestion({timeLimitSec: 60})],
+    hasAuthorSeenAnswers: true,
+  });
+  await tom.org.games.hostGame(activity.id);
+  await joinRunningGame(priya);
+  const spectator = await openAs(maya.account);
+  await getButton(spectator, 'Join').click();
+  await captureState(
+    spectator,
+    spectator.getByText('You’re watching'),
+    'spectator-lobby',
+  );
+  getHostSession(tom).startGame();
+  await captureState(
+    spectator,
+    spectator.getByRole('timer'),
+    'spectator-question',
+  );
+  await answerQuestion(tom, 'Canberra');
+  await answerQuestion(priya, 'Sydney');
+  const latecomer = await openAs(leo.account);
+  await joinGame(latecomer);
+  await captureScreen(latecomer, 'games/reveal-joined');
+  getHostSession(tom).showNextQuestion();
+  await captureState(
+    latecomer,
+    getButton(latecomer, 'Play again'),
+    'podium-two',
+  );
 });
 
 // An event holds five activities on the free plan.
@@ -182,7 +301,9 @@ for (const templates of [
         await commitRecord(maya, {
           type: 'photo_submission',
           parentId: activity.id,
-          data: {media: await maya.org.media.preparePhoto(PHOTO_PATH)},
+          data: {
+            media: await maya.org.media.prepareMedia(PHOTO_ASSET),
+          },
         });
       }
       await maya.org.games.hostGame(activity.id);
@@ -216,10 +337,12 @@ test('results', async ({openAs}) => {
   const resultRow = page.getByRole('button', {
     name: 'Foxes won Guess the Flag',
   });
-  await resultRow.scrollIntoViewIfNeeded();
-  await captureScreen(page, 'games/event-results');
   await resultRow.click();
   await captureScreen(page, 'games/result');
+  await getHeading(page, 'Who played').evaluate(element =>
+    element.scrollIntoView(),
+  );
+  await captureScreen(page, 'games/result-players');
   await getButton(page, 'Close').click();
   await getButton(page, 'Back').click();
   await getButton(page, 'Full table').evaluate(element =>

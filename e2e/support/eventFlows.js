@@ -5,6 +5,12 @@ import {chooseFiles, getButton, openTab} from './flows';
 export const getEventButton = (page, title) =>
   page.getByRole('button').filter({has: page.getByText(title, {exact: true})});
 
+/** Polls the data of the records of `type` on a Node phone. */
+export const expectRecordData = (phone, type) =>
+  expect.poll(() =>
+    phone.org.records.listRecords(type).map(record => record.data),
+  );
+
 export const openEvent = async (page, title) => {
   await openTab(page, 'Events');
   await getEventButton(page, title).click();
@@ -17,7 +23,7 @@ export const selectMenuAction = async (page, label) => {
 
 export const addGalleryFiles = async (page, buttonName, fileNames) => {
   await getButton(page, buttonName).click();
-  await chooseFiles(page, 'Choose from your library', fileNames);
+  await chooseFiles(page, 'Choose from library', fileNames);
 };
 
 /** Holds an activity's handle until its row lifts, then moves it by `distance`. The caller releases the mouse. */

@@ -8,11 +8,6 @@ export const getChoice = (page, name) =>
 
 export const getTeamCard = (page, name) => page.getByRole('group', {name});
 
-export const openEvent = async (page, title = 'Quiz night') => {
-  await page.getByRole('tab', {name: 'Events'}).click();
-  await page.getByRole('button', {name: title}).first().click();
-};
-
 /** Hosts from the event's screen, and resolves once the lobby shows. */
 export const hostActivity = async (page, title = 'Trivia Quiz') => {
   await getButton(page, `Host ${title}`).click();

@@ -3,9 +3,10 @@ import {SPACING} from '../constants/theme';
 import Icon from './Icon';
 import ListRow from './ListRow';
 
-/** A row of a sheet. When `isSelected` is defined, it is one choice among several. */
+/** A row of a sheet. `leading` replaces the icon. When `isSelected` is defined, it is one choice among several. */
 const ActionRow = ({
   icon,
+  leading,
   label,
   subtitle,
   isSelected,
@@ -16,13 +17,14 @@ const ActionRow = ({
     role={isSelected === undefined ? 'button' : 'radio'}
     aria-checked={isSelected}
     leading={
-      icon && (
+      leading ??
+      (icon && (
         <Icon
           name={icon}
           size={24}
           color={isDestructive ? 'error' : 'onSurface'}
         />
-      )
+      ))
     }
     title={label}
     subtitle={subtitle}

@@ -2,14 +2,14 @@ import {StyleSheet, View} from 'react-native';
 import IconButton from './IconButton';
 import Text from './Text';
 
-/** `decrement` and `increment` are `{label, isDisabled, onPress}`. `buttonProps` go to both `IconButton`s. */
+/** `decrement` and `increment` are `{label, isDisabled, onPress}`. `buttonProps` go to both `IconButton`s, and `valueProps` to the `Text`. */
 const Stepper = ({
   valueLabel,
   decrement,
   increment,
   color,
   buttonProps,
-  valueStyle,
+  valueProps,
   style,
 }) => (
   <View style={[styles.stepper, style]}>
@@ -19,7 +19,7 @@ const Stepper = ({
       variant="titleSmall"
       color={color}
       isCentered
-      style={valueStyle}>
+      {...valueProps}>
       {valueLabel}
     </Text>
     <IconButton icon="plus" color={color} {...buttonProps} {...increment} />

@@ -61,7 +61,7 @@ export const formatEventPeriod = (eventData, nowMs) => {
 };
 
 /** "The Boathouse" for "The Boathouse, Clevedon". */
-export const formatVenue = location => location.split(',')[0];
+export const formatVenue = location => location.split(/[,،，、]/)[0];
 
 /** "31 going · The Boathouse". */
 export const formatAttendance = ({isCancelled, location}, goingCount) =>

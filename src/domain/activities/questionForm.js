@@ -2,6 +2,9 @@ import {MAX_CHOICE_COUNT, questionSchema} from '../records/activities';
 
 const removeBlankTexts = texts => texts.filter(text => text.trim() !== '');
 
+// Pasted line breaks would push the answers off a player's screen.
+const collapseWhitespace = text => text.replace(/\s+/g, ' ');
+
 export const replaceText = (texts, index, text) =>
   texts.map((other, otherIndex) => (otherIndex === index ? text : other));
 
@@ -40,6 +43,8 @@ export const parseQuestionForm = ({
 }) => {
   const {data, error} = questionSchema.safeParse({
     ...fields,
+    prompt: collapseWhitespace(fields.prompt),
+    clue: collapseWhitespace(fields.clue),
     ...(fields.answerType === 'choice'
       ? {
           answer: choices[correctIndex] ?? '',

@@ -22,6 +22,7 @@ export const eventSchema = z
       .trim()
       .max(MAX_EVENT_DESCRIPTION_LENGTH)
       .default(''),
+    coverName: z.string().max(20).optional(),
     activityIds: z.array(z.uuid()).default([]),
     isCancelled: z.boolean().default(false),
   })

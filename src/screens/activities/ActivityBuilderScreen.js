@@ -12,6 +12,8 @@ import {useRecordQuery} from '../../hooks/useRecordQuery';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import {RECENT_RESULTS_QUERY} from '../../stores/activities/activityStore';
 import UpgradePrompt from '../billing/components/UpgradePrompt';
+import EventUnavailable from '../events/components/EventUnavailable';
+import {useEvent} from '../events/hooks/useEvent';
 import BuilderHeader from './components/BuilderHeader';
 import TemplateGrid from './components/TemplateGrid';
 import {useEventActivities} from './hooks/useEventActivities';
@@ -21,6 +23,7 @@ const ActivityBuilderScreen = ({navigation, route}) => {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
   const canWrite = useCanWrite();
+  const eventQuery = useEvent(eventId);
   const isAtLimit = useEventActivities(eventId).quota.isExhausted;
   const [selectedTemplate, setSelectedTemplate] = useState('trivia');
   // Loaded now, so that the next screen can draw its round without waiting.
@@ -29,6 +32,9 @@ const ActivityBuilderScreen = ({navigation, route}) => {
   const openEditor = template =>
     navigation.navigate('ActivityEditor', {eventId, template});
 
+  if (!eventQuery.event) {
+    return <EventUnavailable query={eventQuery} />;
+  }
   return (
     <Screen
       isScrollable

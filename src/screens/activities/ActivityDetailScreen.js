@@ -4,14 +4,17 @@ import Button from '../../components/Button';
 import ErrorState from '../../components/ErrorState';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
-import StateView from '../../components/StateView';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useCanWrite, useIsAdmin, useOrg} from '../../hooks/useOrg';
 import {useRecordQuery} from '../../hooks/useRecordQuery';
+import {deleteOrDiscardRecord} from '../../stores/records/actions';
+import {useEvent} from '../events/hooks/useEvent';
+import {useGameEntry} from '../games/hooks/useGameEntry';
 import ActivityFacts from './components/ActivityFacts';
 import ActivityHero from './components/ActivityHero';
 import ActivitySkeleton from './components/ActivitySkeleton';
 import BuilderHeader from './components/BuilderHeader';
+import DeletedActivity from './components/DeletedActivity';
 import GameRules from './components/GameRules';
 import PhotoSubmissionCard from './components/PhotoSubmissionCard';
 import {useConfirmation} from './hooks/useConfirmation';
@@ -19,22 +22,20 @@ import {useConfirmation} from './hooks/useConfirmation';
 const ActivityDetail = ({activity, areChildrenLoaded}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {records, userId} = useOrg();
+  const org = useOrg();
   const canWrite = useCanWrite();
   const confirmStep = useConfirmation();
-  const [event] = useRecordQuery({
-    type: 'event',
-    id: activity.parentId,
-    includeChildren: false,
-  }).records;
+  const {event} = useEvent(activity.parentId);
+  const {action, status, openGame} = useGameEntry(activity.id);
+  const isRunning = action !== 'host';
   const canDelete =
-    useIsAdmin() || [activity.authorId, event?.authorId].includes(userId);
+    useIsAdmin() || [activity.authorId, event?.authorId].includes(org.userId);
   const isPhotoRound = activity.data.template === 'baby_photo';
 
   const [deleteActivity] = useAsyncAction(async () => {
     if (await confirmStep('deleteActivity')) {
       navigation.goBack();
-      await records.deleteRecord(activity.id);
+      await deleteOrDiscardRecord(org, activity.id);
     }
   });
 
@@ -43,7 +44,7 @@ const ActivityDetail = ({activity, areChildrenLoaded}) => {
       isScrollable
       header={
         <BuilderHeader title={t('activities.detail.title')}>
-          {canWrite && canDelete && (
+          {canWrite && canDelete && !isRunning && (
             <IconButton
               icon="trash-can-outline"
               label={t('activities.detail.delete')}
@@ -56,17 +57,15 @@ const ActivityDetail = ({activity, areChildrenLoaded}) => {
         canWrite &&
         !event?.data.isCancelled && (
           <Button
-            variant={isPhotoRound ? 'secondary' : 'primary'}
+            variant={isPhotoRound && !isRunning ? 'secondary' : 'primary'}
             icon="play"
-            label={t('activities.detail.host')}
+            label={t(`games.entry.${action}.long`)}
             isDisabled={activity.syncState !== 'synced'}
-            onPress={() =>
-              navigation.navigate('LiveGame', {activityId: activity.id})
-            }
+            onPress={openGame}
           />
         )
       }>
-      <ActivityHero activity={activity.data} />
+      <ActivityHero activity={activity.data} status={status} />
       {isPhotoRound && <PhotoSubmissionCard activityId={activity.id} />}
       <ActivityFacts
         activity={activity}
@@ -78,8 +77,7 @@ const ActivityDetail = ({activity, areChildrenLoaded}) => {
   );
 };
 
-const ActivityDetailScreen = ({navigation, route}) => {
-  const {t} = useTranslation();
+const ActivityDetailScreen = ({route}) => {
   const query = useRecordQuery({type: 'activity', id: route.params.activityId});
   const [activity] = query.records;
 
@@ -91,22 +89,12 @@ const ActivityDetailScreen = ({navigation, route}) => {
   if (query.isLoading) {
     return <ActivitySkeleton />;
   }
-  return (
+  return query.errorCode ? (
     <Screen header={<BuilderHeader />}>
-      {query.errorCode ? (
-        <ErrorState errorCode={query.errorCode} onRetry={query.loadMore} />
-      ) : (
-        <StateView
-          illustration="empty-events"
-          title={t('activities.detail.deletedTitle')}
-          body={t('activities.detail.deletedBody')}>
-          <Button
-            label={t('activities.detail.goBack')}
-            onPress={navigation.goBack}
-          />
-        </StateView>
-      )}
+      <ErrorState errorCode={query.errorCode} onRetry={query.loadMore} />
     </Screen>
+  ) : (
+    <DeletedActivity />
   );
 };
 

@@ -8,10 +8,12 @@ import {MAX_ACTIVITY_TITLE_LENGTH} from '../../domain/records/events';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useCanWrite, useOrg} from '../../hooks/useOrg';
+import {useRecordQuery} from '../../hooks/useRecordQuery';
 import UpgradePrompt from '../billing/components/UpgradePrompt';
 import ActivityHero from './components/ActivityHero';
 import ActivitySkeleton from './components/ActivitySkeleton';
 import BuilderHeader from './components/BuilderHeader';
+import DeletedActivity from './components/DeletedActivity';
 import GameRules from './components/GameRules';
 import QuestionList from './components/QuestionList';
 import RoundSettings from './components/RoundSettings';
@@ -43,6 +45,26 @@ const ActivityForm = ({draftName, isNew}) => {
     }
   });
 
+  const renderFooter = () => {
+    if (isAtLimit) {
+      return <UpgradePrompt limit="activities" />;
+    }
+    return activity.questionCount === 0 ? (
+      <Button
+        icon="pencil-plus-outline"
+        label={t('activities.editor.writeQuestion')}
+        onPress={actions.openQuestion}
+      />
+    ) : (
+      <Button
+        label={t(isNew ? 'activities.editor.add' : 'activities.editor.save')}
+        isDisabled={!canWrite || !hasTitle}
+        isLoading={isSaving}
+        onPress={saveActivity}
+      />
+    );
+  };
+
   const settings = (
     <>
       <ActivityHero activity={activity} />
@@ -71,20 +93,7 @@ const ActivityForm = ({draftName, isNew}) => {
           stepNumber={isNew && BUILDER_STEP_COUNT}
         />
       }
-      footer={
-        isAtLimit ? (
-          <UpgradePrompt limit="activities" />
-        ) : (
-          <Button
-            label={t(
-              isNew ? 'activities.editor.add' : 'activities.editor.save',
-            )}
-            isDisabled={!canWrite || !hasTitle || activity.questionCount === 0}
-            isLoading={isSaving}
-            onPress={saveActivity}
-          />
-        )
-      }>
+      footer={renderFooter()}>
       {isPhotoRound ? (
         <>
           {settings}
@@ -103,8 +112,18 @@ const ActivityForm = ({draftName, isNew}) => {
 const ActivityEditorScreen = ({route}) => {
   const draftName = useDraftLifecycle(route.params);
   const [draft] = useActivityDraft(draftName);
+  const {eventId, activityId} = route.params;
+  const targetQuery = useRecordQuery({
+    type: activityId ? 'activity' : 'event',
+    id: activityId ?? eventId,
+    includeChildren: false,
+  });
+
+  if (targetQuery.isLoaded && targetQuery.records.length === 0) {
+    return <DeletedActivity />;
+  }
   return draft ? (
-    <ActivityForm draftName={draftName} isNew={!route.params.activityId} />
+    <ActivityForm draftName={draftName} isNew={!activityId} />
   ) : (
     <ActivitySkeleton />
   );

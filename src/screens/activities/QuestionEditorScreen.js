@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import AppBar from '../../components/AppBar';
 import Button from '../../components/Button';
 import ChipSelector from '../../components/ChipSelector';
@@ -32,6 +32,10 @@ import {usePhotoChooser} from './hooks/usePhotoChooser';
 
 const FIELDS_BY_ANSWER_TYPE = {choice: ChoiceFields, text: TypedAnswerFields};
 
+const AdditionButton = props => (
+  <Button isCompact variant="secondary" style={styles.addition} {...props} />
+);
+
 /** Edits the question `questionId` of the draft `draftName`, or adds one when there is no id. */
 const QuestionEditorScreen = ({navigation, route}) => {
   const {draftName, questionId} = route.params;
@@ -49,6 +53,8 @@ const QuestionEditorScreen = ({navigation, route}) => {
   );
   const [form, setForm] = useState(initialForm);
   const [showsErrors, setShowsErrors] = useState(false);
+  const [showsClue, setShowsClue] = useState(initialForm.clue !== '');
+  const hasMedia = Boolean(form.media || form.assetId);
   const hasChanges = !isEqual(form, initialForm);
   const markSaved = useDiscardGuard(hasChanges);
   const {question, errorCodes} = parseQuestionForm(form);
@@ -101,6 +107,7 @@ const QuestionEditorScreen = ({navigation, route}) => {
       <TextField
         multiline
         submitBehavior="blurAndSubmit"
+        autoFocus={!questionId}
         label={t('activities.question.prompt')}
         placeholder={t('activities.question.promptPlaceholder')}
         value={form.prompt}
@@ -109,29 +116,47 @@ const QuestionEditorScreen = ({navigation, route}) => {
         onChangeText={prompt => updateForm({prompt})}
         inputStyle={styles.input}
       />
-      <QuestionMediaField
-        media={form.media}
-        assetId={form.assetId}
-        isBusy={isPreparingPhoto}
-        onChoose={choosePhoto}
-        onRemove={() => updateForm({media: undefined, assetId: undefined})}
-      />
-      <TextField
-        multiline
-        submitBehavior="blurAndSubmit"
-        label={t('activities.question.clue')}
-        placeholder={t('activities.question.cluePlaceholder')}
-        value={form.clue}
-        maxLength={MAX_CLUE_LENGTH}
-        onChangeText={clue => updateForm({clue})}
-        inputStyle={styles.input}
-      />
-      <ListGroup>
-        <TimeLimitRow
-          timeLimitSec={form.timeLimitSec}
-          onChange={timeLimitSec => updateForm({timeLimitSec})}
+      {hasMedia && (
+        <QuestionMediaField
+          media={form.media}
+          assetId={form.assetId}
+          isBusy={isPreparingPhoto}
+          onChoose={choosePhoto}
+          onRemove={() => updateForm({media: undefined, assetId: undefined})}
         />
-      </ListGroup>
+      )}
+      {showsClue && (
+        <TextField
+          multiline
+          submitBehavior="blurAndSubmit"
+          autoFocus={initialForm.clue === ''}
+          label={t('activities.question.clue')}
+          placeholder={t('activities.question.cluePlaceholder')}
+          value={form.clue}
+          maxLength={MAX_CLUE_LENGTH}
+          onChangeText={clue => updateForm({clue})}
+          inputStyle={styles.input}
+        />
+      )}
+      {!(hasMedia && showsClue) && (
+        <View style={styles.additions}>
+          {!hasMedia && (
+            <AdditionButton
+              icon="image-plus-outline"
+              label={t('activities.question.addPicture')}
+              isLoading={isPreparingPhoto}
+              onPress={choosePhoto}
+            />
+          )}
+          {!showsClue && (
+            <AdditionButton
+              icon="lightbulb-on-outline"
+              label={t('activities.question.addClue')}
+              onPress={() => setShowsClue(true)}
+            />
+          )}
+        </View>
+      )}
       <SectionHeader title={t('activities.question.answerType')} />
       <ChipSelector
         label={t('activities.question.answerType')}
@@ -148,6 +173,12 @@ const QuestionEditorScreen = ({navigation, route}) => {
         error={showsErrors && formatFieldError(answerErrorCode)}
         onChange={updateForm}
       />
+      <ListGroup>
+        <TimeLimitRow
+          timeLimitSec={form.timeLimitSec}
+          onChange={timeLimitSec => updateForm({timeLimitSec})}
+        />
+      </ListGroup>
     </Screen>
   );
 };
@@ -155,6 +186,8 @@ const QuestionEditorScreen = ({navigation, route}) => {
 const styles = StyleSheet.create({
   content: {paddingTop: SPACING.sm},
   input: {minHeight: 54},
+  additions: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+  addition: {flexGrow: 1},
   answerTypes: {marginHorizontal: -GUTTER, marginVertical: -SPACING.sm},
 });
 

@@ -9,15 +9,9 @@ export const TEMPLATE_ARTWORK = {
   place: {illustration: 'template-guess-the-place', hue: 'lime'},
   emoji: {illustration: 'template-emoji-puzzle', hue: 'indigo'},
   baby_photo: {illustration: 'template-whose-baby-photo', hue: 'red'},
+  custom: {illustration: 'template-custom', hue: 'teal'},
 };
 
-/** The colour behind a template's artwork, and that of text on it. */
-export const getTemplateColors = ({colors, teamColors}, template) =>
-  TEMPLATE_ARTWORK[template]
-    ? {
-        background:
-          teamColors[TEMPLATE_ARTWORK[template].hue]?.base ??
-          colors.primaryFixed,
-        foreground: colors.onPrimaryFixed,
-      }
-    : {background: colors.gameBackground, foreground: colors.onGame};
+/** The colour behind a template's artwork. Text on it is `onPrimaryFixed`. */
+export const getTemplateColor = ({colors, teamColors}, template) =>
+  teamColors[TEMPLATE_ARTWORK[template].hue]?.base ?? colors.primaryFixed;

@@ -1,3 +1,5 @@
+import isEqual from 'lodash/isEqual';
+import sample from 'lodash/sample';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -8,7 +10,8 @@ import OrgAppBar from '../../components/OrgAppBar';
 import Screen from '../../components/Screen';
 import TextField from '../../components/TextField';
 import {SPACING} from '../../constants/theme';
-import {haveDetailsChanged, selectDetails} from '../../domain/events/details';
+import {COVER_NAMES, getCoverName} from '../../domain/events/covers';
+import {selectDetails} from '../../domain/events/details';
 import {consumesEventQuota} from '../../domain/events/quota';
 import {createDefaultPeriod, hasEventEnded} from '../../domain/events/schedule';
 import {
@@ -22,10 +25,20 @@ import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useCanWrite, useOrg} from '../../hooks/useOrg';
 import {useServerTime} from '../../hooks/useServerTime';
 import UpgradePrompt from '../billing/components/UpgradePrompt';
+import CoverPicker from './components/CoverPicker';
 import PeriodFields from './components/PeriodFields';
 import {useEventQuota} from './hooks/useEventQuota';
 
 const EMPTY_TEXT_FIELDS = {title: '', location: '', description: ''};
+
+const buildInitialDetails = (event, nowMs) =>
+  event
+    ? {...selectDetails(event.data), coverName: getCoverName(event)}
+    : {
+        ...EMPTY_TEXT_FIELDS,
+        ...createDefaultPeriod(nowMs),
+        coverName: sample(COVER_NAMES),
+      };
 
 const listInvalidFields = details =>
   eventSchema.safeParse(details).error?.issues.map(issue => issue.path[0]) ??
@@ -41,14 +54,12 @@ const EventFormScreen = ({navigation, route}) => {
   const titleInputRef = useRef(null);
   const [baseEvent] = useState(() => records.getRecord(route.params?.eventId));
   const [initialDetails] = useState(() =>
-    baseEvent
-      ? selectDetails(baseEvent.data)
-      : {...EMPTY_TEXT_FIELDS, ...createDefaultPeriod(nowMs)},
+    buildInitialDetails(baseEvent, nowMs),
   );
   const [details, setDetails] = useState(initialDetails);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isSaved, setIsSaved] = useState(false);
-  const hasChanges = haveDetailsChanged(initialDetails, details);
+  const hasChanges = !isEqual(initialDetails, details);
   const markSaved = useDiscardGuard(hasChanges);
 
   const invalidFields = listInvalidFields(details);
@@ -113,6 +124,10 @@ const EventFormScreen = ({navigation, route}) => {
         )
       }
       contentStyle={styles.content}>
+      <CoverPicker
+        value={details.coverName}
+        onChange={coverName => updateDetails({coverName})}
+      />
       <TextField
         ref={titleInputRef}
         autoFocus={!baseEvent}

@@ -43,7 +43,7 @@ const buildRows = ({upcomingEvents, pastEvents}, nowMs) => [
     event,
     nowMs,
   })),
-  {type: 'season', style: styles.season},
+  {type: 'season'},
   ...(pastEvents.length > 0 ? [{type: 'pastHeader'}] : []),
   ...pastEvents.map(event => ({type: 'past', event, nowMs})),
 ];
@@ -139,7 +139,6 @@ const EventsScreen = ({navigation}) => {
 };
 
 const styles = StyleSheet.create({
-  season: {paddingTop: SPACING.lg, paddingBottom: SPACING.sm},
   listContent: {paddingHorizontal: GUTTER, paddingBottom: SPACING.lg},
 });
 

@@ -1,4 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
+import sortBy from 'lodash/sortBy';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -10,6 +11,7 @@ import Screen from '../../components/Screen';
 import StateView from '../../components/StateView';
 import Tag from '../../components/Tag';
 import {GUTTER, SPACING} from '../../constants/theme';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {formatResponse} from '../../i18n/eventFormatters';
 import {RowsSkeleton} from './components/EventSkeletons';
 import EventUnavailable from './components/EventUnavailable';
@@ -21,15 +23,22 @@ const GuestListScreen = ({route}) => {
   const eventQuery = useEvent(route.params.eventId);
   const guests = useGuests(route.params.eventId);
   const [response, setResponse] = useState('yes');
+  const isLargeText = useIsLargeText();
   const {event} = eventQuery;
 
   if (!event) {
     return <EventUnavailable query={eventQuery} />;
   }
 
+  const organiserProps = isLargeText
+    ? {subtitle: t('events.guests.organiser')}
+    : {trailing: <Tag tone="primary" label={t('events.guests.organiser')} />};
+
   const renderGuests = () => {
     if (guests.isLoading) {
-      return <RowsSkeleton imageSize={40} style={styles.skeleton} />;
+      return (
+        <RowsSkeleton rowCount={8} imageSize={40} style={styles.skeleton} />
+      );
     }
     if (guests.errorCode) {
       return (
@@ -38,22 +47,22 @@ const GuestListScreen = ({route}) => {
     }
     return guests.guestIds[response].length === 0 ? (
       <StateView
-        illustration="empty-chats"
+        illustration="empty-people"
         title={t(`events.guests.empty.${response}`)}
+        body={t('events.guests.emptyBody')}
       />
     ) : (
       <FlashList
         key={response}
-        data={guests.guestIds[response]}
+        data={sortBy(
+          guests.guestIds[response],
+          userId => userId !== event.authorId,
+        )}
         keyExtractor={userId => userId}
         renderItem={({item: userId}) => (
           <MemberLinkRow
             userId={userId}
-            trailing={
-              userId === event.authorId && (
-                <Tag tone="primary" label={t('events.guests.organiser')} />
-              )
-            }
+            {...(userId === event.authorId && organiserProps)}
           />
         )}
       />

@@ -9,7 +9,7 @@ import {PlayerSessionContext} from './hooks/useLiveGame';
 import {usePlayerSession} from './hooks/usePlayerSession';
 
 /** Route params: `{gameId}` to join, or `{activityId, previousResultId?}` to host. */
-const LiveGameScreen = ({route}) => {
+const LiveGameScreen = ({navigation, route}) => {
   const {t} = useTranslation();
   const {KeepAwake} = useAdapters();
   const {session, errorCode, retryOpening} = usePlayerSession(route.params);
@@ -18,11 +18,23 @@ const LiveGameScreen = ({route}) => {
     return (
       <GameFrame
         footer={
-          <GameButton
-            icon="refresh"
-            label={t('common.tryAgain')}
-            onPress={retryOpening}
-          />
+          errorCode === 'no_baby_photos' ? (
+            <GameButton
+              icon="image-plus-outline"
+              label={t('activities.submission.add')}
+              onPress={() =>
+                navigation.popTo('ActivityDetail', {
+                  activityId: route.params.activityId,
+                })
+              }
+            />
+          ) : (
+            <GameButton
+              icon="refresh"
+              label={t('common.tryAgain')}
+              onPress={retryOpening}
+            />
+          )
         }>
         <GameMessage
           emoji="🙈"

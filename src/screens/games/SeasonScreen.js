@@ -1,11 +1,10 @@
 import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import AppBar from '../../components/AppBar';
+import OrgAppBar from '../../components/OrgAppBar';
 import PagingFooter from '../../components/PagingFooter';
 import Screen from '../../components/Screen';
-import Text from '../../components/Text';
-import {GUTTER, SPACING} from '../../constants/theme';
+import StateView from '../../components/StateView';
+import SeasonHero from './components/SeasonHero';
 import SeasonRow from './components/SeasonRow';
 import {useSeasonTable} from './hooks/useSeasonTable';
 
@@ -15,31 +14,34 @@ const getRowKey = row => row.id;
 const SeasonScreen = () => {
   const {t} = useTranslation();
   const {rows, query} = useSeasonTable();
+  const leaderIds = rows.filter(row => row.rank === 1).map(getRowKey);
   return (
     <Screen
       header={
-        <AppBar
+        <OrgAppBar
           title={t('games.season.title')}
           subtitle={t('games.season.gameCount', {count: query.records.length})}
         />
       }>
-      <FlashList
-        data={rows}
-        renderItem={renderRow}
-        keyExtractor={getRowKey}
-        ListHeaderComponent={
-          <Text color="onSurfaceVariant" style={styles.rules}>
-            {t('games.season.rules')}
-          </Text>
-        }
-        ListFooterComponent={<PagingFooter query={query} />}
-      />
+      {query.isLoaded && rows.length === 0 ? (
+        <StateView
+          illustration="empty-events"
+          title={t('games.season.emptyTitle')}
+          body={t('games.season.emptyBody')}
+        />
+      ) : (
+        <FlashList
+          data={rows}
+          renderItem={renderRow}
+          keyExtractor={getRowKey}
+          ListHeaderComponent={
+            rows.length > 0 ? <SeasonHero leaderIds={leaderIds} /> : null
+          }
+          ListFooterComponent={<PagingFooter query={query} />}
+        />
+      )}
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  rules: {paddingHorizontal: GUTTER, paddingVertical: SPACING.md},
-});
 
 export default SeasonScreen;

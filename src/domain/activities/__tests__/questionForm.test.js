@@ -28,6 +28,15 @@ describe('parseQuestionForm', () => {
     });
   });
 
+  it('collapses pasted line breaks in the prompt and the clue', () => {
+    const form = buildForm({prompt: 'Who\n\n\nwaters?\n', clue: 'Not\t\nAda'});
+
+    expect(parseQuestionForm(form).question).toMatchObject({
+      prompt: 'Who waters?',
+      clue: 'Not Ada',
+    });
+  });
+
   it('turns the correct choice into the typed answer', () => {
     const {question} = parseQuestionForm(
       buildForm({answerType: 'text', alternatives: ['Benjamin', ' ']}),

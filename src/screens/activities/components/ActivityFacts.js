@@ -6,7 +6,8 @@ import ListGroup from '../../../components/ListGroup';
 import ListRow from '../../../components/ListRow';
 import MemberAvatar from '../../../components/MemberAvatar';
 import SyncTag from '../../../components/SyncTag';
-import {findUnsyncedRecord} from '../../../domain/syncState';
+import {findUnsyncedRecord, isCommitted} from '../../../domain/syncState';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import {useMember} from '../../../hooks/useMembers';
 import {useCanWrite, useOrg} from '../../../hooks/useOrg';
 import {useRecords} from '../../../hooks/useRecords';
@@ -16,10 +17,13 @@ const ActivityFacts = ({activity, event, areChildrenLoaded}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const canWrite = useCanWrite();
+  const isLargeText = useIsLargeText();
   const author = useMember(activity.authorId);
   const isAuthor = useOrg().userId === activity.authorId;
   const [questionSet] = useRecords('question_set', activity.id);
-  const submissions = useRecords('photo_submission', activity.id);
+  const submissions = useRecords('photo_submission', activity.id).filter(
+    isCommitted,
+  );
   const isPhotoRound = activity.data.template === 'baby_photo';
   const unsyncedRecord = findUnsyncedRecord([activity, questionSet]);
   const answersKey = questionSet?.data.hasAuthorSeenAnswers
@@ -33,7 +37,11 @@ const ActivityFacts = ({activity, event, areChildrenLoaded}) => {
       )}
       <ListGroup>
         <ListRow
-          leading={<MemberAvatar userId={activity.authorId} size={36} />}
+          leading={
+            !isLargeText && (
+              <MemberAvatar userId={activity.authorId} size={36} />
+            )
+          }
           title={t(
             isAuthor
               ? 'activities.detail.addedByYou'

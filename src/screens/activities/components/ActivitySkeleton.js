@@ -16,6 +16,8 @@ const ActivitySkeleton = () => (
   </Screen>
 );
 
-const styles = StyleSheet.create({skeleton: {gap: SPACING.lg}});
+const styles = StyleSheet.create({
+  skeleton: {gap: SPACING.lg, marginTop: SPACING.sm},
+});
 
 export default ActivitySkeleton;

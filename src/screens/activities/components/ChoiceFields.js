@@ -1,3 +1,4 @@
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
@@ -16,6 +17,7 @@ const ChoiceFields = ({form, error, onChange}) => {
   const {choices, correctIndex} = form;
   const {t} = useTranslation();
   const {colors, teamColors} = useTheme();
+  const inputsRef = useRef([]);
 
   return (
     <View style={styles.fields}>
@@ -28,6 +30,9 @@ const ChoiceFields = ({form, error, onChange}) => {
       {ANSWER_SHAPES.map(({hue, path}, index) => (
         <TextField
           key={hue}
+          ref={input => {
+            inputsRef.current[index] = input;
+          }}
           label={t('activities.question.choice', {position: index + 1})}
           placeholder={
             index < MIN_CHOICE_COUNT
@@ -36,6 +41,13 @@ const ChoiceFields = ({form, error, onChange}) => {
           }
           value={choices[index]}
           maxLength={MAX_ANSWER_LENGTH}
+          {...(index < choices.length - 1
+            ? {
+                returnKeyType: 'next',
+                submitBehavior: 'submit',
+                onSubmitEditing: () => inputsRef.current[index + 1].focus(),
+              }
+            : {returnKeyType: 'done'})}
           onChangeText={text =>
             onChange({choices: replaceText(choices, index, text)})
           }

@@ -9,9 +9,11 @@ import Tag from '../../../components/Tag';
 import Text from '../../../components/Text';
 import {RADII, SPACING} from '../../../constants/theme';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import {useCanWrite, useOrg} from '../../../hooks/useOrg';
 import {useOwnRecord} from '../../../hooks/useOwnRecord';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
+import {deleteOrDiscardRecord} from '../../../stores/records/actions';
 import {useConfirmation} from '../hooks/useConfirmation';
 import {usePhotoChooser} from '../hooks/usePhotoChooser';
 
@@ -19,24 +21,25 @@ import {usePhotoChooser} from '../hooks/usePhotoChooser';
 const PhotoSubmissionCard = ({activityId}) => {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const {activities, records} = useOrg();
+  const org = useOrg();
+  const isLargeText = useIsLargeText();
   const canWrite = useCanWrite();
   const confirmStep = useConfirmation();
   const submission = useOwnRecord('photo_submission', activityId);
 
   const [choosePhoto, isSubmitting] = usePhotoChooser(asset =>
-    activities.submitPhoto(activityId, asset),
+    org.activities.submitPhoto(activityId, asset),
   );
   const [removePhoto] = useAsyncAction(async () => {
     if (await confirmStep('removePhoto')) {
-      await records.deleteRecord(submission.id);
+      await deleteOrDiscardRecord(org, submission.id);
     }
   });
 
   return (
     <>
       <View style={styles.card}>
-        <View style={styles.summary}>
+        <View style={[styles.summary, !isLargeText && styles.inlineSummary]}>
           {submission ? (
             <MediaImage
               item={submission.data.media}
@@ -113,14 +116,15 @@ const createStyles = ({colors}) =>
       borderColor: colors.outlineVariant,
       backgroundColor: colors.surface,
     },
-    summary: {flexDirection: 'row', alignItems: 'center', gap: SPACING.lg},
+    summary: {gap: SPACING.lg},
+    inlineSummary: {flexDirection: 'row', alignItems: 'center'},
     photo: {
       width: 96,
       height: 116,
       borderRadius: RADII.control,
       transform: [{rotate: '-3deg'}],
     },
-    texts: {flex: 1, alignItems: 'flex-start', gap: SPACING.xs},
+    texts: {flexShrink: 1, alignItems: 'flex-start', gap: SPACING.xs},
     actions: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
     action: {flexGrow: 1},
   });

@@ -12,6 +12,7 @@ import {hasPack} from '../../../domain/activities/questionPacks';
 import {MAX_QUESTION_COUNT} from '../../../domain/records/activities';
 import {useDragReorder} from '../../../hooks/useDragReorder';
 import {useOverlays} from '../../../hooks/useOverlays';
+import EmptySection from '../../events/components/EmptySection';
 import QuestionRow, {DRAG_DELAY_MS} from './QuestionRow';
 
 // Later than a row's long press, so that it takes no touch from scrolling or the back swipe.
@@ -78,7 +79,8 @@ const QuestionList = ({draft, actions, children}) => {
       <SectionHeader
         title={t('activities.editor.questions')}
         action={
-          hasPack(template) && {
+          hasPack(template) &&
+          questions.length > 0 && {
             icon: 'shuffle-variant',
             label: t('activities.editor.swapAll'),
             onPress: actions.swapPackQuestions,
@@ -90,9 +92,6 @@ const QuestionList = ({draft, actions, children}) => {
 
   const footer = (
     <View style={styles.footer}>
-      {questions.length === 0 && (
-        <Text color="onSurfaceVariant">{t('activities.editor.empty')}</Text>
-      )}
       <Button
         variant="secondary"
         icon="pencil-plus-outline"
@@ -120,7 +119,15 @@ const QuestionList = ({draft, actions, children}) => {
         />
       )}
       ListHeaderComponent={header}
-      ListFooterComponent={footer}
+      ListEmptyComponent={
+        <EmptySection
+          icon="lightbulb-on-outline"
+          tone="yellow"
+          title={t('activities.editor.emptyTitle')}
+          subtitle={t('activities.editor.emptyBody')}
+        />
+      }
+      ListFooterComponent={questions.length > 0 ? footer : null}
       initialNumToRender={MAX_QUESTION_COUNT}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

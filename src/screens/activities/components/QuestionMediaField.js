@@ -4,46 +4,25 @@ import {getGameAsset} from '../../../assets/games';
 import Button from '../../../components/Button';
 import {BRAND_COLORS, RADII, SPACING} from '../../../constants/theme';
 import {useAudioClip} from '../../../hooks/useAudioClip';
+import SongDisc from '../../games/components/question/SongDisc';
 import QuestionVisual from './QuestionVisual';
 
 const PREVIEW_HEIGHT = 160;
+const DISC_SIZE = 128;
 
-const ClipButton = ({source}) => {
-  const {t} = useTranslation();
-  const {isPlaying, playClip, stopClip} = useAudioClip(source);
-  return (
-    <Button
-      icon={isPlaying ? 'stop' : 'play'}
-      label={t(
-        isPlaying
-          ? 'activities.question.stopClip'
-          : 'activities.question.playClip',
-      )}
-      onPress={isPlaying ? stopClip : playClip}
-    />
-  );
-};
+const ClipPreview = ({source}) => (
+  <SongDisc clip={useAudioClip(source)} size={DISC_SIZE} />
+);
 
 /** The question's picture or audio clip, on the game's background. */
 const QuestionMediaField = ({media, assetId, isBusy, onChoose, onRemove}) => {
   const {t} = useTranslation();
   const asset = getGameAsset(assetId);
 
-  if (!media && !asset) {
-    return (
-      <Button
-        variant="secondary"
-        icon="image-plus-outline"
-        label={t('activities.question.addPicture')}
-        isLoading={isBusy}
-        onPress={onChoose}
-      />
-    );
-  }
   return (
     <View style={styles.preview}>
       {asset?.kind === 'audio' ? (
-        <ClipButton source={asset.source} />
+        <ClipPreview source={asset.source} />
       ) : (
         <QuestionVisual
           question={{media, assetId}}

@@ -45,9 +45,13 @@ const QuestionRow = ({
         </Text>
         <QuestionPicture question={question} style={styles.picture} />
         <View style={styles.texts}>
-          <Text variant="titleSmall">{question.prompt}</Text>
+          <Text variant="titleSmall" style={styles.text}>
+            {question.prompt}
+          </Text>
           {Boolean(question.clue) && (
-            <Text numberOfLines={3}>{question.clue}</Text>
+            <Text numberOfLines={3} style={styles.text}>
+              {question.clue}
+            </Text>
           )}
           <View style={styles.details}>
             {showsAnswer ? (
@@ -110,6 +114,7 @@ const createStyles = ({colors}) =>
       borderRadius: RADII.checkbox,
     },
     texts: {flex: 1, gap: SPACING.xs},
+    text: {textAlign: 'left'},
     details: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md},
     detail: {maxWidth: '100%'},
   });

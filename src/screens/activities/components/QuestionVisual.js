@@ -1,6 +1,8 @@
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import Text from '../../../components/Text';
 import {BRAND_COLORS, RADII, SPACING} from '../../../constants/theme';
+import {useIsShortScreen} from '../../../hooks/useIsShortScreen';
+import {MAX_FIXED_FONT_SCALE} from '../../games/fontScale';
 import QuestionPicture, {hasPicture} from './QuestionPicture';
 
 const PACK_ASPECT_RATIO = 4 / 3;
@@ -24,30 +26,36 @@ const FramedPicture = ({question, maxHeight}) => {
   );
 };
 
+const ClueCard = ({clue}) => {
+  const isShortScreen = useIsShortScreen();
+  const textProps = EMOJI_CLUE_PATTERN.test(clue)
+    ? {
+        variant: 'displayMedium',
+        style: isShortScreen ? styles.compactEmoji : styles.emoji,
+      }
+    : {variant: isShortScreen ? 'titleSmall' : 'titleMedium'};
+  return (
+    <View
+      style={[styles.card, styles.clue, isShortScreen && styles.compactClue]}>
+      <Text
+        color="onPrimaryFixed"
+        isCentered
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+        {...textProps}>
+        {clue}
+      </Text>
+    </View>
+  );
+};
+
 /** A question's picture (at most `maxHeight` high) and its emoji or text clue. An audio clip draws nothing. */
-const QuestionVisual = ({question, maxHeight = 216}) =>
+const QuestionVisual = ({question, maxHeight}) =>
   (hasPicture(question) || Boolean(question.clue)) && (
     <View style={styles.container}>
       {hasPicture(question) && (
         <FramedPicture question={question} maxHeight={maxHeight} />
       )}
-      {Boolean(question.clue) && (
-        <View style={[styles.card, styles.clue]}>
-          {EMOJI_CLUE_PATTERN.test(question.clue) ? (
-            <Text
-              variant="displayMedium"
-              color="onPrimaryFixed"
-              isCentered
-              style={styles.emoji}>
-              {question.clue}
-            </Text>
-          ) : (
-            <Text variant="titleMedium" color="onPrimaryFixed" isCentered>
-              {question.clue}
-            </Text>
-          )}
-        </View>
-      )}
+      {Boolean(question.clue) && <ClueCard clue={question.clue} />}
     </View>
   );
 
@@ -62,7 +70,9 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.lg,
     transform: [{rotate: '-1deg'}],
   },
+  compactClue: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
   emoji: {lineHeight: 64},
+  compactEmoji: {fontSize: 32, lineHeight: 44},
 });
 
 export default QuestionVisual;

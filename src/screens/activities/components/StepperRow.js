@@ -1,22 +1,28 @@
-import {StyleSheet} from 'react-native';
+import {useWindowDimensions} from 'react-native';
 import ListRow from '../../../components/ListRow';
 import Stepper from '../../../components/Stepper';
 
 const BUTTON_PROPS = {tone: 'neutral', size: 36};
+/** Fits the longest value at font scale 1, so that the buttons of adjacent rows line up. */
+const VALUE_TEXT_WIDTH = 50;
+const VALUE_PADDING = 16;
 
-const StepperRow = ({title, ...stepperProps}) => (
-  <ListRow
-    title={title}
-    trailing={
-      <Stepper
-        {...stepperProps}
-        buttonProps={BUTTON_PROPS}
-        valueStyle={styles.value}
-      />
-    }
-  />
-);
-
-const styles = StyleSheet.create({value: {minWidth: 66}});
+const StepperRow = ({title, ...stepperProps}) => {
+  const fontScale = Math.min(2, useWindowDimensions().fontScale);
+  return (
+    <ListRow
+      title={title}
+      trailing={
+        <Stepper
+          {...stepperProps}
+          buttonProps={BUTTON_PROPS}
+          valueProps={{
+            style: {minWidth: VALUE_TEXT_WIDTH * fontScale + VALUE_PADDING},
+          }}
+        />
+      }
+    />
+  );
+};
 
 export default StepperRow;

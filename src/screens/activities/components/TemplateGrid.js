@@ -1,23 +1,26 @@
 import chunk from 'lodash/chunk';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import Icon from '../../../components/Icon';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import {RADII, SPACING} from '../../../constants/theme';
 import {useAdapters} from '../../../hooks/useClient';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
-import {TEMPLATE_ARTWORK, getTemplateColors} from '../templateArtwork';
+import {TEMPLATE_ARTWORK, getTemplateColor} from '../templateArtwork';
 import TemplateIcon from './TemplateIcon';
 
-const MAX_THREE_COLUMN_FONT_SCALE = 1.3;
+const TEMPLATES = Object.keys(TEMPLATE_ARTWORK).filter(
+  template => template !== 'custom',
+);
 const TILE_RADIUS = 20;
 
 const TemplateTile = ({template, isSelected, onPress}) => {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const {background, foreground} = getTemplateColors(useTheme(), template);
+  const backgroundColor = getTemplateColor(useTheme(), template);
   const name = t(`activities.templates.${template}.name`);
 
   return (
@@ -26,11 +29,11 @@ const TemplateTile = ({template, isSelected, onPress}) => {
       aria-checked={isSelected}
       aria-label={name}
       onPress={onPress}
-      style={[styles.tile, {backgroundColor: background}]}>
+      style={[styles.tile, {backgroundColor}]}>
       <TemplateIcon template={template} size={88} />
       <Text
         variant="titleSmall"
-        color={foreground}
+        color="onPrimaryFixed"
         isCentered
         style={styles.name}>
         {name.replace(/ (?=\S+$)/, '\n')}
@@ -51,8 +54,7 @@ const TemplateGrid = ({value, onChange}) => {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
   const {haptics} = useAdapters();
-  const columnCount =
-    useWindowDimensions().fontScale > MAX_THREE_COLUMN_FONT_SCALE ? 2 : 3;
+  const columnCount = useIsLargeText() ? 2 : 3;
 
   const selectTemplate = template => {
     haptics.playFeedback('selection');
@@ -64,7 +66,7 @@ const TemplateGrid = ({value, onChange}) => {
       role="radiogroup"
       aria-label={t('activities.picker.title')}
       style={styles.grid}>
-      {chunk(Object.keys(TEMPLATE_ARTWORK), columnCount).map(templates => (
+      {chunk(TEMPLATES, columnCount).map(templates => (
         <View key={templates[0]} style={styles.row}>
           {templates.map(template => (
             <TemplateTile

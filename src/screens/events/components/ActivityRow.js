@@ -5,15 +5,18 @@ import {useIsActive, useReorderableDrag} from 'react-native-reorderable-list';
 import Button from '../../../components/Button';
 import FailedWriteNotice from '../../../components/FailedWriteNotice';
 import IconButton from '../../../components/IconButton';
+import IconLabel from '../../../components/IconLabel';
 import SyncTag from '../../../components/SyncTag';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import {FLOATING_SHADOW, RADII, SPACING} from '../../../constants/theme';
 import {useAdapters} from '../../../hooks/useClient';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
+import {useIsNarrowScreen} from '../../../hooks/useIsNarrowScreen';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
-import {joinDetails} from '../../../i18n/formatters';
+import {formatRound} from '../../../i18n/gameFormatters';
 import TemplateIcon from '../../activities/components/TemplateIcon';
-import {useRunningGames} from '../../games/hooks/useLiveGame';
+import {useGameEntry} from '../../games/hooks/useGameEntry';
 
 export const DRAG_DELAY_MS = 200;
 export const TEMPLATE_ICON_SIZE = 44;
@@ -26,49 +29,63 @@ const ActivityRow = ({activity, canHost, canReorder, onHandlePress}) => {
   const {haptics} = useAdapters();
   const startDrag = useReorderableDrag();
   const isDragged = useIsActive();
-  const {template, title, questionCount, timeLimitSec} = activity.data;
-  const isRunning = useRunningGames().some(
-    game => game.activityId === activity.id,
-  );
-  const gameAction = isRunning ? 'join' : 'host';
-  const routeParams = {activityId: activity.id};
+  const {template, title, questionCount} = activity.data;
+  const isLargeText = useIsLargeText();
+  const isNarrowScreen = useIsNarrowScreen();
+  const {action, status, openGame} = useGameEntry(activity.id);
 
   const handleLongPress = () => {
     haptics.playFeedback('light');
     startDrag();
   };
 
+  const gameControl =
+    activity.syncState === 'pending' ? (
+      <SyncTag syncState="pending" />
+    ) : (
+      canHost &&
+      activity.syncState === 'synced' && (
+        <Button
+          isCompact
+          variant={status ? 'primary' : 'secondary'}
+          label={t(`games.entry.${action}.short`)}
+          aria-label={t(`games.entry.${action}.named`, {title})}
+          onPress={openGame}
+        />
+      )
+    );
+
   return (
     <View role="listitem" style={[styles.item, isDragged && styles.dragged]}>
       <View style={styles.row}>
         <Touchable
           feedback="opacity"
-          onPress={() => navigation.navigate('ActivityDetail', routeParams)}
+          onPress={() =>
+            navigation.navigate('ActivityDetail', {activityId: activity.id})
+          }
           style={styles.content}>
           <TemplateIcon template={template} size={TEMPLATE_ICON_SIZE} />
           <View style={styles.titles}>
             <Text variant="titleSmall" numberOfLines={2} style={styles.title}>
               {title}
             </Text>
-            <Text variant="bodySmall" color="onSurfaceVariant">
-              {joinDetails(
-                t('events.activities.questionCount', {count: questionCount}),
-                timeLimitSec &&
-                  t('events.activities.timeLimit', {count: timeLimitSec}),
-              )}
-            </Text>
+            {status ? (
+              <IconLabel
+                icon="broadcast"
+                color="primary"
+                label={status}
+                numberOfLines={2}
+              />
+            ) : (
+              <Text variant="bodySmall" color="onSurfaceVariant">
+                {formatRound(
+                  isNarrowScreen ? {template, questionCount} : activity.data,
+                )}
+              </Text>
+            )}
           </View>
         </Touchable>
-        {activity.syncState === 'pending' && <SyncTag syncState="pending" />}
-        {canHost && activity.syncState === 'synced' && (
-          <Button
-            isCompact
-            variant={isRunning ? 'primary' : 'secondary'}
-            label={t(`events.activities.${gameAction}`)}
-            aria-label={t(`events.activities.${gameAction}Label`, {title})}
-            onPress={() => navigation.navigate('LiveGame', routeParams)}
-          />
-        )}
+        {!isLargeText && gameControl}
         {canReorder && (
           <IconButton
             icon="drag-horizontal-variant"
@@ -81,6 +98,9 @@ const ActivityRow = ({activity, canHost, canReorder, onHandlePress}) => {
           />
         )}
       </View>
+      {isLargeText && gameControl && (
+        <View style={styles.stackedControl}>{gameControl}</View>
+      )}
       {activity.syncState === 'failed' && (
         <FailedWriteNotice record={activity} />
       )}
@@ -106,6 +126,10 @@ const createStyles = ({colors}) =>
     // Keeps a right-to-left title above its details.
     title: {textAlign: 'left'},
     titles: {flex: 1},
+    stackedControl: {
+      alignItems: 'flex-start',
+      marginLeft: TEMPLATE_ICON_SIZE + SPACING.md,
+    },
     handle: {marginRight: -SPACING.sm},
   });
 

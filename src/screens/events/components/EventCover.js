@@ -1,5 +1,4 @@
 import Illustration from '../../../components/Illustration';
-import {selectCoverName} from '../../../domain/events/details';
 
 // Patterns that are too fine to show whole in a thumbnail.
 const THUMBNAIL_CROPS = {
@@ -7,15 +6,12 @@ const THUMBNAIL_CROPS = {
   confetti: {viewBox: '20 40 150 150'},
 };
 
-const EventCover = ({eventId, isThumbnail = false, ...props}) => {
-  const coverName = selectCoverName(eventId);
-  return (
-    <Illustration
-      name={`cover-${coverName}`}
-      {...(isThumbnail && THUMBNAIL_CROPS[coverName])}
-      {...props}
-    />
-  );
-};
+const EventCover = ({name, isThumbnail = false, ...props}) => (
+  <Illustration
+    name={`cover-${name}`}
+    {...(isThumbnail && THUMBNAIL_CROPS[name])}
+    {...props}
+  />
+);
 
 export default EventCover;

@@ -5,10 +5,12 @@ import MediaImage from '../../../components/MediaImage';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import {RADII, SPACING} from '../../../constants/theme';
+import {getCoverName} from '../../../domain/events/covers';
 import {useIsLargeText} from '../../../hooks/useIsLargeText';
+import {useIsNarrowScreen} from '../../../hooks/useIsNarrowScreen';
 import EventCover from './EventCover';
 
-export const THUMBNAIL_SIZE = 72;
+export const useThumbnailSize = () => (useIsNarrowScreen() ? 52 : 72);
 
 /** `media` replaces the cover. `children` are beside the row's button, so they may include another. */
 const EventRow = ({
@@ -22,17 +24,20 @@ const EventRow = ({
 }) => {
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
+  const size = useThumbnailSize();
   return (
-    <View style={[styles.row, styles.container]}>
+    <View style={[styles.container, !isLargeText && styles.inlineContainer]}>
       <Touchable
         feedback="opacity"
         onPress={() => navigation.navigate('EventDetail', {eventId: event.id})}
-        style={[styles.row, isLargeText ? styles.fullWidth : styles.fill]}>
-        <View aria-hidden style={styles.thumbnail}>
+        style={[styles.row, !isLargeText && styles.fill]}>
+        <View
+          aria-hidden
+          style={[styles.thumbnail, {width: size, height: size}]}>
           {media ? (
             <MediaImage item={media} style={styles.fill} />
           ) : (
-            <EventCover isThumbnail eventId={event.id} />
+            <EventCover isThumbnail name={getCoverName(event)} />
           )}
         </View>
         <View style={styles.fill}>
@@ -44,14 +49,18 @@ const EventRow = ({
           <Text
             variant="titleMedium"
             numberOfLines={2}
-            style={event.data.isCancelled && styles.cancelledTitle}>
+            style={[
+              styles.text,
+              event.data.isCancelled && styles.cancelledTitle,
+            ]}>
             {event.data.title}
           </Text>
           {Boolean(summary) && (
             <Text
               variant="bodySmall"
               color="onSurfaceVariant"
-              numberOfLines={1}>
+              numberOfLines={2}
+              style={styles.text}>
               {summary}
             </Text>
           )}
@@ -60,22 +69,27 @@ const EventRow = ({
           <Icon name="chevron-right" size={20} color="onSurfaceVariant" />
         )}
       </Touchable>
-      {children}
+      {children && (
+        <View
+          style={[
+            styles.trailing,
+            isLargeText && {marginLeft: size + SPACING.md},
+          ]}>
+          {children}
+        </View>
+      )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  container: {flexWrap: 'wrap', justifyContent: 'flex-end', paddingVertical: 6},
+  container: {gap: SPACING.sm, paddingVertical: 6},
+  inlineContainer: {flexDirection: 'row', alignItems: 'center'},
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
   fill: {flex: 1},
-  fullWidth: {width: '100%'},
-  thumbnail: {
-    width: THUMBNAIL_SIZE,
-    height: THUMBNAIL_SIZE,
-    overflow: 'hidden',
-    borderRadius: RADII.card,
-  },
+  text: {textAlign: 'left'},
+  trailing: {alignItems: 'flex-start'},
+  thumbnail: {overflow: 'hidden', borderRadius: RADII.card},
   cancelledTitle: {textDecorationLine: 'line-through'},
 });
 

@@ -3,7 +3,8 @@ import Skeleton, {SkeletonBlock} from '../../../components/Skeleton';
 import SkeletonRows from '../../../components/SkeletonRows';
 import {GUTTER, RADII, SPACING} from '../../../constants/theme';
 import {MOSAIC_COLUMN_COUNT} from '../../../domain/events/gallery';
-import {THUMBNAIL_SIZE} from './EventRow';
+import {useIsShortScreen} from '../../../hooks/useIsShortScreen';
+import {useThumbnailSize} from './EventRow';
 
 const ROW_COUNT = 3;
 
@@ -17,10 +18,13 @@ export const RowsSkeleton = ({style, ...props}) => (
 export const EventListSkeleton = () => (
   <Skeleton style={[styles.column, styles.screen]}>
     <SkeletonBlock width={110} height={16} />
-    <SkeletonBlock height={290} radius={RADII.hero} />
+    <SkeletonBlock
+      height={useIsShortScreen() ? 232 : 298}
+      radius={RADII.hero}
+    />
     <SkeletonRows
       rowCount={ROW_COUNT}
-      imageSize={THUMBNAIL_SIZE}
+      imageSize={useThumbnailSize()}
       imageRadius={RADII.card}
     />
   </Skeleton>

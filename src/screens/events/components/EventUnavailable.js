@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import AppBar from '../../../components/AppBar';
 import Button from '../../../components/Button';
 import ErrorState from '../../../components/ErrorState';
+import OrgAppBar from '../../../components/OrgAppBar';
 import Screen from '../../../components/Screen';
 import StateView from '../../../components/StateView';
 import {EventDetailSkeleton} from './EventSkeletons';
@@ -12,7 +12,7 @@ const EventUnavailable = ({query}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   return (
-    <Screen header={<AppBar />}>
+    <Screen header={<OrgAppBar />}>
       {query.isLoading && <EventDetailSkeleton />}
       {query.errorCode && (
         <ErrorState errorCode={query.errorCode} onRetry={query.loadMore} />

@@ -5,7 +5,15 @@ import AvatarStack from '../../../components/AvatarStack';
 import FoldedCorner from '../../../components/FoldedCorner';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
-import {LIGHT_THEME, RADII, SPACING} from '../../../constants/theme';
+import {
+  LIGHT_THEME,
+  MIN_TOUCH_SIZE,
+  RADII,
+  SPACING,
+} from '../../../constants/theme';
+import {getCoverName} from '../../../domain/events/covers';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
+import {useIsShortScreen} from '../../../hooks/useIsShortScreen';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
 import {
   formatAttendance,
@@ -13,9 +21,10 @@ import {
 } from '../../../i18n/eventFormatters';
 import {useGuests} from '../hooks/useGuests';
 import EventCover from './EventCover';
-import EventStatusTag, {getEventStatus} from './EventStatusTag';
+import RsvpShortcut from './RsvpShortcut';
 
 const COVER_HEIGHT = 182;
+const COMPACT_COVER_HEIGHT = 116;
 
 // The badge is on the artwork, which is the same in both themes.
 const BADGE_COLORS = LIGHT_THEME.colors;
@@ -23,50 +32,62 @@ const BADGE_COLORS = LIGHT_THEME.colors;
 const FeaturedEventCard = ({event, nowMs}) => {
   const navigation = useNavigation();
   const styles = useThemedStyles(createStyles);
-  const {guestIds, ownRsvp} = useGuests(event.id);
+  const isLargeText = useIsLargeText();
+  const coverHeight = useIsShortScreen() ? COMPACT_COVER_HEIGHT : COVER_HEIGHT;
+  const guests = useGuests(event.id);
   const start = DateTime.fromISO(event.data.startsAt);
-  const goingCount = guestIds.yes.length;
+  const goingIds = guests.guestIds.yes;
+  const attendance = formatAttendance(event.data, goingIds.length);
+  const openEvent = () =>
+    navigation.navigate('EventDetail', {eventId: event.id});
 
   return (
-    <Touchable
-      onPress={() => navigation.navigate('EventDetail', {eventId: event.id})}
-      style={styles.card}>
-      <EventCover
-        eventId={event.id}
-        height={COVER_HEIGHT}
-        style={styles.cover}
-      />
-      <FoldedCorner />
-      <View aria-hidden style={styles.dateBadge}>
-        <Text variant="labelSmall" color={BADGE_COLORS.primary}>
-          {start.toFormat('LLL').toUpperCase()}
-        </Text>
-        <Text variant="headlineSmall" color={BADGE_COLORS.onSurface}>
-          {start.day}
-        </Text>
-      </View>
-      <View style={styles.body}>
-        <Text variant="labelMedium" color="primary">
-          {formatUpcomingTime(event.data, nowMs)}
-        </Text>
-        <Text variant="headlineSmall" numberOfLines={2}>
-          {event.data.title}
-        </Text>
-        <View style={styles.footer}>
-          {goingCount > 0 && (
-            <AvatarStack userIds={guestIds.yes} borderColor="surface" />
-          )}
-          <Text
-            variant="bodySmall"
-            color="onSurfaceVariant"
-            numberOfLines={1}
-            style={styles.summary}>
-            {formatAttendance(event.data, goingCount)}
+    <View style={styles.card}>
+      <Touchable feedback="opacity" onPress={openEvent}>
+        <EventCover
+          name={getCoverName(event)}
+          height={coverHeight}
+          style={styles.cover}
+        />
+        <View aria-hidden style={styles.dateBadge}>
+          <Text variant="labelSmall" color={BADGE_COLORS.primary}>
+            {start.toFormat('LLL').toUpperCase()}
           </Text>
-          <EventStatusTag status={getEventStatus(event, ownRsvp)} />
+          <Text variant="headlineSmall" color={BADGE_COLORS.onSurface}>
+            {start.day}
+          </Text>
         </View>
+        <View style={[styles.body, styles.titles]}>
+          <Text variant="labelMedium" color="primary">
+            {formatUpcomingTime(event.data, nowMs)}
+          </Text>
+          <Text variant="headlineSmall" numberOfLines={2} style={styles.text}>
+            {event.data.title}
+          </Text>
+        </View>
+      </Touchable>
+      <View style={[styles.body, styles.footer]}>
+        {attendance !== '' && (
+          <Touchable
+            feedback="opacity"
+            onPress={openEvent}
+            style={[styles.attendance, isLargeText && styles.wideAttendance]}>
+            {goingIds.length > 0 && (
+              <AvatarStack userIds={goingIds} borderColor="surface" />
+            )}
+            <Text
+              variant="bodySmall"
+              color="onSurfaceVariant"
+              numberOfLines={2}
+              style={styles.text}>
+              {attendance}
+            </Text>
+          </Touchable>
+        )}
+        <RsvpShortcut event={event} guests={guests} />
       </View>
-    </Touchable>
+      <FoldedCorner />
+    </View>
   );
 };
 
@@ -92,22 +113,32 @@ const createStyles = ({colors, dark}) =>
     },
     body: {
       paddingHorizontal: SPACING.lg,
-      paddingVertical: SPACING.md,
       borderWidth: dark ? 0 : 1,
       borderTopWidth: 0,
       borderColor: colors.outlineVariant,
-      borderBottomLeftRadius: RADII.hero,
-      borderBottomRightRadius: RADII.hero,
       backgroundColor: colors.surface,
     },
+    titles: {paddingTop: SPACING.md, borderBottomWidth: 0},
     footer: {
-      minHeight: 28,
+      minHeight: MIN_TOUCH_SIZE + SPACING.md,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      gap: SPACING.sm,
+      paddingBottom: 10,
+      borderBottomLeftRadius: RADII.hero,
+      borderBottomRightRadius: RADII.hero,
+    },
+    attendance: {
+      flexGrow: 1,
+      flexBasis: 0,
+      minHeight: MIN_TOUCH_SIZE,
       flexDirection: 'row',
       alignItems: 'center',
       gap: SPACING.sm,
-      marginTop: SPACING.sm,
     },
-    summary: {flex: 1},
+    wideAttendance: {flexBasis: '100%'},
+    text: {flexShrink: 1, textAlign: 'left'},
   });
 
 export default FeaturedEventCard;

@@ -31,7 +31,7 @@ const PastEventRow = ({event, nowMs}) => {
       media={gallery.items[0]?.data.media}
       time={formatEventDays(event.data, nowMs)}
       summary={highlights || formatVenue(event.data.location)}>
-      <EventStatusTag status={status} />
+      {status && <EventStatusTag status={status} />}
     </EventRow>
   );
 };

@@ -6,13 +6,22 @@ import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import {RADII, SPACING} from '../../../constants/theme';
 import {RSVP_RESPONSES} from '../../../domain/records/events';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import {usePulse} from '../../../hooks/usePulse';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
 import {formatResponse} from '../../../i18n/eventFormatters';
 
-const RsvpOption = ({label, icon, isSelected, isDisabled, onPress}) => {
+const RsvpOption = ({
+  label,
+  icon,
+  isSelected,
+  isEmphasized,
+  isDisabled,
+  onPress,
+}) => {
   const styles = useThemedStyles(createStyles);
   const [pulseStyle, startPulse] = usePulse();
+  const idleColor = isEmphasized ? 'onSurface' : 'onSurfaceVariant';
 
   const selectOption = () => {
     startPulse();
@@ -27,12 +36,16 @@ const RsvpOption = ({label, icon, isSelected, isDisabled, onPress}) => {
       disabled={isDisabled}
       hitSlop={{top: SPACING.xs, bottom: SPACING.xs}}
       onPress={selectOption}
-      style={[styles.option, isSelected && styles.selectedOption]}>
+      style={[
+        styles.option,
+        isEmphasized && styles.emphasizedOption,
+        isSelected && styles.selectedOption,
+      ]}>
       <Animated.View style={[styles.content, pulseStyle]}>
         {isSelected && <Icon name={icon} size={18} color="onPrimaryFixed" />}
         <Text
           variant="labelMedium"
-          color={isSelected ? 'onPrimaryFixed' : 'onSurfaceVariant'}>
+          color={isSelected ? 'onPrimaryFixed' : idleColor}>
           {label}
         </Text>
       </Animated.View>
@@ -44,39 +57,50 @@ const RsvpOption = ({label, icon, isSelected, isDisabled, onPress}) => {
 const RsvpControl = ({guests, isDisabled}) => {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const {guestIds, ownRsvp, isLoaded, setResponse} = guests;
+  const isAwaitingReply = !ownRsvp && !guests.isLoading && !isDisabled;
 
   return (
-    <View
-      role="radiogroup"
-      aria-label={t('events.rsvp.question')}
-      style={styles.track}>
-      {RSVP_RESPONSES.map(response => (
-        <RsvpOption
-          key={response}
-          label={formatResponse(
-            response,
-            isLoaded ? guestIds[response].length : undefined,
-          )}
-          icon={ownRsvp?.syncState === 'synced' ? 'check' : 'clock-outline'}
-          isSelected={ownRsvp?.data.response === response}
-          isDisabled={isDisabled}
-          onPress={() => setResponse(response)}
-        />
-      ))}
+    <View style={styles.control}>
+      {isAwaitingReply && (
+        <Text aria-hidden variant="titleMedium">
+          {t('events.rsvp.question')}
+        </Text>
+      )}
+      <View
+        role="radiogroup"
+        aria-label={t('events.rsvp.question')}
+        style={[styles.track, !isLargeText && styles.inlineTrack]}>
+        {RSVP_RESPONSES.map(response => (
+          <RsvpOption
+            key={response}
+            label={formatResponse(
+              response,
+              isLoaded ? guestIds[response].length : undefined,
+            )}
+            icon={ownRsvp?.syncState === 'synced' ? 'check' : 'clock-outline'}
+            isSelected={ownRsvp?.data.response === response}
+            isEmphasized={isAwaitingReply}
+            isDisabled={isDisabled}
+            onPress={() => setResponse(response)}
+          />
+        ))}
+      </View>
     </View>
   );
 };
 
-const createStyles = ({colors}) =>
+const createStyles = ({colors, dark}) =>
   StyleSheet.create({
+    control: {gap: SPACING.sm},
     track: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
+      gap: SPACING.xs,
       padding: SPACING.xs,
       borderRadius: RADII.hero,
       backgroundColor: colors.surfaceVariant,
     },
+    inlineTrack: {flexDirection: 'row', flexWrap: 'wrap'},
     option: {
       flexGrow: 1,
       minHeight: 40,
@@ -84,6 +108,9 @@ const createStyles = ({colors}) =>
       justifyContent: 'center',
       paddingHorizontal: SPACING.xs,
       borderRadius: RADII.pill,
+    },
+    emphasizedOption: {
+      backgroundColor: dark ? colors.background : colors.surface,
     },
     selectedOption: {backgroundColor: colors.primaryFixed},
     content: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},

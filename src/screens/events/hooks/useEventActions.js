@@ -7,13 +7,14 @@ import {useConfirmedAction} from '../../../hooks/useConfirmedAction';
 import {useOrg} from '../../../hooks/useOrg';
 import {useOverlays} from '../../../hooks/useOverlays';
 import {formatError} from '../../../i18n/formatters';
+import {deleteOrDiscardRecord} from '../../../stores/records/actions';
 import {useEventQuota} from './useEventQuota';
 
 /** Returns the action sheet rows that manage `event`. There are none for a user who cannot. */
 export const useEventActions = (event, nowMs) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {events, records} = useOrg();
+  const org = useOrg();
   const {showSnackbar} = useOverlays();
   const canManage = useCanManage(event);
   const quota = useEventQuota(nowMs);
@@ -27,20 +28,20 @@ export const useEventActions = (event, nowMs) => {
 
   const [cancelEvent] = useConfirmedAction(() => ({
     ...getDialogText('cancel'),
-    onConfirm: () => events.setCancelled(event.id, true),
+    onConfirm: () => org.events.setCancelled(event.id, true),
   }));
 
   const [restoreEvent] = useAsyncAction(() =>
     quota.isExhausted
       ? showSnackbar(formatError('event_limit_reached'))
-      : events.setCancelled(event.id, false),
+      : org.events.setCancelled(event.id, false),
   );
 
   const [deleteEvent] = useConfirmedAction(() => ({
     ...getDialogText('delete'),
     onConfirm: async () => {
       navigation.goBack();
-      await records.deleteRecord(event.id);
+      await deleteOrDiscardRecord(org, event.id);
     },
     successMessage: t('events.detail.deleted'),
   }));

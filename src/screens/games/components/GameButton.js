@@ -4,6 +4,7 @@ import Icon from '../../../components/Icon';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import {RADII, SPACING} from '../../../constants/theme';
+import {MAX_FIXED_FONT_SCALE} from '../fontScale';
 
 /** Values are theme roles, all of which are the same in both themes. */
 const VARIANTS = {
@@ -51,6 +52,7 @@ const GameButton = ({
         variant={variant === 'raised' ? 'titleMedium' : 'titleSmall'}
         color={foreground}
         isCentered
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         style={styles.label}>
         {label}
       </Text>

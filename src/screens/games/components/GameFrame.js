@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import Screen from '../../../components/Screen';
 import Text from '../../../components/Text';
 import {GUTTER, MIN_TOUCH_SIZE, SPACING} from '../../../constants/theme';
+import {MAX_FIXED_FONT_SCALE} from '../fontScale';
 import CloseGameButton from './CloseGameButton';
 import GameBackground from './GameBackground';
 
@@ -28,6 +29,7 @@ const GameFrame = ({
             variant="titleSmall"
             color="onGame"
             isCentered
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
             numberOfLines={2}
             style={styles.title}>
             {title}

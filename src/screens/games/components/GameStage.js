@@ -1,5 +1,7 @@
-import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {isSameStep} from '../../../domain/games/hostState';
+import {useGoBack} from '../../../hooks/useGoBack';
 import {useLeaveGuard} from '../hooks/useLeaveGuard';
 import {useLiveGame} from '../hooks/useLiveGame';
 import ConnectionNotice from './ConnectionNotice';
@@ -15,8 +17,9 @@ import RevealStage from './reveal/RevealStage';
 /** Selects the screen for the game's phase. */
 const GameStage = () => {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const {game, view, hostSession} = useLiveGame();
+  const [initialGame] = useState(game);
   useLeaveGuard();
 
   if (game.phase === 'finished') {
@@ -25,9 +28,7 @@ const GameStage = () => {
   if (game.phase === 'cancelled') {
     return (
       <GameFrame
-        footer={
-          <GameButton label={t('common.done')} onPress={navigation.goBack} />
-        }>
+        footer={<GameButton label={t('common.done')} onPress={goBack} />}>
         <GameMessage
           emoji="🏁"
           title={t('games.status.cancelled')}
@@ -47,7 +48,10 @@ const GameStage = () => {
     );
   }
   return game.phase === 'reveal' ? (
-    <RevealStage key={game.questionIndex} />
+    <RevealStage
+      key={game.questionIndex}
+      hasJustJoined={isSameStep(initialGame, game)}
+    />
   ) : (
     <QuestionRound key={game.questionIndex} />
   );

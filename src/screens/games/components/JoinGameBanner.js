@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import sortBy from 'lodash/sortBy';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -6,48 +5,47 @@ import Button from '../../../components/Button';
 import Text from '../../../components/Text';
 import {GUTTER, SPACING} from '../../../constants/theme';
 import {useIsOffline} from '../../../hooks/useClient';
-import {useMemberFirstNames} from '../../../hooks/useMembers';
 import {useCanWrite, useOrg} from '../../../hooks/useOrg';
 import {useRecordQuery} from '../../../hooks/useRecordQuery';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
 import TemplateIcon from '../../activities/components/TemplateIcon';
+import {MAX_FIXED_FONT_SCALE} from '../fontScale';
+import {useGameEntry} from '../hooks/useGameEntry';
 import {useRunningGames} from '../hooks/useLiveGame';
 
 // Any further game is joined from its activity.
 const MAX_BANNER_COUNT = 2;
+const LINE_PROPS = {
+  numberOfLines: 1,
+  maxFontSizeMultiplier: MAX_FIXED_FONT_SCALE,
+};
 
 const BannerRow = ({game}) => {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const styles = useThemedStyles(createStyles);
-  const getMemberFirstName = useMemberFirstNames();
-  const isHost = useOrg().userId === game.hostId;
+  const {action, status, openGame} = useGameEntry(game.activityId);
   const [activity] = useRecordQuery({
     type: 'activity',
     id: game.activityId,
     includeChildren: false,
   }).records;
-  const playerMessageKey =
-    game.phase === 'lobby' ? 'games.banner.starting' : 'games.banner.started';
 
   return (
     <View role="status" aria-live="polite" style={styles.banner}>
       <TemplateIcon template={activity?.data.template} size={40} />
       <View style={styles.titles}>
-        <Text variant="titleSmall" color="onGame" numberOfLines={1}>
+        <Text variant="titleSmall" color="onGame" {...LINE_PROPS}>
           {activity?.data.title ?? t('games.banner.untitled')}
         </Text>
-        <Text variant="bodySmall" color="onGameVariant" numberOfLines={1}>
-          {t(isHost ? 'games.lobby.hosting' : playerMessageKey, {
-            name: getMemberFirstName(game.hostId),
-          })}
+        <Text variant="bodySmall" color="onGameVariant" {...LINE_PROPS}>
+          {status}
         </Text>
       </View>
       <Button
         isCompact
         icon="play"
-        label={t(isHost ? 'games.banner.return' : 'games.banner.join')}
-        onPress={() => navigation.navigate('LiveGame', {gameId: game.id})}
+        label={t(`games.banner.${action}`)}
+        onPress={openGame}
       />
     </View>
   );

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import ListRow from '../../../components/ListRow';
@@ -17,11 +18,13 @@ const formatMedals = medalCounts =>
 
 const SeasonRow = ({row: {id, rank, score, medalCounts}}) => {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const {name} = useMember(id);
   const isSelf = useOrg().userId === id;
   return (
     <ListRow
-      accessible
+      hasChevron={false}
+      onPress={() => navigation.navigate('MemberProfile', {userId: id})}
       leading={
         <>
           <Text

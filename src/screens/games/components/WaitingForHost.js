@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import Text from '../../../components/Text';
 import {SPACING} from '../../../constants/theme';
 import {useMemberFirstNames} from '../../../hooks/useMembers';
+import {MAX_FIXED_FONT_SCALE} from '../fontScale';
 import {useLiveGame} from '../hooks/useLiveGame';
 
 /** What a player sees where the host has a button. */
@@ -15,6 +16,7 @@ const WaitingForHost = () => {
       variant="titleSmall"
       color="onGameVariant"
       isCentered
+      maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
       style={styles.text}>
       {t(`games.waiting.${game.phase}`, {
         name: getMemberFirstName(game.hostId),

@@ -15,6 +15,7 @@ import PlayerChip, {CHIP_HEIGHT} from './PlayerChip';
 const DRAG_DELAY_MS = 150;
 const NO_OFFSET = {x: 0, y: 0};
 
+/** `onDragEnd` gets no point when the system cancels the gesture. */
 const DraggablePlayerChip = ({
   userId,
   onDragStart,
@@ -44,10 +45,10 @@ const DraggablePlayerChip = ({
       offset.set({x: event.translationX, y: event.translationY});
       onDragMove(event);
     })
-    .onEnd(event => {
+    .onEnd((event, isCompleted) => {
       offset.set(NO_OFFSET);
       setIsDragged(false);
-      onDragEnd(event);
+      onDragEnd(isCompleted ? event : undefined);
     });
 
   return (

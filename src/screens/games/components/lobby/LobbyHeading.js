@@ -4,6 +4,7 @@ import Text from '../../../../components/Text';
 import {SPACING} from '../../../../constants/theme';
 import {useIsShortScreen} from '../../../../hooks/useIsShortScreen';
 import {joinDetails} from '../../../../i18n/formatters';
+import {formatRound} from '../../../../i18n/gameFormatters';
 import {useLiveGame} from '../../hooks/useLiveGame';
 
 const MAX_LARGE_TITLE_LENGTH = 24;
@@ -11,17 +12,18 @@ const MAX_LARGE_TITLE_LENGTH = 24;
 const LobbyHeading = () => {
   const {t} = useTranslation();
   const {title, playerCount, questionCount, timeLimitSec} = useLiveGame().view;
-  const isLarge = !useIsShortScreen() && title.length <= MAX_LARGE_TITLE_LENGTH;
+  const largeVariant = useIsShortScreen() ? 'headlineMedium' : 'displaySmall';
   const details = joinDetails(
     t('games.playerCount', {count: playerCount}),
-    t('games.questionCount', {count: questionCount}),
-    timeLimitSec && t('games.lobby.timeLimit', {count: timeLimitSec}),
+    formatRound({questionCount, timeLimitSec}),
   );
   return (
     <View style={styles.heading}>
       <Text
         role="heading"
-        variant={isLarge ? 'displaySmall' : 'headlineMedium'}
+        variant={
+          title.length > MAX_LARGE_TITLE_LENGTH ? 'headlineSmall' : largeVariant
+        }
         color="onGame"
         isCentered>
         {title}

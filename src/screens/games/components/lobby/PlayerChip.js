@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Text from '../../../../components/Text';
-import {FLOATING_SHADOW, RADII, SPACING} from '../../../../constants/theme';
+import {FLOATING_SHADOW, RADII} from '../../../../constants/theme';
 import {useMemberFirstNames} from '../../../../hooks/useMembers';
 import {useOrg} from '../../../../hooks/useOrg';
 import {useThemedStyles} from '../../../../hooks/useThemedStyles';
@@ -37,7 +37,7 @@ const createStyles = ({colors}) =>
       minHeight: CHIP_HEIGHT,
       alignItems: 'center',
       justifyContent: 'center',
-      paddingHorizontal: SPACING.xs,
+      paddingHorizontal: 6,
       borderRadius: RADII.pill,
       backgroundColor: colors.gameHighlight,
     },

@@ -7,19 +7,20 @@ import Text from '../../../../components/Text';
 import {BRAND_COLORS, RADII, SPACING} from '../../../../constants/theme';
 import {MAX_LISTED_PLAYER_COUNT} from '../../../../domain/games/gameView';
 import {MASCOTS} from '../../../../domain/games/mascots';
-import {useIsShortScreen} from '../../../../hooks/useIsShortScreen';
+import {useIsNarrowScreen} from '../../../../hooks/useIsNarrowScreen';
 import {getTeamName} from '../../../../i18n/gameFormatters';
 import TeamMascot from '../TeamMascot';
 import DraggablePlayerChip from './DraggablePlayerChip';
 import PlayerChip, {CHIP_HEIGHT} from './PlayerChip';
 
 /** Only the host, who passes `buildChipHandlers(userId, teamId)`, holds every name and can list more. */
-const TeamCard = ({team, isDropTarget, buildChipHandlers}) => {
+const TeamCard = ({team, isWide, isDropTarget, buildChipHandlers}) => {
   const {t} = useTranslation();
   const {base} = useTheme().teamColors[MASCOTS[team.id].hue];
-  const isShortScreen = useIsShortScreen();
+  const isNarrowScreen = useIsNarrowScreen();
   const [listedCount, setListedCount] = useState(MAX_LISTED_PLAYER_COUNT);
   const {memberIds, playerCount = memberIds.length} = team;
+  const cellStyle = [styles.cell, isWide && styles.quarterCell];
   const moreLabel = t('games.lobby.more', {count: playerCount - listedCount});
 
   return (
@@ -28,12 +29,13 @@ const TeamCard = ({team, isDropTarget, buildChipHandlers}) => {
       aria-label={getTeamName(team)}
       style={[styles.card, {backgroundColor: base}]}>
       <View style={styles.header}>
-        <TeamMascot team={team} size={isShortScreen ? 34 : 46} />
+        <TeamMascot team={team} size={isNarrowScreen ? 34 : 46} />
         <View style={styles.titles}>
           <Text
-            variant={isShortScreen ? 'titleSmall' : 'titleMedium'}
+            variant={isNarrowScreen ? 'titleSmall' : 'titleMedium'}
             color="onPrimaryFixed"
-            numberOfLines={2}>
+            numberOfLines={2}
+            style={styles.name}>
             {getTeamName(team)}
           </Text>
           <Text variant="bodySmall" color="onPrimaryFixed">
@@ -47,17 +49,17 @@ const TeamCard = ({team, isDropTarget, buildChipHandlers}) => {
             <DraggablePlayerChip
               key={userId}
               userId={userId}
-              style={styles.cell}
+              style={cellStyle}
               {...buildChipHandlers(userId, team.id)}
             />
           ) : (
-            <View key={userId} style={styles.cell}>
+            <View key={userId} style={cellStyle}>
               <PlayerChip userId={userId} />
             </View>
           ),
         )}
         {playerCount === 0 && (
-          <View style={styles.cell}>
+          <View style={cellStyle}>
             <View style={[styles.dashedOutline, styles.emptyChip]} />
           </View>
         )}
@@ -91,8 +93,11 @@ const styles = StyleSheet.create({
   },
   header: {flexDirection: 'row', alignItems: 'center', gap: 6, padding: 2},
   titles: {flex: 1},
+  name: {textAlign: 'left'},
   chips: {flexDirection: 'row', flexWrap: 'wrap', zIndex: 1},
-  cell: {width: '50%', padding: SPACING.xs},
+  // A long name widens its cell instead of being truncated.
+  cell: {minWidth: '50%', maxWidth: '100%', padding: SPACING.xs},
+  quarterCell: {minWidth: '25%'},
   dashedOutline: {
     borderWidth: 2,
     borderStyle: 'dashed',

@@ -6,6 +6,7 @@ import {MAX_TEAM_COUNT, MIN_TEAM_COUNT} from '../../../../domain/games/mascots';
 import {useAsyncAction} from '../../../../hooks/useAsyncAction';
 import {useTeams} from '../../../../hooks/useMembers';
 import {useThemedStyles} from '../../../../hooks/useThemedStyles';
+import {MAX_FIXED_FONT_SCALE} from '../../fontScale';
 import GameButton from '../GameButton';
 
 const TeamControls = ({state, hostSession}) => {
@@ -33,7 +34,10 @@ const TeamControls = ({state, hostSession}) => {
         }}
         color="onGame"
         buttonProps={{style: styles.stepperButton}}
-        valueStyle={styles.count}
+        valueProps={{
+          maxFontSizeMultiplier: MAX_FIXED_FONT_SCALE,
+          style: styles.count,
+        }}
         style={[styles.control, styles.stepper]}
       />
       <GameButton

@@ -2,12 +2,16 @@ import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {SPACING} from '../../../../constants/theme';
-import {MASCOTS} from '../../../../domain/games/mascots';
 import {useAdapters} from '../../../../hooks/useClient';
+import {useIsLargeText} from '../../../../hooks/useIsLargeText';
 import {useMemberNames} from '../../../../hooks/useMembers';
 import {useOverlays} from '../../../../hooks/useOverlays';
 import {getTeamName} from '../../../../i18n/gameFormatters';
+import TeamMascot from '../TeamMascot';
 import TeamCard from './TeamCard';
+
+/** The longest team name that fits one line of a half-width card. */
+const MAX_NAME_LENGTH = 9;
 
 const containsPoint = ({left, top, width, height}, {absoluteX, absoluteY}) =>
   absoluteX >= left &&
@@ -21,6 +25,8 @@ const TeamGrid = ({teams, onMovePlayer}) => {
   const {haptics} = useAdapters();
   const {showActionSheet} = useOverlays();
   const getMemberName = useMemberNames();
+  const isWide =
+    useIsLargeText() || teams.some(team => team.name?.length > MAX_NAME_LENGTH);
   const cardsRef = useRef({});
   const boundsRef = useRef({});
   const [sourceTeamId, setSourceTeamId] = useState();
@@ -47,13 +53,14 @@ const TeamGrid = ({teams, onMovePlayer}) => {
       haptics.playFeedback('light');
       setSourceTeamId(undefined);
       setTargetTeamId(undefined);
-      onMovePlayer(userId, findTeamId(point) ?? teamId);
+      onMovePlayer(userId, (point && findTeamId(point)) ?? teamId);
     },
     onPress: () =>
       showActionSheet({
         title: t('games.lobby.move', {name: getMemberName(userId)}),
         actions: teams.map(team => ({
-          label: `${MASCOTS[team.id].emoji}  ${getTeamName(team)}`,
+          leading: <TeamMascot team={team} size={34} />,
+          label: getTeamName(team),
           isSelected: team.id === teamId,
           onPress: () => onMovePlayer(userId, team.id),
         })),
@@ -69,9 +76,14 @@ const TeamGrid = ({teams, onMovePlayer}) => {
             cardsRef.current[team.id] = card;
           }}
           collapsable={false}
-          style={[styles.cell, team.id === sourceTeamId && styles.raisedCell]}>
+          style={[
+            styles.cell,
+            isWide && styles.wideCell,
+            team.id === sourceTeamId && styles.raisedCell,
+          ]}>
           <TeamCard
             team={team}
+            isWide={isWide}
             isDropTarget={team.id === targetTeamId && team.id !== sourceTeamId}
             buildChipHandlers={onMovePlayer && buildChipHandlers}
           />
@@ -89,6 +101,7 @@ const styles = StyleSheet.create({
     zIndex: 1,
   },
   cell: {width: '50%', padding: SPACING.xs},
+  wideCell: {width: '100%'},
   raisedCell: {zIndex: 1},
 });
 

@@ -15,9 +15,9 @@ const FinalStage = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const canWrite = useCanWrite();
-  const {game, view} = useLiveGame();
+  const {game, view, player} = useLiveGame();
   const {activityId} = game;
-  const hasRematch = useRunningGames().some(
+  const rematch = useRunningGames().find(
     other => other.activityId === activityId && other.id !== game.id,
   );
   const record = useRecordQuery({
@@ -43,28 +43,28 @@ const FinalStage = () => {
     <PodiumFrame
       result={result}
       record={record}
+      ownTeamId={player?.team.id}
       footer={
         canWrite && (
           <View style={styles.buttons}>
             <GameButton
-              variant={hasRematch ? 'raised' : 'outlined'}
-              isDisabled={!hasRematch && !record}
+              variant={rematch ? 'raised' : 'outlined'}
+              isDisabled={!rematch && !record}
               label={t(
-                hasRematch
-                  ? 'games.podium.joinRematch'
-                  : 'games.podium.playAgain',
+                rematch ? 'games.podium.joinRematch' : 'games.podium.playAgain',
               )}
               onPress={() =>
-                navigation.replaceParams({
-                  activityId,
-                  previousResultId: record?.id,
-                })
+                navigation.replaceParams(
+                  rematch
+                    ? {gameId: rematch.id}
+                    : {activityId, previousResultId: record.id},
+                )
               }
               style={styles.button}
             />
             <ShareResultButton
               result={result}
-              variant={hasRematch ? 'outlined' : 'raised'}
+              {...(rematch && {variant: 'outlined', icon: undefined})}
               style={styles.button}
             />
           </View>

@@ -27,8 +27,18 @@ const RISE_INTERVAL_MS = 400;
 // More tied teams than this do not fit side by side; the others are listed below with the same rank.
 const MAX_BLOCK_COUNT = 4;
 const MAX_LARGE_HEADLINE_LENGTH = 11;
+const MAX_MEDIUM_HEADLINE_LENGTH = 16;
 
-const Podium = ({result: {teams, topPlayer}}) => {
+const selectHeadlineVariant = ({length}, isShortScreen) => {
+  if (length > MAX_MEDIUM_HEADLINE_LENGTH) {
+    return 'headlineSmall';
+  }
+  return isShortScreen || length > MAX_LARGE_HEADLINE_LENGTH
+    ? 'displaySmall'
+    : 'displayLarge';
+};
+
+const Podium = ({result: {teams, topPlayer}, ownTeamId}) => {
   const {t} = useTranslation();
   const {haptics} = useAdapters();
   const getMemberName = useMemberNames();
@@ -44,8 +54,6 @@ const Podium = ({result: {teams, topPlayer}}) => {
   const getDelayMs = rank => ranksInRiseOrder.indexOf(rank) * RISE_INTERVAL_MS;
   const winnerDelayMs = getDelayMs(1) + RISE_INTERVAL_MS;
   const headline = formatWinners(teams, 'present');
-  const isLarge =
-    !isShortScreen && headline.length <= MAX_LARGE_HEADLINE_LENGTH;
 
   const progress = useEntranceProgress({
     durationMs: 300,
@@ -69,7 +77,7 @@ const Podium = ({result: {teams, topPlayer}}) => {
       <Animated.View style={[styles.headline, headlineStyle]}>
         <Text
           role="heading"
-          variant={isLarge ? 'displayLarge' : 'displaySmall'}
+          variant={selectHeadlineVariant(headline, isShortScreen)}
           color="onGame"
           isCentered>
           {headline}
@@ -91,6 +99,7 @@ const Podium = ({result: {teams, topPlayer}}) => {
               key={team.id}
               team={team}
               isShared={listTeamsOfRank(rankedTeams, team.rank).length > 1}
+              isOwnTeam={team.id === ownTeamId}
               isNarrow={blockTeams.length === MAX_BLOCK_COUNT}
               delayMs={getDelayMs(team.rank)}
             />
@@ -100,7 +109,8 @@ const Podium = ({result: {teams, topPlayer}}) => {
           <StandingRow
             key={team.id}
             title={getTeamName(team)}
-            score={team.score}>
+            score={team.score}
+            isOwn={team.id === ownTeamId}>
             <Text
               variant="titleLarge"
               color="onGame"

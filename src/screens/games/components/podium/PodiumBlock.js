@@ -9,7 +9,11 @@ import Text from '../../../../components/Text';
 import {BRAND_COLORS, RADII, SPACING} from '../../../../constants/theme';
 import {MASCOTS} from '../../../../domain/games/mascots';
 import {useIsShortScreen} from '../../../../hooks/useIsShortScreen';
-import {formatScore, getTeamName} from '../../../../i18n/gameFormatters';
+import {
+  formatRank,
+  formatScore,
+  getTeamName,
+} from '../../../../i18n/gameFormatters';
 import {useEntranceProgress} from '../../hooks/useGameMotion';
 import TeamMascot from '../TeamMascot';
 
@@ -34,13 +38,14 @@ const FoldedEdge = ({color}) => (
   </View>
 );
 
-const PodiumBlock = ({team, isShared, isNarrow, delayMs}) => {
+const PodiumBlock = ({team, isShared, isOwnTeam, isNarrow, delayMs}) => {
   const {t} = useTranslation();
   const {base} = useTheme().teamColors[MASCOTS[team.id].hue];
   const {rank, score} = team;
   const sizes = SIZES_BY_RANK[rank];
   const heightScale = useIsShortScreen() ? COMPACT_SCALE : 1;
   const scale = isNarrow ? COMPACT_SCALE : heightScale;
+  const nameVariant = scale === 1 ? 'titleMedium' : 'labelMedium';
   const progress = useEntranceProgress({durationMs: RISE_DURATION_MS, delayMs});
   const riseStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
@@ -64,8 +69,16 @@ const PodiumBlock = ({team, isShared, isNarrow, delayMs}) => {
             />
           )}
           <TeamMascot team={team} size={sizes.mascot * scale} />
+          {isOwnTeam && (
+            <Tag
+              tone="brand"
+              label={t('common.you')}
+              maxFontSizeMultiplier={1.2}
+              style={styles.ownTag}
+            />
+          )}
           <Text
-            variant={scale === 1 ? 'titleMedium' : 'labelMedium'}
+            variant={isNarrow ? 'labelSmall' : nameVariant}
             color="onGame"
             isCentered
             maxFontSizeMultiplier={1.3}
@@ -107,7 +120,7 @@ const PodiumBlock = ({team, isShared, isNarrow, delayMs}) => {
               maxFontSizeMultiplier={1.2}
               label={
                 isShared
-                  ? t(`games.podium.joint.${rank}`)
+                  ? t('games.podium.joint', {rank: formatRank(rank)})
                   : t('games.podium.winners')
               }
               style={[styles.tag, isNarrow && styles.narrowTag]}
@@ -138,6 +151,7 @@ const styles = StyleSheet.create({
   edgeFill: {flex: 1, marginRight: -1, borderTopLeftRadius: RADII.card},
   block: {alignItems: 'center', paddingBottom: SPACING.sm},
   numeral: {marginTop: -SPACING.sm},
+  ownTag: {minHeight: 20, marginTop: -18, marginBottom: -6},
   tag: {marginTop: 6},
   narrowTag: {paddingHorizontal: 6},
 });

@@ -5,7 +5,7 @@ import GameFrame from '../GameFrame';
 import Podium from './Podium';
 
 /** The final scores of `result`, which is `{title, teams, topPlayer?}`. `record` is its saved copy, if there is one yet. */
-const PodiumFrame = ({result, record, children, ...frameProps}) => {
+const PodiumFrame = ({result, record, ownTeamId, children, ...frameProps}) => {
   const {t} = useTranslation();
   return (
     <GameFrame
@@ -15,7 +15,7 @@ const PodiumFrame = ({result, record, children, ...frameProps}) => {
         record?.syncState === 'failed' && <FailedWriteNotice record={record} />
       }
       {...frameProps}>
-      <Podium result={result} />
+      <Podium result={result} ownTeamId={ownTeamId} />
       {children}
     </GameFrame>
   );

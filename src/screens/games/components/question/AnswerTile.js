@@ -3,18 +3,20 @@ import {useTheme} from 'react-native-paper';
 import Icon from '../../../../components/Icon';
 import Text from '../../../../components/Text';
 import {RADII, SPACING} from '../../../../constants/theme';
-import {useIsLargeText} from '../../../../hooks/useIsLargeText';
 import {useThemedStyles} from '../../../../hooks/useThemedStyles';
 import AnswerShape, {
   ANSWER_SHAPES,
 } from '../../../activities/components/AnswerShape';
 
+/** `isInline` puts the shape beside the label, and `isWide` also gives the tile a row of its own. */
 const AnswerTile = ({
   index,
   label,
   labelVariant,
   height,
   isCompact,
+  isInline,
+  isWide,
   isSelected,
   isDimmed,
   isDisabled,
@@ -22,9 +24,12 @@ const AnswerTile = ({
 }) => {
   const {colors, teamColors} = useTheme();
   const styles = useThemedStyles(createStyles);
-  const isLargeText = useIsLargeText();
   const {hue, path} = ANSWER_SHAPES[index];
   const {base} = teamColors[hue];
+  const symbolSize = isCompact || isInline ? 22 : 34;
+  const checkIcon = isSelected && (
+    <Icon name="check-circle" size={symbolSize} color="onPrimaryFixed" />
+  );
 
   return (
     <Pressable
@@ -36,14 +41,15 @@ const AnswerTile = ({
       style={({pressed}) => [
         styles.tile,
         isCompact && styles.compactTile,
-        isLargeText && styles.wideTile,
+        isInline && styles.inlineTile,
+        isWide && styles.wideTile,
         {
           minHeight: height,
           backgroundColor: isDimmed ? colors.gameSurface : base,
         },
         pressed && styles.pressedTile,
       ]}>
-      {!isDimmed && (
+      {!isDimmed && !isInline && (
         <AnswerShape
           path={path}
           color={colors.onGame}
@@ -55,22 +61,17 @@ const AnswerTile = ({
         <AnswerShape
           path={path}
           color={isDimmed ? base : colors.onPrimaryFixed}
-          size={isCompact ? 22 : 36}
+          size={symbolSize}
         />
-        {isSelected && (
-          <Icon
-            name="check-circle"
-            size={isCompact ? 22 : 32}
-            color="onPrimaryFixed"
-          />
-        )}
+        {!isInline && checkIcon}
       </View>
       <Text
         variant={labelVariant}
         color={isDimmed ? 'onGameVariant' : 'onPrimaryFixed'}
-        style={styles.label}>
+        style={[styles.label, isInline && styles.inlineLabel]}>
         {label}
       </Text>
+      {isWide && checkIcon}
     </Pressable>
   );
 };
@@ -94,14 +95,16 @@ const createStyles = ({colors}) =>
       paddingVertical: SPACING.sm,
       borderRadius: RADII.card,
     },
-    wideTile: {
-      flexBasis: '100%',
+    inlineTile: {
       flexDirection: 'row',
       alignItems: 'center',
-      justifyContent: 'flex-start',
-      gap: SPACING.md,
+      gap: SPACING.sm,
+      paddingVertical: SPACING.xs,
+      borderRadius: RADII.card,
     },
-    label: {flexShrink: 1},
+    wideTile: {flexBasis: '100%', gap: SPACING.md},
+    label: {textAlign: 'left'},
+    inlineLabel: {flex: 1, minWidth: 0},
     pressedTile: {transform: [{translateY: 4}]},
     watermark: {
       position: 'absolute',

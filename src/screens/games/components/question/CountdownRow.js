@@ -4,11 +4,13 @@ import Icon from '../../../../components/Icon';
 import Text from '../../../../components/Text';
 import {SPACING} from '../../../../constants/theme';
 import {calculatePoints} from '../../../../domain/scoring';
+import {MAX_FIXED_FONT_SCALE} from '../../fontScale';
 import {useLiveGame} from '../../hooks/useLiveGame';
 import CountdownRing from './CountdownRing';
 
 const STATUS_STYLES = {
   open: {icon: 'lightning-bolt-outline', color: 'gameAccent'},
+  watching: {icon: 'eye-outline', color: 'onGameVariant'},
   closed: {icon: 'lock-outline', color: 'onGame'},
   sending: {icon: 'clock-outline', color: 'onGame'},
   accepted: {icon: 'check-circle', color: 'gameSuccess'},
@@ -19,7 +21,11 @@ const STATUS_STYLES = {
 const Status = ({icon, color, label, style, ...props}) => (
   <View style={[styles.status, style]} {...props}>
     <Icon name={icon} size={18} color={color} />
-    <Text variant="labelMedium" color={color} style={styles.label}>
+    <Text
+      variant="labelMedium"
+      color={color}
+      maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+      style={styles.label}>
       {label}
     </Text>
   </View>
@@ -28,9 +34,10 @@ const Status = ({icon, color, label, style, ...props}) => (
 /** The countdown, between the number of answers and the state of this player's own. */
 const CountdownRow = ({secondsLeft, isOpen, ringSize}) => {
   const {t} = useTranslation();
-  const {game, view, answer} = useLiveGame();
+  const {game, view, player, answer} = useLiveGame();
   const {timeLimitSec} = view.question;
-  const status = answer?.status ?? (isOpen ? 'open' : 'closed');
+  const openStatus = player ? 'open' : 'watching';
+  const status = answer?.status ?? (isOpen ? openStatus : 'closed');
   const points = calculatePoints({isCorrect: true, secondsLeft, timeLimitSec});
 
   return (

@@ -6,6 +6,7 @@ import {useAsyncAction} from '../../../../hooks/useAsyncAction';
 import {useAdapters} from '../../../../hooks/useClient';
 import QuestionVisual from '../../../activities/components/QuestionVisual';
 import TemplateIcon from '../../../activities/components/TemplateIcon';
+import {MAX_FIXED_FONT_SCALE} from '../../fontScale';
 import {useLiveGame} from '../../hooks/useLiveGame';
 import {useQuestionLayout} from '../../hooks/useQuestionLayout';
 import {useSecondsLeft} from '../../hooks/useSecondsLeft';
@@ -20,10 +21,7 @@ const OpenQuestion = ({clip}) => {
   const {game, view, player, answer, submitAnswer} = useLiveGame();
   const {question} = view;
   const secondsLeft = useSecondsLeft(game.deadlineMs, question.timeLimitSec);
-  const hasVisual = Boolean(
-    question.media || question.assetId || question.clue,
-  );
-  const layout = useQuestionLayout(question, hasVisual);
+  const layout = useQuestionLayout(question);
   const isOpen = game.phase === 'question' && secondsLeft > 0;
   const canAnswer = isOpen && player !== null && answer === null;
 
@@ -35,7 +33,7 @@ const OpenQuestion = ({clip}) => {
   return (
     <>
       <View style={styles.clue}>
-        {!hasVisual && !layout.isCompact && (
+        {layout.showsTemplateIcon && (
           <View style={styles.templateIcon}>
             <TemplateIcon template={view.template} size={72} />
           </View>
@@ -44,7 +42,8 @@ const OpenQuestion = ({clip}) => {
           role="heading"
           variant={layout.promptVariant}
           color="onGame"
-          isCentered>
+          isCentered
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
           {question.prompt}
         </Text>
         <QuestionVisual question={question} maxHeight={layout.visualHeight} />
@@ -65,6 +64,8 @@ const OpenQuestion = ({clip}) => {
               height={layout.tileHeight}
               labelVariant={layout.choiceVariant}
               isCompact={layout.isCompact}
+              isInline={layout.isInline}
+              isWide={layout.isWide}
               isSelected={answer?.text === choice}
               isDimmed={answer ? answer.text !== choice : !isOpen}
               isDisabled={!canAnswer}

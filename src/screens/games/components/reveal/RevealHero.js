@@ -10,6 +10,7 @@ import {
 } from '../../../../constants/theme';
 import {BASE_POINTS} from '../../../../domain/scoring';
 import {useIsShortScreen} from '../../../../hooks/useIsShortScreen';
+import {getTeamName} from '../../../../i18n/gameFormatters';
 import QuestionPicture from '../../../activities/components/QuestionPicture';
 import {useCountUp} from '../../hooks/useGameMotion';
 import {useLiveGame} from '../../hooks/useLiveGame';
@@ -41,6 +42,7 @@ const RevealHero = ({outcome, icon, color}) => {
 
   return (
     <View style={styles.hero}>
+      <View style={[styles.overscrollFill, {backgroundColor: color}]} />
       <Sunburst color={color} />
       {isCorrect && (
         <Confetti
@@ -78,6 +80,7 @@ const RevealHero = ({outcome, icon, color}) => {
           {t(`games.reveal.${outcome}.detail`, {
             context: isAnswerKnown ? 'answered' : undefined,
             answer: answer?.text,
+            team: player && getTeamName(player.team),
             basePoints: BASE_POINTS,
             speedBonus: player?.points - BASE_POINTS,
           })}
@@ -109,6 +112,14 @@ const styles = StyleSheet.create({
     paddingTop: 6,
     paddingBottom: 44,
   },
+  // Covers the gap that opens above the hero when iOS bounces the scroll view.
+  overscrollFill: {
+    position: 'absolute',
+    top: -600,
+    left: 0,
+    right: 0,
+    height: 601,
+  },
   confetti: {top: 56, bottom: 36},
   close: {position: 'absolute', top: 6, left: GUTTER},
   outcome: {alignItems: 'center'},
@@ -121,7 +132,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 48,
   },
   largePoints: {fontSize: 88, lineHeight: 96, letterSpacing: -2},
-  detail: {alignSelf: 'stretch'},
+  detail: {alignSelf: 'stretch', paddingHorizontal: SPACING.lg},
   answer: {
     maxWidth: '100%',
     minHeight: 44,
@@ -144,7 +155,7 @@ const styles = StyleSheet.create({
   },
   picture: {width: 32, height: 24, borderRadius: 4},
   largePicture: {width: 80, height: 60, borderRadius: RADII.checkbox},
-  shrinkable: {flexShrink: 1},
+  shrinkable: {flexShrink: 1, minWidth: 0},
 });
 
 export default RevealHero;

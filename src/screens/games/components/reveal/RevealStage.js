@@ -10,6 +10,7 @@ import ConnectionNotice from '../ConnectionNotice';
 import GameBackground from '../GameBackground';
 import GameButton from '../GameButton';
 import WaitingForHost from '../WaitingForHost';
+import ChoiceCounts from './ChoiceCounts';
 import RevealHero from './RevealHero';
 import RoundSummary from './RoundSummary';
 import Scoreboard from './Scoreboard';
@@ -18,25 +19,28 @@ const OUTCOME_STYLES = {
   correct: {hue: 'teal', icon: 'check-circle', feedback: 'success'},
   wrong: {hue: 'red', icon: 'close-circle', feedback: 'error'},
   unanswered: {hue: 'yellow', icon: 'clock-alert', feedback: 'error'},
+  joined: {hue: 'blue', icon: 'hand-wave', feedback: 'light'},
+  hosting: {hue: 'indigo', icon: 'lightbulb-on', feedback: 'light'},
   watching: {hue: 'indigo', icon: 'lightbulb-on', feedback: 'light'},
 };
 
-const getOutcome = player => {
+const getOutcome = ({player, hostSession, hasJustJoined}) => {
   if (!player) {
-    return 'watching';
+    return hostSession ? 'hosting' : 'watching';
   }
   if (player.points === null) {
-    return 'unanswered';
+    return hasJustJoined ? 'joined' : 'unanswered';
   }
   return player.points > 0 ? 'correct' : 'wrong';
 };
 
-const RevealStage = () => {
+/** `hasJustJoined` is true when the user opened the game during this reveal. */
+const RevealStage = ({hasJustJoined}) => {
   const {t} = useTranslation();
   const {haptics} = useAdapters();
   const insets = useSafeAreaInsets();
   const {game, view, player, hostSession} = useLiveGame();
-  const outcome = getOutcome(player);
+  const outcome = getOutcome({player, hostSession, hasJustJoined});
   const {hue, icon, feedback} = OUTCOME_STYLES[outcome];
   const {base} = useTheme().teamColors[hue];
   const isLastQuestion = game.questionIndex === view.questionCount - 1;
@@ -78,6 +82,9 @@ const RevealStage = () => {
       <RevealHero outcome={outcome} icon={icon} color={base} />
       <Scoreboard />
       <RoundSummary />
+      {view.choiceCounts && (
+        <ChoiceCounts question={view.question} counts={view.choiceCounts} />
+      )}
     </Screen>
   );
 };

@@ -8,10 +8,16 @@ import {
   useEntranceProgress,
 } from '../../hooks/useGameMotion';
 
-const BAR_HEIGHT = 12;
+const MIN_BAR_WIDTH = 12;
 
-/** A team's score relative to `topScore`. The part that this question added grows in `gainColor`. */
-const ScoreBar = ({team: {id, score, points}, topScore, gainColor}) => {
+/** A team's score relative to `topScore`. The part that this question added to it grows in `gainColor`. */
+const ScoreBar = ({
+  team: {id, score, points},
+  topScore,
+  height,
+  gainColor,
+  trackColor,
+}) => {
   const {colors, teamColors} = useTheme();
   const progress = useEntranceProgress({durationMs: COUNT_UP_DURATION_MS});
   const previousScore = score - points;
@@ -23,35 +29,37 @@ const ScoreBar = ({team: {id, score, points}, topScore, gainColor}) => {
   }));
 
   return (
-    <Animated.View style={[styles.bar, barStyle]}>
-      <View
-        style={[
-          styles.previous,
-          {
-            flexGrow: previousScore,
-            backgroundColor: teamColors[MASCOTS[id].hue].base,
-          },
-        ]}
-      />
-      {points > 0 && (
-        <Animated.View
-          style={[{backgroundColor: colors[gainColor]}, gainStyle]}
+    <View style={[styles.track, {backgroundColor: colors[trackColor]}]}>
+      <Animated.View style={[styles.bar, {height}, barStyle]}>
+        <View
+          style={[
+            styles.previous,
+            {
+              flexGrow: Math.max(1, previousScore),
+              backgroundColor: teamColors[MASCOTS[id].hue].base,
+            },
+          ]}
         />
-      )}
-    </Animated.View>
+        {points > 0 && previousScore > 0 && (
+          <Animated.View
+            style={[{backgroundColor: colors[gainColor]}, gainStyle]}
+          />
+        )}
+      </Animated.View>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
+  track: {borderRadius: RADII.pill},
   bar: {
-    minWidth: BAR_HEIGHT,
-    height: BAR_HEIGHT,
+    minWidth: MIN_BAR_WIDTH,
     flexDirection: 'row',
     gap: 2,
     overflow: 'hidden',
     borderRadius: RADII.pill,
   },
-  previous: {minWidth: BAR_HEIGHT},
+  previous: {minWidth: MIN_BAR_WIDTH},
 });
 
 export default ScoreBar;

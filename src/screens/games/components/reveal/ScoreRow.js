@@ -11,20 +11,23 @@ import Icon from '../../../../components/Icon';
 import Tag from '../../../../components/Tag';
 import Text from '../../../../components/Text';
 import {RADII, SPACING} from '../../../../constants/theme';
-import {useIsShortScreen} from '../../../../hooks/useIsShortScreen';
+import {useIsNarrowScreen} from '../../../../hooks/useIsNarrowScreen';
 import {useThemedStyles} from '../../../../hooks/useThemedStyles';
 import {formatScore, getTeamName} from '../../../../i18n/gameFormatters';
+import {MAX_FIXED_FONT_SCALE} from '../../fontScale';
 import {COUNT_UP_DURATION_MS, useCountUp} from '../../hooks/useGameMotion';
 import TeamMascot from '../TeamMascot';
 import ScoreBar from './ScoreBar';
 
-const ROW_HEIGHT = 74;
+const FULL_SIZES = {row: 74, mascot: 46, bar: 12};
+const COMPACT_SIZES = {row: 48, mascot: 34, bar: 6};
 const RANK_SPRING = {damping: 14, stiffness: 160, mass: 1};
 
 const OWN_ROLES = {
   text: 'onPrimaryFixed',
   points: 'gameSuccessOnWhite',
   gain: 'gameBackground',
+  track: 'onGameVariant',
   up: 'gameSuccessOnWhite',
   down: 'gameDangerOnWhite',
 };
@@ -32,22 +35,36 @@ const OTHER_ROLES = {
   text: 'onGame',
   points: 'onGameVariant',
   gain: 'onGame',
+  track: 'gameBackgroundEnd',
   up: 'gameSuccess',
   down: 'gameDanger',
 };
 
 /** Starts `indexChange` rows from its position, counts up, then springs into rank. */
-const ScoreRow = ({team, topScore, indexChange, rankChange, isOwnTeam}) => {
+const ScoreRow = ({
+  team,
+  topScore,
+  indexChange,
+  rankChange,
+  isCompact,
+  isOwnTeam,
+}) => {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const isShortScreen = useIsShortScreen();
+  const isNarrowScreen = useIsNarrowScreen();
+  const sizes = isCompact ? COMPACT_SIZES : FULL_SIZES;
   const {rank, score, points} = team;
   const shownScore = useCountUp(score - points, score);
-  const offset = useSharedValue(indexChange * (ROW_HEIGHT + SPACING.sm));
+  const offset = useSharedValue(indexChange * (sizes.row + SPACING.sm));
   const offsetStyle = useAnimatedStyle(() => ({
     transform: [{translateY: offset.get()}],
   }));
   const roles = isOwnTeam ? OWN_ROLES : OTHER_ROLES;
+  const numberProps = {
+    variant: isCompact ? 'titleMedium' : 'titleLarge',
+    color: roles.text,
+    maxFontSizeMultiplier: MAX_FIXED_FONT_SCALE,
+  };
   const direction = rankChange > 0 ? 'up' : 'down';
 
   useEffect(() => {
@@ -60,11 +77,14 @@ const ScoreRow = ({team, topScore, indexChange, rankChange, isOwnTeam}) => {
       role="listitem"
       aria-label={t('games.standing', {rank, name: getTeamName(team), score})}
       style={offsetStyle}>
-      <View style={[styles.row, isOwnTeam && styles.ownRow]}>
+      <View
+        style={[
+          styles.row,
+          {minHeight: sizes.row},
+          isOwnTeam && styles.ownRow,
+        ]}>
         <View style={styles.rank}>
-          <Text variant="titleLarge" color={roles.text}>
-            {rank}
-          </Text>
+          <Text {...numberProps}>{rank}</Text>
           {rankChange !== 0 && (
             <Icon
               name={`arrow-${direction}-bold`}
@@ -73,17 +93,18 @@ const ScoreRow = ({team, topScore, indexChange, rankChange, isOwnTeam}) => {
             />
           )}
         </View>
-        <TeamMascot team={team} size={isShortScreen ? 36 : 46} />
-        <View style={styles.details}>
+        <TeamMascot team={team} size={sizes.mascot} />
+        <View style={[styles.details, {gap: sizes.bar / 2}]}>
           <View style={styles.titles}>
             <Text
-              variant="titleMedium"
+              variant={isCompact ? 'titleSmall' : 'titleMedium'}
               color={roles.text}
+              maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
               numberOfLines={1}
               style={styles.name}>
               {getTeamName(team)}
             </Text>
-            {isOwnTeam && !isShortScreen && (
+            {isOwnTeam && !isNarrowScreen && (
               <Tag tone="overlay" label={t('common.you')} />
             )}
             <Text
@@ -93,11 +114,15 @@ const ScoreRow = ({team, topScore, indexChange, rankChange, isOwnTeam}) => {
               style={styles.points}>
               {points > 0 && `+${formatScore(points)}`}
             </Text>
-            <Text variant="titleLarge" color={roles.text}>
-              {formatScore(shownScore)}
-            </Text>
+            <Text {...numberProps}>{formatScore(shownScore)}</Text>
           </View>
-          <ScoreBar team={team} topScore={topScore} gainColor={roles.gain} />
+          <ScoreBar
+            team={team}
+            topScore={topScore}
+            height={sizes.bar}
+            gainColor={roles.gain}
+            trackColor={roles.track}
+          />
         </View>
       </View>
     </Animated.View>
@@ -107,13 +132,12 @@ const ScoreRow = ({team, topScore, indexChange, rankChange, isOwnTeam}) => {
 const createStyles = ({colors}) =>
   StyleSheet.create({
     row: {
-      minHeight: ROW_HEIGHT,
       flexDirection: 'row',
       alignItems: 'center',
       gap: 10,
       paddingLeft: SPACING.md,
       paddingRight: SPACING.lg,
-      paddingVertical: SPACING.sm,
+      paddingVertical: SPACING.xs,
       borderRadius: RADII.card,
       backgroundColor: colors.gameSurface,
     },
@@ -122,7 +146,7 @@ const createStyles = ({colors}) =>
       transform: [{rotate: '-1.2deg'}, {scale: 1.02}],
     },
     rank: {minWidth: 24, alignItems: 'center'},
-    details: {flex: 1, gap: 6},
+    details: {flex: 1, paddingBottom: 2},
     titles: {flexDirection: 'row', alignItems: 'center', gap: 6},
     name: {flexShrink: 1},
     points: {marginLeft: 'auto'},

@@ -3,9 +3,14 @@ import {StyleSheet, View} from 'react-native';
 import Text from '../../../../components/Text';
 import {SPACING} from '../../../../constants/theme';
 import {rankTeams} from '../../../../domain/scoring';
+import {useIsShortScreen} from '../../../../hooks/useIsShortScreen';
+import {formatOwnStanding} from '../../../../i18n/gameFormatters';
 import {useLiveGame} from '../../hooks/useLiveGame';
 import ScoreRow from './ScoreRow';
 
+const MAX_FULL_SIZE_ROW_COUNT = 4;
+
+/** In the compact layout the player's row may be out of view, so a sentence also gives its position. */
 const Scoreboard = () => {
   const {t} = useTranslation();
   const {game, view, player} = useLiveGame();
@@ -13,6 +18,8 @@ const Scoreboard = () => {
   const previousTeams = rankTeams(
     view.teams.map(({id, score, points}) => ({id, score: score - points})),
   );
+  const isCompact =
+    useIsShortScreen() || teams.length > MAX_FULL_SIZE_ROW_COUNT;
   const hadScores = previousTeams[0].score > 0;
 
   return (
@@ -27,6 +34,14 @@ const Scoreboard = () => {
             total: view.questionCount,
           })}
         </Text>
+        {isCompact && player && (
+          <Text
+            variant="labelMedium"
+            color="gameAccent"
+            style={styles.standing}>
+            {formatOwnStanding(teams, player.team.id)}
+          </Text>
+        )}
       </View>
       <View role="list" style={styles.rows}>
         {teams.map((team, index) => {
@@ -42,6 +57,7 @@ const Scoreboard = () => {
               rankChange={
                 hadScores ? previousTeams[previousIndex].rank - team.rank : 0
               }
+              isCompact={isCompact}
               isOwnTeam={team.id === player?.team.id}
             />
           );
@@ -59,6 +75,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
+  standing: {width: '100%'},
   rows: {gap: SPACING.sm},
 });
 
