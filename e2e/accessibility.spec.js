@@ -1,3 +1,4 @@
+import {addToDate, getDateInZone} from '../src/domain/calendarDates';
 import {
   answerQuestion,
   buildQuestion,
@@ -5,11 +6,20 @@ import {
   joinRunningGame,
 } from '../test/support/games';
 import {buildAccount} from '../test/support/phone';
+import {commitPost} from '../test/support/posts';
+import {ZONE, commitAttendance} from '../test/support/work';
 import {chooseTemplate, selectQuestionAction} from './support/activityFlows';
 import {openAdminConsole, pressRow} from './support/adminFlows';
+import {
+  openCrashScreen,
+  openStartFailedScreen,
+  openStorageUnavailableScreen,
+  openUpdateScreen,
+} from './support/appStatusFlows';
 import {auditScreen} from './support/auditScreen';
 import {getChatRow, longPressMessage} from './support/chat';
 import {getEventButton, openEvent} from './support/eventFlows';
+import {choosePostAction} from './support/feedFlows';
 import {test as baseTest, expect} from './support/fixtures';
 import {
   DEMO_ORG_NAME,
@@ -75,7 +85,7 @@ test('the restore screens are accessible', async ({
   launchApp,
   createOrgPhones,
 }) => {
-  const [owner] = await createOrgPhones('Maya Okafor');
+  const [owner] = await createOrgPhones('Maya Okafor', 'Tom Whitlock');
   const page = await launchApp({keyBackup: 'off'});
   await signIn(page, owner.account);
   await openAndAudit(page, 'Restore', 'Restore');
@@ -84,6 +94,7 @@ test('the restore screens are accessible', async ({
   await getButton(page, /Harbourside/).click();
   await page.getByRole('checkbox').click();
   await openAndAudit(page, 'Continue', 'InviteNeeded');
+  await openAndAudit(page, 'Choose an admin', 'ChooseAdmin');
 });
 
 test('the feed screens are accessible', async ({demoPage: page}) => {
@@ -104,11 +115,20 @@ test('the feed screens are accessible', async ({demoPage: page}) => {
   await openAndAudit(page, 'More emoji', 'emoji picker');
 });
 
+test('the post editor is accessible', async ({createOrgPhones, openAs}) => {
+  const [owner] = await createOrgPhones('Maya Okafor');
+  await commitPost(owner, 'Track session at six');
+  const page = await openAs(owner.account);
+  await choosePostAction(page, 'Track session at six', /^Edit/);
+  await auditScreen(page, 'EditPost');
+});
+
 test('the chat screens are accessible', async ({demoPage: page}) => {
   await auditTab(page, 'Chats');
   await visitAndAudit(page, 'New chat', 'NewChat');
   await getChatRow(page, 'Studio Ops').click();
   await auditScreen(page, 'Conversation');
+  await visitAndAudit(page, /Studio Ops/, 'ConversationMembers');
   await openAndAudit(page, 'More options', 'action sheet');
   await getButton(page, 'Search this chat').click();
   await page.getByLabel('Search messages').fill('the');
@@ -185,6 +205,24 @@ test('the work screens are accessible', async ({demoPage: page}) => {
   await openAndAudit(page, /^See /, 'Attendance');
 });
 
+test('the attendance corrections are accessible', async ({
+  createOrgPhones,
+  openAs,
+}) => {
+  const [owner] = await createOrgPhones('Maya Okafor');
+  await commitAttendance(owner, {
+    date: addToDate(getDateInZone(Date.now(), ZONE), {days: -2}),
+    startTime: '09:00',
+  });
+  const page = await openAs(owner.account);
+  await openTab(page, 'Work');
+  await visitAndAudit(page, 'Add check-out time', 'MissingCheckOut');
+  await getButton(page, 'Check in').click();
+  await getButton(page, /^See /).click();
+  await openAndAudit(page, /\d\d:\d\d/, 'attendance sheet');
+  await openAndAudit(page, 'Correct times', 'AttendanceCorrection');
+});
+
 test('the profile screens are accessible', async ({demoPage: page}) => {
   await auditTab(page, 'Profile');
   await visitAndAudit(page, /^Edit profile/, 'EditProfile');
@@ -201,7 +239,9 @@ test('the admin screens are accessible', async ({demoPage: page}) => {
   await visitAndAudit(page, /^Members/, 'Members');
   await visitAndAudit(page, /^Rename organisation/, 'RenameOrg');
   await visitAndAudit(page, /^Drive/, 'Drive');
-  await visitAndAudit(page, /^History/, 'History');
+  await openAndAudit(page, /^History/, 'History');
+  await visitAndAudit(page, 'Anyone', 'HistoryPerson');
+  await closeScreen(page);
   await openAndAudit(page, /^Teams/, 'Teams');
   await pressRow(page, 'Brand');
   await auditScreen(page, 'TeamDetail');
@@ -230,6 +270,36 @@ test('the upgrade screens are accessible', async ({
   await getButton(page, /^Switch organisation/).click();
   await openAndAudit(page, 'Create an organisation', 'limit sheet');
   await openAndAudit(page, 'Upgrade to Pro', 'Upgrade');
+});
+
+test('the update screen is accessible', async ({launchApp}) => {
+  const page = await launchApp();
+  await openUpdateScreen(page);
+  await auditScreen(page, 'OutdatedApp');
+});
+
+test('the crash screen is accessible', async ({page, createOrgPhones}) => {
+  const [owner] = await createOrgPhones('Maya Okafor');
+  await openCrashScreen(page, owner);
+  await auditScreen(page, 'Crash');
+});
+
+test('the failed start screen is accessible', async ({page}) => {
+  await openStartFailedScreen(page);
+  await auditScreen(page, 'StartFailed');
+});
+
+test('the storage screens are accessible', async ({
+  createOrgPhones,
+  openAs,
+}) => {
+  const [owner, member] = await createOrgPhones('Maya Okafor', 'Tom Whitlock');
+  const ownerPage = await openAs(owner.account);
+  const memberPage = await openAs(member.account);
+  await openStorageUnavailableScreen(memberPage, owner);
+  await auditScreen(memberPage, "a member's StorageUnavailable");
+  await getButton(ownerPage, 'Open the bin').waitFor();
+  await auditScreen(ownerPage, "the owner's StorageUnavailable");
 });
 
 for (const [reducedMotion, isAnimated] of [
