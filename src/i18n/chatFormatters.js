@@ -27,3 +27,12 @@ export const formatRowTime = (time, nowMs) => {
 export const formatMessageSummary = ({body, media}) =>
   body.replace(/\s+/g, ' ') ||
   i18next.t('chat.photoCount', {count: media.length});
+
+/** Returns the `{icon, label}` that stand for a deleted or unreadable message. */
+export const describeContentlessMessage = ({isDeleted}, isOwn) =>
+  isDeleted
+    ? {
+        icon: 'cancel',
+        label: i18next.t(isOwn ? 'chat.deletedOwn' : 'chat.deleted'),
+      }
+    : {icon: 'alert-circle-outline', label: i18next.t('chat.unreadable')};

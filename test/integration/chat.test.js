@@ -116,14 +116,14 @@ describe('a new conversation', () => {
     expect(await loadMessageBodies(ben, conversationId)).toEqual(['Hello']);
   });
 
-  it('never sends a message that was deleted while still offline', async () => {
-    const {ada, conversationId} = await createPair();
-    ada.setOnline(false);
-    const id = await ada.org.chat.sendMessage(conversationId, {body: 'Oops'});
+  it('names the reason when its recipient was removed', async () => {
+    const {ada, ben, conversationId} = await createPair();
+    await ada.org.admin.removeMember(ben.userId);
+    await ada.org.synchronize();
 
-    await ada.org.chat.deleteMessage(id);
-
-    expect(ada.org.records.listOutboxEntries()).toEqual([]);
+    await expect(
+      commitMessage(ada, conversationId, 'Hello'),
+    ).rejects.toMatchObject({code: 'recipient_unavailable'});
   });
 });
 

@@ -4,10 +4,12 @@ const MAX_GROUP_GAP_MS = 5 * 60_000;
 
 export const UNREAD_DIVIDER_ID = 'unread';
 
+// A group shows its time and ticks on its last message, and one without content has no ticks.
 const canGroup = (previous, item) =>
   previous?.kind === 'message' &&
   previous.message.authorId === item.message.authorId &&
   item.timeMs - previous.timeMs <= MAX_GROUP_GAP_MS &&
+  Boolean(previous.message.data) === Boolean(item.message.data) &&
   previous.message.syncState !== 'failed' &&
   item.message.syncState !== 'failed';
 

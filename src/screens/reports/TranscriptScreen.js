@@ -35,13 +35,12 @@ const TranscriptMessages = ({report, query}) => {
     [messages],
   );
 
-  const describeChange = ({id, isDeleted}) =>
-    [
-      t(isDeleted ? 'reports.content.deleted' : 'reports.content.edited'),
+  const describeChange = ({id, isDeleted}) => ({
+    icon: isDeleted ? 'cancel' : 'pencil-outline',
+    label: t(isDeleted ? 'reports.content.deleted' : 'reports.content.edited'),
+    detail:
       excerpts?.[id] && t('reports.content.excerpt', {text: excerpts[id]}),
-    ]
-      .filter(Boolean)
-      .join('. ');
+  });
 
   const findQuotedMessage = ({data}) =>
     data?.replyToId &&

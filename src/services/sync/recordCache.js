@@ -1,3 +1,5 @@
+import {keepsTombstones} from '../../domain/records';
+
 // 16 records of the maximum size stay below AsyncStorage's 2 MB entry limit.
 const RECORDS_PER_PAGE = 16;
 
@@ -11,9 +13,12 @@ const createEmptyProgress = () => ({
 const hasParentRecord = ({parentId, scopeId}) =>
   Boolean(parentId) && parentId !== scopeId;
 
+const isStorable = ({isDeleted, type}) => !isDeleted || keepsTombstones(type);
+
 /**
  * The committed records on this phone, in memory and in storage pages, with the sync `progress` that
- * describes them. Tombstones stay in memory only, where they stop a late response from restoring a record.
+ * describes them. Tombstones stop a late response from restoring a record, and stay in memory only unless
+ * their type keeps them.
  */
 export const createRecordCache = storage => {
   const recordsById = new Map();
@@ -45,7 +50,7 @@ export const createRecordCache = storage => {
   const putRecord = record => {
     indexRecord(record);
     if (!pageIndexById.has(record.id)) {
-      if (record.isDeleted) {
+      if (!isStorable(record)) {
         return;
       }
       assignToPage(
@@ -82,7 +87,7 @@ export const createRecordCache = storage => {
         pageIndex,
         records: pages[pageIndex]
           .map(id => recordsById.get(id))
-          .filter(record => !record.isDeleted),
+          .filter(isStorable),
       },
     ]);
     try {

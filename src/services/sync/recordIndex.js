@@ -3,7 +3,10 @@ const EMPTY_LIST = Object.freeze([]);
 const compareByCreation = (first, second) =>
   first.createdSequence - second.createdSequence;
 
-const listIndexKeys = ({type, parentId, data}) => {
+const listIndexKeys = ({type, parentId, data, isDeleted}) => {
+  if (isDeleted) {
+    return [`deleted:${type}:${parentId}`];
+  }
   if (!data) {
     return [`unreadable:${type}`];
   }
@@ -58,10 +61,14 @@ export const createRecordIndex = () => {
   return {
     putRecord,
     removeRecord,
-    getRecord: id => recordsById.get(id),
+    getRecord: id => {
+      const record = recordsById.get(id);
+      return record?.isDeleted ? undefined : record;
+    },
     listRecords: (type, parentId) =>
       getList(parentId ? `${type}:${parentId}` : type),
     listUnreadableRecords: type => getList(`unreadable:${type}`),
+    listTombstones: (type, parentId) => getList(`deleted:${type}:${parentId}`),
     clear: () =>
       [recordsById, idsByKey, listsByKey].forEach(map => map.clear()),
   };

@@ -1,5 +1,6 @@
 import partition from 'lodash/partition';
 import {MAX_CACHED_RECORD_COUNT} from '../../constants/limits';
+import {keepsTombstones} from '../../domain/records';
 import {coalesceCalls} from '../concurrency';
 import {decryptRecord} from './decryptRecord';
 import {getQueryKey} from './recordQuery';
@@ -121,6 +122,7 @@ export const createRecordSync = ({
     const requestGeneration = generation;
     const page = await api.listRecords(orgId, {
       ...query,
+      ...(keepsTombstones(query.type) && {includeDeleted: true}),
       before: getQueryProgress(query)?.cursor,
     });
     const records = await decryptNewRecords(page.records);

@@ -1,5 +1,12 @@
+import {keepsTombstones} from '../../domain/records';
+
 /** Uncommitted records sort after every committed one. */
 const UNCOMMITTED_SEQUENCE = 2 ** 50;
+
+const buildTombstoneView = (committed, syncState) =>
+  committed && keepsTombstones(committed.type)
+    ? {...committed, data: null, isDeleted: true, syncState}
+    : null;
 
 /**
  * Overlays a record's outbox `entries` on its `committed` version. Returns what screens show,
@@ -8,7 +15,9 @@ const UNCOMMITTED_SEQUENCE = 2 ** 50;
 export const buildRecordView = (committed, entries) => {
   const liveRecord = committed?.isDeleted ? undefined : committed;
   if (entries.length === 0) {
-    return liveRecord ? {...liveRecord, syncState: 'synced'} : null;
+    return liveRecord
+      ? {...liveRecord, syncState: 'synced'}
+      : buildTombstoneView(committed, 'synced');
   }
 
   const [firstEntry] = entries;
@@ -20,7 +29,7 @@ export const buildRecordView = (committed, entries) => {
   if (!lastEntry.data) {
     return liveRecord && firstEntry.errorCode
       ? {...liveRecord, ...syncFields, isDeletionFailed: true}
-      : null;
+      : buildTombstoneView(committed, 'pending');
   }
   return {
     createdSequence: UNCOMMITTED_SEQUENCE + firstEntry.position,

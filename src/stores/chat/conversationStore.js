@@ -129,10 +129,7 @@ export const createConversationStore = org => {
     }
   });
 
-  /** True for a new conversation, and for a deletion when the message before it may not be on the phone. */
-  const needsRefresh = ({parentId, isDeleted}) =>
-    !getConversation(parentId) ||
-    (isDeleted && !records.getQueryProgress({type: 'message', parentId}));
+  const isInNewConversation = message => !getConversation(message.parentId);
 
   const isUnread = message =>
     message.authorId !== userId &&
@@ -150,7 +147,7 @@ export const createConversationStore = org => {
     new Set(messages.map(message => message.parentId)).forEach(
       acknowledgeMessages,
     );
-    if (source !== 'page' && messages.some(needsRefresh)) {
+    if (source !== 'page' && messages.some(isInNewConversation)) {
       runInBackground(refreshConversations());
     }
   });

@@ -156,6 +156,7 @@ export const createRecordStore = org => {
     getRecord: index.getRecord,
     listRecords: index.listRecords,
     listUnreadableRecords: index.listUnreadableRecords,
+    listTombstones: index.listTombstones,
     retryRecord: outbox.retryRecord,
     discardRecord: outbox.discardRecord,
     isRecordUnsent: outbox.isRecordUnsent,

@@ -24,6 +24,19 @@ it('starts a group at a new author or after five minutes', () => {
   expect(listGroupStarts(buildTimeline(messages))).toEqual(['m1', 'm3', 'm4']);
 });
 
+it('ends a group before a deleted message, so that its ticks show', () => {
+  const [first, second] = buildMessages(
+    ['ada', '01T09:00'],
+    ['ada', '01T09:01'],
+  );
+  const messages = [
+    {...first, data: {body: 'Hi'}},
+    {...second, data: null, isDeleted: true},
+  ];
+
+  expect(listGroupStarts(buildTimeline(messages))).toEqual(['m1', 'm2']);
+});
+
 it('divides days at local midnight', () => {
   const messages = buildMessages(['ada', '01T23:59'], ['ada', '02T00:00']);
 

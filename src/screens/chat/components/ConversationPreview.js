@@ -7,7 +7,10 @@ import {getDeliveryStatus} from '../../../domain/chat/messages';
 import {useDraft} from '../../../hooks/useDraft';
 import {useMemberFirstNames} from '../../../hooks/useMembers';
 import {useOrg} from '../../../hooks/useOrg';
-import {formatMessageSummary} from '../../../i18n/chatFormatters';
+import {
+  describeContentlessMessage,
+  formatMessageSummary,
+} from '../../../i18n/chatFormatters';
 import {useChatState, useTypingUserIds} from '../hooks/useChatState';
 import {getDraftName} from '../hooks/useMessageDraft';
 import DeliveryTicks from './DeliveryTicks';
@@ -44,6 +47,10 @@ const usePreview = (conversation, message) => {
   }
   if (!message) {
     return {text: t('chat.preview.empty')};
+  }
+  if (message.isDeleted) {
+    const {icon, label} = describeContentlessMessage(message, isOwn);
+    return {text: label, icon};
   }
   const text = formatMessageSummary(message.data);
   const name = getMemberFirstName(message.authorId);

@@ -10,8 +10,10 @@ import {isEmojiOnly} from '../../../domain/chat/messages';
 import {selectByHash} from '../../../domain/selectByHash';
 import {useMember} from '../../../hooks/useMembers';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
+import {describeContentlessMessage} from '../../../i18n/chatFormatters';
 import MessageFooter from './MessageFooter';
 import MessagePhotos from './MessagePhotos';
+import MessagePlaceholder from './MessagePlaceholder';
 import MessageQuote from './MessageQuote';
 
 const MAX_WIDTH = 296;
@@ -56,7 +58,7 @@ const getJoinedCorners = ({status, isFirstInGroup, isLastInGroup}) => {
   };
 };
 
-/** `onLongPress` receives the bubble's frame in the window. `placeholder` replaces the text of an unreadable message. */
+/** `onLongPress` receives the bubble's frame in the window. `placeholder` overrides the props of `MessagePlaceholder`. */
 const MessageBubble = ({
   message,
   status,
@@ -94,7 +96,7 @@ const MessageBubble = ({
         status === 'failed' && styles.failedBubble,
         isSelected && media.length === 0 && styles.replacedBubble,
         getJoinedCorners({status, isFirstInGroup, isLastInGroup}),
-        {backgroundColor: container},
+        message.data ? {backgroundColor: container} : styles.contentlessBubble,
       ]}>
       {hasAuthorName && (
         <AuthorName userId={message.authorId} style={styles.author} />
@@ -117,9 +119,9 @@ const MessageBubble = ({
       <Touchable
         role="article"
         feedback="opacity"
-        accessibilityActions={[
-          {name: 'longpress', label: t('chat.messageOptions')},
-        ]}
+        accessibilityActions={
+          onLongPress && [{name: 'longpress', label: t('chat.messageOptions')}]
+        }
         onAccessibilityAction={handleLongPress}
         onPress={() => Keyboard.dismiss()}
         onLongPress={handleLongPress}
@@ -127,24 +129,22 @@ const MessageBubble = ({
           styles.body,
           hasAuthorName && !hasAttachment && styles.bodyUnderName,
         ]}>
-        {message.data ? (
-          body !== '' && (
-            <LinkedText
-              color={onContainer}
-              linkColor={onContainer}
-              role="none"
-              onLongPress={handleLongPress}
-              suppressHighlighting
-              style={[styles.text, isEmojiOnly(body) && styles.largeEmoji]}>
-              {body}
-            </LinkedText>
-          )
-        ) : (
-          <Text
-            color={status ? onContainer : 'onSurfaceVariant'}
-            style={styles.text}>
-            {placeholder ?? t('chat.unreadable')}
-          </Text>
+        {body !== '' && (
+          <LinkedText
+            color={onContainer}
+            linkColor={onContainer}
+            role="none"
+            onLongPress={handleLongPress}
+            suppressHighlighting
+            style={[styles.text, isEmojiOnly(body) && styles.largeEmoji]}>
+            {body}
+          </LinkedText>
+        )}
+        {!message.data && (
+          <MessagePlaceholder
+            {...describeContentlessMessage(message, Boolean(status))}
+            {...placeholder}
+          />
         )}
         <MessageFooter
           message={message}
@@ -161,6 +161,7 @@ const createStyles = ({colors}) =>
     bubble: {flexShrink: 1, maxWidth: MAX_WIDTH, borderRadius: RADII.card},
     photoBubble: {width: PHOTO_BUBBLE_WIDTH},
     failedBubble: {borderWidth: 1, borderColor: colors.error},
+    contentlessBubble: {borderWidth: 1, borderColor: colors.outlineVariant},
     // `SelectedBubble` draws it above the sheet's backdrop.
     replacedBubble: {opacity: 0},
     author: {paddingHorizontal: SPACING.md, paddingTop: SPACING.sm},

@@ -8,9 +8,12 @@ import DeliveryTicks from './DeliveryTicks';
 /** The time and ticks. Unless `isRequired`, they show only where they add something to the next message's. */
 const MessageFooter = ({message, status, isRequired}) => {
   const {t} = useTranslation();
-  const isEdited = message.version > 1 && message.data !== null;
-  const isInformative = isEdited || status === 'sending' || !message.data?.body;
-  const color = status ? 'onPrimaryFixed' : 'onSurfaceVariant';
+  const {data, version} = message;
+  const isEdited = version > 1 && data !== null;
+  const isSending = status === 'sending';
+  const isOnBrand = status !== undefined && data !== null;
+  const isInformative = isEdited || isSending || data?.body === '';
+  const color = isOnBrand ? 'onPrimaryFixed' : 'onSurfaceVariant';
   const time = formatTime(message.createdAt);
 
   if (status === 'failed' || !(isRequired || isInformative)) {
@@ -21,7 +24,7 @@ const MessageFooter = ({message, status, isRequired}) => {
       <Text variant="bodySmall" color={color} style={styles.time}>
         {isEdited ? t('chat.editedAt', {time}) : time}
       </Text>
-      {status && (
+      {(isOnBrand || isSending) && (
         <DeliveryTicks status={status} color={color} readTone="overlay" />
       )}
     </View>

@@ -45,7 +45,7 @@ const MessageRow = ({
           status ? styles.ownFooter : styles.otherFooter,
           showsAuthor && styles.indented,
         ]}>
-        {reactions.length > 0 && (
+        {reactions.length > 0 && !message.isDeleted && (
           <MessageReactions reactions={reactions} onToggle={onToggleReaction} />
         )}
         {children}

@@ -2,6 +2,7 @@ import {useMemo} from 'react';
 import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
 import {useOrg} from '../../../hooks/useOrg';
+import {findLastMessage} from '../../../stores/chat/selectors';
 import {useChatState} from './useChatState';
 import {
   buildNewConversation,
@@ -28,7 +29,7 @@ const useListedConversations = () => {
     useShallow(() =>
       selectPeerIds(
         id =>
-          records.listRecords('message', id).length > 0 ||
+          findLastMessage(records, id) ||
           conversationsById[id]?.unreadSequences.length > 0 ||
           conversationsById[id]?.readSequence > 0,
       ),
@@ -59,9 +60,7 @@ export const useConversationRows = () => {
   const conversations = useListedConversations();
   const lastMessages = useStore(
     records.store,
-    useShallow(() =>
-      conversations.map(({id}) => records.listRecords('message', id).at(-1)),
-    ),
+    useShallow(() => conversations.map(({id}) => findLastMessage(records, id))),
   );
 
   return useMemo(

@@ -5,6 +5,7 @@ import {buildTimeline} from '../../../domain/chat/timeline';
 import {useOrg} from '../../../hooks/useOrg';
 import {useRecordQuery} from '../../../hooks/useRecordQuery';
 import {useRecordSelector} from '../../../hooks/useRecords';
+import {matchesQuery} from '../../../services/sync/recordQuery';
 import {useRelayedMessages} from './useChatState';
 
 const PAGE_SIZE = 50;
@@ -34,29 +35,44 @@ const useKeyChanges = ({peerId, team}) => {
   );
 };
 
-/** The loaded messages, oldest first, with those that cannot be decrypted and those that are only relayed. */
-const useMessages = (conversationId, {records, hasMore}) => {
-  const relayedMessages = useRelayedMessages(conversationId);
-  const allUnreadable = useRecordSelector(store =>
-    store.listUnreadableRecords('message'),
+/** The deleted and unreadable messages within the loaded pages. */
+const useContentlessMessages = conversationId => {
+  const progress = useRecordSelector(records =>
+    records.getQueryProgress({type: 'message', parentId: conversationId}),
   );
+  const tombstones = useRecordSelector(records =>
+    records.listTombstones('message', conversationId),
+  );
+  const unreadableMessages = useRecordSelector(records =>
+    records.listUnreadableRecords('message'),
+  );
+  return useMemo(
+    () =>
+      [...tombstones, ...unreadableMessages].filter(
+        message =>
+          message.parentId === conversationId &&
+          matchesQuery(message, {}, progress),
+      ),
+    [conversationId, progress, tombstones, unreadableMessages],
+  );
+};
+
+/** Adds the contentless and the relayed messages to `readableMessages`, oldest first. */
+const useMessages = (conversationId, readableMessages) => {
+  const contentlessMessages = useContentlessMessages(conversationId);
+  const relayedMessages = useRelayedMessages(conversationId);
   return useMemo(() => {
-    const unreadable = allUnreadable.filter(
-      ({parentId, createdSequence}) =>
-        parentId === conversationId &&
-        !(hasMore && createdSequence < records[0]?.createdSequence),
-    );
-    const messages = [...records, ...unreadable].sort(
+    const messages = [...readableMessages, ...contentlessMessages].sort(
       (first, second) => first.createdSequence - second.createdSequence,
     );
     return mergeRelayedMessages(messages, relayedMessages);
-  }, [allUnreadable, conversationId, hasMore, records, relayedMessages]);
+  }, [contentlessMessages, readableMessages, relayedMessages]);
 };
 
 /** Returns `{items, query, hasUnread}`, with the newest item first. The unread divider stays where it was on opening. */
 export const useTimeline = conversation => {
   const query = useMessageQuery(conversation);
-  const messages = useMessages(conversation.id, query);
+  const messages = useMessages(conversation.id, query.records);
   const keyChanges = useKeyChanges(conversation);
   const [unread] = useState(() => {
     const {unreadSequences: sequences} = conversation;
