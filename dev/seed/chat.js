@@ -1,3 +1,4 @@
+import findKey from 'lodash/findKey';
 import {CHAT_SCRIPTS} from './chatScripts';
 import {prepareDemoPhotos, seedRecord} from './seedRecord';
 
@@ -5,15 +6,17 @@ import {prepareDemoPhotos, seedRecord} from './seedRecord';
 const findConversation = (orgsByLogin, {team: teamName, logins, messages}) => {
   if (!teamName) {
     const [org, peerOrg] = logins.map(login => orgsByLogin[login]);
-    const conversationId = org.chat.getDirectConversationId(peerOrg.userId);
-    return {conversationId, logins};
+    const {conversationIdsByPeerId} = org.chat.store.getState();
+    return {conversationId: conversationIdsByPeerId[peerOrg.userId], logins};
   }
   const {chat, members} = orgsByLogin[messages[0][0]];
   const team = members.store
     .getState()
     .teams.find(({name}) => name === teamName);
   return {
-    conversationId: chat.getTeamConversationId(team.id),
+    conversationId: findKey(chat.store.getState().conversationsById, {
+      teamId: team.id,
+    }),
     logins: Object.keys(orgsByLogin).filter(login =>
       team.memberIds.includes(orgsByLogin[login].userId),
     ),

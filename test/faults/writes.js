@@ -1,3 +1,4 @@
+import {getDirectId} from '../support/chat';
 import {buildPost} from '../support/orgActions';
 import {PHOTO_ASSET} from '../support/posts';
 import {selectItem} from './plan';
@@ -68,8 +69,7 @@ const selectAnyOwnPost = ({phone, choice}) => {
 const selectPeer = ({environment, phone, choice}) =>
   selectItem(
     environment.phones.filter(
-      peer =>
-        peer !== phone && phone.org.chat.getDirectConversationId(peer.userId),
+      peer => peer !== phone && getDirectId(phone, peer),
     ),
     choice,
   );
@@ -113,7 +113,7 @@ export const WRITES = {
   sendMessage: defineWrite(190, selectPeer, (step, peer) =>
     saveRecord(step, {
       type: 'message',
-      parentId: step.phone.org.chat.getDirectConversationId(peer.userId),
+      parentId: getDirectId(step.phone, peer),
       readerIds: [step.phone.userId, peer.userId],
       data: {body: buildBody(step)},
     }),

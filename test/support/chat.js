@@ -1,8 +1,9 @@
+import findKey from 'lodash/findKey';
 import {mergeRelayedMessages} from '../../src/domain/chat/messages';
 import {commitRecord} from './orgActions';
 
 export const getDirectId = (phone, peer) =>
-  phone.org.chat.getDirectConversationId(peer.userId);
+  phone.org.chat.store.getState().conversationIdsByPeerId[peer.userId];
 
 /** Resolves to the message once it is committed. */
 export const commitMessage = (phone, conversationId, body, fields) =>
@@ -53,8 +54,8 @@ export const setTeamPhones = async (admin, teamId, phones) => {
 export const createTeamChat = async (admin, phones, name = 'Coaches') => {
   const {id: teamId} = await commitRecord(admin, {type: 'team', data: {name}});
   await setTeamPhones(admin, teamId, phones);
-  const conversationId = phones[0].org.chat.getTeamConversationId(teamId);
-  return {teamId, conversationId};
+  const {conversationsById} = phones[0].org.chat.store.getState();
+  return {teamId, conversationId: findKey(conversationsById, {teamId})};
 };
 
 export const waitForOutbox = ({org}) =>

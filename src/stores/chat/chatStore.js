@@ -60,13 +60,6 @@ export const createChatStore = org => {
     publicKeys,
     typing: createTypingStore(org),
     findPeerId,
-    /** The id is known for every member, also offline and before the conversation exists. */
-    getDirectConversationId: peerId =>
-      store.getState().conversationIdsByPeerId[peerId],
-    getTeamConversationId: teamId =>
-      Object.values(store.getState().conversationsById).find(
-        conversation => conversation.teamId === teamId,
-      )?.id,
     setMuted: (conversationId, isMuted) =>
       api
         .setConversationMuted(orgId, conversationId, isMuted)
