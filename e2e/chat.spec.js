@@ -7,6 +7,7 @@ import {
 } from '../test/support/chat';
 import {
   chooseMenuAction,
+  chooseMessageAction,
   chooseSheetAction,
   getChatRow,
   getComposer,
@@ -15,7 +16,9 @@ import {
   openChat,
   openOwnReports,
   openReportQueue,
+  reactToMessage,
   sendText,
+  startReply,
 } from './support/chat';
 import {expect, fakeGoogle, test as baseTest} from './support/fixtures';
 import {chooseFiles, confirmDialog, getButton, openTab} from './support/flows';
@@ -28,11 +31,25 @@ const test = baseTest.extend({
   /** Tom's page, open on his conversation with Maya, the only admin, who has written "Lunch?". */
   chat: async ({openAs, createOrgPhones}, provide) => {
     const [maya, tom] = await createOrgPhones(...NAMES.slice(0, 2));
-    const {parentId} = await commitDirectMessage(maya, tom, 'Lunch?');
+    const {id, parentId} = await commitDirectMessage(maya, tom, 'Lunch?');
     const page = await openAs(tom.account);
     await openChat(page, 'Maya Okafor');
     await getMessage(page, 'Lunch?').waitFor();
-    await provide({page, maya, tom, conversationId: parentId});
+    await provide({page, maya, tom, conversationId: parentId, messageId: id});
+  },
+
+  /** Tom's page, open on a team conversation with 60 unread messages from Maya. */
+  teamChat: async ({openAs, createOrgPhones}, provide) => {
+    const [maya, tom] = await createOrgPhones(...NAMES.slice(0, 2));
+    const {conversationId} = await createTeamChat(maya, [maya, tom]);
+    for (let index = 1; index <= 60; index++) {
+      await commitMessage(maya, conversationId, `Lap ${index}.`);
+    }
+    const page = await openAs(tom.account);
+    await page.getByRole('tab', {name: 'Chats, 60 new'}).waitFor();
+    await openChat(page, 'Coaches');
+    await expect(getMessage(page, 'Lap 1.')).toBeInViewport();
+    await provide({page, maya, conversationId});
   },
 });
 
@@ -119,31 +136,105 @@ test('a first message typed offline goes from sending to delivered to read', asy
   await expect(getTicks(page, 'Hello', 'Read')).toBeVisible();
 });
 
-test('a long press reacts, replies, edits and deletes', async ({chat}) => {
-  const {page, maya, conversationId} = chat;
-  const listBodies = () => listMessageBodies(maya, conversationId);
+test('a reaction is removed from the list of reactions', async ({
+  chat: {page},
+}) => {
+  await reactToMessage(page, 'Lunch?', '👍');
+  await getButton(page, '1 reaction: 👍').click();
 
-  await longPressMessage(page, 'Lunch?');
-  await page.getByRole('dialog').getByText('👍').click();
-  await expect(getButton(page, '1 reaction: 👍')).toBeVisible();
+  await chooseSheetAction(page, /Tap to remove/);
 
-  await longPressMessage(page, 'Lunch?');
-  await chooseSheetAction(page, 'Reply');
-  await getButton(page, 'Cancel reply').waitFor();
+  await expect(getButton(page, '1 reaction: 👍')).toBeHidden();
+});
+
+test('a refused reaction says so', async ({chat: {page, maya, tom}}) => {
+  await maya.org.chat.blockMember(tom.userId);
+
+  await reactToMessage(page, 'Lunch?', '👍');
+
+  await expect(getMessage(page, 'Lunch?')).toContainText('Reaction not saved');
+});
+
+test('a reply quotes its message', async ({chat: {page}}) => {
+  await startReply(page, 'Lunch?');
+
   await sendText(page, 'At noon');
-  await expect(getMessage(page, 'At noon')).toContainText('Lunch?');
 
-  await longPressMessage(page, 'At noon');
-  await chooseSheetAction(page, 'Edit');
+  await expect(getMessage(page, 'At noon')).toContainText('Lunch?');
+});
+
+test('a reply is sent without a quote once its message is deleted', async ({
+  chat,
+}) => {
+  const {page, maya, messageId} = chat;
+  await startReply(page, 'Lunch?');
+  await maya.org.chat.deleteMessage(messageId);
+  await getButton(page, 'Cancel reply').waitFor({state: 'detached'});
+
+  await sendText(page, 'At noon');
+
+  await expect(getMessage(page, 'At noon')).toHaveText(/^At noon/);
+});
+
+test('an edit reaches the other member', async ({chat}) => {
+  const {page, maya, conversationId} = chat;
+  await sendText(page, 'At noon');
+  await chooseMessageAction(page, 'At noon', 'Edit');
   await expect(getComposer(page)).toHaveValue('At noon');
+
   await getComposer(page).fill('At one');
   await getButton(page, 'Save').click();
-  await expect.poll(listBodies).toEqual(['Lunch?', 'At one']);
 
-  await longPressMessage(page, 'At one');
-  await chooseSheetAction(page, 'Delete');
+  await expect
+    .poll(() => listMessageBodies(maya, conversationId))
+    .toEqual(['Lunch?', 'At one']);
+});
+
+test('Reply replaces an edit in progress', async ({chat: {page}}) => {
+  await sendText(page, 'At noon');
+  await chooseMessageAction(page, 'At noon', 'Edit');
+
+  await chooseMessageAction(page, 'Lunch?', 'Reply');
+
+  await expect(getButton(page, 'Cancel reply')).toBeVisible();
+});
+
+test('a deleted message leaves a marker in the conversation and the Chats list', async ({
+  chat,
+}) => {
+  const {page, maya, tom, conversationId} = chat;
+  await commitDirectMessage(tom, maya, 'At noon');
+
+  await chooseMessageAction(page, 'At noon', 'Delete');
   await confirmDialog(page, 'Delete');
-  await expect.poll(listBodies).toEqual(['Lunch?']);
+
+  await expect(page.getByTestId('message')).toHaveText([
+    /You deleted this message/,
+    /Lunch\?/,
+  ]);
+  await expect
+    .poll(() => listMessageBodies(maya, conversationId))
+    .toEqual(['Lunch?']);
+  await getButton(page, 'Back').click();
+  await expect(getChatRow(page, 'You deleted this message')).toBeVisible();
+});
+
+test("a message's sheet closes when its author deletes it", async ({chat}) => {
+  const {page, maya, messageId} = chat;
+  await longPressMessage(page, 'Lunch?');
+
+  await maya.org.chat.deleteMessage(messageId);
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(getMessage(page, 'This message was deleted')).toBeVisible();
+});
+
+test("the header opens the other member's profile", async ({
+  chat: {page, maya},
+}) => {
+  await page.getByText('Just the two of you').click();
+
+  await expect(page.getByText(maya.account.email)).toBeVisible();
 });
 
 test('a failed photo message is sent by Retry', async ({chat}) => {
@@ -186,38 +277,60 @@ test('a draft of 4 lines and Send fit above the keyboard at 360x640, and the dra
 });
 
 test('a team chat opens at its first unread message, and holds its position as messages arrive', async ({
-  openAs,
-  createOrgPhones,
+  teamChat: {page, maya, conversationId},
 }) => {
-  const [maya, tom] = await createOrgPhones(...NAMES.slice(0, 2));
-  const {conversationId} = await createTeamChat(maya, [maya, tom]);
-  for (let lap = 1; lap <= 60; lap++) {
-    await commitMessage(maya, conversationId, `Lap ${lap}.`);
-  }
-  const page = await openAs(tom.account);
-  await expect(page.getByRole('tab', {name: 'Chats, 60 new'})).toBeVisible();
-
-  await openChat(page, 'Coaches');
-
   await expect(page.getByText('60 unread messages')).toBeInViewport();
-  const latest = await commitMessage(maya, conversationId, 'Finished');
+
+  const message = await commitMessage(maya, conversationId, 'Finished');
+
   await expect
     .poll(() => maya.org.chat.getConversation(conversationId).peerReadSequence)
-    .toBe(latest.createdSequence);
+    .toBe(message.createdSequence);
   await expect(getMessage(page, 'Lap 1.')).toBeInViewport();
-  await getButton(page, 'Go to the latest message').click();
-  await expect(getMessage(page, 'Finished')).toBeInViewport();
-  await commitMessage(maya, conversationId, 'Well\ndone\nall\nof\nyou\ntoday');
-  await expect(getMessage(page, 'Well')).toBeInViewport({ratio: 0.99});
+  await expect(getButton(page, 'Go to 1 new message')).toBeVisible();
+});
 
+test('a chat at its latest message follows new ones', async ({
+  teamChat: {page, maya, conversationId},
+}) => {
+  await getButton(page, 'Go to the latest message').click();
+  await expect(getMessage(page, 'Lap 60.')).toBeInViewport();
+
+  await commitMessage(maya, conversationId, 'Well\ndone\nall\nof\nyou\ntoday');
+
+  await expect(getMessage(page, 'Well')).toBeInViewport({ratio: 0.99});
+});
+
+test('a search result opens at its message, which stays in view under another screen', async ({
+  teamChat: {page},
+}) => {
   await chooseMenuAction(page, 'Search this chat');
-  await page.getByLabel('Search messages').fill('lap 17');
-  await getButton(page, /Lap 17/).click();
-  await expect(getMessage(page, 'Lap 17.')).toBeInViewport();
+  await page.getByLabel('Search messages').fill('lap 32');
+
+  await getButton(page, /Lap 32/).click();
+
+  await expect(getMessage(page, 'Lap 32.')).toBeInViewport();
   await chooseMenuAction(page, 'Team members');
   await getButton(page, /Tom Whitlock/).waitFor();
   await getButton(page, 'Back').click();
-  await expect(getMessage(page, 'Lap 17.')).toBeInViewport();
+  await expect(getMessage(page, 'Lap 32.')).toBeInViewport();
+});
+
+test('a team member whose only message is deleted can be reported', async ({
+  openAs,
+  createOrgPhones,
+}) => {
+  const [maya, tom, dan] = await createOrgPhones(...NAMES);
+  const {conversationId} = await createTeamChat(maya, [tom, dan]);
+  const message = await commitMessage(dan, conversationId, 'Rude');
+  await dan.org.chat.deleteMessage(message.id);
+  const page = await openAs(tom.account);
+  await openChat(page, 'Coaches');
+  await getMessage(page, 'This message was deleted').waitFor();
+
+  await chooseMenuAction(page, 'Report conversation');
+
+  await expect(page.getByRole('radio', {name: 'Dan Kerr'})).toBeChecked();
 });
 
 test('the typing indicator shows until the message arrives', async ({chat}) => {

@@ -34,6 +34,21 @@ export const longPressMessage = async (page, text) => {
 export const chooseSheetAction = (page, name) =>
   getButton(page.getByRole('dialog'), name).click();
 
+export const chooseMessageAction = async (page, text, name) => {
+  await longPressMessage(page, text);
+  await chooseSheetAction(page, name);
+};
+
+export const startReply = async (page, text) => {
+  await chooseMessageAction(page, text, 'Reply');
+  await getButton(page, 'Cancel reply').waitFor();
+};
+
+export const reactToMessage = async (page, text, emoji) => {
+  await longPressMessage(page, text);
+  await page.getByRole('dialog').getByText(emoji).click();
+};
+
 export const chooseMenuAction = async (page, name) => {
   await page.getByRole('dialog').waitFor({state: 'detached'});
   await getButton(page, 'More options').click();

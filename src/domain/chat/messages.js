@@ -27,6 +27,28 @@ export const canModifyMessage = (message, userId, nowMs) =>
   (!isCommitted(message) ||
     nowMs - Date.parse(message.createdAt) <= EDIT_WINDOW_MS);
 
+/**
+ * Returns which of `reply`, `copy`, `edit`, `delete` and `report` apply to `message`. `isReadOnly` describes
+ * the conversation and `canWrite` the organisation: a blocked conversation still allows a deletion.
+ */
+export const listMessageActions = (
+  message,
+  {userId, nowMs, isReadOnly, canWrite},
+) => {
+  const canModify = canModifyMessage(message, userId, nowMs);
+  return [
+    !isReadOnly && message.syncState !== 'failed' && 'reply',
+    message.data.body !== '' && 'copy',
+    canModify && !isReadOnly && 'edit',
+    canModify && canWrite && 'delete',
+    message.authorId !== userId && 'report',
+  ].filter(Boolean);
+};
+
+/** `draft` may be undefined. Whitespace and a reply target alone are not content. */
+export const hasDraftContent = draft =>
+  Boolean(draft?.body.trim()) || draft?.media.length > 0;
+
 export const isEmojiOnly = body =>
   body.length <= MAX_LARGE_EMOJI_LENGTH &&
   largeEmojiSchema.safeParse(body).success;

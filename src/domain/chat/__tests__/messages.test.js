@@ -1,5 +1,11 @@
 import {CHAT_RECORD_TYPES} from '../../records/chat';
-import {canModifyMessage, isEmojiOnly, mergeRelayedMessages} from '../messages';
+import {
+  canModifyMessage,
+  hasDraftContent,
+  isEmojiOnly,
+  listMessageActions,
+  mergeRelayedMessages,
+} from '../messages';
 
 it.each([
   [4000, true],
@@ -30,6 +36,42 @@ it.each([
     expect(canModifyMessage(message, 'ada', minutes * 60_000)).toBe(expected);
   },
 );
+
+it.each([
+  ['an own message', {}, {}, ['reply', 'copy', 'edit', 'delete']],
+  [
+    "another member's message",
+    {authorId: 'ben'},
+    {},
+    ['reply', 'copy', 'report'],
+  ],
+  ['a failed message', {syncState: 'failed'}, {}, ['copy', 'edit', 'delete']],
+  ['an own message after a block', {}, {isReadOnly: true}, ['copy', 'delete']],
+  [
+    'an own photo in a paused organisation',
+    {data: {body: ''}},
+    {isReadOnly: true, canWrite: false},
+    [],
+  ],
+])('lists the actions for %s', (label, fields, permissions, expected) => {
+  const message = {authorId: 'ada', data: {body: 'Hi'}, ...fields};
+  const context = {
+    userId: 'ada',
+    isReadOnly: false,
+    canWrite: true,
+    ...permissions,
+  };
+
+  expect(listMessageActions(message, context)).toEqual(expected);
+});
+
+it.each([
+  [undefined, false],
+  [{body: ' \n', media: [], replyToId: 'm1'}, false],
+  [{body: '', media: [{}]}, true],
+])('decides whether the draft %j has content', (draft, expected) => {
+  expect(hasDraftContent(draft)).toBe(expected);
+});
 
 it.each([
   ['🎉', true],

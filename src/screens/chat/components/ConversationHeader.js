@@ -1,12 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import AppBar from '../../../components/AppBar';
 import IconButton from '../../../components/IconButton';
 import IconLabel from '../../../components/IconLabel';
 import Touchable from '../../../components/Touchable';
 import {MIN_TOUCH_SIZE, SPACING} from '../../../constants/theme';
-import {useThemedStyles} from '../../../hooks/useThemedStyles';
 import {useConversationMenu} from '../hooks/useConversationMenu';
+import ConversationAppBar from './ConversationAppBar';
 import ConversationAvatar from './ConversationAvatar';
 import ConversationTitle from './ConversationTitle';
 
@@ -16,7 +15,6 @@ const MAX_FONT_SCALE = 1.4;
 const ConversationHeader = ({conversation, onReport}) => {
   const {team, peerId, title, isMuted} = conversation;
   const {t} = useTranslation();
-  const styles = useThemedStyles(createStyles);
   const {openMenu, openDetails} = useConversationMenu(conversation, onReport);
 
   const identity = (
@@ -48,31 +46,27 @@ const ConversationHeader = ({conversation, onReport}) => {
   );
 
   return (
-    <View style={styles.header}>
-      <AppBar leading={identity}>
-        <IconButton
-          icon="dots-horizontal"
-          label={t('common.moreOptions')}
-          onPress={openMenu}
-          style={styles.menuButton}
-        />
-      </AppBar>
-    </View>
+    <ConversationAppBar leading={identity}>
+      <IconButton
+        icon="dots-horizontal"
+        label={t('common.moreOptions')}
+        onPress={openMenu}
+        style={styles.menuButton}
+      />
+    </ConversationAppBar>
   );
 };
 
-const createStyles = ({colors}) =>
-  StyleSheet.create({
-    header: {borderBottomWidth: 1, borderBottomColor: colors.outlineVariant},
-    identity: {
-      minHeight: MIN_TOUCH_SIZE,
-      flexShrink: 1,
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: SPACING.md,
-    },
-    titles: {flexShrink: 1},
-    menuButton: {marginRight: -10},
-  });
+const styles = StyleSheet.create({
+  identity: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
+  titles: {flexShrink: 1},
+  menuButton: {marginRight: -10},
+});
 
 export default ConversationHeader;

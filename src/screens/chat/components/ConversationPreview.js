@@ -3,7 +3,10 @@ import {StyleSheet, View} from 'react-native';
 import Icon from '../../../components/Icon';
 import Text from '../../../components/Text';
 import {SPACING} from '../../../constants/theme';
-import {getDeliveryStatus} from '../../../domain/chat/messages';
+import {
+  getDeliveryStatus,
+  hasDraftContent,
+} from '../../../domain/chat/messages';
 import {useDraft} from '../../../hooks/useDraft';
 import {useMemberFirstNames} from '../../../hooks/useMembers';
 import {useOrg} from '../../../hooks/useOrg';
@@ -11,7 +14,7 @@ import {
   describeContentlessMessage,
   formatMessageSummary,
 } from '../../../i18n/chatFormatters';
-import {useChatState, useTypingUserIds} from '../hooks/useChatState';
+import {useIsBlocked, useTypingUserIds} from '../hooks/useChatState';
 import {getDraftName} from '../hooks/useMessageDraft';
 import DeliveryTicks from './DeliveryTicks';
 
@@ -23,9 +26,7 @@ const usePreview = (conversation, message) => {
   const getMemberFirstName = useMemberFirstNames();
   const [typingUserId] = useTypingUserIds(id);
   const [draft] = useDraft(getDraftName(id), null);
-  const isBlocked = useChatState(state =>
-    state.blockedUserIds.includes(peerId),
-  );
+  const isBlocked = useIsBlocked(peerId);
   const hasUnread = unreadSequences.length > 0;
   const isOwn = message?.authorId === userId;
   const status = isOwn ? getDeliveryStatus(message, conversation) : undefined;
@@ -41,7 +42,7 @@ const usePreview = (conversation, message) => {
     const name = getMemberFirstName(typingUserId);
     return {text: t('chat.typing', {name, count: 1}), color: 'primary'};
   }
-  if (!hasUnread && (draft?.body.trim() || draft?.media.length > 0)) {
+  if (!hasUnread && hasDraftContent(draft)) {
     const text = t('chat.preview.draft', {text: formatMessageSummary(draft)});
     return {text, icon: 'pencil-outline'};
   }

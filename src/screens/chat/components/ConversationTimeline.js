@@ -1,9 +1,7 @@
 import {useImperativeHandle} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import IconButton from '../../../components/IconButton';
 import StateView from '../../../components/StateView';
-import {FLOATING_SHADOW, GUTTER, SPACING} from '../../../constants/theme';
 import {getDeliveryStatus} from '../../../domain/chat/messages';
 import {UNREAD_DIVIDER_ID} from '../../../domain/chat/timeline';
 import {useMemberFirstNames} from '../../../hooks/useMembers';
@@ -12,9 +10,13 @@ import {useTimeline} from '../hooks/useTimeline';
 import {useTimelineScroll} from '../hooks/useTimelineScroll';
 import InteractiveMessage from './InteractiveMessage';
 import MessageList from './MessageList';
+import ScrollToNewestButton from './ScrollToNewestButton';
 import TypingIndicator from './TypingIndicator';
 
-const EmptyConversation = ({conversation: {team, peerId, title}}) => {
+const EmptyConversation = ({
+  conversation: {team, peerId, title},
+  isReadOnly,
+}) => {
   const {t} = useTranslation();
   const getMemberFirstName = useMemberFirstNames();
   const kind = team ? 'teamConversation' : 'directConversation';
@@ -22,7 +24,11 @@ const EmptyConversation = ({conversation: {team, peerId, title}}) => {
   return (
     <StateView
       illustration="empty-chats"
-      title={t(`chat.empty.${kind}.title`, {name})}
+      title={
+        isReadOnly
+          ? t('chat.preview.empty')
+          : t(`chat.empty.${kind}.title`, {name})
+      }
       body={t(`chat.empty.${kind}.body`, {name})}
     />
   );
@@ -39,12 +45,18 @@ const ConversationTimeline = ({
   const {t} = useTranslation();
   const {userId} = useOrg();
   const {items, query, hasUnread} = useTimeline(conversation);
-  const {isFollowing, highlightedId, scrollToNewest, scrollToItem, listProps} =
-    useTimelineScroll({
-      items,
-      query,
-      initialItemId: initialMessageId ?? (hasUnread ? UNREAD_DIVIDER_ID : null),
-    });
+  const {
+    isFollowing,
+    unseenCount,
+    highlightedId,
+    scrollToNewest,
+    scrollToItem,
+    listProps,
+  } = useTimelineScroll({
+    items,
+    query,
+    initialItemId: initialMessageId ?? (hasUnread ? UNREAD_DIVIDER_ID : null),
+  });
 
   useImperativeHandle(ref, () => ({scrollToNewest}), [scrollToNewest]);
 
@@ -58,7 +70,7 @@ const ConversationTimeline = ({
       {...messageProps}
       message={message}
       status={getStatus(message)}
-      isLastWithStatus={
+      isFooterRequired={
         getStatus(message) !== getStatus(items[index - 1]?.message)
       }
       isSelected={message.id === selectedId}
@@ -77,30 +89,24 @@ const ConversationTimeline = ({
         items={items}
         query={query}
         renderMessage={renderMessage}
-        emptyState={<EmptyConversation conversation={conversation} />}
+        emptyState={
+          <EmptyConversation
+            conversation={conversation}
+            isReadOnly={messageProps.isReadOnly}
+          />
+        }
       />
       <TypingIndicator conversation={conversation} />
       {!isFollowing && items.length > 0 && (
-        <IconButton
-          tone="inverse"
-          icon="chevron-down"
-          label={t('chat.scrollToNewest')}
+        <ScrollToNewestButton
+          unseenCount={unseenCount}
           onPress={scrollToNewest}
-          style={styles.scrollButton}
         />
       )}
     </View>
   );
 };
 
-const styles = StyleSheet.create({
-  timeline: {flex: 1},
-  scrollButton: {
-    ...FLOATING_SHADOW,
-    position: 'absolute',
-    right: GUTTER,
-    bottom: SPACING.sm,
-  },
-});
+const styles = StyleSheet.create({timeline: {flex: 1}});
 
 export default ConversationTimeline;

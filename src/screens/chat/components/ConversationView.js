@@ -1,11 +1,11 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useRef, useState} from 'react';
-import OrgStatusBanner from '../../../components/OrgStatusBanner';
 import Screen from '../../../components/Screen';
 import {useMember} from '../../../hooks/useMembers';
 import {useCanWrite, useOrg} from '../../../hooks/useOrg';
 import ReportSheet from '../../reports/components/ReportSheet';
-import {useChatState} from '../hooks/useChatState';
+import {useIsBlocked} from '../hooks/useChatState';
+import {useMessageSelection} from '../hooks/useMessageSelection';
 import ConversationHeader from './ConversationHeader';
 import ConversationTimeline from './ConversationTimeline';
 import MessageComposer from './MessageComposer';
@@ -16,9 +16,7 @@ import ReadOnlyNotice from './ReadOnlyNotice';
 const useReadOnlyReason = ({peerId}) => {
   const canWrite = useCanWrite();
   const peer = useMember(peerId);
-  const isBlocked = useChatState(state =>
-    state.blockedUserIds.includes(peerId),
-  );
+  const isBlocked = useIsBlocked(peerId);
   if (peerId && peer.status !== 'active') {
     return 'removed';
   }
@@ -35,9 +33,11 @@ const ConversationView = ({conversation, target}) => {
   const {id} = conversation;
   const {chat} = useOrg();
   const readOnlyReason = useReadOnlyReason(conversation);
+  const isReadOnly = readOnlyReason !== null;
   const timelineRef = useRef(null);
   const composerRef = useRef(null);
-  const [selection, setSelection] = useState(null);
+  const {selection, selectMessage, clearSelection} =
+    useMessageSelection(isReadOnly);
   const [reportTarget, setReportTarget] = useState(null);
 
   useFocusEffect(useCallback(() => chat.activateConversation(id), [chat, id]));
@@ -53,18 +53,17 @@ const ConversationView = ({conversation, target}) => {
         conversation={conversation}
         onReport={() => setReportTarget({userId: conversation.peerId})}
       />
-      <OrgStatusBanner />
       <ConversationTimeline
         key={target?.key}
         ref={timelineRef}
         conversation={conversation}
         initialMessageId={target?.messageId}
         selectedId={selection?.message.id}
-        isReadOnly={readOnlyReason !== null}
-        onSelect={setSelection}
+        isReadOnly={isReadOnly}
+        onSelect={selectMessage}
         onReply={startReply}
       />
-      {readOnlyReason ? (
+      {isReadOnly ? (
         <ReadOnlyNotice reason={readOnlyReason} conversation={conversation} />
       ) : (
         <MessageComposer
@@ -76,11 +75,10 @@ const ConversationView = ({conversation, target}) => {
       {selection && (
         <MessageSheet
           selection={selection}
-          isReadOnly={readOnlyReason !== null}
           onReply={startReply}
           onEdit={message => composerRef.current?.startEdit(message)}
           onReport={message => setReportTarget({userId: message.authorId})}
-          onDismiss={() => setSelection(null)}
+          onDismiss={clearSelection}
         />
       )}
       {reportTarget && (

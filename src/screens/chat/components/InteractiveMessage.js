@@ -1,10 +1,10 @@
 import {memo} from 'react';
+import {findFailedRecord} from '../../../domain/syncState';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
-import {useAdapters} from '../../../hooks/useClient';
 import {useOrg} from '../../../hooks/useOrg';
 import {useRecords} from '../../../hooks/useRecords';
 import {useQuotedMessage} from '../hooks/useQuotedMessage';
-import FailedMessageActions from './FailedMessageActions';
+import FailedWriteActions from './FailedWriteActions';
 import MessageRow from './MessageRow';
 import SwipeToReply from './SwipeToReply';
 
@@ -18,17 +18,14 @@ const InteractiveMessage = ({
   ...rowProps
 }) => {
   const {chat} = useOrg();
-  const {haptics} = useAdapters();
   const reactions = useRecords('reaction', message.id);
   const quotedMessage = useQuotedMessage(message);
   const [toggleReaction] = useAsyncAction(emoji =>
     chat.toggleReaction(message, emoji),
   );
 
-  const selectMessage = frame => {
-    haptics.playFeedback('medium');
-    onSelect({message, status, frame});
-  };
+  const failedRecord = findFailedRecord([message, ...reactions]);
+  const selectMessage = frame => onSelect({message, status, frame});
 
   return (
     <SwipeToReply
@@ -42,7 +39,12 @@ const InteractiveMessage = ({
         quotedMessage={quotedMessage}
         onLongPress={message.data ? selectMessage : undefined}
         onToggleReaction={isReadOnly ? undefined : toggleReaction}>
-        {status === 'failed' && <FailedMessageActions message={message} />}
+        {failedRecord && (
+          <FailedWriteActions
+            record={failedRecord}
+            isOwnMessage={status !== undefined}
+          />
+        )}
       </MessageRow>
     </SwipeToReply>
   );

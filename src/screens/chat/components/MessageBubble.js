@@ -16,7 +16,7 @@ import MessagePhotos from './MessagePhotos';
 import MessagePlaceholder from './MessagePlaceholder';
 import MessageQuote from './MessageQuote';
 
-const MAX_WIDTH = 296;
+export const MAX_BUBBLE_WIDTH = 296;
 const PHOTO_BUBBLE_WIDTH = 244;
 const JOINED_RADIUS = 4;
 
@@ -67,7 +67,7 @@ const MessageBubble = ({
   showsAuthor,
   isFirstInGroup,
   isLastInGroup,
-  isLastWithStatus = false,
+  isFooterRequired = false,
   isSelected = false,
   onLongPress,
   onPressQuote,
@@ -149,7 +149,7 @@ const MessageBubble = ({
         <MessageFooter
           message={message}
           status={status}
-          isRequired={isLastInGroup || isLastWithStatus}
+          isRequired={isLastInGroup || isFooterRequired}
         />
       </Touchable>
     </View>
@@ -158,7 +158,11 @@ const MessageBubble = ({
 
 const createStyles = ({colors}) =>
   StyleSheet.create({
-    bubble: {flexShrink: 1, maxWidth: MAX_WIDTH, borderRadius: RADII.card},
+    bubble: {
+      flexShrink: 1,
+      maxWidth: MAX_BUBBLE_WIDTH,
+      borderRadius: RADII.card,
+    },
     photoBubble: {width: PHOTO_BUBBLE_WIDTH},
     failedBubble: {borderWidth: 1, borderColor: colors.error},
     contentlessBubble: {borderWidth: 1, borderColor: colors.outlineVariant},

@@ -42,6 +42,7 @@ const MessageList = ({items, query, renderMessage, emptyState, ...props}) => {
         )
       }
       maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       onEndReached={query.errorCode ? undefined : query.loadMore}
       onEndReachedThreshold={1}

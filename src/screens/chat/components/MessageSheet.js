@@ -4,46 +4,49 @@ import {View} from 'react-native';
 import ActionRow from '../../../components/ActionRow';
 import ReactionSheet from '../../../components/ReactionSheet';
 import Sheet from '../../../components/Sheet';
-import {canModifyMessage} from '../../../domain/chat/messages';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useAdapters} from '../../../hooks/useClient';
 import {useCopyText} from '../../../hooks/useCopyText';
-import {useCanWrite, useOrg} from '../../../hooks/useOrg';
+import {useOrg} from '../../../hooks/useOrg';
 import {useOwnRecord} from '../../../hooks/useOwnRecord';
-import {useServerTime} from '../../../hooks/useServerTime';
+import {useRecord, useRecordSelector} from '../../../hooks/useRecords';
+import {isMessageDeleted} from '../../../stores/chat/selectors';
 import {useDeleteMessage} from '../hooks/useDeleteMessage';
 import SelectedBubble from './SelectedBubble';
 
-/** The reactions and actions of a long-pressed message. */
-const MessageSheet = ({
-  selection,
-  isReadOnly,
-  onReply,
-  onEdit,
-  onReport,
-  onDismiss,
-}) => {
-  const {message, status} = selection;
+/** The reactions and actions of `selection`, from `useMessageSelection`. It closes when the message is deleted. */
+const MessageSheet = ({selection, onReply, onEdit, onReport, onDismiss}) => {
+  const {actionNames, status, frame} = selection;
   const {t} = useTranslation();
-  const {chat, userId} = useOrg();
+  const {chat} = useOrg();
   const {haptics} = useAdapters();
-  const canWrite = useCanWrite();
   const copyText = useCopyText();
   const deleteMessage = useDeleteMessage();
+  // A relayed message is not a record until its commit.
+  const message = useRecord(selection.message.id) ?? selection.message;
+  const isDeleted = useRecordSelector(records =>
+    isMessageDeleted(records, message),
+  );
   const ownReaction = useOwnRecord('reaction', message.id);
-  const canModify = canModifyMessage(message, userId, useServerTime());
-  const canRespond = !isReadOnly && status !== 'failed';
-  const [isVisible, setIsVisible] = useState(true);
+  const [hasChosen, setHasChosen] = useState(false);
   const [actionsHeight, setActionsHeight] = useState(0);
   const chosenActionRef = useRef(null);
+  const isVisible = !hasChosen && !isDeleted;
 
   const [toggleReaction] = useAsyncAction(async emoji => {
     if (isVisible) {
-      setIsVisible(false);
+      setHasChosen(true);
       haptics.playFeedback('selection');
       await chat.toggleReaction(message, emoji);
     }
   });
+
+  const chooseAction = onChoose => {
+    if (isVisible) {
+      setHasChosen(true);
+      chosenActionRef.current = onChoose;
+    }
+  };
 
   // An action runs once the sheet has closed, because it may open the keyboard or another sheet.
   const handleDismiss = () => {
@@ -51,57 +54,54 @@ const MessageSheet = ({
     chosenActionRef.current?.(message);
   };
 
-  const actions = [
-    canRespond && {
-      icon: 'reply-outline',
-      label: t('chat.reply'),
-      onChoose: onReply,
-    },
-    message.data.body !== '' && {
+  const actionsByName = {
+    reply: {icon: 'reply-outline', label: t('chat.reply'), onChoose: onReply},
+    copy: {
       icon: 'content-copy',
       label: t('chat.copyText'),
       onChoose: ({data}) => copyText(data.body),
     },
-    canModify &&
-      !isReadOnly && {
-        icon: 'pencil-outline',
-        label: t('common.edit'),
-        onChoose: onEdit,
-      },
-    canModify &&
-      canWrite && {
-        icon: 'trash-can-outline',
-        label: t('common.delete'),
-        isDestructive: true,
-        onChoose: deleteMessage,
-      },
-    message.authorId !== userId && {
+    edit: {icon: 'pencil-outline', label: t('common.edit'), onChoose: onEdit},
+    delete: {
+      icon: 'trash-can-outline',
+      label: t('common.delete'),
+      isDestructive: true,
+      onChoose: deleteMessage,
+    },
+    report: {
       icon: 'flag-outline',
       label: t('reports.form.titles.conversation'),
       isDestructive: true,
       onChoose: onReport,
     },
-  ].filter(Boolean);
+  };
+
+  const renderAction = name => {
+    const {onChoose, ...rowProps} = actionsByName[name];
+    return (
+      <ActionRow
+        key={name}
+        {...rowProps}
+        onPress={() => chooseAction(onChoose)}
+      />
+    );
+  };
 
   const rows = (
     <View onLayout={event => setActionsHeight(event.nativeEvent.layout.height)}>
-      {actions.map(({onChoose, ...rowProps}) => (
-        <ActionRow
-          key={rowProps.icon}
-          {...rowProps}
-          onPress={() => {
-            chosenActionRef.current = onChoose;
-            setIsVisible(false);
-          }}
-        />
-      ))}
+      {actionNames.map(renderAction)}
       {isVisible && actionsHeight > 0 && (
-        <SelectedBubble {...selection} actionsHeight={actionsHeight} />
+        <SelectedBubble
+          message={message}
+          status={status}
+          frame={frame}
+          actionsHeight={actionsHeight}
+        />
       )}
     </View>
   );
 
-  return canRespond ? (
+  return actionNames.includes('reply') ? (
     <ReactionSheet
       isVisible={isVisible}
       selectedEmoji={ownReaction?.data.emoji}

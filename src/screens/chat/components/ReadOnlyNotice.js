@@ -4,22 +4,34 @@ import Button from '../../../components/Button';
 import Text from '../../../components/Text';
 import {GUTTER, SPACING} from '../../../constants/theme';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useMemberFirstNames} from '../../../hooks/useMembers';
 import {useOrg} from '../../../hooks/useOrg';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
+
+// The notice does not scroll, so it must leave room for the messages.
+const MAX_FONT_SCALE = 1.4;
 
 /** Replaces the composer. `reason` is `blocked`, `removed`, `missingKeys` or `paused`. */
 const ReadOnlyNotice = ({reason, conversation}) => {
   const {t} = useTranslation();
   const {chat} = useOrg();
   const styles = useThemedStyles(createStyles);
+  const getMemberFirstName = useMemberFirstNames();
   const [unblockPeer, isUnblocking] = useAsyncAction(() =>
     chat.unblockMember(conversation.peerId),
   );
 
   return (
     <View style={styles.notice}>
-      <Text variant="bodySmall" color="onSurfaceVariant" isCentered>
-        {t(`chat.readOnly.${reason}`, {name: conversation.title})}
+      <Text
+        variant="bodySmall"
+        color="onSurfaceVariant"
+        isCentered
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.text}>
+        {t(`chat.readOnly.${reason}`, {
+          name: getMemberFirstName(conversation.peerId),
+        })}
       </Text>
       {reason === 'blocked' && (
         <Button
@@ -43,6 +55,7 @@ const createStyles = ({colors}) =>
       borderTopWidth: 1,
       borderTopColor: colors.outlineVariant,
     },
+    text: {maxWidth: 300},
   });
 
 export default ReadOnlyNotice;

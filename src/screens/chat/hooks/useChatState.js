@@ -4,6 +4,9 @@ import {useOrg} from '../../../hooks/useOrg';
 
 export const useChatState = selector => useStore(useOrg().chat.store, selector);
 
+export const useIsBlocked = userId =>
+  useChatState(state => state.blockedUserIds.includes(userId));
+
 export const useRelayedMessages = conversationId =>
   useStore(
     useOrg().chat.relay.store,

@@ -6,7 +6,7 @@ import {useConfirmedAction} from '../../../hooks/useConfirmedAction';
 import {useMember} from '../../../hooks/useMembers';
 import {useOrg} from '../../../hooks/useOrg';
 import {useOverlays} from '../../../hooks/useOverlays';
-import {useChatState} from './useChatState';
+import {useIsBlocked} from './useChatState';
 
 /** Returns `{openMenu, openDetails}`. The details are the other member's profile or the team's members. */
 export const useConversationMenu = (conversation, onReport) => {
@@ -16,9 +16,7 @@ export const useConversationMenu = (conversation, onReport) => {
   const {chat} = useOrg();
   const {showActionSheet} = useOverlays();
   const isPeerActive = useMember(peerId).status === 'active';
-  const isBlocked = useChatState(state =>
-    state.blockedUserIds.includes(peerId),
-  );
+  const isBlocked = useIsBlocked(peerId);
   const name = getFirstName(title);
 
   const [toggleMute] = useAsyncAction(() => chat.setMuted(id, !isMuted));

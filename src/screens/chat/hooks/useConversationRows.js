@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
+import {hasDraftContent} from '../../../domain/chat/messages';
 import {useOrg} from '../../../hooks/useOrg';
 import {findLastMessage} from '../../../stores/chat/selectors';
 import {useChatState} from './useChatState';
@@ -37,7 +38,9 @@ const useListedConversations = () => {
   );
   const draftedPeerIds = useStore(
     drafts.store,
-    useShallow(state => selectPeerIds(id => state[getDraftName(id)])),
+    useShallow(state =>
+      selectPeerIds(id => hasDraftContent(state[getDraftName(id)])),
+    ),
   );
 
   return useMemo(

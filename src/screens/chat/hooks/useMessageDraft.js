@@ -6,8 +6,10 @@ import {useMediaPicker} from '../../../hooks/useMediaPicker';
 import {useOrg} from '../../../hooks/useOrg';
 import {useRecord} from '../../../hooks/useRecords';
 import {joinLines} from '../../../i18n/formatters';
+import {useRelayedMessages} from './useChatState';
 
 const EMPTY_DRAFT = {body: '', media: []};
+const NO_EDIT = {editedId: undefined, editedBody: undefined};
 
 export const getDraftName = conversationId => `message:${conversationId}`;
 
@@ -23,7 +25,10 @@ export const useMessageDraft = conversationId => {
   const pickMedia = useMediaPicker();
   const [draft, setDraft] = useDraft(getDraftName(conversationId), EMPTY_DRAFT);
   const editedMessage = useRecord(draft.editedId);
-  const repliedMessage = useRecord(draft.replyToId);
+  const relayedMessages = useRelayedMessages(conversationId);
+  const repliedMessage =
+    useRecord(draft.replyToId) ??
+    relayedMessages.find(message => message.id === draft.replyToId);
 
   const updateDraft = getChanges =>
     setDraft(current => {
@@ -31,8 +36,7 @@ export const useMessageDraft = conversationId => {
       return isEmptyDraft(updated) ? undefined : updated;
     });
   const setFields = fields => updateDraft(() => fields);
-  const cancelEdit = () =>
-    setFields({editedId: undefined, editedBody: undefined});
+  const cancelEdit = () => setFields(NO_EDIT);
 
   const [addPhotos, isPreparing] = useAsyncAction(async source => {
     const limit = MAX_MESSAGE_PHOTO_COUNT - draft.media.length;
@@ -49,7 +53,8 @@ export const useMessageDraft = conversationId => {
 
   // The draft is cleared first, so that text typed while the outbox stores the message is kept.
   const sendMessage = async () => {
-    const {body, media, replyToId} = draft;
+    const {body, media} = draft;
+    const replyToId = repliedMessage?.id;
     setDraft(undefined);
     try {
       await chat.sendMessage(conversationId, {body, media, replyToId});
@@ -86,7 +91,7 @@ export const useMessageDraft = conversationId => {
       textLength + photoCount > 0 && remainingLength >= 0 && !isPreparing,
     setText: value =>
       setFields(editedMessage ? {editedBody: value} : {body: value}),
-    startReply: ({id}) => setFields({replyToId: id}),
+    startReply: ({id}) => setFields({...NO_EDIT, replyToId: id}),
     cancelReply: () => setFields({replyToId: undefined}),
     startEdit: ({id, data}) => setFields({editedId: id, editedBody: data.body}),
     cancelEdit,

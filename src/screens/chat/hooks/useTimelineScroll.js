@@ -5,12 +5,24 @@ const FOLLOW_THRESHOLD_DP = 120;
 const HIGHLIGHT_DURATION_MS = 1600;
 const SCROLL_RETRY_INTERVAL_MS = 60;
 
+const countMessagesAfter = (items, id) =>
+  items
+    .slice(
+      0,
+      Math.max(
+        0,
+        items.findIndex(item => item.id === id),
+      ),
+    )
+    .filter(item => item.message?.data).length;
+
 /** Scrolls an inverted list of `items`. `scrollToItem(id)` loads older pages of `query` until it finds the item. */
 export const useTimelineScroll = ({items, query, initialItemId}) => {
   const {isLoaded, hasMore, errorCode, loadMore} = query;
   const listRef = useRef(null);
   const isFollowingRef = useRef(true);
-  const [isFollowing, setIsFollowing] = useState(true);
+  // The newest item when the list stopped following, or null while it follows.
+  const [lastSeenId, setLastSeenId] = useState(null);
   const hasScrollFailedRef = useRef(false);
   const [targetId, setTargetId] = useState(initialItemId);
   const [highlightedId, setHighlightedId] = useState(null);
@@ -62,8 +74,9 @@ export const useTimelineScroll = ({items, query, initialItemId}) => {
   }, [highlightedId]);
 
   const handleScroll = ({nativeEvent}) => {
-    isFollowingRef.current = nativeEvent.contentOffset.y < FOLLOW_THRESHOLD_DP;
-    setIsFollowing(isFollowingRef.current);
+    const isFollowing = nativeEvent.contentOffset.y < FOLLOW_THRESHOLD_DP;
+    isFollowingRef.current = isFollowing;
+    setLastSeenId(id => (isFollowing ? null : (id ?? newestId)));
   };
 
   const handleScrollFailure = ({index, averageItemLength}) => {
@@ -73,7 +86,8 @@ export const useTimelineScroll = ({items, query, initialItemId}) => {
   };
 
   return {
-    isFollowing,
+    isFollowing: lastSeenId === null,
+    unseenCount: lastSeenId ? countMessagesAfter(items, lastSeenId) : 0,
     highlightedId,
     scrollToNewest,
     scrollToItem: setTargetId,
