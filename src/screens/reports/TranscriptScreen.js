@@ -1,13 +1,14 @@
 import {useCallback, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import AppBar from '../../components/AppBar';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import StateView from '../../components/StateView';
 import {GUTTER, SPACING} from '../../constants/theme';
 import {buildTimeline} from '../../domain/chat/timeline';
+import {useMember} from '../../hooks/useMembers';
 import {useOrg} from '../../hooks/useOrg';
+import ConversationAppBar from '../chat/components/ConversationAppBar';
 import MessageList from '../chat/components/MessageList';
 import MessageRow from '../chat/components/MessageRow';
 import {usePagedList, useReportNotes} from './hooks/useReports';
@@ -49,6 +50,7 @@ const TranscriptMessages = ({report, query}) => {
   const renderMessage = ({message, isFirstInGroup, isLastInGroup}) => (
     <MessageRow
       showsAuthor
+      isFooterRequired
       message={message}
       reactions={message.reactions}
       quotedMessage={findQuotedMessage(message)}
@@ -82,6 +84,7 @@ const TranscriptScreen = ({route}) => {
   const {report} = route.params;
   const {t} = useTranslation();
   const {reports} = useOrg();
+  const {name} = useMember(report.reportedUserId);
   const query = usePagedList(
     useCallback(
       before => reports.fetchTranscriptPage(report, before),
@@ -92,9 +95,9 @@ const TranscriptScreen = ({route}) => {
   return (
     <Screen
       header={
-        <AppBar
+        <ConversationAppBar
           title={t('reports.transcript.title')}
-          subtitle={t('reports.transcript.subtitle')}
+          subtitle={t('reports.transcript.subtitle', {name})}
         />
       }>
       {ACCESS_ENDED_ERROR_CODES.includes(query.errorCode) ? (

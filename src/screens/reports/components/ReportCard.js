@@ -5,6 +5,7 @@ import IconLabel from '../../../components/IconLabel';
 import ListGroup from '../../../components/ListGroup';
 import ListRow from '../../../components/ListRow';
 import MemberAvatar from '../../../components/MemberAvatar';
+import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import {GUTTER, SPACING} from '../../../constants/theme';
 import {useMemberNames} from '../../../hooks/useMembers';
@@ -39,6 +40,7 @@ const ReportCard = ({report}) => {
           <IconLabel
             icon={ICON_BY_SUBJECT_TYPE[subjectType]}
             label={joinDetails(t(`reports.subjects.${subjectType}`), time)}
+            numberOfLines={2}
             style={styles.subject}
           />
           <ReportStatusTag status={report.status} />
@@ -55,6 +57,11 @@ const ReportCard = ({report}) => {
             },
           )}
         />
+        {Boolean(reasonNote?.data.body) && (
+          <Text numberOfLines={2} style={styles.note}>
+            {reasonNote.data.body}
+          </Text>
+        )}
       </Touchable>
     </ListGroup>
   );
@@ -64,12 +71,15 @@ const styles = StyleSheet.create({
   card: {paddingHorizontal: GUTTER, paddingVertical: 6},
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: SPACING.sm,
     paddingHorizontal: 14,
     paddingTop: SPACING.md,
   },
-  subject: {flex: 1},
+  subject: {maxWidth: '100%'},
+  note: {paddingHorizontal: 14, marginBottom: SPACING.md},
 });
 
 export default ReportCard;

@@ -9,36 +9,22 @@ import Text from '../../../components/Text';
 import {GUTTER, SPACING} from '../../../constants/theme';
 import {useMemberNames} from '../../../hooks/useMembers';
 import {useOrg} from '../../../hooks/useOrg';
+import {listOtherAuthorIds} from '../../../stores/chat/selectors';
 import {useReportForm} from '../hooks/useReportForm';
 import ReportForm from './ReportForm';
 
-/** Offers the other members who have written in the conversation: `value` first, then the most recent. */
-const AuthorSelector = ({conversationId, value, onChange}) => {
+const MemberSelector = ({userIds, value, onChange}) => {
   const {t} = useTranslation();
-  const {records, userId} = useOrg();
   const getMemberName = useMemberNames();
-  const [authorIds] = useState(() => {
-    const recentIds = records
-      .listRecords('message', conversationId)
-      .map(message => message.authorId)
-      .reverse();
-    return [...new Set([value, ...recentIds])].filter(
-      id => id && id !== userId,
-    );
-  });
 
   return (
-    <View style={styles.authors}>
+    <View style={styles.members}>
       <Text variant="labelMedium" color="onSurfaceVariant">
-        {t(
-          authorIds.length > 0
-            ? 'reports.form.member'
-            : 'reports.form.noAuthors',
-        )}
+        {t('reports.form.member')}
       </Text>
       <ChipSelector
         label={t('reports.form.member')}
-        options={authorIds.map(id => ({value: id, label: getMemberName(id)}))}
+        options={userIds.map(id => ({value: id, label: getMemberName(id)}))}
         value={value}
         onChange={onChange}
         style={styles.chips}
@@ -47,42 +33,57 @@ const AuthorSelector = ({conversationId, value, onChange}) => {
   );
 };
 
-/** `initialUserId` is the reported member, or null when the user must choose one. */
+/** `initialUserId` is the reported member, or null when the user must choose among a team's authors. */
 const ReportSheet = ({conversation, initialUserId, onDismiss}) => {
+  const {id: conversationId, team} = conversation;
   const {t} = useTranslation();
+  const org = useOrg();
   const [isVisible, setIsVisible] = useState(true);
-  const [reportedUserId, setReportedUserId] = useState(initialUserId);
-  const hideSheet = () => setIsVisible(false);
-  const form = useReportForm(
-    {conversationId: conversation.id, reportedUserId},
-    hideSheet,
+  const [userIds] = useState(() =>
+    [
+      ...new Set([initialUserId, ...listOtherAuthorIds(org, conversationId)]),
+    ].filter(Boolean),
   );
+  const [reportedUserId, setReportedUserId] = useState(
+    userIds.length === 1 ? userIds[0] : initialUserId,
+  );
+  const hideSheet = () => setIsVisible(false);
+  const form = useReportForm({conversationId, reportedUserId}, hideSheet);
+  const canReport = userIds.length > 0;
 
   return (
     <Sheet
       isVisible={isVisible}
       title={t('reports.form.titles.conversation')}
-      subtitle={t('reports.form.subtitle')}
+      subtitle={t(
+        canReport ? 'reports.form.subtitle' : 'reports.form.noAuthors',
+      )}
       onDismiss={onDismiss}>
-      {conversation.team && (
-        <AuthorSelector
-          conversationId={conversation.id}
+      {canReport && team && (
+        <MemberSelector
+          userIds={userIds}
           value={reportedUserId}
           onChange={setReportedUserId}
         />
       )}
-      <ReportForm
-        kind={conversation.team ? 'team' : 'direct'}
-        form={form}
-        InputComponent={BottomSheetTextInput}
+      {canReport && (
+        <ReportForm
+          kind={team ? 'team' : 'direct'}
+          form={form}
+          InputComponent={BottomSheetTextInput}
+        />
+      )}
+      <Button
+        variant={canReport ? 'plain' : 'secondary'}
+        label={t('common.cancel')}
+        onPress={hideSheet}
       />
-      <Button variant="plain" label={t('common.cancel')} onPress={hideSheet} />
     </Sheet>
   );
 };
 
 const styles = StyleSheet.create({
-  authors: {gap: SPACING.xs},
+  members: {gap: SPACING.xs},
   chips: {marginLeft: -GUTTER, marginRight: -SPACING.xl},
 });
 
