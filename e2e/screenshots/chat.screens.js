@@ -1,4 +1,8 @@
-import {commitDirectMessage, getDirectId} from '../../test/support/chat';
+import {
+  commitDirectMessage,
+  commitMessage,
+  createTeamChat,
+} from '../../test/support/chat';
 import {
   chooseMenuAction,
   chooseSheetAction,
@@ -6,24 +10,25 @@ import {
   getComposer,
   getMessage,
   longPressMessage,
+  openChat,
   sendText,
 } from '../support/chat';
-import {ORG_NAME, fakeGoogle, test} from '../support/fixtures';
+import {ORG_NAME, test} from '../support/fixtures';
 import {
   DEMO_ORG_NAME,
-  chooseFiles,
-  confirmDialog,
   getButton,
   getDemoAccount,
   openOrg,
   openTab,
   signIn,
 } from '../support/flows';
+import {captureLoadStates} from './captureLoadStates';
 import {captureScreen} from './captureScreen';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Okonkwo';
+const ARABIC_NAME = 'ليلى عبد الرحمن';
 
-test('the demo conversations', async ({openAs}) => {
+test('the demo chats', async ({openAs}) => {
   const page = await openAs(getDemoAccount('maya'), DEMO_ORG_NAME);
   await openTab(page, 'Chats');
   await getChatRow(page, 'Tom Whitlock').waitFor();
@@ -38,7 +43,17 @@ test('the demo conversations', async ({openAs}) => {
   await captureScreen(page, 'chat/report-sheet');
   await getButton(page, 'Cancel').click();
   await getButton(page, 'Back').click();
-  await getChatRow(page, 'Studio Ops').click();
+  await page.getByLabel('Search people and teams').fill('an');
+  await captureScreen(page, 'chat/list-search');
+  await getButton(page, 'New chat').click();
+  await captureScreen(page, 'chat/new');
+  await page.getByLabel('Search people', {exact: true}).fill('zz');
+  await captureScreen(page, 'chat/new-no-match');
+});
+
+test('a demo team chat', async ({openAs}) => {
+  const page = await openAs(getDemoAccount('tom'), DEMO_ORG_NAME);
+  await openChat(page, 'Studio Ops');
   await getMessage(page, 'sign for the samples').waitFor();
   await captureScreen(page, 'chat/team');
   await getButton(page, /^3 reactions/).click();
@@ -48,75 +63,72 @@ test('the demo conversations', async ({openAs}) => {
   await captureScreen(page, 'chat/report-team');
   await getButton(page, 'Cancel').click();
   await chooseMenuAction(page, 'Search this chat');
+  await captureScreen(page, 'chat/search-prompt');
+  await page.getByLabel('Search messages').fill('zz');
+  await captureScreen(page, 'chat/search-no-match');
   await page.getByLabel('Search messages').fill('the');
   await captureScreen(page, 'chat/search');
-  await getButton(page, 'Back').click();
-  await getButton(page, 'More options').waitFor();
-  await getButton(page, 'Back').click();
-  await getButton(page, 'New chat').click();
-  await captureScreen(page, 'chat/new');
+  await getButton(page, /warn the clients/).click();
+  await chooseMenuAction(page, 'Team members');
+  await captureScreen(page, 'chat/members');
 });
 
-test('the states of a conversation', async ({openAs, createOrgPhones}) => {
-  const [owner, member] = await createOrgPhones(LONG_NAME, 'Tom Whitlock');
-  const page = await openAs(member.account);
-  await openTab(page, 'Chats');
+test('the states of a row', async ({openAs, createOrgPhones}) => {
+  const phones = await createOrgPhones(
+    'Tom Whitlock',
+    LONG_NAME,
+    ARABIC_NAME,
+    'Dan Kerr',
+  );
+  const [tom, maximiliana, layla, dan] = phones;
+  const team = await createTeamChat(
+    tom,
+    phones,
+    'Sunday long run and brunch club 🏃',
+  );
+  await createTeamChat(tom, phones);
+  await commitMessage(layla, team.conversationId, '9 at the harbour?');
+  await tom.org.chat.setMuted(team.conversationId, true);
+  await commitDirectMessage(
+    layla,
+    tom,
+    'صباح الخير! نلتقي عند الميناء في الساعة التاسعة',
+  );
+  const message = await commitDirectMessage(maximiliana, tom, 'Oops');
+  await maximiliana.org.chat.deleteMessage(message.id);
+  await commitDirectMessage(dan, tom, 'Bye');
+  await dan.org.chat.blockMember(tom.userId);
+  const page = await openAs(tom.account);
+  await openChat(page, 'Dan Kerr');
+  await sendText(page, 'Wait');
+  await getButton(page, 'Retry').waitFor();
+  await getButton(page, 'Back').click();
+  await getChatRow(page, 'Coaches').click();
+  await chooseMenuAction(page, 'Report conversation');
+  await captureScreen(page, 'chat/report-no-authors');
+  await getButton(page, 'Cancel').click();
+  await getComposer(page).fill('Who has the cones?');
+  await getButton(page, 'Back').click();
+  await page.context().setOffline(true);
+  await page.getByText('You’re offline.').last().waitFor();
+  await captureScreen(page, 'chat/list-offline');
+  await getChatRow(page, 'Sunday long run').click();
+  await captureScreen(page, 'chat/team-offline');
+});
+
+test('the list loading, failed and empty', async ({
+  launchApp,
+  createOrgPhones,
+}) => {
+  const [owner] = await createOrgPhones('Maya Okafor');
+  const page = await launchApp();
+  await captureLoadStates(page, 'chat/list', '**/conversations', async () => {
+    await signIn(page, owner.account);
+    await openOrg(page, ORG_NAME);
+    await openTab(page, 'Chats');
+  });
   await getButton(page, 'Start a chat').waitFor();
   await captureScreen(page, 'chat/list-empty');
   await getButton(page, 'Start a chat').click();
-  await page.getByRole('button', {name: LONG_NAME}).click();
-  await captureScreen(page, 'chat/empty');
-  for (const body of [
-    'The route is at https://maps.example/routes/harbourside-loop-with-the-long-hill?day=sunday',
-    'صباح الخير! نلتقي عند الميناء في الساعة التاسعة',
-    '🎉',
-  ]) {
-    await commitDirectMessage(owner, member, body);
-  }
-  await fakeGoogle.patch(`/accounts/${owner.account.email}`, {isFull: true});
-  await sendText(page, 'Almond or plain?');
-  await getButton(page, 'Retry').waitFor();
-  owner.org.chat.typing.notifyTyping(getDirectId(owner, member));
-  await captureScreen(page, 'chat/failed');
-  await fakeGoogle.patch(`/accounts/${owner.account.email}`, {isFull: false});
-  await getButton(page, 'Retry').click();
-  await page.getByRole('img', {name: 'Delivered'}).waitFor();
-  await page.context().setOffline(true);
-  await sendText(page, 'On my way');
-  await longPressMessage(page, '🎉');
-  await chooseSheetAction(page, 'Reply');
-  await chooseFiles(page, 'Add photos', ['food-espresso.jpg']);
-  await getComposer(page).fill('Coffee first, then the hill, then more coffee');
-  await getButton(page, 'Remove photo 1').waitFor();
-  await captureScreen(page, 'chat/offline-composer');
-  await page.context().setOffline(false);
-  await getButton(page, 'More options').click();
-  await captureScreen(page, 'chat/menu');
-  await chooseSheetAction(page, 'Report conversation');
-  await captureScreen(page, 'chat/report-only-admin');
-  await getButton(page, 'Cancel').click();
-  await owner.org.admin.updateSettings({isPaused: true});
-  await page.getByText('once the organisation is resumed').waitFor();
-  await captureScreen(page, 'chat/paused');
-  await chooseMenuAction(page, /^Block/);
-  await captureScreen(page, 'chat/block-dialog');
-  await confirmDialog(page, 'Block');
-  await getButton(page, 'Unblock').waitFor();
-  await captureScreen(page, 'chat/blocked');
-});
-
-test('loading and errors', async ({launchApp, createOrgPhones}) => {
-  const [owner, member] = await createOrgPhones('Maya Okafor', 'Tom Whitlock');
-  await commitDirectMessage(owner, member, 'Hello');
-  const page = await launchApp();
-  const heldRoutes = [];
-  await page.route('**/conversations', route => heldRoutes.push(route));
-  await signIn(page, member.account);
-  await openOrg(page, ORG_NAME);
-  await openTab(page, 'Chats');
-  await captureScreen(page, 'chat/list-loading');
-  await page.route('**/conversations', route => route.abort());
-  await Promise.all(heldRoutes.map(route => route.abort()));
-  await getButton(page, 'Try again').waitFor();
-  await captureScreen(page, 'chat/list-error');
+  await captureScreen(page, 'chat/new-empty');
 });
