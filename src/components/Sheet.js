@@ -67,6 +67,12 @@ const Sheet = ({
   const {height} = useWindowDimensions();
   const modalRef = useRef(null);
   const isPresentedRef = useRef(false);
+  // A closing modal no longer renders, so it would call the `onDismiss` from before it was hidden.
+  const onDismissRef = useRef(onDismiss);
+
+  useEffect(() => {
+    onDismissRef.current = onDismiss;
+  });
 
   useEffect(() => {
     if (!isVisible) {
@@ -93,7 +99,7 @@ const Sheet = ({
 
   const handleDismiss = () => {
     isPresentedRef.current = false;
-    onDismiss();
+    onDismissRef.current();
   };
 
   return (
