@@ -1,6 +1,7 @@
 import {
   commitDirectMessage,
   commitMessage,
+  commitReport,
   createTeamChat,
   getDirectId,
   listMessageBodies,
@@ -112,6 +113,23 @@ test('acceptance 6: the admin reads a reported chat, and the reporter sees the o
   await openOwnReports(page);
   await getButton(page, /Closed.*Bullying or harassment/).click();
   await expect(page.getByText('We spoke to Dan')).toBeVisible();
+});
+
+test('a link in a reported chat cannot be opened', async ({
+  openAs,
+  createOrgPhones,
+}) => {
+  const [maya, tom, dan] = await createOrgPhones(...NAMES);
+  await commitDirectMessage(dan, tom, 'Pay at https://scam.example');
+  await commitReport(tom, dan);
+  const page = await openAs(maya.account);
+  await openReportQueue(page);
+  await getButton(page, /Bullying or harassment/).click();
+
+  await getButton(page, /^Read the conversation/).click();
+
+  await getMessage(page, 'scam.example').waitFor();
+  await expect(page.getByRole('link')).toHaveCount(0);
 });
 
 test('a first message typed offline goes from sending to delivered to read', async ({

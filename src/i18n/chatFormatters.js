@@ -3,6 +3,7 @@ import {DateTime} from 'luxon';
 import {formatTime} from './formatters';
 
 const DAYS_PER_WEEK = 7;
+const LEFT_TO_RIGHT_MARK = '\u200E';
 
 const countDaysAgo = (timeMs, nowMs) =>
   DateTime.fromMillis(nowMs)
@@ -22,6 +23,10 @@ export const formatRowTime = (time, nowMs) => {
   const isThisYear = dateTime.hasSame(DateTime.fromMillis(nowMs), 'year');
   return dateTime.toFormat(isThisYear ? 'd LLL' : 'd LLL yyyy');
 };
+
+/** Keeps a right-to-left `name` from reordering the sentence that it starts. */
+export const isolateName = name =>
+  `${LEFT_TO_RIGHT_MARK}${name}${LEFT_TO_RIGHT_MARK}`;
 
 /** One line that stands for a message. */
 export const formatMessageSummary = ({body, media}) =>

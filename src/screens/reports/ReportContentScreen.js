@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import AppBar from '../../components/AppBar';
 import Screen from '../../components/Screen';
-import SectionHeader from '../../components/SectionHeader';
 import StateView from '../../components/StateView';
 import {useGoBack} from '../../hooks/useGoBack';
 import {useRecord} from '../../hooks/useRecords';
 import ContentPreview from './components/ContentPreview';
 import ReportForm from './components/ReportForm';
+import ReportSubmitButton from './components/ReportSubmitButton';
 import {useReportForm} from './hooks/useReportForm';
 
 /** Reports the post, comment or gallery item `recordId`. */
@@ -22,11 +22,13 @@ const ReportContentScreen = ({route}) => {
   );
 
   return (
-    <Screen isScrollable header={<AppBar isModal title={title} />}>
+    <Screen
+      isScrollable
+      header={<AppBar isModal title={title} />}
+      footer={record && <ReportSubmitButton form={form} />}>
       {record ? (
         <>
           <ContentPreview record={record} numberOfLines={3} />
-          <SectionHeader title={t('reports.form.reason')} />
           <ReportForm kind="content" form={form} />
         </>
       ) : (

@@ -50,6 +50,7 @@ const TranscriptMessages = ({report, query}) => {
   const renderMessage = ({message, isFirstInGroup, isLastInGroup}) => (
     <MessageRow
       showsAuthor
+      hasPlainLinks
       isFooterRequired
       message={message}
       reactions={message.reactions}

@@ -2,11 +2,9 @@ import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
-import LinkedText from '../../../components/LinkedText';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import {RADII, SPACING, TEAM_HUES} from '../../../constants/theme';
-import {isEmojiOnly} from '../../../domain/chat/messages';
 import {selectByHash} from '../../../domain/selectByHash';
 import {useMember} from '../../../hooks/useMembers';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
@@ -15,6 +13,7 @@ import MessageFooter from './MessageFooter';
 import MessagePhotos from './MessagePhotos';
 import MessagePlaceholder from './MessagePlaceholder';
 import MessageQuote from './MessageQuote';
+import MessageText from './MessageText';
 
 export const MAX_BUBBLE_WIDTH = 296;
 const PHOTO_BUBBLE_WIDTH = 244;
@@ -69,6 +68,7 @@ const MessageBubble = ({
   isLastInGroup,
   isFooterRequired = false,
   isSelected = false,
+  hasPlainLinks = false,
   onLongPress,
   onPressQuote,
 }) => {
@@ -94,7 +94,7 @@ const MessageBubble = ({
         styles.bubble,
         media.length > 0 && styles.photoBubble,
         status === 'failed' && styles.failedBubble,
-        isSelected && media.length === 0 && styles.replacedBubble,
+        isSelected && styles.replacedBubble,
         getJoinedCorners({status, isFirstInGroup, isLastInGroup}),
         message.data ? {backgroundColor: container} : styles.contentlessBubble,
       ]}>
@@ -130,15 +130,12 @@ const MessageBubble = ({
           hasAuthorName && !hasAttachment && styles.bodyUnderName,
         ]}>
         {body !== '' && (
-          <LinkedText
+          <MessageText
+            body={body}
             color={onContainer}
-            linkColor={onContainer}
-            role="none"
+            hasPlainLinks={hasPlainLinks}
             onLongPress={handleLongPress}
-            suppressHighlighting
-            style={[styles.text, isEmojiOnly(body) && styles.largeEmoji]}>
-            {body}
-          </LinkedText>
+          />
         )}
         {!message.data && (
           <MessagePlaceholder
@@ -168,12 +165,14 @@ const createStyles = ({colors}) =>
     contentlessBubble: {borderWidth: 1, borderColor: colors.outlineVariant},
     // `SelectedBubble` draws it above the sheet's backdrop.
     replacedBubble: {opacity: 0},
-    author: {paddingHorizontal: SPACING.md, paddingTop: SPACING.sm},
+    author: {
+      paddingHorizontal: SPACING.md,
+      paddingTop: SPACING.sm,
+      textAlign: 'left',
+    },
     quote: {margin: 5, marginBottom: -3},
     body: BUBBLE_BODY_STYLE,
     bodyUnderName: {paddingTop: 0},
-    text: {maxWidth: '100%'},
-    largeEmoji: {fontSize: 34, lineHeight: 44},
   });
 
 export default MessageBubble;

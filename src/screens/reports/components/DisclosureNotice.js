@@ -3,7 +3,7 @@ import Notice from '../../../components/Notice';
 import {useMember, useMemberFirstNames} from '../../../hooks/useMembers';
 
 /** States who will read what. `kind` is `direct`, `team` or `content`. */
-const DisclosureNotice = ({kind, reportedUserId, hasReviewers}) => {
+const DisclosureNotice = ({kind, reportedUserId}) => {
   const {t} = useTranslation();
   const reported = useMember(reportedUserId);
   const getMemberFirstName = useMemberFirstNames();
@@ -21,22 +21,13 @@ const DisclosureNotice = ({kind, reportedUserId, hasReviewers}) => {
   ];
 
   return (
-    <>
-      {!hasReviewers && (
-        <Notice
-          tone="warning"
-          title={t('reports.disclosure.onlyAdmin.title', {name})}
-          body={t('reports.disclosure.onlyAdmin.body')}
-        />
-      )}
-      <Notice
-        icon="lock-open-variant-outline"
-        title={t(`reports.disclosure.${kind}.title`, {
-          context: reported.role === 'admin' ? 'otherAdmins' : undefined,
-        })}
-        body={sentences.join(' ')}
-      />
-    </>
+    <Notice
+      icon="lock-open-variant-outline"
+      title={t(`reports.disclosure.${kind}.title`, {
+        context: reported.role === 'admin' ? 'otherAdmins' : undefined,
+      })}
+      body={sentences.join(' ')}
+    />
   );
 };
 

@@ -1,20 +1,35 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
 import RadioRow from '../../../components/RadioRow';
+import Text from '../../../components/Text';
 import {REPORT_REASONS} from '../../../domain/records/chat';
-import {formatError} from '../../../i18n/formatters';
+import {useMemberFirstNames} from '../../../hooks/useMembers';
+import {isolateName} from '../../../i18n/chatFormatters';
 import DisclosureNotice from './DisclosureNotice';
 import NoteField from './NoteField';
 
 /** The fields of `form`, from `useReportForm`. `kind` is `direct`, `team` or `content`. */
 const ReportForm = ({kind, form, InputComponent}) => {
   const {t} = useTranslation();
+  const getMemberFirstName = useMemberFirstNames();
+  const name = isolateName(getMemberFirstName(form.reportedUserId));
 
   return (
     <>
+      {!form.hasReviewers && (
+        <Notice
+          tone="warning"
+          title={t('reports.disclosure.onlyAdmin.title', {name})}
+          body={t('reports.disclosure.onlyAdmin.body')}
+        />
+      )}
       <View role="radiogroup" aria-label={t('reports.form.reason')}>
+        {kind !== 'direct' && (
+          <Text variant="labelMedium" color="onSurfaceVariant">
+            {t('reports.form.reason')}
+          </Text>
+        )}
         {REPORT_REASONS.map(reason => (
           <RadioRow
             key={reason}
@@ -30,29 +45,7 @@ const ReportForm = ({kind, form, InputComponent}) => {
         value={form.body}
         onChangeText={body => form.setFields({body})}
       />
-      <DisclosureNotice
-        kind={kind}
-        reportedUserId={form.reportedUserId}
-        hasReviewers={form.hasReviewers}
-      />
-      {form.errorCode && (
-        <Notice
-          tone="error"
-          title={t('reports.form.failed')}
-          body={formatError(form.errorCode)}
-        />
-      )}
-      <Button
-        variant="danger"
-        label={t(
-          form.hasReviewers
-            ? 'reports.form.submit'
-            : 'reports.form.submitAnyway',
-        )}
-        isDisabled={!form.canSubmit}
-        isLoading={form.isSubmitting}
-        onPress={form.submitForm}
-      />
+      <DisclosureNotice kind={kind} reportedUserId={form.reportedUserId} />
     </>
   );
 };

@@ -12,6 +12,7 @@ import {useOrg} from '../../../hooks/useOrg';
 import {listOtherAuthorIds} from '../../../stores/chat/selectors';
 import {useReportForm} from '../hooks/useReportForm';
 import ReportForm from './ReportForm';
+import ReportSubmitButton from './ReportSubmitButton';
 
 const MemberSelector = ({userIds, value, onChange}) => {
   const {t} = useTranslation();
@@ -67,15 +68,18 @@ const ReportSheet = ({conversation, initialUserId, onDismiss}) => {
         />
       )}
       {canReport && (
-        <ReportForm
-          kind={team ? 'team' : 'direct'}
-          form={form}
-          InputComponent={BottomSheetTextInput}
-        />
+        <>
+          <ReportForm
+            kind={team ? 'team' : 'direct'}
+            form={form}
+            InputComponent={BottomSheetTextInput}
+          />
+          <ReportSubmitButton form={form} />
+        </>
       )}
       <Button
         variant={canReport ? 'plain' : 'secondary'}
-        label={t('common.cancel')}
+        label={t(canReport ? 'common.cancel' : 'common.close')}
         onPress={hideSheet}
       />
     </Sheet>
