@@ -95,18 +95,18 @@ test('the states of a row', async ({openAs, createOrgPhones}) => {
     'صباح الخير! نلتقي عند الميناء في الساعة التاسعة',
   );
   const message = await commitDirectMessage(maximiliana, tom, 'Oops');
-  await maximiliana.org.chat.deleteMessage(message.id);
   await commitDirectMessage(dan, tom, 'Bye');
   await dan.org.chat.blockMember(tom.userId);
   const page = await openAs(tom.account);
   await openChat(page, 'Dan Kerr');
+  await maximiliana.org.chat.deleteMessage(message.id);
   await sendText(page, 'Wait');
   await getButton(page, 'Retry').waitFor();
   await getButton(page, 'Back').click();
   await getChatRow(page, 'Coaches').click();
   await chooseMenuAction(page, 'Report conversation');
   await captureScreen(page, 'chat/report-no-authors');
-  await getButton(page, 'Cancel').click();
+  await chooseSheetAction(page, 'Close');
   await getComposer(page).fill('Who has the cones?');
   await getButton(page, 'Back').click();
   await page.context().setOffline(true);

@@ -1,5 +1,6 @@
 const COMBINING_ACCENTS = /[\u0300-\u036F]/g;
 // In characters. The first match stays within three lines at 200% text.
+const MAX_UNCUT_LEADING_LENGTH = 32;
 const MAX_LEADING_LENGTH = 20;
 const MAX_EXCERPT_LENGTH = 240;
 
@@ -43,10 +44,10 @@ const markMatches = (characters, terms) => {
 
 /** The excerpt starts at a word, unless the script has no spaces. */
 const findExcerptStart = (characters, matchIndex) => {
-  const earliestIndex = matchIndex - MAX_LEADING_LENGTH;
-  if (earliestIndex <= 0) {
+  if (matchIndex <= MAX_UNCUT_LEADING_LENGTH) {
     return 0;
   }
+  const earliestIndex = matchIndex - MAX_LEADING_LENGTH;
   const spaceIndex = characters.indexOf(' ', earliestIndex - 1);
   return spaceIndex >= 0 && spaceIndex < matchIndex
     ? spaceIndex + 1

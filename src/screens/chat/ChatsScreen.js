@@ -5,10 +5,11 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Button from '../../components/Button';
 import ChipSelector from '../../components/ChipSelector';
-import IconLabel from '../../components/IconLabel';
+import Icon from '../../components/Icon';
 import Screen from '../../components/Screen';
 import SearchField from '../../components/SearchField';
 import TabHeader from '../../components/TabHeader';
+import Text from '../../components/Text';
 import {GUTTER, SPACING} from '../../constants/theme';
 import {createSearchMatcher} from '../../domain/search';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
@@ -113,12 +114,14 @@ const ChatsScreen = ({navigation}) => {
           refreshing={isRefreshing}
           onRefresh={refreshChats}
           ListFooterComponent={
-            <IconLabel
-              icon="lock-outline"
-              label={t('chat.list.privacy')}
-              numberOfLines={3}
-              style={styles.privacy}
-            />
+            <Text
+              variant="bodySmall"
+              color="onSurfaceVariant"
+              isCentered
+              style={styles.privacy}>
+              <Icon name="lock-outline" size={14} color="onSurfaceVariant" />{' '}
+              {t('chat.list.privacy')}
+            </Text>
           }
         />
       ) : (
@@ -129,9 +132,9 @@ const ChatsScreen = ({navigation}) => {
 };
 
 const styles = StyleSheet.create({
-  search: {marginHorizontal: GUTTER, marginTop: SPACING.xs},
+  search: {marginHorizontal: GUTTER, marginTop: SPACING.sm},
   filters: {marginTop: SPACING.sm, marginBottom: SPACING.xs},
-  privacy: {justifyContent: 'center', padding: GUTTER},
+  privacy: {paddingHorizontal: SPACING.xxl, paddingVertical: GUTTER},
 });
 
 export default ChatsScreen;

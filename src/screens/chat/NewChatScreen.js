@@ -1,13 +1,16 @@
 import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import Button from '../../components/Button';
 import SearchScreenFrame from '../../components/SearchScreenFrame';
 import StateView from '../../components/StateView';
+import {useIsAdmin} from '../../hooks/useOrg';
 import ContactRow from './components/ContactRow';
 import {useMemberSearch} from './hooks/useMemberSearch';
 
 const NewChatScreen = ({navigation}) => {
   const {t} = useTranslation();
+  const isAdmin = useIsAdmin();
   const [searchText, setSearchText] = useState('');
   const members = useMemberSearch(searchText);
   const emptyKind = searchText.trim() ? 'search' : 'members';
@@ -36,8 +39,15 @@ const NewChatScreen = ({navigation}) => {
         <StateView
           illustration="empty-chats"
           title={t(`chat.empty.${emptyKind}.title`)}
-          body={t(`chat.empty.${emptyKind}.body`)}
-        />
+          body={t(`chat.empty.${emptyKind}.body`)}>
+          {isAdmin && emptyKind === 'members' && (
+            <Button
+              icon="account-plus-outline"
+              label={t('onboarding.invite.open')}
+              onPress={() => navigation.navigate('Invite')}
+            />
+          )}
+        </StateView>
       )}
     </SearchScreenFrame>
   );

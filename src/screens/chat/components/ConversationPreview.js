@@ -13,6 +13,7 @@ import {useOrg} from '../../../hooks/useOrg';
 import {
   describeContentlessMessage,
   formatMessageSummary,
+  isolateName,
 } from '../../../i18n/chatFormatters';
 import {useIsBlocked, useTypingUserIds} from '../hooks/useChatState';
 import {getDraftName} from '../hooks/useMessageDraft';
@@ -39,7 +40,7 @@ const usePreview = (conversation, message) => {
     return {text: t('chat.preview.failed'), color: 'error', icon};
   }
   if (typingUserId) {
-    const name = getMemberFirstName(typingUserId);
+    const name = isolateName(getMemberFirstName(typingUserId));
     return {text: t('chat.typing', {name, count: 1}), color: 'primary'};
   }
   if (!hasUnread && hasDraftContent(draft)) {
@@ -54,7 +55,7 @@ const usePreview = (conversation, message) => {
     return {text: label, icon};
   }
   const text = formatMessageSummary(message.data);
-  const name = getMemberFirstName(message.authorId);
+  const name = isolateName(getMemberFirstName(message.authorId));
   return {
     status,
     text: teamId && !isOwn ? t('chat.preview.authored', {name, text}) : text,

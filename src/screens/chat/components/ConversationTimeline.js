@@ -42,7 +42,6 @@ const ConversationTimeline = ({
   selectedId,
   ...messageProps
 }) => {
-  const {t} = useTranslation();
   const {userId} = useOrg();
   const {items, query, hasUnread} = useTimeline(conversation);
   const {

@@ -9,6 +9,16 @@ import {useUploadProgress} from '../../../hooks/useUploadProgress';
 
 const FRAME_WIDTH = 3;
 
+export const PHOTO_FRAME_STYLE = {
+  flexDirection: 'row',
+  overflow: 'hidden',
+  margin: FRAME_WIDTH,
+  marginBottom: -2,
+  borderRadius: 15,
+  borderBottomLeftRadius: SPACING.xs,
+  borderBottomRightRadius: SPACING.xs,
+};
+
 /** Tiles are square and two to a row. One that is alone in its row fills it. */
 const getTileStyle = (items, index) => {
   if (items.length === 1) {
@@ -51,16 +61,10 @@ const MessagePhotos = ({message, onLongPress}) => {
 
 const styles = StyleSheet.create({
   grid: {
-    flexDirection: 'row',
+    ...PHOTO_FRAME_STYLE,
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     rowGap: FRAME_WIDTH,
-    overflow: 'hidden',
-    margin: FRAME_WIDTH,
-    marginBottom: -2,
-    borderRadius: 15,
-    borderBottomLeftRadius: SPACING.xs,
-    borderBottomRightRadius: SPACING.xs,
   },
   squareTile: {width: '49.4%', aspectRatio: 1},
   wideTile: {width: '100%', aspectRatio: 2},
