@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import Svg, {Line} from 'react-native-svg';
 import FoldedCorner from '../../../components/FoldedCorner';
 import IconButton from '../../../components/IconButton';
 import Illustration from '../../../components/Illustration';
 import OrgAvatar from '../../../components/OrgAvatar';
+import QrCode from '../../../components/QrCode';
 import Text from '../../../components/Text';
 import {BRAND_COLORS, RADII, SPACING} from '../../../constants/theme';
 import {buildInviteLink, formatInviteCode} from '../../../domain/inviteCode';
@@ -49,12 +49,10 @@ const InviteTicket = ({orgName, code}) => {
         role="img"
         aria-label={t('onboarding.invite.qrCode')}
         style={styles.qrCode}>
-        <QRCode
+        <QrCode
           value={buildInviteLink(code)}
           size={qrCodeSize}
-          ecl="H"
           color={BRAND_COLORS.navy}
-          backgroundColor={BRAND_COLORS.white}
         />
         <Illustration
           name="logo-light"
