@@ -1,3 +1,4 @@
+import {overrideResponse} from './appStatusFlows';
 import {getButton} from './flows';
 
 export const getInviteCodeInput = page =>
@@ -26,4 +27,10 @@ export const relaunchWithInviteLink = async (page, code) => {
 export const pasteText = async (page, text) => {
   await page.evaluate(value => navigator.clipboard.writeText(value), text);
   await getButton(page, 'Paste').click();
+};
+
+/** Ends the page's session as the deletion job does. The job itself runs in test/integration/account.test.js. */
+export const simulateAccountDeletion = async (page, phone) => {
+  await overrideResponse(page, '**/users/*/status', {isDeleted: true});
+  await phone.client.session.endOtherSessions();
 };

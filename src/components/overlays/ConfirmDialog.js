@@ -1,3 +1,4 @@
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Modal, Portal} from 'react-native-paper';
@@ -5,6 +6,9 @@ import {RADII, SPACING} from '../../constants/theme';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import Button from '../Button';
 import Text from '../Text';
+
+// The second tap of a double tap would otherwise answer the dialog that the first one opened.
+const INPUT_DELAY_MS = 350;
 
 /** A null `cancelLabel` leaves only the confirming button. */
 const ConfirmDialog = ({
@@ -17,6 +21,12 @@ const ConfirmDialog = ({
 }) => {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
+  const [acceptsInput, setAcceptsInput] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setAcceptsInput(true), INPUT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <Portal>
@@ -51,6 +61,9 @@ const ConfirmDialog = ({
           </View>
         </View>
       </Modal>
+      {!acceptsInput && (
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
     </Portal>
   );
 };

@@ -53,12 +53,16 @@ export const useRequestDeletion = () => {
   return useConfirmedAction(async () => {
     const ownedOrgs = await orgList.loadOwnedOrgs();
     const isOwner = ownedOrgs.length > 0;
+    // A grant that was revoked at Google still counts as `hasDriveAccess`.
+    const isAccessRevoked =
+      !user.hasDriveAccess ||
+      ownedOrgs.some(org => org.disconnectReason === 'access_revoked');
     return {
       title: t('account.deletion.title'),
       body: joinParagraphs(
         isOwner && t('account.deletion.ownedOrgs', formatOrgList(ownedOrgs)),
         t('account.deletion.body', {dayCount: DELETION_DELAY_DAYS}),
-        isOwner && !user.hasDriveAccess && t('account.folderRemains'),
+        isOwner && isAccessRevoked && t('account.folderRemains'),
         ownedOrgs.some(org => org.plan === 'pro') && t('account.cancelPro'),
       ),
       confirmLabel: t('account.deletion.confirm'),
