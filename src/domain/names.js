@@ -14,5 +14,6 @@ export const getInitials = name => {
   return getInitial(name) + getInitial(lastWord ?? '');
 };
 
-/** Collapses the line breaks, tabs and repeated spaces of pasted text. */
-export const normalizeName = text => splitWords(text).join(' ');
+/** Collapses the line breaks, tabs and repeated spaces of pasted text. Text with no visible character is empty. */
+export const normalizeName = text =>
+  /[^\s\p{Cf}]/u.test(text) ? splitWords(text).join(' ') : '';

@@ -13,6 +13,7 @@ import TextField from '../../components/TextField';
 import {MAX_NAME_LENGTH} from '../../constants/limits';
 import {SPACING} from '../../constants/theme';
 import {getErrorCode} from '../../domain/appError';
+import {normalizeName} from '../../domain/names';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useClient, useUser} from '../../hooks/useClient';
 import {useIsShortScreen} from '../../hooks/useIsShortScreen';
@@ -27,7 +28,7 @@ const CreateOrgScreen = () => {
   const [name, setName] = useState('');
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [errorCode, setErrorCode] = useState(null);
-  const isNameMissing = name.trim() === '';
+  const isNameMissing = normalizeName(name) === '';
   const submitKey = useUser().hasDriveAccess
     ? 'onboarding.create.submit'
     : 'onboarding.create.connectAndSubmit';
