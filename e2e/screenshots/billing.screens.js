@@ -1,5 +1,5 @@
 import {commitPost} from '../../test/support/posts';
-import {ORG_NAME, test} from '../support/fixtures';
+import {ORG_NAME, fakeGoogle, test} from '../support/fixtures';
 import {getButton} from '../support/flows';
 import {
   blockReceipts,
@@ -50,4 +50,15 @@ test('the house ad', async ({openAs, createOrgPhones}) => {
   await captureScreen(page, 'billing/house-ad');
   await getButton(page, /^Ourfold Pro/).click();
   await captureScreen(page, 'billing/member');
+});
+
+test('recreating a Pro organisation', async ({openAs, createOrgPhones}) => {
+  const [owner] = await createOrgPhones('Maya Okafor');
+  await owner.client.billing.purchasePro(owner.org.orgId, 'pro_yearly');
+  const page = await openAs(owner.account);
+  const {driveFolderId} = owner.org.snapshot.getSnapshot();
+  await fakeGoogle.delete(`/folders/${driveFolderId}`);
+  await owner.org.snapshot.checkStorage();
+  await getButton(page, 'Recreate').click();
+  await captureScreen(page, 'billing/recreate-dialog');
 });

@@ -13,6 +13,7 @@ import {
 import {
   getRecoveryKeyInput,
   relaunchWithInviteLink,
+  simulateAccountDeletion,
   submitInviteCode,
 } from '../support/onboardingFlows';
 import {captureLoadStates} from './captureLoadStates';
@@ -141,6 +142,18 @@ test('several organisations, then an ended session', async ({
   await member.client.session.endOtherSessions();
   await page.getByRole('checkbox').click();
   await captureScreen(page, 'onboarding/welcome-expired');
+});
+
+test('a deleted account', async ({openAs, createOrgPhones}) => {
+  const [owner] = await createOrgPhones('Maya Okafor');
+  const page = await openAs(owner.account);
+  await simulateAccountDeletion(page, owner);
+  await page.getByText('Your account has been deleted').waitFor();
+  await captureScreen(page, 'onboarding/welcome-deleted');
+  await page.context().setOffline(true);
+  await page.getByRole('checkbox').click();
+  await getButton(page, 'Continue with Google').click();
+  await captureScreen(page, 'onboarding/welcome-offline');
 });
 
 test('the demo organisation', async ({launchApp}) => {

@@ -48,7 +48,13 @@ const FormScrollView = ({footerHeight, ...props}) => {
 const createStyles = ({colors}) =>
   StyleSheet.create({
     fill: {flex: 1},
-    divider: {height: 1, marginTop: -1, backgroundColor: colors.outlineVariant},
+    // Translucent, so that it suits a screen with its own background.
+    divider: {
+      height: 1,
+      marginTop: -1,
+      opacity: 0.25,
+      backgroundColor: colors.outline,
+    },
   });
 
 export default FormScrollView;

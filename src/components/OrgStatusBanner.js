@@ -13,13 +13,13 @@ import Text from './Text';
 // The banners do not scroll, and up to three show at once.
 const MAX_FONT_SCALE = 1.4;
 
-const BannerRow = ({tone, icon, title, detail}) => {
+const BannerRow = ({tone, icon, title, detail, style}) => {
   const {container, onContainer} = useTheme().tones[tone];
   return (
     <View
       role="status"
       aria-live="polite"
-      style={[styles.row, {backgroundColor: container}]}>
+      style={[styles.row, {backgroundColor: container}, style]}>
       <Icon
         name={icon}
         size={18}
@@ -43,7 +43,7 @@ const BannerRow = ({tone, icon, title, detail}) => {
 };
 
 /** The offline, paused and full-drive notices. Every tab shows it under its header. */
-const OrgStatusBanner = () => {
+const OrgStatusBanner = ({rowStyle}) => {
   const {t} = useTranslation();
   const isOffline = useIsOffline();
   const {snapshot, refreshedAtMs} = useStore(useOrg().snapshot.store);
@@ -58,6 +58,7 @@ const OrgStatusBanner = () => {
     <>
       {isOffline && (
         <BannerRow
+          style={rowStyle}
           tone="inverse"
           icon="cloud-off-outline"
           title={t('common.banner.offline')}
@@ -66,6 +67,7 @@ const OrgStatusBanner = () => {
       )}
       {snapshot.isPaused && (
         <BannerRow
+          style={rowStyle}
           tone="warning"
           icon="pause-circle-outline"
           title={t('common.banner.paused')}
@@ -78,6 +80,7 @@ const OrgStatusBanner = () => {
       )}
       {snapshot.isDriveFull && (
         <BannerRow
+          style={rowStyle}
           tone="error"
           icon="cloud-alert-outline"
           title={t('common.banner.driveFull')}

@@ -3,17 +3,15 @@ import {useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useStore} from 'zustand';
-import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import OrgAppBar from '../../components/OrgAppBar';
 import Screen from '../../components/Screen';
 import SectionHeader from '../../components/SectionHeader';
-import StateView from '../../components/StateView';
 import {GUTTER, SPACING} from '../../constants/theme';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useOrg} from '../../hooks/useOrg';
-import {usePreference} from '../../hooks/usePreference';
 import {useServerTime} from '../../hooks/useServerTime';
+import EmptyInbox from './components/EmptyInbox';
 import InboxRow from './components/InboxRow';
 import {openEntry} from './openEntry';
 
@@ -36,7 +34,6 @@ const InboxScreen = ({navigation}) => {
   const {notifications, synchronize} = useOrg();
   const entries = useStore(notifications.store, state => state.entries);
   const items = useMemo(() => buildItems(entries), [entries]);
-  const emptyState = usePreference('areNotificationsOn') ? 'empty' : 'off';
   const nowMs = useServerTime();
   const [refreshInbox, isRefreshing] = useAsyncAction(synchronize);
 
@@ -72,16 +69,7 @@ const InboxScreen = ({navigation}) => {
         </OrgAppBar>
       }>
       {items.length === 0 ? (
-        <StateView
-          illustration="empty-inbox"
-          title={t(`notifications.inbox.${emptyState}.title`)}
-          body={t(`notifications.inbox.${emptyState}.body`)}>
-          <Button
-            icon="bell-outline"
-            label={t('notifications.inbox.choose')}
-            onPress={openSettings}
-          />
-        </StateView>
+        <EmptyInbox onOpenSettings={openSettings} />
       ) : (
         <FlashList
           data={items}

@@ -3,6 +3,7 @@ import Button from '../../components/Button';
 import Icon from '../../components/Icon';
 import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
+import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import TeamAvatar from '../../components/TeamAvatar';
 import {useCopyText} from '../../hooks/useCopyText';
@@ -12,6 +13,9 @@ import {formatDate} from '../../i18n/formatters';
 import {StatusBarCover} from './components/CoverArtwork';
 import EditProfileButton from './components/EditProfileButton';
 import ProfileCover from './components/ProfileCover';
+
+// The zero-width space lets a long address wrap before its @ instead of inside a word.
+const addBreakOpportunity = email => email.replace('@', '\u200B@');
 
 const MemberProfileScreen = ({navigation, route}) => {
   const {t} = useTranslation();
@@ -45,19 +49,25 @@ const MemberProfileScreen = ({navigation, route}) => {
         member={member}
         action={isActive && action}
         caption={
-          isActive
-            ? t('profile.member.joined', {
-                orgName,
-                date: formatDate(member.joinedAt),
-              })
-            : t('profile.member.left', {orgName})
+          isActive &&
+          t('profile.member.joined', {
+            orgName,
+            date: formatDate(member.joinedAt),
+          })
         }
       />
+      {!isActive && (
+        <Notice
+          icon="account-off-outline"
+          title={t('profile.member.left', {orgName})}
+          body={t('profile.member.leftBody')}
+        />
+      )}
       {isActive && (
         <ListGroup title={t('profile.member.email')}>
           <ListRow
             icon="email-outline"
-            title={member.email}
+            title={addBreakOpportunity(member.email)}
             aria-label={t('profile.member.copyEmail', {email: member.email})}
             trailing={
               <Icon name="content-copy" size={18} color="onSurfaceVariant" />

@@ -27,15 +27,17 @@ const createStyles = ({colors}) =>
   StyleSheet.create({
     row: {
       flexDirection: 'row',
-      alignItems: 'center',
-      gap: SPACING.md,
       paddingHorizontal: GUTTER,
       paddingVertical: SPACING.md,
     },
     unreadRow: {backgroundColor: colors.surface},
+    // In the gutter, level with the avatar's centre.
     unreadDot: {
-      width: 10,
-      height: 10,
+      position: 'absolute',
+      top: 30,
+      left: SPACING.xs,
+      width: 8,
+      height: 8,
       borderRadius: RADII.pill,
       backgroundColor: colors.primary,
     },

@@ -10,6 +10,7 @@ import OrgCard from './OrgCard';
 import OrgRow from './OrgRow';
 
 const MAX_SHOWN_COUNT = 99;
+const MAX_NAME_LENGTH_BESIDE_TAG = 24;
 const TAG_BY_STATUS = {
   paused: {tone: 'warning', icon: 'pause'},
   disconnected: {tone: 'error', icon: 'cloud-off-outline'},
@@ -42,7 +43,7 @@ const OrgList = ({orgs, activeOrgId, onSelect}) => {
     const tag = TAG_BY_STATUS[status];
     if (tag) {
       const label = t(`common.org.${status}`);
-      return isNarrow
+      return isNarrow || name.length > MAX_NAME_LENGTH_BESIDE_TAG
         ? {name, subtitle: label, trailing: <IconCircle {...tag} size={24} />}
         : {name, subtitle, trailing: <Tag {...tag} label={label} />};
     }

@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import CountBadge from '../../../components/CountBadge';
 import FailedWriteNotice from '../../../components/FailedWriteNotice';
 import ListGroup from '../../../components/ListGroup';
 import ListRow from '../../../components/ListRow';
 import OrgStatusBanner from '../../../components/OrgStatusBanner';
 import SyncTag from '../../../components/SyncTag';
-import {RADII, SPACING} from '../../../constants/theme';
+import {RADII} from '../../../constants/theme';
 import {useMember} from '../../../hooks/useMembers';
 import {useIsAdmin, useOrg, useSnapshot} from '../../../hooks/useOrg';
 import {joinDetails} from '../../../i18n/formatters';
@@ -27,7 +27,7 @@ const MembershipSection = () => {
   const openReportCount = useOpenReportCount();
 
   return (
-    <View style={styles.section}>
+    <>
       <ProfileCover
         member={member}
         caption={joinDetails(...member.teamNames)}
@@ -45,9 +45,7 @@ const MembershipSection = () => {
       {profile?.syncState === 'failed' && (
         <FailedWriteNotice record={profile} />
       )}
-      <View style={styles.statusBanner}>
-        <OrgStatusBanner />
-      </View>
+      <OrgStatusBanner rowStyle={styles.statusBanner} />
       <ListGroup>
         {isAdmin && (
           <ListRow
@@ -66,13 +64,12 @@ const MembershipSection = () => {
           onPress={() => navigation.navigate('OrgPicker')}
         />
       </ListGroup>
-    </View>
+    </>
   );
 };
 
 const styles = StyleSheet.create({
-  section: {gap: 6},
-  pendingTag: {alignSelf: 'flex-start', marginBottom: SPACING.xs},
+  pendingTag: {alignSelf: 'flex-start'},
   statusBanner: {overflow: 'hidden', borderRadius: RADII.control},
 });
 

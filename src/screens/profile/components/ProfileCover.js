@@ -96,10 +96,12 @@ const createStyles = ({colors}) =>
     },
     nameRow: {
       flexDirection: 'row',
+      flexWrap: 'wrap',
       alignItems: 'center',
-      gap: SPACING.sm,
+      columnGap: SPACING.sm,
+      rowGap: SPACING.xs,
       marginTop: SPACING.sm,
-      marginBottom: 2,
+      marginBottom: SPACING.xs,
     },
     // Right-to-left text stays below the avatar.
     name: {flexShrink: 1, textAlign: 'left'},
