@@ -17,6 +17,7 @@ import {captureLoadStates} from './captureLoadStates';
 import {captureScreen} from './captureScreen';
 import {ARABIC_TEXT, test} from './feedScene';
 
+const UNLIMITED_RATE = -1;
 const THREAD_URL = /records\?type=post&id=/;
 
 test('post detail', async ({openAs}) => {
@@ -92,7 +93,7 @@ test('a comment that waits offline and fails', async ({
   await getButton(page, 'Comment options').first().click();
   await getButton(getSheet(page), 'See who reacted').click();
   await owner.org.records.deleteRecord(post.id);
-  await page.getByText('No reactions here now').waitFor();
+  await page.getByText('No reactions left').waitFor();
   await captureScreen(page, 'feed/post-reactions-deleted');
   await goBack(page);
   await captureScreen(page, 'feed/post-detail-deleted');
@@ -112,7 +113,7 @@ test('posts that are older than the feed', async ({
   await commitNumberedPosts(owner, 30);
   const page = await openAs(member.account);
   await getButton(page, 'Search posts').click();
-  await commitComment(owner, firstPost, 'Two vests are left');
+  await commitComment(member, firstPost, 'Two vests are left');
   await page.getByLabel('Words or a name').fill('vests');
   await captureLoadStates(page, 'feed/post-detail', THREAD_URL, () =>
     getButton(page, /vests/).click(),
@@ -130,12 +131,26 @@ test('posts that are older than the feed', async ({
 test('a video that loads, fails and ends', async ({scene: {page, owner}}) => {
   const item = await owner.org.media.prepareMedia(VIDEO_ASSET);
   await commitPost(owner, 'Sound on!', [item]);
+  await page.locator('img[src^="blob:"]').waitFor();
+  const session = await page.context().newCDPSession(page);
+  const setDownloadRate = bytesPerSec =>
+    session.send('Network.emulateNetworkConditions', {
+      offline: false,
+      latency: 0,
+      downloadThroughput: bytesPerSec,
+      uploadThroughput: UNLIMITED_RATE,
+    });
+  await session.send('Network.enable');
+  await setDownloadRate(item.file.byteLength / 60);
   await captureLoadStates(
     page,
     'feed/media-viewer',
     `**/media/${item.file.ref}`,
     () => getButton(getPost(page, 'Sound on!'), 'Video 1 of 1').click(),
   );
+  await page.getByText(/^Loading… \d+%$/).waitFor();
+  await captureScreen(page, 'feed/media-viewer-downloading');
+  await setDownloadRate(UNLIMITED_RATE);
   await getButton(page, 'Play video').waitFor();
   await captureScreen(page, 'feed/media-viewer-video');
 });

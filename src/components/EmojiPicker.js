@@ -64,7 +64,7 @@ const EmojiPicker = ({selectedEmoji, onSelect}) => {
       />
       <View style={styles.grid}>
         {columns.length === 0 ? (
-          <Text color="onSurfaceVariant" isCentered>
+          <Text color="onSurfaceVariant" isCentered style={styles.noResults}>
             {t('feed.emoji.noResults')}
           </Text>
         ) : (
@@ -110,6 +110,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginHorizontal: -SPACING.xl,
   },
+  noResults: {paddingHorizontal: SPACING.xl},
   groups: {marginHorizontal: -SPACING.xl},
   scrollContent: {paddingHorizontal: SPACING.lg},
 });

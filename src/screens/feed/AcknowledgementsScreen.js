@@ -1,15 +1,19 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import ChipSelector from '../../components/ChipSelector';
+import MemberLinkRow from '../../components/MemberLinkRow';
 import OrgAppBar from '../../components/OrgAppBar';
 import Screen from '../../components/Screen';
+import SearchableMemberList from '../../components/SearchableMemberList';
 import StateView from '../../components/StateView';
 import {useRecord} from '../../hooks/useRecords';
-import MemberList from './components/MemberList';
 import MissingState from './components/MissingState';
 import {useAudience} from './hooks/useAudience';
 
 const STATUSES = ['pending', 'acknowledged'];
+
+const renderRow = member => <MemberLinkRow userId={member.userId} />;
 
 const AudienceList = ({announcement}) => {
   const {t} = useTranslation();
@@ -36,7 +40,12 @@ const AudienceList = ({announcement}) => {
           body={t(`feed.announcement.${status}.emptyBody`)}
         />
       ) : (
-        <MemberList key={status} items={audience[status]} />
+        <View testID="member-list" style={styles.list}>
+          <SearchableMemberList
+            members={audience[status]}
+            renderRow={renderRow}
+          />
+        </View>
       )}
     </>
   );
@@ -60,5 +69,7 @@ const AcknowledgementsScreen = ({route}) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({list: {flex: 1}});
 
 export default AcknowledgementsScreen;

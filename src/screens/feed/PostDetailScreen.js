@@ -58,7 +58,7 @@ const PostDetailScreen = ({route}) => {
     return query.errorCode ? (
       <ErrorState errorCode={query.errorCode} onRetry={query.loadMore} />
     ) : (
-      <FeedSkeleton />
+      <FeedSkeleton postCount={1} />
     );
   };
 

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import ChipSelector from '../../components/ChipSelector';
 import OrgAppBar from '../../components/OrgAppBar';
 import Screen from '../../components/Screen';
-import MemberList from './components/MemberList';
 import MissingState from './components/MissingState';
+import ReactionList from './components/ReactionList';
 import {useReactions} from './hooks/useReactions';
 
 /** Who reacted to the record `route.params.recordId`. */
@@ -16,9 +16,9 @@ const ReactionsScreen = ({route}) => {
   const filterEmoji = groups.some(group => group.emoji === selectedEmoji)
     ? selectedEmoji
     : null;
-  const items = reactions
-    .map(reaction => ({userId: reaction.authorId, emoji: reaction.data.emoji}))
-    .filter(item => filterEmoji === null || item.emoji === filterEmoji);
+  const visibleReactions = reactions.filter(
+    ({data}) => filterEmoji === null || data.emoji === filterEmoji,
+  );
 
   return (
     <Screen header={<OrgAppBar title={t('feed.reactions.title')} />}>
@@ -44,7 +44,7 @@ const ReactionsScreen = ({route}) => {
             value={filterEmoji}
             onChange={setSelectedEmoji}
           />
-          <MemberList key={filterEmoji} items={items} />
+          <ReactionList key={filterEmoji} reactions={visibleReactions} />
         </>
       )}
     </Screen>

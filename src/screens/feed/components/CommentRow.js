@@ -23,6 +23,7 @@ import {useContentActions} from '../hooks/useContentActions';
 import {useReactions} from '../hooks/useReactions';
 import CollapsibleText from './CollapsibleText';
 import CommentLikeButton from './CommentLikeButton';
+import CommentSummary from './CommentSummary';
 import ReactionChip from './ReactionChip';
 import ReactionMenu from './ReactionMenu';
 
@@ -137,8 +138,9 @@ const CommentRow = ({comment, isHighlighted, onEdit}) => {
         <ReactionMenu
           recordId={comment.id}
           actions={actions}
-          onDismiss={() => setIsMenuOpen(false)}
-        />
+          onDismiss={() => setIsMenuOpen(false)}>
+          <CommentSummary comment={comment} />
+        </ReactionMenu>
       )}
     </View>
   );

@@ -3,7 +3,7 @@ import {useTheme} from 'react-native-paper';
 import Skeleton, {SkeletonBlock} from '../../../components/Skeleton';
 import {GUTTER, RADII, SPACING} from '../../../constants/theme';
 
-const PostSkeleton = ({hasMedia = false}) => (
+const PostSkeleton = ({hasMedia}) => (
   <View style={[styles.post, {borderColor: useTheme().colors.outlineVariant}]}>
     <View style={styles.header}>
       <SkeletonBlock width={40} height={40} />
@@ -34,11 +34,11 @@ const PostSkeleton = ({hasMedia = false}) => (
   </View>
 );
 
-const FeedSkeleton = () => (
+const FeedSkeleton = ({postCount = 3}) => (
   <Skeleton style={styles.skeleton}>
-    <PostSkeleton hasMedia />
-    <PostSkeleton />
-    <PostSkeleton hasMedia />
+    {Array.from({length: postCount}, (_, index) => (
+      <PostSkeleton key={index} hasMedia={index % 2 === 0} />
+    ))}
   </Skeleton>
 );
 

@@ -3,8 +3,8 @@ import ActionRow from '../../../components/ActionRow';
 import ReactionSheet from '../../../components/ReactionSheet';
 import {useReactions} from '../hooks/useReactions';
 
-/** Opens when mounted, so that a list's rows hold no idle sheets. `actions` are `ActionRow` props. */
-const ReactionMenu = ({recordId, actions, onDismiss}) => {
+/** Opens when mounted, so that a list's rows hold no idle sheets. `actions` are `ActionRow` props, which follow `children`. */
+const ReactionMenu = ({recordId, actions, onDismiss, children}) => {
   const [isVisible, setIsVisible] = useState(true);
   const {ownReaction, toggleReaction} = useReactions(recordId);
 
@@ -21,13 +21,18 @@ const ReactionMenu = ({recordId, actions, onDismiss}) => {
       selectedEmoji={ownReaction?.data.emoji}
       onSelect={emoji => closeAndRun(() => toggleReaction(emoji))}
       onDismiss={onDismiss}>
-      {actions?.map(action => (
-        <ActionRow
-          key={action.label}
-          {...action}
-          onPress={() => closeAndRun(action.onPress)}
-        />
-      ))}
+      {actions && (
+        <>
+          {children}
+          {actions.map(action => (
+            <ActionRow
+              key={action.label}
+              {...action}
+              onPress={() => closeAndRun(action.onPress)}
+            />
+          ))}
+        </>
+      )}
     </ReactionSheet>
   );
 };

@@ -4,20 +4,19 @@ import MemberLinkRow from '../../../components/MemberLinkRow';
 import Text from '../../../components/Text';
 import {SPACING} from '../../../constants/theme';
 
-const renderItem = ({item: {userId, emoji}}) => (
+const renderItem = ({item: {authorId, data}}) => (
   <MemberLinkRow
-    userId={userId}
-    trailing={emoji && <Text variant="headlineSmall">{emoji}</Text>}
-    hasChevron={!emoji}
+    userId={authorId}
+    trailing={<Text variant="headlineSmall">{data.emoji}</Text>}
+    hasChevron={false}
   />
 );
 
-/** `items` are `{userId, emoji?}`. */
-const MemberList = ({items}) => (
+const ReactionList = ({reactions}) => (
   <FlashList
     testID="member-list"
-    data={items}
-    keyExtractor={item => item.userId}
+    data={reactions}
+    keyExtractor={reaction => reaction.id}
     renderItem={renderItem}
     maintainVisibleContentPosition={{disabled: true}}
     contentContainerStyle={styles.content}
@@ -28,4 +27,4 @@ const styles = StyleSheet.create({
   content: {paddingVertical: SPACING.sm},
 });
 
-export default MemberList;
+export default ReactionList;
