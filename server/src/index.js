@@ -10,7 +10,7 @@ import {startServer} from './server.js';
 const runServer = async () => {
   const config = parseConfig(process.env);
   const logger = createLogger(config.LOG_LEVEL);
-  const {stopServer} = await startServer({
+  const {port, stopServer} = await startServer({
     config,
     logger,
     clients: {
@@ -25,7 +25,7 @@ const runServer = async () => {
       process.exit(0);
     });
   }
-  logger.info({port: config.PORT}, 'listening');
+  logger.info({port}, 'listening');
 };
 
 runServer().catch(error => {

@@ -66,5 +66,5 @@ export const startServer = async ({
     await Promise.race([db.$client.end(), deadline]);
   };
 
-  return {app, context, stopServer};
+  return {app, context, port: httpServer.address().port, stopServer};
 };

@@ -1,22 +1,26 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
+import path from 'node:path';
 import {text} from 'node:stream/consumers';
 import {expect, it, onTestFinished} from 'vitest';
+import packageJson from '../package.json';
 import {REQUIRED_VARIABLES} from './support/environment.js';
 import {startBlockedJob} from './support/jobs.js';
 import {setUpServer} from './support/testServer.js';
 
-const {backend, sendRequest} = setUpServer();
+const {backend} = setUpServer();
 
+/** Runs the `start` script in a shell, as npm does. */
 const spawnServer = overrides => {
   const env = {
     ...REQUIRED_VARIABLES,
     DATABASE_URL: backend.databaseUrl,
+    PATH: path.dirname(process.execPath),
     HOST: '127.0.0.1',
     PORT: '0',
     ...overrides,
   };
-  const child = spawn(process.execPath, ['src/index.js'], {env});
+  const child = spawn(packageJson.scripts.start, {env, shell: true});
   onTestFinished(() => child.kill('SIGKILL'));
   return child;
 };
@@ -59,5 +63,11 @@ it("prints PostgreSQL's reason when a migration fails", async () => {
 });
 
 it('reports its health', async () => {
-  expect((await sendRequest('GET', '/health')).body).toEqual({status: 'ok'});
+  const [logLine] = await once(spawnServer().stdout, 'data');
+
+  const response = await fetch(
+    `http://127.0.0.1:${JSON.parse(logLine).port}/health`,
+  );
+
+  expect(await response.json()).toEqual({status: 'ok'});
 });
