@@ -57,6 +57,18 @@ const test = baseTest.extend({
 const getTicks = (page, text, status) =>
   getMessage(page, text).getByRole('img', {name: status, exact: true});
 
+/** Resolves to the indicator once it shows. */
+const showTypingIndicator = async (page, {account, org}, conversationId) => {
+  const indicator = page.getByRole('status', {
+    name: `${account.name} is typing…`,
+  });
+  await expect(async () => {
+    org.chat.typing.notifyTyping(conversationId);
+    expect(await indicator.isVisible()).toBe(true);
+  }).toPass();
+  return indicator;
+};
+
 const listDriveFileIds = async ({account}) =>
   (await fakeGoogle.get(`/accounts/${account.email}/folders`)).data[0].fileIds;
 
@@ -171,6 +183,41 @@ test('a refused reaction says so', async ({chat: {page, maya, tom}}) => {
   await reactToMessage(page, 'Lunch?', '👍');
 
   await expect(getMessage(page, 'Lunch?')).toContainText('Reaction not saved');
+});
+
+test('a double tap on Send does not open the camera', async ({
+  chat: {page},
+}) => {
+  await getComposer(page).fill('At noon');
+  await page.clock.setFixedTime(Date.now());
+
+  await getButton(page, 'Send').dblclick();
+
+  await getTicks(page, 'At noon', 'Delivered').waitFor();
+  await expect(getButton(page, 'Take a photo')).toBeEnabled();
+});
+
+test('sending removes the unread divider', async ({chat: {page}}) => {
+  const divider = page
+    .getByTestId('message-list')
+    .getByText('1 unread message');
+  await divider.waitFor();
+
+  await sendText(page, 'At noon');
+
+  await expect(divider).toBeHidden();
+});
+
+test('Send stays above the keyboard at 320x568, under a quote and a photo', async ({
+  chat: {page},
+}) => {
+  await startReply(page, 'Lunch?');
+  await chooseFiles(page, 'Add photos', ['food-espresso.jpg']);
+  await page.setViewportSize({width: 320, height: 568 - KEYBOARD_HEIGHT});
+
+  await getComposer(page).fill('one\ntwo\nthree\nfour\nfive');
+
+  await expect(getButton(page, 'Send')).toBeInViewport({ratio: 1});
 });
 
 test('a reply quotes its message', async ({chat: {page}}) => {
@@ -308,6 +355,16 @@ test('a team chat opens at its first unread message, and holds its position as m
   await expect(getButton(page, 'Go to 1 new message')).toBeVisible();
 });
 
+test('the typing indicator does not move earlier messages', async ({
+  teamChat: {page, maya, conversationId},
+}) => {
+  const frame = await getMessage(page, 'Lap 1.').boundingBox();
+
+  await showTypingIndicator(page, maya, conversationId);
+
+  expect(await getMessage(page, 'Lap 1.').boundingBox()).toEqual(frame);
+});
+
 test('a chat at its latest message follows new ones', async ({
   teamChat: {page, maya, conversationId},
 }) => {
@@ -353,12 +410,8 @@ test('a team member whose only message is deleted can be reported', async ({
 
 test('the typing indicator shows until the message arrives', async ({chat}) => {
   const {page, maya, conversationId} = chat;
-  const indicator = page.getByRole('status', {name: 'Maya Okafor is typing…'});
+  const indicator = await showTypingIndicator(page, maya, conversationId);
 
-  await expect(async () => {
-    maya.org.chat.typing.notifyTyping(conversationId);
-    expect(await indicator.isVisible()).toBe(true);
-  }).toPass();
   await commitMessage(maya, conversationId, 'Or dinner?');
 
   await expect(getMessage(page, 'Or dinner?')).toBeVisible();

@@ -1,9 +1,12 @@
+import {API_URL} from '../../dev/urls';
 import {
   commitDirectMessage,
   createTeamChat,
   getDirectId,
   setTeamPhones,
 } from '../../test/support/chat';
+import {joinOrg} from '../../test/support/orgActions';
+import {startPhone} from '../../test/support/phone';
 import {
   chooseMenuAction,
   chooseMessageAction,
@@ -121,6 +124,24 @@ test('paused and blocked', async ({chat}) => {
   await confirmDialog(page, 'Block');
   await getButton(page, 'Unblock').waitFor();
   await captureScreen(page, 'chat/blocked');
+});
+
+test('a member who replaced their key and was removed', async ({
+  openAs,
+  createOrgPhones,
+}) => {
+  const [owner, member] = await createOrgPhones('Maya Okafor', LONG_NAME);
+  await commitDirectMessage(member, owner, 'I’ve lost my phone');
+  const page = await openAs(owner.account);
+  await openChat(page, LONG_NAME);
+  const newPhone = await startPhone({apiUrl: API_URL, account: member.account});
+  await newPhone.client.identity.resetIdentity();
+  await joinOrg(newPhone, (await owner.org.invites.createInvite()).code);
+  await page.getByText('has a new security key').waitFor();
+  await owner.org.admin.removeMember(newPhone.userId);
+  await newPhone.dispose();
+  await page.getByText('is no longer in this organisation').waitFor();
+  await captureScreen(page, 'chat/key-change');
 });
 
 test('a team conversation loading, failed, empty and left', async ({

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import IconButton from '../../../components/IconButton';
 import MediaImage from '../../../components/MediaImage';
 import Skeleton, {SkeletonBlock} from '../../../components/Skeleton';
@@ -10,9 +10,18 @@ import MessageQuote from './MessageQuote';
 const ComposerAttachments = ({draft}) => {
   const {editedMessage, repliedMessage, photos, isPreparing} = draft;
   const {t} = useTranslation();
+  const showsPhotos = photos.length > 0 || isPreparing;
 
+  if (!editedMessage && !repliedMessage && !showsPhotos) {
+    return null;
+  }
+  // It shrinks and scrolls when the keyboard leaves too little room, so that Send stays in view.
   return (
-    <>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="always"
+      style={styles.scroller}
+      contentContainerStyle={styles.content}>
       {editedMessage && (
         <MessageQuote
           message={editedMessage}
@@ -34,7 +43,7 @@ const ComposerAttachments = ({draft}) => {
           />
         </MessageQuote>
       )}
-      {(photos.length > 0 || isPreparing) && (
+      {showsPhotos && (
         <View style={styles.photos}>
           {photos.map((photo, index) => (
             <View key={photo.file.ref}>
@@ -56,11 +65,13 @@ const ComposerAttachments = ({draft}) => {
           )}
         </View>
       )}
-    </>
+    </ScrollView>
   );
 };
 
 const styles = StyleSheet.create({
+  scroller: {flexGrow: 0},
+  content: {gap: SPACING.sm},
   photos: {flexDirection: 'row', gap: SPACING.sm},
   thumbnail: {width: 64, height: 64, borderRadius: RADII.control},
   removeButton: {position: 'absolute', top: 3, right: 3},

@@ -34,7 +34,7 @@ const EmptyConversation = ({
   );
 };
 
-/** The messages of a conversation that the user takes part in. `ref` has `scrollToNewest()`. */
+/** The messages of a conversation that the user takes part in. `ref` has `showSentMessage()`. */
 const ConversationTimeline = ({
   ref,
   conversation,
@@ -43,7 +43,8 @@ const ConversationTimeline = ({
   ...messageProps
 }) => {
   const {userId} = useOrg();
-  const {items, query, hasUnread} = useTimeline(conversation);
+  const {items, query, hasUnread, removeUnreadDivider} =
+    useTimeline(conversation);
   const {
     isFollowing,
     unseenCount,
@@ -57,7 +58,13 @@ const ConversationTimeline = ({
     initialItemId: initialMessageId ?? (hasUnread ? UNREAD_DIVIDER_ID : null),
   });
 
-  useImperativeHandle(ref, () => ({scrollToNewest}), [scrollToNewest]);
+  useImperativeHandle(ref, () => ({
+    showSentMessage: () => {
+      removeUnreadDivider();
+      scrollToItem(null);
+      scrollToNewest();
+    },
+  }));
 
   const getStatus = message =>
     message?.authorId === userId
@@ -88,6 +95,7 @@ const ConversationTimeline = ({
         items={items}
         query={query}
         renderMessage={renderMessage}
+        ListHeaderComponent={<TypingIndicator conversation={conversation} />}
         emptyState={
           <EmptyConversation
             conversation={conversation}
@@ -95,7 +103,6 @@ const ConversationTimeline = ({
           />
         }
       />
-      <TypingIndicator conversation={conversation} />
       {!isFollowing && items.length > 0 && (
         <ScrollToNewestButton
           unseenCount={unseenCount}

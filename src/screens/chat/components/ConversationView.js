@@ -69,7 +69,7 @@ const ConversationView = ({conversation, target}) => {
         <MessageComposer
           ref={composerRef}
           conversationId={id}
-          onSend={() => timelineRef.current.scrollToNewest()}
+          onSend={() => timelineRef.current.showSentMessage()}
         />
       )}
       {selection && (

@@ -11,6 +11,7 @@ import ComposerAttachments from './ComposerAttachments';
 import GrowingInput from './GrowingInput';
 
 const COUNTER_THRESHOLD = 200;
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 // The input has no `maxLength`, which would silently cut pasted text.
 const LengthCounter = ({remainingLength}) => {
@@ -38,6 +39,7 @@ const MessageComposer = ({ref, conversationId, onSend}) => {
   const styles = useThemedStyles(createStyles);
   const draft = useMessageDraft(conversationId);
   const inputRef = useRef(null);
+  const submittedAtMsRef = useRef(0);
   const isEditing = draft.editedMessage !== undefined;
   const showsSubmit = isEditing || draft.text !== '' || draft.photos.length > 0;
 
@@ -63,7 +65,15 @@ const MessageComposer = ({ref, conversationId, onSend}) => {
     if (!isEditing) {
       onSend();
     }
+    submittedAtMsRef.current = Date.now();
     draft.submitDraft();
+  };
+
+  // The camera button appears where Send was, so it receives the second tap of a double tap.
+  const takePhoto = () => {
+    if (Date.now() - submittedAtMsRef.current > DOUBLE_TAP_INTERVAL_MS) {
+      draft.addPhotos('camera');
+    }
   };
 
   return (
@@ -93,7 +103,7 @@ const MessageComposer = ({ref, conversationId, onSend}) => {
               color="onSurfaceVariant"
               label={t('chat.composer.takePhoto')}
               isDisabled={!draft.canAddPhotos}
-              onPress={() => draft.addPhotos('camera')}
+              onPress={takePhoto}
             />
           )}
         </View>
@@ -114,6 +124,7 @@ const MessageComposer = ({ref, conversationId, onSend}) => {
 const createStyles = ({colors}) =>
   StyleSheet.create({
     composer: {
+      flexShrink: 1,
       gap: SPACING.sm,
       paddingHorizontal: GUTTER,
       paddingVertical: SPACING.sm,

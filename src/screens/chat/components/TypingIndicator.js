@@ -68,6 +68,7 @@ const createStyles = ({colors}) =>
       alignItems: 'flex-end',
       gap: SPACING.sm,
       paddingHorizontal: GUTTER,
+      paddingTop: SPACING.md,
     },
     bubble: {
       flexDirection: 'row',

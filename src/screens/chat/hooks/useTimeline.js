@@ -69,12 +69,12 @@ const useMessages = (conversationId, readableMessages) => {
   }, [contentlessMessages, readableMessages, relayedMessages]);
 };
 
-/** Returns `{items, query, hasUnread}`, with the newest item first. The unread divider stays where it was on opening. */
+/** The returned `items` are newest first. The unread divider stays where it was on opening. */
 export const useTimeline = conversation => {
   const query = useMessageQuery(conversation);
   const messages = useMessages(conversation.id, query.records);
   const keyChanges = useKeyChanges(conversation);
-  const [unread] = useState(() => {
+  const [unread, setUnread] = useState(() => {
     const {unreadSequences: sequences} = conversation;
     return sequences.length > 0
       ? {firstSequence: sequences.at(-1), count: sequences.length}
@@ -88,5 +88,10 @@ export const useTimeline = conversation => {
         : [],
     [keyChanges, messages, unread],
   );
-  return {items, query, hasUnread: unread !== null};
+  return {
+    items,
+    query,
+    hasUnread: unread !== null,
+    removeUnreadDivider: () => setUnread(null),
+  };
 };
