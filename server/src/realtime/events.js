@@ -1,6 +1,17 @@
 import {z} from '@hono/zod-openapi';
 import {IdSchema} from '../http/contract.js';
+import {MemberSchema} from '../modules/orgs/schemas.js';
 import {RecordSchema} from '../modules/records/schemas.js';
+
+const JoinSchema = z
+  .object({
+    member: MemberSchema,
+    memberCount: z.int().describe('Active members, including this one'),
+    conversationId: IdSchema.describe(
+      "The id of the recipient's direct conversation with this member",
+    ),
+  })
+  .describe('Present when a first-time member is the whole change');
 
 /**
  * An event is `{type, summary}` plus one or both of:
@@ -22,7 +33,7 @@ export const coreEvents = [
   {
     type: 'org.changed',
     summary: "The organisation's snapshot is out of date",
-    push: z.object({orgId: IdSchema}),
+    push: z.object({orgId: IdSchema, join: JoinSchema.optional()}),
   },
   {
     type: 'record.changed',
