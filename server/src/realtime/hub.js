@@ -53,11 +53,12 @@ export const createHub = async ({pubSub}) => {
         connectionsByUserId.delete(connection.userId);
       }
     },
-    sendToUsers: (userIds, type, payload) =>
-      pubSub.publish('frames', {
-        userIds,
-        text: JSON.stringify({type, payload}),
-      }),
+    sendToUsers: (userIds, type, payload) => {
+      if (userIds.length > 0) {
+        const text = JSON.stringify({type, payload});
+        pubSub.publish('frames', {userIds, text});
+      }
+    },
     closeSessions: (userId, sessionIds) =>
       pubSub.publish('ended_sessions', {userId, sessionIds}),
   };
