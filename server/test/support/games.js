@@ -15,7 +15,7 @@ export const postGame = (user, activity) =>
     activityId: activity.id,
   });
 
-/** Wraps a socket with the frames of `game`. Each function resolves to the payload of the answering frame. */
+/** Wraps a socket with the frames of `game`. Each function resolves to the payload of the response frame. */
 export const bindGameSocket = ({frames, sendFrame}, org, game) => {
   const sendGameFrame = async (type, payload) =>
     (await sendFrame(type, {gameId: game.id, ...payload})).payload;

@@ -11,16 +11,17 @@ const STATUS_BY_ERROR_CODE = {
 };
 
 /**
- * Authorizes and inserts a batch in one statement, and returns one row per answer. The share lock
- * makes the host's `locked` state wait for it, so the answer count that the host then gets is final.
+ * Authorizes and inserts a batch in one statement, and returns one row per answer.
+ *
+ * - The share lock makes the host's `locked` state wait, so the answer count that the host then gets is final.
+ * - The update changes nothing. It returns a row that a concurrent batch inserted, which a select would not see.
+ * - Inserting in `user_id` order keeps concurrent batches from deadlocking.
  */
-const insertAnswers = async (db, answers) => {
+const insertAnswers = async (db, gameId, answers) => {
   const toArray = field => sql.param(answers.map(answer => answer[field]));
-  const gameIds = [...new Set(answers.map(answer => answer.gameId))];
   const {rows} = await db.execute(sql`
     with game as (
-      select * from games where id = any(${sql.param(gameIds)}::uuid[])
-      order by id for share
+      select * from games where id = ${gameId} for share
     ), checked as (
       select answer.*, game.org_id, game.host_id, orgs.is_paused,
         (
@@ -29,38 +30,35 @@ const insertAnswers = async (db, answers) => {
         ) as role,
         (
           select true from game_players
-          where game_id = answer.game_id and user_id = answer.user_id
+          where game_id = game.id and user_id = answer.user_id
         ) as is_player,
         game.phase = 'question' and game.question_index = answer.question_index
           and to_timestamp(answer.received_at_ms / 1000) < game.deadline_at as is_open
       from unnest(
-        ${toArray('gameId')}::uuid[], ${toArray('questionIndex')}::int[], ${toArray('userId')}::uuid[],
+        ${toArray('questionIndex')}::int[], ${toArray('userId')}::uuid[],
         ${toArray('contentHash')}::text[], ${toArray('receivedAtMs')}::float8[]
-      ) with ordinality as answer(game_id, question_index, user_id, content_hash, received_at_ms, ordinal)
-      left join (game join orgs on orgs.id = game.org_id) on game.id = answer.game_id
-    ), inserted as (
+      ) with ordinality as answer(question_index, user_id, content_hash, received_at_ms, ordinal)
+      left join (game join orgs on orgs.id = game.org_id) on true
+    ), saved as (
       insert into game_answers (game_id, question_index, user_id, content_hash, received_at)
-      select game_id, question_index, user_id, content_hash, to_timestamp(received_at_ms / 1000)
+      select distinct on (user_id)
+        ${gameId}::uuid, question_index, user_id, content_hash, to_timestamp(received_at_ms / 1000)
       from checked
       where is_open and is_player and (role = 'admin' or (role = 'member' and not is_paused))
-      order by ordinal
-      on conflict do nothing
-      returning game_id, question_index, user_id, content_hash
+      order by user_id, ordinal
+      on conflict (game_id, question_index, user_id) do update set received_at = game_answers.received_at
+      returning question_index, user_id, content_hash, received_at
     )
     select org_id as "orgId", host_id as "hostId", is_open as "isOpen",
       is_player and role is not null as "isPlayer",
       is_paused and role <> 'admin' as "isPaused",
-      case
-        when (game_id, question_index, user_id, content_hash) in (select * from inserted)
-        then received_at_ms
-        else (
-          select round(extract(epoch from stored.received_at) * 1000)::float8
-          from game_answers stored
-          where (stored.game_id, stored.question_index, stored.user_id, stored.content_hash)
-            = (checked.game_id, checked.question_index, checked.user_id, checked.content_hash)
-        )
-      end as "receivedAtMs"
-    from checked order by ordinal
+      round(1000 * date_part('epoch', coalesce(saved.received_at, (
+        select received_at from game_answers stored
+        where (stored.game_id, stored.question_index, stored.user_id, stored.content_hash)
+          = (${gameId}, checked.question_index, checked.user_id, checked.content_hash)
+      )))) as "receivedAtMs"
+    from checked left join saved using (question_index, user_id, content_hash)
+    order by ordinal
   `);
   return rows;
 };
@@ -78,40 +76,38 @@ const getErrorCode = ({isPlayer, isPaused, isOpen, receivedAtMs}) => {
   return null;
 };
 
-/** Sends each host one frame with the batch's accepted answers. */
-const forwardAnswers = (hub, answers, rows) => {
-  const framesByGameId = new Map();
-  answers.forEach(({gameId, userId, questionIndex, keyId, envelope}, index) => {
-    if (getErrorCode(rows[index])) {
-      return;
-    }
-    const {orgId, hostId, receivedAtMs} = rows[index];
-    if (!framesByGameId.has(gameId)) {
-      framesByGameId.set(gameId, {hostId, orgId, gameId, answers: []});
-    }
-    framesByGameId
-      .get(gameId)
-      .answers.push({userId, questionIndex, receivedAtMs, keyId, envelope});
-  });
-  return Promise.all(
-    [...framesByGameId.values()].map(({hostId, ...payload}) =>
-      hub.sendToUsers([hostId], 'game.answer', payload),
-    ),
-  );
+/** Sends the host one frame with the batch's accepted answers. */
+const forwardAnswers = (hub, gameId, answers, rows) => {
+  const acceptedAnswers = answers
+    .map(({userId, questionIndex, keyId, envelope}, index) => ({
+      userId,
+      questionIndex,
+      keyId,
+      envelope,
+      receivedAtMs: rows[index].receivedAtMs,
+    }))
+    .filter((answer, index) => !getErrorCode(rows[index]));
+  if (acceptedAnswers.length > 0) {
+    const [{orgId, hostId}] = rows;
+    hub.sendToUsers([hostId], 'game.answer', {
+      orgId,
+      gameId,
+      answers: acceptedAnswers,
+    });
+  }
 };
 
 export const createAnswerQueue = ({db, hub}) =>
-  createBatchQueue(async answers => {
-    const rows = await insertAnswers(db, answers);
-    await forwardAnswers(hub, answers, rows);
+  createBatchQueue(async (gameId, answers) => {
+    const rows = await insertAnswers(db, gameId, answers);
+    forwardAnswers(hub, gameId, answers, rows);
     return rows;
   });
 
 /** A repeated answer, identified by its hash, keeps its first arrival time and is forwarded again. */
 export const submitAnswer = async ({enqueueAnswer}, {userId, payload}) => {
   const {gameId, questionIndex, keyId, envelope} = payload;
-  const row = await enqueueAnswer({
-    gameId,
+  const row = await enqueueAnswer(gameId, {
     questionIndex,
     keyId,
     envelope,

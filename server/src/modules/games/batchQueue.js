@@ -1,27 +1,39 @@
 import {setImmediate as waitForPendingIo} from 'node:timers/promises';
 
 /**
- * Returns `enqueue(item)`. One `processBatch(items)` call runs at a time, with every item that arrived
- * since the previous call began. It resolves to one result per item, in order.
+ * Returns `enqueue(key, item)`. One `processBatch(key, items)` call runs at a time per key, with every item that
+ * arrived since the previous call began. It resolves to one result per item, in order.
  */
 export const createBatchQueue = processBatch => {
-  let openBatch = null;
-  let previousRun = Promise.resolve();
+  const lastBatchesByKey = new Map();
 
-  const createBatch = () => {
-    const items = [];
-    const results = previousRun.then(async () => {
-      await waitForPendingIo();
-      openBatch = null;
-      return processBatch(items);
-    });
-    previousRun = Promise.allSettled([results]);
-    return {items, results};
+  const runBatch = async (key, batch, previousResults) => {
+    await Promise.allSettled([previousResults]);
+    await waitForPendingIo();
+    batch.isOpen = false;
+    try {
+      return await processBatch(key, batch.items);
+    } finally {
+      if (lastBatchesByKey.get(key) === batch) {
+        lastBatchesByKey.delete(key);
+      }
+    }
   };
 
-  return async item => {
-    openBatch ??= createBatch();
-    const index = openBatch.items.push(item) - 1;
-    return (await openBatch.results)[index];
+  const getOpenBatch = key => {
+    const lastBatch = lastBatchesByKey.get(key);
+    if (lastBatch?.isOpen) {
+      return lastBatch;
+    }
+    const batch = {items: [], isOpen: true};
+    batch.results = runBatch(key, batch, lastBatch?.results);
+    lastBatchesByKey.set(key, batch);
+    return batch;
+  };
+
+  return async (key, item) => {
+    const {items, results} = getOpenBatch(key);
+    const index = items.push(item) - 1;
+    return (await results)[index];
   };
 };

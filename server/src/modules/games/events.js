@@ -3,7 +3,8 @@ import {IdSchema} from '../../http/contract.js';
 import {EnvelopeSchema} from '../records/schemas.js';
 import {submitAnswer} from './answers.js';
 import {publishState, resumeHosting} from './hosting.js';
-import {joinGame, leaveGame, relayReadiness} from './players.js';
+import {joinGame} from './joining.js';
+import {leaveGame, relayReadiness} from './players.js';
 import {GameSchema, PlayerSchema, QuestionIndexSchema} from './schemas.js';
 
 const MAX_ANSWER_CIPHERTEXT_LENGTH = 1024;

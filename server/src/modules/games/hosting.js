@@ -73,7 +73,7 @@ export const publishState = async (context, {userId, payload}) => {
   const {db, hub} = context;
   const previousGame = await requireHostedGame(db, payload.gameId, userId);
   const game = await saveStep(db, previousGame, payload);
-  await hub.sendToUsers(await listPresentUserIds(db, game.id), 'game.state', {
+  hub.sendToUsers(await listPresentUserIds(db, game), 'game.state', {
     orgId: game.orgId,
     game: serializeGame(game),
     keyId: payload.keyId,
@@ -94,7 +94,7 @@ export const resumeHosting = async ({db, hub}, {userId, payload}) => {
     .select({userId: gameAnswers.userId})
     .from(gameAnswers)
     .where(matchCurrentAnswers(game));
-  await hub.sendToUsers(
+  hub.sendToUsers(
     answers.map(answer => answer.userId),
     'game.resend',
     {orgId: game.orgId, gameId: game.id},

@@ -1,6 +1,7 @@
 import {and, eq, gt, inArray, isNull, lt, not, or, sql} from 'drizzle-orm';
 import {gameAnswers, gamePlayers, games} from '../../db/schema/games.js';
 import {records} from '../../db/schema/records.js';
+import {DAY_MS} from '../../durations.js';
 import {
   ApiError,
   createForbiddenError,
@@ -19,7 +20,7 @@ const MINUTE_MS = 60_000;
 const FIRST_STATE_TIMEOUT_MS = 2 * MINUTE_MS;
 export const HOST_TIMEOUT_MS = 30 * MINUTE_MS;
 // The row authorizes the result, which may wait in the outbox of an offline host.
-const ENDED_GAME_TTL_MS = 30 * 24 * 60 * MINUTE_MS;
+const ENDED_GAME_TTL_MS = 30 * DAY_MS;
 
 const isRunning = isNull(games.endedAt);
 const isUnpublished = eq(games.revision, 0);

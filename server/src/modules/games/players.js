@@ -1,14 +1,24 @@
-import {and, eq, not} from 'drizzle-orm';
-import {gamePlayers, games} from '../../db/schema/games.js';
+import {and, eq, not, sql} from 'drizzle-orm';
+import {gamePlayers} from '../../db/schema/games.js';
+import {memberships} from '../../db/schema/orgs.js';
+import {matchActiveMembers} from '../orgs/access.js';
 import {requireGameAccess} from './access.js';
-import {serializeGame, serializePlayer} from './schemas.js';
+import {serializePlayer} from './schemas.js';
 
-export const listPresentUserIds = async (db, gameId) => {
-  const rows = await db
-    .select({userId: gamePlayers.userId})
+/** A join that races with its member's removal leaves `hasLeft` false, so membership is checked too. */
+export const listPresentUserIds = async (db, game) => {
+  const [{userIds}] = await db
+    .select({userIds: sql`coalesce(json_agg(${gamePlayers.userId}), '[]')`})
     .from(gamePlayers)
-    .where(and(eq(gamePlayers.gameId, gameId), not(gamePlayers.hasLeft)));
-  return rows.map(row => row.userId);
+    .innerJoin(
+      memberships,
+      and(
+        matchActiveMembers(game.orgId),
+        eq(memberships.userId, gamePlayers.userId),
+      ),
+    )
+    .where(and(eq(gamePlayers.gameId, game.id), not(gamePlayers.hasLeft)));
+  return userIds;
 };
 
 const sendToHost = ({hub}, game, type, payload) =>
@@ -31,49 +41,17 @@ export const setHasLeft = async (db, {gameId, userId}, hasLeft) => {
   return player;
 };
 
-const insertPlayer = (context, {gameId, userId}) =>
-  context.db.transaction(async db => {
-    // The lock makes the row count a unique `playerIndex`.
-    await db
-      .select({id: games.id})
-      .from(games)
-      .where(eq(games.id, gameId))
-      .for('no key update');
-    const playerIndex = db.$count(gamePlayers, eq(gamePlayers.gameId, gameId));
-    const [player] = await db
-      .insert(gamePlayers)
-      .values({gameId, userId, playerIndex})
-      .onConflictDoUpdate({
-        target: [gamePlayers.gameId, gamePlayers.userId],
-        set: {hasLeft: false},
-      })
-      .returning();
-    return player;
-  });
-
-export const joinGame = async (context, {userId, payload: {gameId}}) => {
-  const {game} = await requireGameAccess(context.db, gameId, userId);
-  if (game.endedAt) {
-    return {game: serializeGame(game), playerIndex: null};
-  }
-  const player =
-    (await setHasLeft(context.db, {gameId, userId}, false)) ??
-    (await insertPlayer(context, {gameId, userId}));
-  await reportPlayer(context, game, player);
-  return {game: serializeGame(game), playerIndex: player.playerIndex};
-};
-
 export const leaveGame = async (context, {userId, payload: {gameId}}) => {
   const {game} = await requireGameAccess(context.db, gameId, userId);
   const player = await setHasLeft(context.db, {gameId, userId}, true);
   if (player) {
-    await reportPlayer(context, game, player);
+    reportPlayer(context, game, player);
   }
 };
 
 export const relayReadiness = async (context, {userId, payload}) => {
   const {game} = await requireGameAccess(context.db, payload.gameId, userId);
-  await sendToHost(context, game, 'game.ready', {
+  sendToHost(context, game, 'game.ready', {
     userId,
     questionIndex: payload.questionIndex,
   });
