@@ -26,16 +26,40 @@ const observeFrames = async user => {
 };
 
 describe('message.send', () => {
-  it('relays a new message before its commit, and not again on a retry', async () => {
+  it('relays a new message before its commit', async () => {
     const {sender, recipient, conversation} = await createChatFixture(server);
     const listFrameTypes = await observeFrames(recipient);
-    const message = buildMessage(conversation, sender);
 
+    await sendWrite(sender, buildMessage(conversation, sender));
+
+    expect(await listFrameTypes()).toEqual(['message.send', 'record.changed']);
+  });
+
+  it('acknowledges a retry without relaying it', async () => {
+    const {sender, recipient, conversation} = await createChatFixture(server);
+    const message = buildMessage(conversation, sender);
     await sendWrite(sender, message);
+    const listFrameTypes = await observeFrames(recipient);
+
     const {payload} = await sendWrite(sender, message);
 
     expect(payload).toMatchObject({id: message.id, version: 1});
-    expect(await listFrameTypes()).toEqual(['message.send', 'record.changed']);
+    expect(await listFrameTypes()).toEqual([]);
+  });
+
+  it('retracts a relayed message whose write fails', async () => {
+    const {owner, sender, recipient, conversation} =
+      await createChatFixture(server);
+    server.backend.google.faults.setSwitches(owner.email, {isFull: true});
+    const listFrameTypes = await observeFrames(recipient);
+
+    await sendWrite(sender, buildMessage(conversation, sender));
+
+    expect(await listFrameTypes()).toEqual([
+      'message.send',
+      'org.changed',
+      'message.retracted',
+    ]);
   });
 
   const REFUSALS = {
@@ -70,6 +94,11 @@ describe('message.send', () => {
       code: 'not_member',
       arrangeState: ({org, owner, sender}) =>
         owner.sendRequest('DELETE', `/orgs/${org.id}/members/${sender.id}`),
+    },
+    'a removed recipient': {
+      code: 'recipient_unavailable',
+      arrangeState: ({org, owner, recipient}) =>
+        owner.sendRequest('DELETE', `/orgs/${org.id}/members/${recipient.id}`),
     },
     'a paused organisation': {
       code: 'org_paused',
@@ -111,7 +140,7 @@ describe('message.read', () => {
     return {...fixture, sequence, sendReceipt};
   };
 
-  it('tells the author once', async () => {
+  it('notifies the author once', async () => {
     const {sender, sequence, sendReceipt} = await createUnreadMessage();
     const listFrameTypes = await observeFrames(sender);
 

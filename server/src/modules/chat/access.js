@@ -1,22 +1,26 @@
-import {and, eq, sql} from 'drizzle-orm';
+import {and, eq, getTableColumns, sql} from 'drizzle-orm';
 import {definePreparedQuery} from '../../db/preparedQueries.js';
 import {memberBlocks, participants} from '../../db/schema/chat.js';
 import {keyGrants} from '../../db/schema/keys.js';
-import {memberships} from '../../db/schema/orgs.js';
-import {ApiError, createNotFoundError} from '../../errors.js';
+import {memberships, orgs} from '../../db/schema/orgs.js';
+import {
+  ApiError,
+  createForbiddenError,
+  createNotFoundError,
+} from '../../errors.js';
+import {matchActiveMembers} from '../orgs/access.js';
 
-const ADDRESS_PLACEHOLDERS = {
+export const ADDRESS_PLACEHOLDERS = {
   orgId: sql.placeholder('orgId'),
   conversationId: sql.placeholder('conversationId'),
   userId: sql.placeholder('userId'),
 };
 
-/** Join condition between `memberships` and `participantTable`, which is `participants` or an alias of it. */
-export const matchActiveMembership = participantTable =>
+/** Join condition between `participants` and `memberships`. */
+export const matchActiveMembership = () =>
   and(
-    eq(memberships.orgId, participantTable.orgId),
-    eq(memberships.userId, participantTable.userId),
-    eq(memberships.status, 'active'),
+    matchActiveMembers(participants.orgId),
+    eq(memberships.userId, participants.userId),
   );
 
 export const matchParticipant = ({orgId, conversationId, userId}) =>
@@ -48,16 +52,25 @@ export const matchReachablePeer = () => sql`(
 
 const selectParticipant = definePreparedQuery('select_participant', db =>
   db
-    .select({participant: participants})
+    .select({
+      ...getTableColumns(participants),
+      isPeerReachable: matchReachablePeer(),
+      org: {id: orgs.id, isPaused: orgs.isPaused},
+      member: {role: memberships.role},
+    })
     .from(participants)
-    .innerJoin(memberships, matchActiveMembership(participants))
+    .innerJoin(memberships, matchActiveMembership())
+    .innerJoin(orgs, eq(orgs.id, participants.orgId))
     .where(matchParticipant(ADDRESS_PLACEHOLDERS)),
 );
 
-/** `address` is `{orgId, conversationId, userId}`. Returns the row of an active member, or undefined. */
+/**
+ * `address` is `{orgId, conversationId, userId}`. Returns an active member's row, with `isPeerReachable` and
+ * the `org` and `member` that `assertNotPaused` takes, or undefined.
+ */
 export const findParticipant = async (db, address) => {
-  const [row] = await selectParticipant(db, address);
-  return row?.participant;
+  const [participant] = await selectParticipant(db, address);
+  return participant;
 };
 
 /** Other members' conversations and unknown ids give the same error, so that ids cannot be probed. */
@@ -69,36 +82,29 @@ export const requireParticipant = async (db, address) => {
   return participant;
 };
 
-/** Returns the participants who are active members and match the optional `condition`. */
-export const listParticipantIds = async (
-  db,
-  orgId,
-  conversationId,
-  condition,
-) => {
-  const rows = await db
+/** Selects the participants who are active members and match the optional `condition`. */
+export const buildParticipantIdsQuery = (db, condition) =>
+  db
     .select({userId: participants.userId})
     .from(participants)
-    .innerJoin(memberships, matchActiveMembership(participants))
+    .innerJoin(memberships, matchActiveMembership())
     .where(
       and(
-        eq(participants.conversationId, conversationId),
-        eq(participants.orgId, orgId),
+        eq(participants.conversationId, ADDRESS_PLACEHOLDERS.conversationId),
+        eq(participants.orgId, ADDRESS_PLACEHOLDERS.orgId),
         condition,
       ),
     );
-  return rows.map(row => row.userId);
-};
 
-const selectReachablePeer = definePreparedQuery('select_reachable_peer', db =>
-  db
-    .select({peerId: participants.peerId})
-    .from(participants)
-    .where(and(matchParticipant(ADDRESS_PLACEHOLDERS), matchReachablePeer())),
+const selectParticipantIds = definePreparedQuery(
+  'select_participant_ids',
+  buildParticipantIdsQuery,
 );
 
-export const isPeerReachable = async (db, address) =>
-  (await selectReachablePeer(db, address)).length > 0;
+export const listParticipantIds = async (db, orgId, conversationId) => {
+  const rows = await selectParticipantIds(db, {orgId, conversationId});
+  return rows.map(row => row.userId);
+};
 
 /** The error does not distinguish a block from a member who left or lost their keys. */
 export const createUnavailableError = (parameterName, value) =>
@@ -108,14 +114,21 @@ export const createUnavailableError = (parameterName, value) =>
     `${parameterName} ${value} cannot receive messages`,
   );
 
-/** A write rule for a message or a reaction to one. */
-export const assertPeerReachable = async ({db, org, member, record}) => {
-  const address = {
-    orgId: org.id,
-    conversationId: record.scopeId,
-    userId: member.userId,
-  };
-  if (!(await isPeerReachable(db, address))) {
-    throw createUnavailableError('conversationId', record.scopeId);
+/** A write rule for a message or a reaction to one: the writer is a participant, with a reachable peer. */
+export const assertPeerReachable = async ({db, member, record}) => {
+  const {orgId, userId} = member;
+  const conversationId = record.scopeId;
+  const participant = await findParticipant(db, {
+    orgId,
+    conversationId,
+    userId,
+  });
+  if (!participant) {
+    throw createForbiddenError(
+      `userId ${userId} is not a participant of conversationId ${conversationId}`,
+    );
+  }
+  if (!participant.isPeerReachable) {
+    throw createUnavailableError('conversationId', conversationId);
   }
 };

@@ -1,20 +1,15 @@
 import {z} from '@hono/zod-openapi';
 import {IdSchema, TimestampSchema} from '../../http/contract.js';
-import {assertNotPaused, requireMember} from '../orgs/access.js';
 import {
   EnvelopeSchema,
   RecordSchema,
   RecordWriteSchema,
 } from '../records/schemas.js';
 import {writeRecord} from '../records/write.js';
-import {
-  isPeerReachable,
-  listParticipantIds,
-  requireParticipant,
-} from './access.js';
 import {advanceSequence} from './receipts.js';
 import {sendMessage} from './relay.js';
 import {ConversationAddressSchema} from './schemas.js';
+import {relayTyping} from './typing.js';
 
 const MessageAddressSchema = ConversationAddressSchema.extend({
   recordId: IdSchema,
@@ -40,12 +35,7 @@ const defineReceiptEvent = (type, columnName, {isEchoed}) => ({
   push: ReceiptSchema.extend({userId: IdSchema}),
   handle: async ({db, hub}, {userId, payload}) => {
     const receipt = {...payload, userId};
-    const authorIds = await advanceSequence(
-      db,
-      receipt,
-      columnName,
-      payload.sequence,
-    );
+    const authorIds = await advanceSequence(db, receipt, columnName);
     hub.sendToUsers(
       isEchoed ? [...authorIds, userId] : authorIds,
       type,
@@ -53,21 +43,6 @@ const defineReceiptEvent = (type, columnName, {isEchoed}) => ({
     );
   },
 });
-
-const relayTyping = async ({db, hub}, {userId, payload}) => {
-  const address = {...payload, userId};
-  await requireParticipant(db, address);
-  assertNotPaused(await requireMember(db, payload.orgId, userId));
-  if (await isPeerReachable(db, address)) {
-    const {orgId, conversationId} = payload;
-    const userIds = await listParticipantIds(db, orgId, conversationId);
-    hub.sendToUsers(
-      userIds.filter(id => id !== userId),
-      'conversation.typing',
-      address,
-    );
-  }
-};
 
 export const chatEvents = [
   {

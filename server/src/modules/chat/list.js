@@ -1,5 +1,16 @@
-import {and, desc, eq, gt, max, ne, not, sql} from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  gt,
+  max,
+  ne,
+  not,
+  sql,
+} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/pg-core';
+import {definePreparedQuery} from '../../db/preparedQueries.js';
 import {
   conversations,
   memberBlocks,
@@ -15,10 +26,10 @@ const MAX_UNREAD_COUNT = 100;
 const otherParticipants = alias(participants, 'other_participants');
 const lastMessages = alias(records, 'last_messages');
 
-const matchOwnParticipants = member =>
+const matchOwnParticipants = () =>
   and(
-    eq(participants.userId, member.userId),
-    eq(participants.orgId, member.orgId),
+    eq(participants.userId, sql.placeholder('userId')),
+    eq(participants.orgId, sql.placeholder('orgId')),
   );
 
 /** A subquery: the messages that the row of `participants` may read, newest first. */
@@ -61,7 +72,7 @@ const selectUnreadSequences = db => {
   );
 };
 
-const listOwnConversations = (db, member) =>
+const selectConversations = definePreparedQuery('select_conversations', db =>
   db
     .select({
       id: conversations.id,
@@ -79,29 +90,31 @@ const listOwnConversations = (db, member) =>
     })
     .from(participants)
     .innerJoin(conversations, eq(conversations.id, participants.conversationId))
-    .where(matchOwnParticipants(member));
+    .where(matchOwnParticipants()),
+);
 
-const listLastMessages = async (db, member) => {
-  const rows = await db
-    .select({message: lastMessages})
+const selectLastMessages = definePreparedQuery('select_last_messages', db =>
+  db
+    .select(getTableColumns(lastMessages))
     .from(participants)
     .innerJoin(
       lastMessages,
       eq(lastMessages.id, selectMessages(db, records.id).limit(1)),
     )
-    .where(matchOwnParticipants(member));
-  return rows.map(row => row.message);
-};
+    .where(matchOwnParticipants()),
+);
 
-const listBlockedUserIds = async (db, {orgId, userId}) => {
-  const rows = await db
+const selectBlocks = definePreparedQuery('select_blocks', db =>
+  db
     .select()
     .from(memberBlocks)
     .where(
-      and(eq(memberBlocks.orgId, orgId), eq(memberBlocks.blockerId, userId)),
-    );
-  return rows.map(row => row.blockedId);
-};
+      and(
+        eq(memberBlocks.orgId, sql.placeholder('orgId')),
+        eq(memberBlocks.blockerId, sql.placeholder('userId')),
+      ),
+    ),
+);
 
 /** An existing conversation keeps its id when the server's secret changes. */
 const mapDirectConversationIds = async (
@@ -129,7 +142,8 @@ const mapDirectConversationIds = async (
 export const listConversations = async (context, orgId, userId) => {
   const {db} = context;
   const {org, member} = await requireReadAccess(context, orgId, userId);
-  const ownConversations = await listOwnConversations(db, member);
+  const ownConversations = await selectConversations(db, member);
+  const blocks = await selectBlocks(db, member);
   return {
     sequence: org.sequence,
     conversations: ownConversations,
@@ -138,11 +152,11 @@ export const listConversations = async (context, orgId, userId) => {
       member,
       ownConversations,
     ),
-    blockedUserIds: await listBlockedUserIds(db, member),
+    blockedUserIds: blocks.map(block => block.blockedId),
     lastMessages: await loadRecords(
       context,
       org,
-      await listLastMessages(db, member),
+      await selectLastMessages(db, member),
     ),
   };
 };

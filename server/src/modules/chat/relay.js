@@ -8,6 +8,7 @@ import {records} from '../../db/schema/records.js';
 import {matchCurrentKeys} from '../keys/grants.js';
 import {writeRecord} from '../records/write.js';
 import {
+  ADDRESS_PLACEHOLDERS,
   matchActiveMembership,
   matchParticipant,
   matchReachablePeer,
@@ -16,17 +17,13 @@ import {
 const recipientGrants = alias(keyGrants, 'recipient_grants');
 
 /**
- * Returns the recipients of a new message, or no row when the sender may not write it.
+ * Selects the recipients of a new message as one array, which is empty when the sender may not write it.
  * A change of participants retires the key, so the holders of the current key are the participants.
  */
 const selectRecipients = definePreparedQuery('select_relay_recipients', db => {
-  const [orgId, conversationId, userId, keyId, recordId] = [
-    'orgId',
-    'conversationId',
-    'userId',
-    'keyId',
-    'recordId',
-  ].map(name => sql.placeholder(name));
+  const {orgId, conversationId, userId} = ADDRESS_PLACEHOLDERS;
+  const keyId = sql.placeholder('keyId');
+  const recordId = sql.placeholder('recordId');
   const isOrgWritable = and(
     isNull(orgs.disconnectReason),
     not(orgs.isDriveFull),
@@ -34,16 +31,16 @@ const selectRecipients = definePreparedQuery('select_relay_recipients', db => {
   );
 
   return db
-    .select({userId: recipientGrants.userId})
+    .select({userIds: sql`coalesce(json_agg(${recipientGrants.userId}), '[]')`})
     .from(participants)
-    .innerJoin(memberships, matchActiveMembership(participants))
+    .innerJoin(memberships, matchActiveMembership())
     .innerJoin(orgs, eq(orgs.id, participants.orgId))
     .innerJoin(keys, and(eq(keys.id, keyId), eq(keys.orgId, orgId)))
     .innerJoin(keyGrants, eq(keyGrants.keyId, keys.id))
     .innerJoin(recipientGrants, eq(recipientGrants.keyId, keys.id))
     .where(
       and(
-        matchParticipant({orgId, conversationId, userId}),
+        matchParticipant(ADDRESS_PLACEHOLDERS),
         matchReachablePeer(),
         isOrgWritable,
         eq(keys.scopeId, conversationId),
@@ -54,6 +51,11 @@ const selectRecipients = definePreparedQuery('select_relay_recipients', db => {
       ),
     );
 });
+
+const listRecipientIds = async (db, message) => {
+  const [{userIds}] = await selectRecipients(db, message);
+  return userIds;
+};
 
 // Media can be downloaded only once its record is committed, so a message with media is not relayed.
 const isRelayable = (input, userId) =>
@@ -68,10 +70,9 @@ const isRelayable = (input, userId) =>
 export const sendMessage = async (context, {orgId, userId, input}) => {
   const {id: recordId, parentId: conversationId, keyId, envelope} = input;
   const address = {orgId, conversationId, recordId};
-  const recipients = isRelayable(input, userId)
-    ? await selectRecipients(context.db, {...address, userId, keyId})
+  const recipientIds = isRelayable(input, userId)
+    ? await listRecipientIds(context.db, {...address, userId, keyId})
     : [];
-  const recipientIds = recipients.map(recipient => recipient.userId);
 
   context.hub.sendToUsers(recipientIds, 'message.send', {
     ...address,

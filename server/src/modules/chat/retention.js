@@ -2,6 +2,7 @@ import {and, eq, ne, not, notExists} from 'drizzle-orm';
 import {conversations, participants} from '../../db/schema/chat.js';
 import {records} from '../../db/schema/records.js';
 import {reports} from '../../db/schema/reports.js';
+import {processEachRow} from '../../jobs/processEachRow.js';
 import {runOrgTransaction} from '../orgs/transaction.js';
 import {tombstoneRecords} from '../records/delete.js';
 
@@ -58,18 +59,21 @@ const deleteNextBatch = async (transaction, conversationId) => {
   return true;
 };
 
+const deleteConversation = async (context, {id, orgId}) => {
+  let hasMore = true;
+  while (hasMore) {
+    hasMore = await runOrgTransaction(context, orgId, transaction =>
+      deleteNextBatch(transaction, id),
+    );
+  }
+};
+
 /** Deletes the conversations that nobody can read again: no participant is left and no report is pending. */
 export const deleteOrphanedConversations = async context => {
-  const rows = await context.db
-    .select()
+  const {db, logger} = context;
+  const rows = await db
+    .select({id: conversations.id, orgId: conversations.orgId})
     .from(conversations)
-    .where(matchOrphanedConversations(context.db));
-  for (const {id, orgId} of rows) {
-    let hasMore = true;
-    while (hasMore) {
-      hasMore = await runOrgTransaction(context, orgId, transaction =>
-        deleteNextBatch(transaction, id),
-      );
-    }
-  }
+    .where(matchOrphanedConversations(db));
+  await processEachRow(logger, rows, row => deleteConversation(context, row));
 };

@@ -14,14 +14,16 @@ import {
 } from './access.js';
 import {deriveDirectConversationId} from './conversationIds.js';
 
-const assertTwoMembers = async (db, {orgId, userId, peerId}) => {
-  await requireMember(db, orgId, userId);
+/** Returns the user's `{org, member}`. */
+const requireMemberAndPeer = async (db, {orgId, userId, peerId}) => {
+  const access = await requireMember(db, orgId, userId);
   if (peerId === userId) {
     throw createInvalidRequestError(`peerId must differ from userId ${userId}`);
   }
   if (!(await findMember(db, orgId, peerId))) {
     throw createUnavailableError('peerId', peerId);
   }
+  return access;
 };
 
 const notifyOwnPhones = ({hub}, {orgId, userId}) =>
@@ -30,7 +32,7 @@ const notifyOwnPhones = ({hub}, {orgId, userId}) =>
 /** Idempotent, and the same for either member. Returns the conversation's id. */
 export const createDirectConversation = (context, {orgId, userId, peerId}) =>
   runOrgTransaction(context, orgId, async ({db, org}) => {
-    await assertTwoMembers(db, {orgId, userId, peerId});
+    const access = await requireMemberAndPeer(db, {orgId, userId, peerId});
     const [existing] = await db
       .select()
       .from(participants)
@@ -44,7 +46,7 @@ export const createDirectConversation = (context, {orgId, userId, peerId}) =>
     if (existing) {
       return existing.conversationId;
     }
-    assertNotPaused(await requireMember(db, orgId, userId));
+    assertNotPaused(access);
     const conversationId = deriveDirectConversationId(context.secrets, orgId, [
       userId,
       peerId,
@@ -68,7 +70,7 @@ export const setMuted = async (context, address, isMuted) => {
 };
 
 export const blockMember = async (context, {orgId, userId, peerId}) => {
-  await assertTwoMembers(context.db, {orgId, userId, peerId});
+  await requireMemberAndPeer(context.db, {orgId, userId, peerId});
   await context.db
     .insert(memberBlocks)
     .values({orgId, blockerId: userId, blockedId: peerId})
