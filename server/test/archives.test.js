@@ -4,6 +4,7 @@ import {expect, it} from 'vitest';
 import {archives} from '../src/db/schema/archives.js';
 import {SEQUENCES_PER_ARCHIVE} from '../src/modules/archives/format.js';
 import {buildArchives} from '../src/modules/archives/job.js';
+import {blockDriveCall} from './support/drive.js';
 import {buildUpdate} from './support/factories.js';
 import {
   createRecord,
@@ -27,13 +28,18 @@ const createRange = async (sequence = SEQUENCES_PER_ARCHIVE) => {
   ];
   await updateOrgRow(org, {sequence});
 
+  const readDriveFiles = () =>
+    fileStore
+      .listFiles(org.driveFolderId)
+      .map(file => readFileSync(fileStore.getFilePath(file), 'utf8'));
+
   return {
     ...fixture,
     posts,
-    readDriveFiles: () =>
-      fileStore
-        .listFiles(org.driveFolderId)
-        .map(file => readFileSync(fileStore.getFilePath(file), 'utf8')),
+    readDriveFiles,
+    countCopies: ({envelope}) =>
+      readDriveFiles().filter(content => content.includes(envelope.ciphertext))
+        .length,
     readEnvelopes: async () =>
       (await listRecords(member, org, {type: 'post'})).body.records
         .map(record => record.envelope)
@@ -68,34 +74,29 @@ it('serves concurrent cold reads of a range with one download', async () => {
 
 it('serves an open range from its archive, and later records from their files', async () => {
   const {org, member, readEnvelopes, countColdDownloads} =
-    await createArchivedRange(40);
+    await createArchivedRange(8);
   await createRecord(org, member);
 
   expect(await countColdDownloads(readEnvelopes)).toBe(2);
 });
 
 it('replaces the archive of an open range that has grown', async () => {
-  const {org, member, posts, readDriveFiles} = await createArchivedRange(40);
+  const {org, member, posts, countCopies} = await createArchivedRange(8);
   const laterPost = await createRecord(org, member);
-  await updateOrgRow(org, {sequence: 64});
+  await updateOrgRow(org, {sequence: 16});
 
   await buildArchives(backend.context);
   await backend.context.fileCleaner.deleteDueFiles();
 
-  const countCopies = ({envelope}) =>
-    readDriveFiles().filter(content => content.includes(envelope.ciphertext))
-      .length;
   expect([posts[0], laterPost].map(countCopies)).toEqual([2, 2]);
 });
 
 it('leaves no copy of a record deleted from an open range', async () => {
-  const {member, posts, readDriveFiles} = await createArchivedRange(40);
+  const {member, posts, countCopies} = await createArchivedRange(8);
 
   await deleteRecord(member, posts[0]);
 
-  await expect
-    .poll(() => readDriveFiles().join())
-    .not.toContain(posts[0].envelope.ciphertext);
+  await expect.poll(() => countCopies(posts[0])).toBe(0);
 });
 
 it('holds the content of the record files and nothing else', async () => {
@@ -115,49 +116,38 @@ it.each([
 ])(
   'leaves no copy of the earlier ciphertext in the drive after %s',
   async (label, changePost) => {
-    const {member, posts, readDriveFiles} = await createArchivedRange();
+    const {member, posts, countCopies} = await createArchivedRange();
 
     await changePost(member, posts[0]);
 
-    await expect
-      .poll(() => readDriveFiles().join())
-      .not.toContain(posts[0].envelope.ciphertext);
+    await expect.poll(() => countCopies(posts[0])).toBe(0);
   },
 );
 
 it('is rebuilt after a deletion at the cost of one download', async () => {
-  const {member, posts, readDriveFiles, countColdDownloads} =
+  const {member, posts, countCopies, countColdDownloads} =
     await createArchivedRange();
 
   const downloadCount = await countColdDownloads(async () => {
     await deleteRecord(member, posts[0]);
-    await expect
-      .poll(() => readDriveFiles().join())
-      .not.toContain(posts[0].envelope.ciphertext);
+    await expect.poll(() => countCopies(posts[0])).toBe(0);
     await buildArchives(backend.context);
   });
 
   expect({
     downloadCount,
-    copyCount: readDriveFiles().filter(content =>
-      content.includes(posts[1].envelope.ciphertext),
-    ).length,
+    copyCount: countCopies(posts[1]),
   }).toEqual({downloadCount: 1, copyCount: 2});
 });
 
 it('is abandoned when a record is deleted while it is being written', async () => {
   const {org, owner, member, posts} = await createRange();
-  const switches = backend.google.faults.getSwitches(owner.email);
-  const initialWriteCount = switches.callCounts.write;
-  let releaseWrites;
-  switches.writeBarrier = new Promise(resolve => (releaseWrites = resolve));
+  const archiveWrite = blockDriveCall(backend, owner, 'write');
   const build = buildArchives(backend.context);
-  await expect
-    .poll(() => switches.callCounts.write)
-    .toBe(initialWriteCount + 1);
+  await archiveWrite.waitForCall();
 
   await deleteRecord(member, posts[0]);
-  releaseWrites();
+  archiveWrite.release();
   await build;
 
   expect(

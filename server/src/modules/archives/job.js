@@ -12,7 +12,7 @@ import {deleteArchives} from './invalidation.js';
 const MAX_RANGES_PER_RUN = 60;
 const CONCURRENT_ORG_COUNT = 4;
 // The archive of the open range grows in these steps, which bounds the record files that a cold read downloads.
-const SEQUENCES_PER_STEP = 32;
+const SEQUENCES_PER_STEP = 8;
 
 const listRangeRows = async (db, {orgId, rangeIndex, lastSequence}) => {
   const firstSequence = rangeIndex * SEQUENCES_PER_ARCHIVE + 1;
