@@ -14,7 +14,11 @@ import {
   assertNotPaused,
   requireMember,
 } from '../orgs/access.js';
-import {getPolicy, matchReadableRecords} from './visibility.js';
+import {
+  MEMBER_PLACEHOLDERS,
+  getPolicy,
+  matchReadableRecords,
+} from './visibility.js';
 
 export const deriveRecordId = (orgId, record) =>
   createUuidV5(
@@ -92,11 +96,7 @@ const selectReadableRow = definePreparedQuery('select_readable_record', db =>
       and(
         eq(records.id, sql.placeholder('id')),
         not(records.isDeleted),
-        matchReadableRecords({
-          orgId: sql.placeholder('orgId'),
-          userId: sql.placeholder('userId'),
-          role: sql.placeholder('role'),
-        }),
+        matchReadableRecords(MEMBER_PLACEHOLDERS),
       ),
     ),
 );

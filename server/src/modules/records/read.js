@@ -1,9 +1,11 @@
 import {and, desc, eq, gt, gte, lt, lte, ne, not, sql} from 'drizzle-orm';
+import {definePreparedQuery} from '../../db/preparedQueries.js';
 import {records} from '../../db/schema/records.js';
 import {createNotFoundError} from '../../errors.js';
 import {assertConnected, requireMember} from '../orgs/access.js';
 import {serializeRecord} from './schemas.js';
 import {
+  MEMBER_PLACEHOLDERS,
   matchReadableRecords,
   matchReadableRecordsOfType,
 } from './visibility.js';
@@ -55,20 +57,29 @@ export const getRecord = async (context, {org, member}, recordId) => {
   return record;
 };
 
-/** Returns the changes after sequence `since`, tombstones included. `cursor` is the next `since`. */
-export const listChanges = async (context, {org, member}, {since, limit}) => {
-  const rows = await context.db
+const selectChanges = definePreparedQuery('select_changes', db =>
+  db
     .select()
     .from(records)
     .where(
       and(
-        gt(records.sequence, since),
-        lte(records.sequence, org.sequence),
-        matchReadableRecords(member),
+        gt(records.sequence, sql.placeholder('since')),
+        lte(records.sequence, sql.placeholder('until')),
+        matchReadableRecords(MEMBER_PLACEHOLDERS),
       ),
     )
     .orderBy(records.sequence)
-    .limit(limit + 1);
+    .limit(sql.placeholder('limit')),
+);
+
+/** Returns the changes after sequence `since`, tombstones included. `cursor` is the next `since`. */
+export const listChanges = async (context, {org, member}, {since, limit}) => {
+  const rows = await selectChanges(context.db, {
+    ...member,
+    since,
+    until: org.sequence,
+    limit: limit + 1,
+  });
   const hasMore = rows.length > limit;
   const pageRows = rows.slice(0, limit);
   return {

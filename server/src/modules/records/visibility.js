@@ -30,6 +30,13 @@ const matchByType = (member, selectRule) => {
   );
 };
 
+/** The `member` of a prepared query. */
+export const MEMBER_PLACEHOLDERS = {
+  orgId: sql.placeholder('orgId'),
+  userId: sql.placeholder('userId'),
+  role: sql.placeholder('role'),
+};
+
 /** SQL condition: `member` may read the row of `records`. */
 export const matchReadableRecords = member =>
   matchByType(member, policy => policy.readers);
