@@ -189,6 +189,7 @@ const createOwnerDrive = ({
   };
 
   return {
+    assertWriteCapacity: queue.assertWriteCapacity,
     generateId,
     getMetadata,
     createFolder,

@@ -35,13 +35,17 @@ export const createOwnerQueue = writesPerSecond => {
         0,
       );
 
+  const assertWriteCapacity = (priority = WRITE_PRIORITY.record) =>
+    assertWaitWithinLimit(countWritesAhead(priority) / writesPerSecond);
+
   return {
+    assertWriteCapacity,
     enqueueRead: async task => {
       assertWaitWithinLimit(callQueue.size / READS_PER_SECOND);
       return callQueue.add(task, {priority: WRITE_PRIORITY.record});
     },
     enqueueWrite: async (task, priority) => {
-      assertWaitWithinLimit(countWritesAhead(priority) / writesPerSecond);
+      assertWriteCapacity(priority);
       return writeQueue.add(() => callQueue.add(task, {priority}), {priority});
     },
   };

@@ -29,15 +29,18 @@ const deleteReservation = definePreparedQuery('delete_reservation', db =>
 );
 
 /** Reserves a Drive id. Its file is deleted unless `commitUpload` runs before the reservation expires. */
-export const reserveUpload = async ({db, getOwnerDrive}, ownerId) => {
-  const driveFileId = await getOwnerDrive(ownerId).generateId();
+export const reserveUpload = async ({db, getOwnerDrive}, ownerId, priority) => {
+  const drive = getOwnerDrive(ownerId);
+  // Each expired reservation costs a Drive call, so a write that the queue would refuse makes none.
+  drive.assertWriteCapacity(priority);
+  const driveFileId = await drive.generateId();
   await insertReservation(db, {driveFileId, ownerId});
   return driveFileId;
 };
 
 /** Writes an uncommitted file to the organisation's folder and returns its index columns. Throws `DriveError`. */
 export const uploadContent = async (context, org, content, priority) => {
-  const driveFileId = await reserveUpload(context, org.ownerId);
+  const driveFileId = await reserveUpload(context, org.ownerId, priority);
   await context.getOwnerDrive(org.ownerId).createFile({
     fileId: driveFileId,
     folderId: org.driveFolderId,
