@@ -69,7 +69,6 @@ const PageControls = ({index, count, onSelectIndex}) => {
 const MediaPager = ({
   items,
   initialIndex = 0,
-  getHeader,
   getAttribution,
   renderActions,
   onIndexChange,
@@ -102,9 +101,7 @@ const MediaPager = ({
     <ThemeProvider theme={VIEWER_THEME}>
       <Screen
         header={
-          <ViewerAppBar
-            attribution={getAttribution?.(index)}
-            {...getHeader?.(index)}>
+          <ViewerAppBar attribution={getAttribution?.(index)}>
             <IconButton
               icon="share-variant-outline"
               label={t('media.share')}

@@ -16,8 +16,6 @@ export const createMediaActions = ({client, uploadQueue, durableStorage}) => {
 
   return {
     getFileUri,
-    /** For a file that must stay where it is. A picked asset goes through `prepareMedia`. */
-    preparePhoto: uri => preparePhoto(dependencies, uri),
     /**
      * Turns an asset, `{kind, uri, isTemporary?}`, into a media item, and deletes it if it is temporary.
      * `onProgress(fraction)` follows the compression of a video.
