@@ -87,6 +87,16 @@ test('a comment takes any emoji, is edited by its author and removed by an admin
   await expect(tom.getByText('No comments yet')).toBeVisible();
 });
 
+test('an unchanged comment cannot be saved', async ({pages: {tom}}) => {
+  await getButton(tom, 'Add a comment').click();
+  await sendComment(tom, 'Meet at 8');
+
+  await getButton(tom, 'Comment options').click();
+  await getButton(getSheet(tom), 'Edit').click();
+
+  await expect(getButton(tom, 'Save comment')).toBeDisabled();
+});
+
 test('a poll survives leaving the composer and takes one changeable vote per member', async ({
   pages: {maya, tom},
 }) => {

@@ -95,6 +95,23 @@ test('a geotagged video shows upload progress, loses its coordinates and still p
   ).not.toContain(VIDEO_COORDINATES);
 });
 
+test('an unreadable file is refused, and the photo picked after it is added', async ({
+  createOrgPhones,
+  openAs,
+}) => {
+  const [owner] = await createOrgPhones('Maya Okafor');
+  const page = await openAs(owner.account);
+  await getButton(page, 'Write a post').click();
+
+  await chooseFiles(page, 'Photo or video', [
+    'CREDITS.md',
+    'food-espresso.jpg',
+  ]);
+
+  await expect(page.getByText('We couldn’t read that file')).toBeVisible();
+  await expect(page.getByText('1 of 10 added')).toBeVisible();
+});
+
 test('a reopened composer waits for the photos that are still being prepared', async ({
   createOrgPhones,
   openAs,
