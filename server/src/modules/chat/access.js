@@ -115,7 +115,7 @@ export const createUnavailableError = (parameterName, value) =>
   );
 
 /** A write rule for a message or a reaction to one: the writer is a participant, with a reachable peer. */
-export const assertPeerReachable = async ({db, member, record}) => {
+export const assertCanSend = async ({db, member, record}) => {
   const {orgId, userId} = member;
   const conversationId = record.scopeId;
   const participant = await findParticipant(db, {

@@ -51,7 +51,8 @@ export const selectMembers = (db, orgId, condition) =>
       status: memberships.status,
       hasKeys: sql`${keyGrants.keyId} is not null`,
       teamIds: sql`array_remove(array_agg(${teamMembers.teamId} order by ${teamMembers.teamId}), null)`,
-      joinedAt: memberships.joinedAt,
+      // Formatted here, because parsing and serializing a Date per member is slow.
+      joinedAt: sql`to_char(${memberships.joinedAt} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`,
     })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))

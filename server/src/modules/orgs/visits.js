@@ -1,8 +1,12 @@
 import {and, eq, gt, inArray, ne, not, sql} from 'drizzle-orm';
+import {definePreparedQuery} from '../../db/preparedQueries.js';
 import {records} from '../../db/schema/records.js';
 import {visits} from '../../db/schema/visits.js';
 import {deriveRecordId} from '../records/authorization.js';
-import {matchReadableRecords} from '../records/visibility.js';
+import {
+  MEMBER_PLACEHOLDERS,
+  matchReadableRecords,
+} from '../records/visibility.js';
 import {requireMember} from './access.js';
 import {listOrgs} from './snapshot.js';
 
@@ -34,22 +38,24 @@ const getVisitedSequence = async (db, {orgId, userId}) => {
   return row?.visited ?? row?.joined ?? 0;
 };
 
-const countNewRecords = async (db, member, visitedSequence) => {
-  const rows = await db
+const selectNewRecords = definePreparedQuery('select_new_records', db =>
+  db
     .select({id: records.id})
     .from(records)
     .where(
       and(
         inArray(records.type, COUNTED_RECORD_TYPES),
-        gt(records.createdSequence, visitedSequence),
-        ne(records.authorId, member.userId),
+        gt(records.createdSequence, sql.placeholder('visitedSequence')),
+        ne(records.authorId, MEMBER_PLACEHOLDERS.userId),
         not(records.isDeleted),
-        matchReadableRecords(member),
+        matchReadableRecords(MEMBER_PLACEHOLDERS),
       ),
     )
-    .limit(MAX_NEW_RECORD_COUNT);
-  return rows.length;
-};
+    .limit(MAX_NEW_RECORD_COUNT),
+);
+
+const countNewRecords = async (db, member, visitedSequence) =>
+  (await selectNewRecords(db, {...member, visitedSequence})).length;
 
 export const listOrgsWithNewCounts = async (context, userId) => {
   const entries = [];

@@ -3,7 +3,7 @@ import {participants} from '../../../db/schema/chat.js';
 import {records} from '../../../db/schema/records.js';
 import {WRITE_PRIORITY} from '../../../drive/ownerQueue.js';
 import {ApiError} from '../../../errors.js';
-import {assertPeerReachable, findParticipant} from '../../chat/access.js';
+import {assertCanSend} from '../../chat/access.js';
 import {matchTranscriptReaders} from './reports.js';
 import {isAuthor, matchAnyRule} from './rules.js';
 
@@ -17,16 +17,6 @@ export const matchConversationReaders = viewer => sql`exists (
     and ${participants.joinedSequence} < ${records.createdSequence}
 )`;
 
-const isParticipatingAuthor = async write =>
-  isAuthor(write) &&
-  Boolean(
-    await findParticipant(write.db, {
-      orgId: write.org.id,
-      conversationId: write.record.parentId,
-      userId: write.member.userId,
-    }),
-  );
-
 const isWithinEditWindow = row =>
   Date.now() - row.createdAt.getTime() <= EDIT_WINDOW_MS;
 
@@ -38,7 +28,7 @@ const validateMessageWrite = async write => {
       `recordId ${write.existing.id} is older than ${EDIT_WINDOW_MS} ms`,
     );
   }
-  await assertPeerReachable(write);
+  await assertCanSend(write);
 };
 
 export const CHAT_POLICIES = {
@@ -50,10 +40,10 @@ export const CHAT_POLICIES = {
       matchConversationReaders,
       matchTranscriptReaders,
     ),
-    canCreate: isParticipatingAuthor,
-    canUpdate: isParticipatingAuthor,
+    canCreate: isAuthor,
+    canUpdate: isAuthor,
     canDelete: write => isAuthor(write) && isWithinEditWindow(write.existing),
     validateWrite: validateMessageWrite,
-    validateChildWrite: assertPeerReachable,
+    validateChildWrite: assertCanSend,
   },
 };
