@@ -23,7 +23,7 @@ import {WORK_POLICIES} from './work.js';
  * @property {(write: Write) => boolean | Promise<boolean>} canUpdate
  * @property {(write: Write) => boolean | Promise<boolean>} canDelete
  * @property {string[]} [parentTypes] Allowed types of the parent record, whose key scope the record shares.
- * @property {boolean} [hasScopeParent] `parentId` names a key scope instead of a record; `canCreate` must check it.
+ * @property {boolean} [hasScopeParent] `parentId` names a key scope instead of a record; `canCreate` or `validateWrite` must check it.
  * @property {string[]} [uniqueBy] Routing fields from which the record's id is derived.
  * @property {boolean} [isLastWriteWins] `expectedVersion` is ignored.
  * @property {boolean} [requiresEffectiveAt]
