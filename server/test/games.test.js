@@ -178,6 +178,20 @@ describe('joining', () => {
   });
 });
 
+describe('leaving', () => {
+  it.each(['player', 'host'])(
+    'is reported once to the %s who left',
+    async name => {
+      const {[name]: socket} = await createGameFixture(server);
+
+      await socket.sendGameFrame('game.leave');
+
+      const pushes = await socket.listPushes('game.player');
+      expect(pushes.filter(({player}) => player.hasLeft)).toHaveLength(1);
+    },
+  );
+});
+
 describe('a paused organisation', () => {
   it('refuses every game frame from a member', async () => {
     const {org, host, player} = await createGameFixture(server, 'question');

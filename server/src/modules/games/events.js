@@ -43,7 +43,8 @@ export const gameEvents = [
   },
   {
     type: 'game.player',
-    summary: 'A player joined, rejoined or left. Sent to the host',
+    summary:
+      'A player joined, rejoined or left. Sent to the host, and to a player who left',
     push: PushSchema.extend({player: PlayerSchema}),
   },
   {

@@ -21,15 +21,17 @@ export const listPresentUserIds = async (db, game) => {
   return userIds;
 };
 
-const sendToHost = ({hub}, game, type, payload) =>
-  hub.sendToUsers([game.hostId], type, {
+export const reportPlayer = (
+  {hub},
+  game,
+  player,
+  recipientIds = [game.hostId],
+) =>
+  hub.sendToUsers(recipientIds, 'game.player', {
     orgId: game.orgId,
     gameId: game.id,
-    ...payload,
+    player: serializePlayer(player),
   });
-
-export const reportPlayer = (context, game, player) =>
-  sendToHost(context, game, 'game.player', {player: serializePlayer(player)});
 
 /** Returns the player's row, or undefined when the user never joined. */
 export const setHasLeft = async (db, {gameId, userId}, hasLeft) => {
@@ -45,13 +47,16 @@ export const leaveGame = async (context, {userId, payload: {gameId}}) => {
   const {game} = await requireGameAccess(context.db, gameId, userId);
   const player = await setHasLeft(context.db, {gameId, userId}, true);
   if (player) {
-    reportPlayer(context, game, player);
+    // Another of the user's phones that is still in the game rejoins on this frame.
+    reportPlayer(context, game, player, [...new Set([game.hostId, userId])]);
   }
 };
 
 export const relayReadiness = async (context, {userId, payload}) => {
   const {game} = await requireGameAccess(context.db, payload.gameId, userId);
-  sendToHost(context, game, 'game.ready', {
+  context.hub.sendToUsers([game.hostId], 'game.ready', {
+    orgId: game.orgId,
+    gameId: game.id,
     userId,
     questionIndex: payload.questionIndex,
   });
