@@ -8,10 +8,17 @@ const FocusGuard = ({children}) => {
     <>
       {children}
       {!isFocused && (
-        <View collapsable={false} style={StyleSheet.absoluteFill} />
+        <View
+          testID="focus-guard"
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </>
   );
 };
 
-export default FocusGuard;
+/** Wraps a screen's optional `layout`. The navigator's `screenLayout` cannot do this, because a `layout` replaces it. */
+export const addFocusGuard = layout => props => (
+  <FocusGuard>{layout?.(props) ?? props.children}</FocusGuard>
+);

@@ -11,7 +11,7 @@ import {REDUCED_MOTION_FADE_MS} from '../constants/motion';
 import {useClient} from '../hooks/useClient';
 import {OrgContext} from '../hooks/useOrg';
 import NotificationBanner from '../screens/notifications/components/NotificationBanner';
-import FocusGuard from './FocusGuard';
+import {addFocusGuard} from './FocusGuard';
 import {SCREENS_BY_STAGE} from './screens';
 import {useAppStage} from './useAppStage';
 import {useInviteLinks} from './useInviteLinks';
@@ -27,14 +27,11 @@ const REDUCED_MOTION_OPTIONS = {
   transitionSpec: {open: FADE_SPEC, close: FADE_SPEC},
 };
 
-// A screen's `layout` would replace the navigator's `screenLayout`, so each screen gets the guard here.
 const renderScreen = ([name, {layout, ...screenProps}]) => (
   <Stack.Screen
     key={name}
     name={name}
-    layout={props => (
-      <FocusGuard>{layout?.(props) ?? props.children}</FocusGuard>
-    )}
+    layout={addFocusGuard(layout)}
     {...screenProps}
   />
 );
