@@ -48,6 +48,16 @@ test('sign-in waits for the age confirmation', async ({launchApp}) => {
   ).toBeDisabled();
 });
 
+test('a failed sign-in is explained on Welcome', async ({launchApp}) => {
+  const page = await launchApp();
+  await page.getByRole('checkbox', {name: 'I’m 18 or older'}).click();
+  await page.context().setOffline(true);
+
+  await getButton(page, 'Continue with Google').click();
+
+  await expect(page.getByRole('alert')).toContainText('We can’t reach Ourfold');
+});
+
 test('acceptance 1: granting drive access creates the folder and an empty feed', async ({
   launchApp,
 }) => {

@@ -13,11 +13,12 @@ import Screen from '../../components/Screen';
 import SmallPrint from '../../components/SmallPrint';
 import Text from '../../components/Text';
 import {BRAND_COLORS, DARK_THEME, SPACING} from '../../constants/theme';
+import {getErrorCode} from '../../domain/appError';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useClient} from '../../hooks/useClient';
 import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {useIsShortScreen} from '../../hooks/useIsShortScreen';
-import {useOverlays} from '../../hooks/useOverlays';
+import {formatError} from '../../i18n/formatters';
 import WelcomeArtwork from './components/WelcomeArtwork';
 
 // Below this width, the large headline would wrap onto a third line.
@@ -36,15 +37,24 @@ const WelcomeScreen = () => {
   const isShortScreen = useIsShortScreen();
   const isLargeText = useIsLargeText();
   const {session} = useClient();
-  const {showError} = useOverlays();
   const endReason = useStore(session.store, state => state.endReason);
   const [ageConfirmed, setAgeConfirmed] = useState(false);
+  const [errorCode, setErrorCode] = useState(null);
+  // Closing the browser is the user's choice, not a failure.
+  const hasFailed = errorCode !== null && errorCode !== 'access_denied';
   const [signIn, isSigningIn] = useAsyncAction(
-    () => session.signIn({ageConfirmed}),
-    {
-      onError: error => error.code !== 'access_denied' && showError(error),
+    () => {
+      setErrorCode(null);
+      return session.signIn({ageConfirmed});
     },
+    {onError: error => setErrorCode(getErrorCode(error))},
   );
+  const noticeProps = hasFailed
+    ? {tone: 'error', body: formatError(errorCode)}
+    : endReason && {
+        title: t(`onboarding.welcome.${endReason}.title`),
+        body: t(`onboarding.welcome.${endReason}.body`),
+      };
 
   return (
     <ThemeProvider theme={DARK_THEME}>
@@ -91,11 +101,8 @@ const WelcomeScreen = () => {
             {t('onboarding.welcome.headline')}
           </Text>
         </View>
-        {endReason ? (
-          <Notice
-            title={t(`onboarding.welcome.${endReason}.title`)}
-            body={t(`onboarding.welcome.${endReason}.body`)}
-          />
+        {noticeProps ? (
+          <Notice {...noticeProps} />
         ) : (
           <View style={styles.features}>
             {FEATURES.map(({name, icon, tone}) => (
