@@ -311,3 +311,22 @@ test('hosting Whose Baby Photo without photos leads to adding one', async ({
 
   await expect(page.getByText('Show us little you')).toBeVisible();
 });
+
+test('a member cannot answer while the organisation is paused', async ({
+  createOrgPhones,
+  openAs,
+}) => {
+  const [maya, tom] = await createOrgPhones('Maya Okafor', 'Tom Whitlock');
+  const activity = await commitActivity(maya, {
+    questions: [buildQuestion({timeLimitSec: 60})],
+  });
+  await maya.org.games.hostGame(activity.id);
+  const page = await openAs(tom.account);
+  await joinGame(page);
+  getHostSession(maya).startGame();
+  await expect(getChoice(page, 'Canberra')).toBeEnabled();
+
+  await maya.org.admin.updateSettings({isPaused: true});
+
+  await expect(getChoice(page, 'Canberra')).toBeDisabled();
+});

@@ -22,6 +22,7 @@ const FailedWriteNotice = ({
   const {records} = useOrg();
   const {confirmAction} = useOverlays();
   const {isDeletionFailed} = record;
+  const canRetry = !PERMANENT_ERROR_CODES.includes(record.errorCode);
   const text = {
     title: t(
       isDeletionFailed ? 'common.sync.deletionFailed' : 'common.sync.failed',
@@ -56,7 +57,7 @@ const FailedWriteNotice = ({
       title={text.title}
       body={formatError(record.errorCode)}
       style={style}>
-      {!PERMANENT_ERROR_CODES.includes(record.errorCode) && (
+      {canRetry && (
         <Button
           isCompact
           variant="danger"
@@ -67,7 +68,7 @@ const FailedWriteNotice = ({
       )}
       <Button
         isCompact
-        variant="plain"
+        variant={canRetry ? 'plain' : 'outlined'}
         label={text.discard}
         onPress={discardWrites}
       />

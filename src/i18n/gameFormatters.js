@@ -39,6 +39,9 @@ export const formatWinners = (teams, tense) => {
 export const formatMargin = teams => {
   const rankedTeams = rankTeams(teams);
   const [first, second] = rankedTeams;
+  if (first.score === 0) {
+    return i18next.t('games.podium.noPoints');
+  }
   if (second.rank === 1) {
     return i18next.t('games.podium.sharedWin', {
       count: listTeamsOfRank(rankedTeams, 1).length,

@@ -33,6 +33,12 @@ const openNextQuestion = ({host, tom}) => {
   return finishIntro(tom);
 };
 
+/** What another phone of the same user sends when it closes the game. */
+const sendLeaveFrame = phone =>
+  phone.client.realtime.sendRequest('game.leave', {
+    gameId: getPlayerSession(phone).gameId,
+  });
+
 describe('a player', () => {
   it('keeps their team and 175 points after a restart in question 2, and can answer', async () => {
     const fixture = await createOpenQuestion({questions: buildQuestions(2)});
@@ -108,6 +114,17 @@ describe('a host', () => {
     host.setOnline(true);
 
     expect(await getPlayerInPhase(tom, 'reveal')).toMatchObject({points: 175});
+  });
+
+  it('keeps receiving frames after leaving the game on another phone', async () => {
+    const fixture = await createOpenQuestion({questions: buildQuestions(2)});
+    const {host} = fixture;
+    await playQuestion(fixture);
+
+    await sendLeaveFrame(host);
+    await openNextQuestion(fixture);
+
+    expect((await waitForPhase(host, 'question')).game.questionIndex).toBe(1);
   });
 
   it('publishes an ending chosen offline after reconnecting', async () => {

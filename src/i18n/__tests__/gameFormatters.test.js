@@ -1,5 +1,5 @@
 import {rankTeams} from '../../domain/scoring';
-import {formatOwnStanding, formatRound} from '../gameFormatters';
+import {formatMargin, formatOwnStanding, formatRound} from '../gameFormatters';
 import {initializeI18n} from '..';
 
 beforeAll(() => initializeI18n());
@@ -28,3 +28,9 @@ it.each([
     expect(formatRound({template, questionCount, timeLimitSec})).toBe(expected);
   },
 );
+
+it('reports a game in which every score is 0', () => {
+  expect(formatMargin(['fox', 'owl'].map(id => ({id, score: 0})))).toMatch(
+    /^Nobody scored/,
+  );
+});

@@ -20,7 +20,7 @@ import TeamMascot from './components/TeamMascot';
 /** The podium and line-ups of a past game. Route params: `{resultId}`. */
 const GameResultScreen = ({navigation, route}) => {
   const {t} = useTranslation();
-  const {records, userId} = useOrg();
+  const {records} = useOrg();
   const getMemberName = useMemberNames();
   const canWrite = useCanWrite();
   const record = useRecord(route.params.resultId);
@@ -47,9 +47,6 @@ const GameResultScreen = ({navigation, route}) => {
     <PodiumFrame
       result={record.data}
       record={record}
-      ownTeamId={
-        record.data.teams.find(team => team.memberIds.includes(userId))?.id
-      }
       trailing={
         canManage && (
           <GameIconButton

@@ -128,6 +128,11 @@ export const createPlayerSession = (org, gameId) => {
     }),
   );
   channel.subscribeToConnection('open', joinGame);
+  // Presence is per user, so leaving on another phone would stop this phone's frames too.
+  channel.subscribeToPush(
+    'game.player',
+    ({player}) => player.userId === userId && player.hasLeft && joinGame(),
+  );
   channel.subscribeToPush('game.resend', sendAnswer);
   channel.subscribeToPush('game.state', frame =>
     enqueueUpdate(() => applyStateFrame(frame)),

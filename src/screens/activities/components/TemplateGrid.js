@@ -8,6 +8,7 @@ import Touchable from '../../../components/Touchable';
 import {RADII, SPACING} from '../../../constants/theme';
 import {useAdapters} from '../../../hooks/useClient';
 import {useIsLargeText} from '../../../hooks/useIsLargeText';
+import {useIsShortScreen} from '../../../hooks/useIsShortScreen';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
 import {TEMPLATE_ARTWORK, getTemplateColor} from '../templateArtwork';
 import TemplateIcon from './TemplateIcon';
@@ -21,6 +22,7 @@ const TemplateTile = ({template, isSelected, onPress}) => {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
   const backgroundColor = getTemplateColor(useTheme(), template);
+  const iconSize = useIsShortScreen() ? 56 : 88;
   const name = t(`activities.templates.${template}.name`);
 
   return (
@@ -30,7 +32,7 @@ const TemplateTile = ({template, isSelected, onPress}) => {
       aria-label={name}
       onPress={onPress}
       style={[styles.tile, {backgroundColor}]}>
-      <TemplateIcon template={template} size={88} />
+      <TemplateIcon template={template} size={iconSize} />
       <Text
         variant="titleSmall"
         color="onPrimaryFixed"

@@ -106,7 +106,7 @@ const createStyles = ({colors, dark}) =>
       minHeight: 40,
       alignItems: 'center',
       justifyContent: 'center',
-      paddingHorizontal: SPACING.xs,
+      paddingHorizontal: 2,
       borderRadius: RADII.pill,
     },
     emphasizedOption: {

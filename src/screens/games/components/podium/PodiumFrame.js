@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import FailedWriteNotice from '../../../../components/FailedWriteNotice';
+import {useOrg} from '../../../../hooks/useOrg';
 import GameBackground from '../GameBackground';
 import GameFrame from '../GameFrame';
 import Podium from './Podium';
@@ -7,6 +8,10 @@ import Podium from './Podium';
 /** The final scores of `result`, which is `{title, teams, topPlayer?}`. `record` is its saved copy, if there is one yet. */
 const PodiumFrame = ({result, record, ownTeamId, children, ...frameProps}) => {
   const {t} = useTranslation();
+  const {userId} = useOrg();
+  const savedTeam = record?.data.teams.find(team =>
+    team.memberIds.includes(userId),
+  );
   return (
     <GameFrame
       title={t('games.podium.title', {title: result.title})}
@@ -15,7 +20,7 @@ const PodiumFrame = ({result, record, ownTeamId, children, ...frameProps}) => {
         record?.syncState === 'failed' && <FailedWriteNotice record={record} />
       }
       {...frameProps}>
-      <Podium result={result} ownTeamId={ownTeamId} />
+      <Podium result={result} ownTeamId={ownTeamId ?? savedTeam?.id} />
       {children}
     </GameFrame>
   );

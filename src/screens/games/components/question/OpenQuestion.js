@@ -4,6 +4,7 @@ import Text from '../../../../components/Text';
 import {SPACING} from '../../../../constants/theme';
 import {useAsyncAction} from '../../../../hooks/useAsyncAction';
 import {useAdapters} from '../../../../hooks/useClient';
+import {useCanWrite} from '../../../../hooks/useOrg';
 import QuestionVisual from '../../../activities/components/QuestionVisual';
 import TemplateIcon from '../../../activities/components/TemplateIcon';
 import {MAX_FIXED_FONT_SCALE} from '../../fontScale';
@@ -23,7 +24,8 @@ const OpenQuestion = ({clip}) => {
   const secondsLeft = useSecondsLeft(game.deadlineMs, question.timeLimitSec);
   const layout = useQuestionLayout(question);
   const isOpen = game.phase === 'question' && secondsLeft > 0;
-  const canAnswer = isOpen && player !== null && answer === null;
+  const canAnswer =
+    useCanWrite() && isOpen && player !== null && answer === null;
 
   const [sendAnswer] = useAsyncAction(text => {
     haptics.playFeedback('medium');
