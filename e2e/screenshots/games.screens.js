@@ -4,10 +4,8 @@ import {
   buildQuestion,
   buildTypedQuestion,
   commitActivity,
-  commitGameEvent,
   getHostSession,
   joinRunningGame,
-  waitForState,
 } from '../../test/support/games';
 import {commitRecord} from '../../test/support/orgActions';
 import {PHOTO_ASSET} from '../../test/support/posts';
@@ -55,9 +53,6 @@ const TEAM_NAME_BY_PLAYER = {
   'Niamh Doyle': 'Engineering',
 };
 
-const buildRound = (template, questionCount = 1) =>
-  generateRound({template, questionCount, timeLimitSec: 60});
-
 const captureState = async (page, locator, name) => {
   await locator.waitFor();
   await captureScreen(page, `games/${name}`);
@@ -76,7 +71,11 @@ test('hosting', async ({createOrgPhones, openAs}) => {
     'Leo Chen',
     'Hana Sato',
   );
-  const questions = buildRound('flag', 10);
+  const questions = generateRound({
+    template: 'flag',
+    questionCount: 10,
+    timeLimitSec: 60,
+  });
   const activity = await commitActivity(maya, {
     template: 'flag',
     title: 'Guess the Flag',
@@ -270,66 +269,6 @@ test('watching and joining late', async ({createOrgPhones, openAs}) => {
     'podium-two',
   );
 });
-
-// An event holds five activities on the free plan.
-for (const templates of [
-  ['trivia', 'song', 'movie', 'artist'],
-  ['logo', 'place', 'emoji', 'baby_photo'],
-]) {
-  test(`templates ${templates.join(', ')}`, async ({
-    createOrgPhones,
-    openAs,
-  }) => {
-    test.slow();
-    const [maya, tom] = await createOrgPhones(
-      'Maya Okafor',
-      'Tom Whitlock',
-      'Priya Nair',
-    );
-    const event = await commitGameEvent(maya);
-    const page = await openAs(tom.account);
-    for (const template of templates) {
-      const isPhotoRound = template === 'baby_photo';
-      const activity = await commitActivity(maya, {
-        eventId: event.id,
-        template,
-        questionCount: 1,
-        timeLimitSec: 60,
-        questions: isPhotoRound ? [] : buildRound(template),
-      });
-      if (isPhotoRound) {
-        await commitRecord(maya, {
-          type: 'photo_submission',
-          parentId: activity.id,
-          data: {
-            media: await maya.org.media.prepareMedia(PHOTO_ASSET),
-          },
-        });
-      }
-      await maya.org.games.hostGame(activity.id);
-      const [{answer, choices}] =
-        getHostSession(maya).store.getState().questions;
-      await joinGame(page);
-      getHostSession(maya).startGame();
-      await captureState(page, page.getByRole('timer'), `template-${template}`);
-      if (choices) {
-        await getChoice(page, answer).click();
-      } else {
-        await page.getByLabel('Your answer').fill(answer);
-        await page.keyboard.press('Enter');
-      }
-      await answerQuestion(maya, 'Wrong');
-      await getHeading(page, 'Spot on!').waitFor();
-      getHostSession(maya).showNextQuestion();
-      await waitForState(
-        maya.org.games.store,
-        state => state.hostSession === null,
-      );
-      await getButton(page, 'Play again').waitFor();
-      await getButton(page, 'Close').click();
-    }
-  });
-}
 
 test('results', async ({openAs}) => {
   const page = await openAs(getDemoAccount('maya'), DEMO_ORG_NAME);
