@@ -1,10 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import Svg, {Path} from 'react-native-svg';
-import {BRAND_COLORS} from '../constants/theme';
 
 /** Folds the top right corner of its parent, which sits on the screen's background. */
-const FoldedCorner = ({size = 44, flapColor = BRAND_COLORS.cream}) => {
+const FoldedCorner = ({size = 44, flapColor = 'flap'}) => {
   const {colors} = useTheme();
   return (
     <View aria-hidden style={styles.corner}>

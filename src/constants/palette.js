@@ -41,6 +41,7 @@ const THEMED_COLORS = {
   outlineVariant: ['#E8E0D4', '#263656'],
   primary: ['#B23E14', '#FFA97E'],
   onPrimary: ['#FFFFFF', '#14203A'],
+  flap: ['#EDD3B6', BRAND_COLORS.cream],
   primaryFixedFlap: [BRAND_COLORS.apricotDark, BRAND_COLORS.cream],
   primaryContainer: ['#FFE3D2', '#4B2C2A'],
   onPrimaryContainer: ['#7E2A0A', '#FFD3BC'],
