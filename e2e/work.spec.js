@@ -201,7 +201,7 @@ test.describe('attendance', () => {
     await getButton(page, 'Export').click();
     await getButton(page, parseDate(date).toFormat('LLLL yyyy')).click();
     expect(await readFile(await (await download).path(), 'utf8')).toContain(
-      `${date} 08:30,${date} 17:00,${ZONE},8.5,510,,Corrected`,
+      `${date} 08:30:00,${date} 17:00:00,${ZONE},8.5,510,,Corrected`,
     );
     await getButton(page, 'Back').click();
     await openHistory(page);

@@ -177,7 +177,7 @@ it("exports a removed member's hours", async () => {
   );
 
   expect(text).toContain(
-    `Ben,,${PAST_DATE},${PAST_DATE} 09:00,${PAST_DATE} 16:30,${ZONE},7.5,450`,
+    `Ben,,${PAST_DATE},${PAST_DATE} 09:00:00,${PAST_DATE} 16:30:00,${ZONE},7.5,450`,
   );
   expect(unreadableCount).toBe(0);
 });

@@ -7,6 +7,10 @@ import {groupByUserId} from './collections';
 const BYTE_ORDER_MARK = '\uFEFF';
 // Papa Parse's default pattern misses a value with a line break or leading spaces.
 const FORMULA_PATTERN = /^(\s*[=+\-@]|[\t\r])/;
+// LibreOffice, and Excel in much of Europe, also split an unquoted value at these, and run the rest as a formula.
+const OTHER_DELIMITER_PATTERN = /[;\t]/;
+// A name such as 007 or 3/4, which a spreadsheet would turn into a number or a date.
+const NUMERIC_NAME_PATTERN = /^[^\p{L}]*\d[^\p{L}]*$/u;
 
 const COLUMNS = [
   'name',
@@ -26,7 +30,10 @@ const COLUMNS = [
 const nameCollator = new Intl.Collator();
 
 const formatInstant = (instant, zone) =>
-  instant && toZonedTime(instant, zone).toFormat('yyyy-MM-dd HH:mm');
+  instant && toZonedTime(instant, zone).toFormat('yyyy-MM-dd HH:mm:ss');
+
+const escapeNumericName = name =>
+  NUMERIC_NAME_PATTERN.test(name) ? `'${name}` : name;
 
 const buildEntryRow = (entry, nowMs, t) => {
   const state = getEntryState(entry, nowMs);
@@ -78,13 +85,21 @@ export const buildAttendanceCsv = ({
     }))
     .sort((first, second) => nameCollator.compare(first.name, second.name))
     .flatMap(member =>
-      rowsByUserId.get(member.memberId).map(row => ({...row, ...member})),
+      rowsByUserId.get(member.memberId).map(row => ({
+        ...row,
+        ...member,
+        name: escapeNumericName(member.name),
+      })),
     );
   const table = {
     fields: COLUMNS.map(column => t(`work.export.columns.${column}`)),
     data: rows.map(row => COLUMNS.map(column => row[column])),
   };
   return (
-    BYTE_ORDER_MARK + Papa.unparse(table, {escapeFormulae: FORMULA_PATTERN})
+    BYTE_ORDER_MARK +
+    Papa.unparse(table, {
+      escapeFormulae: FORMULA_PATTERN,
+      quotes: value => OTHER_DELIMITER_PATTERN.test(value),
+    })
   );
 };

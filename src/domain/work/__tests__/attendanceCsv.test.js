@@ -36,8 +36,8 @@ it("writes times in the member's zone and hours as a number", () => {
   expect(buildRows()).toMatchObject([
     {
       Date: '2027-07-13',
-      'Check-in': '2027-07-13 18:30',
-      'Check-out': '2027-07-14 07:10',
+      'Check-in': '2027-07-13 18:30:00',
+      'Check-out': '2027-07-14 07:10:00',
       'Time zone': 'America/Toronto',
       Hours: '12.67',
       'Total minutes': '760',
@@ -45,12 +45,16 @@ it("writes times in the member's zone and hours as a number", () => {
   ]);
 });
 
-it.each(['=SUM(A1:A9)', '+1', '-1', '@A1', ' =1', '=1\n+1'])(
+it.each(['=SUM(A1:A9)', '+1', '-1', '@A1', ' =1', '=1\n+1', '007', '3/4'])(
   'writes the name %j as text',
   name => {
     expect(buildRows({name})[0].Name).toBe(`'${name}`);
   },
 );
+
+it('quotes a name that a semicolon would split into a formula', () => {
+  expect(buildCsv({name: 'Ada;=1+1'})).toContain('\n"Ada;=1+1",');
+});
 
 it('preserves commas, quotes and non-ASCII text', () => {
   const name = 'Marín, Sofia "ليلى"';
