@@ -75,7 +75,10 @@ export const forecastLeaveBalances = (request, requests, settings) => {
   if (request.type !== 'annual' || settings.annualLeaveDayCount === null) {
     return [];
   }
-  const forecastRequests = [...requests, {...request, status: 'approved'}];
+  const forecastRequests = [
+    ...requests.filter(other => other.id !== request.id),
+    {...request, status: 'approved'},
+  ];
   const yearStartDates = new Set(
     [request.startDate, request.endDate].map(
       date => getPeriod(date, 'year').startDate,

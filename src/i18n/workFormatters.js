@@ -1,5 +1,5 @@
 import i18next from 'i18next';
-import {DateTime} from 'luxon';
+import {DateTime, Info} from 'luxon';
 import {
   addToDate,
   getDateInZone,
@@ -10,7 +10,8 @@ import {joinDetails} from './formatters';
 
 const MAX_LISTED_NAME_COUNT = 4;
 
-const CLOCK_FORMAT = {hour: '2-digit', minute: '2-digit'};
+// Keeps AM and PM on the line of their time.
+const NO_BREAK_SPACE = '\u00A0';
 
 const getYearToken = dateTime =>
   dateTime.year === DateTime.now().year ? '' : ' yyyy';
@@ -21,6 +22,12 @@ export const formatCalendarDate = date => {
 };
 
 export const formatLongDate = date => parseDate(date).toFormat('cccc d LLLL');
+
+/** `weekdays` are ISO weekdays, in any order. */
+export const formatWeekdays = weekdays =>
+  Info.weekdays('short')
+    .filter((_, index) => weekdays.includes(index + 1))
+    .join(', ');
 
 export const formatMonth = date => parseDate(date).toFormat('LLLL yyyy');
 
@@ -46,9 +53,11 @@ export const formatPeriod = ({startDate, endDate}) => {
 };
 
 export const formatClockTime = (instant, zone) =>
-  toZonedTime(instant, zone).toLocaleString(CLOCK_FORMAT, {
-    locale: i18next.language,
-  });
+  toZonedTime(instant, zone)
+    .toLocaleString(DateTime.TIME_SIMPLE, {
+      locale: i18next.language,
+    })
+    .replace(' ', NO_BREAK_SPACE);
 
 /** Names the zone when its offset differs from the phone's. */
 export const formatZonedTime = (instant, zone) => {
@@ -79,8 +88,10 @@ export const formatDateAndTime = (instant, zone) =>
 export const formatZoneName = zone =>
   zone.split('/').at(-1).replaceAll('_', ' ');
 
-export const formatShift = shift =>
-  `${formatInstantDate(shift.start)}, ${formatTimeRange(shift)}`;
+export const formatShift = shift => {
+  const start = toZonedTime(shift.start);
+  return `${start.toFormat(`ccc d LLL${getYearToken(start)}`)}, ${formatTimeRange(shift)}`;
+};
 
 export const formatLeave = request =>
   joinDetails(
@@ -88,11 +99,19 @@ export const formatLeave = request =>
     formatPeriod(request),
   );
 
-export const formatDuration = minuteCount =>
-  i18next.t(minuteCount % 60 === 0 ? 'work.wholeHours' : 'work.duration', {
-    hours: Math.floor(minuteCount / 60),
-    minutes: String(minuteCount % 60).padStart(2, '0'),
-  });
+export const formatDuration = minuteCount => {
+  const hours = Math.floor(minuteCount / 60);
+  const minutes = minuteCount % 60;
+  if (minutes === 0) {
+    return i18next.t('work.wholeHours', {hours});
+  }
+  return hours === 0
+    ? i18next.t('work.minutesOnly', {minutes})
+    : i18next.t('work.duration', {
+        hours,
+        minutes: String(minutes).padStart(2, '0'),
+      });
+};
 
 /** "Tom", "Tom and Aisha", or "Tom, Aisha, Niamh and 5 others". */
 export const formatNames = names => {

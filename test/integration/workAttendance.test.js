@@ -6,6 +6,7 @@ import {
   getDateInZone,
   getPeriod,
   resolveTimeRange,
+  toInstant,
 } from '../../src/domain/calendarDates';
 import {selectAttendance} from '../../src/stores/work/selectors';
 import {setUpBackend} from '../support/backend';
@@ -160,6 +161,40 @@ it('shows a member the day that an admin added for them', async () => {
   await expect
     .poll(() => listEntries(member))
     .toMatchObject([{date: PAST_DATE, minuteCount: 240, flags: ['corrected']}]);
+});
+
+it('keeps the times that a correction replaces', async () => {
+  const [admin] = await createOrgPhones('Ada');
+  const {data} = await commitAttendance(admin, {
+    date: PAST_DATE,
+    startTime: '09:00',
+  });
+
+  await admin.org.work.correctAttendance(listEntries(admin)[0], {
+    checkInAt: toInstant(PAST_DATE, '08:00', ZONE),
+  });
+
+  expect(listEntries(admin)[0].correction.data.previous).toEqual({
+    checkInAt: data.checkInAt,
+  });
+});
+
+it.each([
+  ['check-out', (work, entry) => work.checkOut(entry)],
+  [
+    'correction',
+    (work, entry) =>
+      work.correctAttendance(entry, {checkInAt: entry.checkInAt}),
+  ],
+])('rejects the %s of a deleted entry', async (_, saveChange) => {
+  const [admin] = await createOrgPhones('Ada');
+  await commitAttendance(admin, {date: PAST_DATE, startTime: '09:00'});
+  const [entry] = listEntries(admin);
+  await admin.org.records.deleteRecord(entry.id);
+
+  await expect(saveChange(admin.org.work, entry)).rejects.toMatchObject({
+    code: 'not_found',
+  });
 });
 
 it("exports a removed member's hours", async () => {

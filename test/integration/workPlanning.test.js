@@ -110,6 +110,15 @@ describe('leave', () => {
     expect(JSON.stringify(receivedPayloads)).not.toContain(request.id);
   });
 
+  it('rejects an edit of a request that was approved meanwhile', async () => {
+    const [admin] = await createOrgPhones('Ada');
+    const request = await commitApprovedLeave(admin, admin, WEEK);
+
+    await expect(
+      admin.org.work.saveLeaveRequest({...request, startDate: TUESDAY}),
+    ).rejects.toMatchObject({code: 'leave_not_pending'});
+  });
+
   it('notifies admins of a request', async () => {
     const [admin, member] = await createOrgPhones('Ada', 'Ben');
 
@@ -175,6 +184,24 @@ describe('shifts', () => {
       .poll(() => listInbox(colleague))
       .toMatchObject([{values: {count: 1}}]);
   });
+
+  it.each(['id', 'teamId'])(
+    'rejects a reassignment after the record of its %s is deleted',
+    async field => {
+      const [admin, member] = await createOrgPhones('Ada', 'Ben');
+      await commitShifts(admin, await commitTeam(admin, [admin, member]), [
+        {phone: member, date: TUESDAY},
+      ]);
+      const [shift] = selectShifts(admin.org.records);
+      await admin.org.records.deleteRecord(shift[field]);
+
+      await expect(
+        admin.org.work.replaceShift(shift, [
+          {...shift, id: undefined, userId: admin.userId},
+        ]),
+      ).rejects.toMatchObject({code: 'not_found'});
+    },
+  );
 
   it("finds a conflict with another team's shift and with leave", async () => {
     const [admin, member] = await createOrgPhones('Ada', 'Ben');

@@ -135,6 +135,14 @@ describe('the balance', () => {
     ]);
   });
 
+  it('counts a request once in its forecast after it is approved', () => {
+    const request = buildRequest();
+
+    expect(forecastLeaveBalances(request, [request], SETTINGS)).toEqual([
+      {year: 2027, remainingDayCount: 20},
+    ]);
+  });
+
   it.each([
     [' 25 ', 25],
     ['22,5', 22.5],

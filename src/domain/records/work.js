@@ -47,10 +47,14 @@ const attendanceSchema = defineZonedObject('checkInAt', {
   checkOutSource: timeSourceSchema.optional(),
 });
 
-const correctionSchema = z.object({
+const correctedTimesSchema = z.object({
   checkInAt: instantSchema,
   checkOutAt: instantSchema.optional(),
+});
+
+const correctionSchema = correctedTimesSchema.extend({
   note: noteSchema,
+  previous: correctedTimesSchema.optional(),
 });
 
 const leaveRequestSchema = z
@@ -68,7 +72,6 @@ const leaveRequestSchema = z
 const shiftSchema = defineZonedObject('start', {
   start: instantSchema,
   end: instantSchema,
-  // The times before the latest edit.
   previous: z.object({start: instantSchema, end: instantSchema}).optional(),
   // The shift's index among those that one action gave to its member.
   batch: z.object({index: z.int().min(0), size: z.int().min(1)}).optional(),
@@ -97,6 +100,7 @@ export const parseAllowanceText = text =>
     text.trim() === '' ? null : Number(text.replace(',', '.')),
   );
 
+// `previous` holds the values before a record's latest write, which History shows.
 export const WORK_RECORD_TYPES = {
   attendance: {schema: attendanceSchema, uniqueBy: ['authorId', 'effectiveAt']},
   attendance_correction: {schema: correctionSchema, uniqueBy: ['parentId']},
@@ -110,5 +114,8 @@ export const WORK_RECORD_TYPES = {
   },
   leave_cancellation: {schema: z.object({}), uniqueBy: ['parentId']},
   shift: {schema: shiftSchema},
-  org_settings: {schema: orgSettingsSchema, uniqueBy: []},
+  org_settings: {
+    schema: orgSettingsSchema.extend({previous: orgSettingsSchema.optional()}),
+    uniqueBy: [],
+  },
 };

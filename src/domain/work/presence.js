@@ -1,7 +1,8 @@
+import sortBy from 'lodash/sortBy';
 import {endsOnLaterDate} from '../calendarDates';
+import {listApprovedLeave} from '../leave';
 import {getEntryState} from './attendance';
 import {groupByUserId} from './collections';
-import {listApprovedLeave} from '../leave';
 
 export const PRESENCE_STATUSES = ['in', 'out', 'leave', 'absent'];
 
@@ -18,11 +19,16 @@ const getStatus = (entry, isOnLeave) => {
   return isOnLeave ? 'leave' : 'absent';
 };
 
-/** Returns `{member, status, entry}` per member, in the order of `PRESENCE_STATUSES`. */
+/**
+ * Returns `{member, status, entry, shift, isOverdue}` per member. `shift` is an absent member's current or next
+ * shift today, and `isOverdue` is whether it has started. Overdue members come first, then the rest in the order of
+ * `PRESENCE_STATUSES`.
+ */
 export const listPresence = ({
   members,
   entries,
   leaveRequests,
+  shifts = [],
   nowMs,
   today,
 }) => {
@@ -30,19 +36,26 @@ export const listPresence = ({
   const leaveByUserId = groupByUserId(
     listApprovedLeave(leaveRequests, {startDate: today, endDate: today}),
   );
+  const shiftsByUserId = groupByUserId(
+    shifts.filter(
+      shift => shift.date <= today && Date.parse(shift.end) > nowMs,
+    ),
+  );
   const presences = members.map(member => {
     const latestEntry = entriesByUserId.get(member.userId)?.at(-1);
     const entry =
       latestEntry && isTodaysEntry(latestEntry, nowMs)
         ? latestEntry
         : undefined;
-    return {
-      member,
-      entry,
-      status: getStatus(entry, leaveByUserId.has(member.userId)),
-    };
+    const status = getStatus(entry, leaveByUserId.has(member.userId));
+    const shift =
+      status === 'absent' ? shiftsByUserId.get(member.userId)?.[0] : undefined;
+    const isOverdue = Boolean(shift) && Date.parse(shift.start) <= nowMs;
+    return {member, entry, status, shift, isOverdue};
   });
-  return PRESENCE_STATUSES.flatMap(status =>
-    presences.filter(presence => presence.status === status),
-  );
+  return sortBy(presences, [
+    ({isOverdue}) => !isOverdue,
+    ({status}) => PRESENCE_STATUSES.indexOf(status),
+    ({shift}) => !shift,
+  ]);
 };

@@ -4,11 +4,12 @@ import {
   getLocalZone,
   toEffectiveAt,
 } from '../../domain/calendarDates';
+import {listLeaveDays} from '../../domain/leave';
 import {deriveRecordId} from '../../domain/records';
 import {getCommittedVersion} from '../../domain/syncState';
 import {buildAttendanceCsv} from '../../domain/work/attendanceCsv';
-import {listLeaveDays} from '../../domain/leave';
 import {runInBackground} from '../../services/concurrency';
+import {assertRecordExists} from '../records/assertRecordExists';
 import {selectUnreadableRecords} from '../records/selectors';
 import {
   SETTINGS_QUERY,
@@ -70,8 +71,9 @@ export const createAttendanceActions = org => {
     );
   };
 
-  const saveCheckOut = ({record}, {instant, source}) =>
-    saveClockedRecord(
+  const saveCheckOut = async ({record}, {instant, source}) => {
+    assertRecordExists(records, record.id);
+    return saveClockedRecord(
       {
         type: 'attendance',
         id: record.id,
@@ -79,17 +81,21 @@ export const createAttendanceActions = org => {
       },
       source,
     );
+  };
 
-  const correctAttendance = (entry, correction) =>
-    records.saveRecord({
+  const correctAttendance = async (entry, correction) => {
+    const {checkInAt, checkOutAt} = entry;
+    assertRecordExists(records, entry.id);
+    return records.saveRecord({
       type: 'attendance_correction',
       parentId: entry.id,
       authorId: entry.userId,
       expectedVersion: entry.correction
         ? getCommittedVersion(entry.correction)
         : 0,
-      data: correction,
+      data: {...correction, previous: checkInAt && {checkInAt, checkOutAt}},
     });
+  };
 
   /** An admin's entry for a day without a check-in. The correction records which admin added it. */
   const addAttendance = async ({userId, date, zone}, correction) => {

@@ -23,6 +23,16 @@ export const createLeaveActions = org => {
     }
   };
 
+  const assertPending = id => {
+    const status = selectLeave(records, {id})[0]?.status;
+    if (status !== 'pending') {
+      throw new AppError(
+        'leave_not_pending',
+        `leave_request ${id} must be pending, received ${status}`,
+      );
+    }
+  };
+
   const countDecisions = userId =>
     [
       ...records.listRecords('leave_decision'),
@@ -33,6 +43,9 @@ export const createLeaveActions = org => {
 
   /** With `id` and `version`, edits a pending request. */
   const saveLeaveRequest = async ({id, version, unsyncedRecord, ...fields}) => {
+    if (id) {
+      assertPending(id);
+    }
     assertNoOverlap({...fields, id, userId: org.userId});
     return records.saveRecord({
       type: 'leave_request',

@@ -15,6 +15,15 @@ export const PENDING_LEAVE_QUERY = {
   limit: PAGE_SIZE,
 };
 
+/** The weeks of the viewer's attendance and shifts that the Work tab loads. */
+export const getNearbyWeeks = today => {
+  const {startDate, endDate} = getPeriod(today, 'week');
+  return {
+    startDate: addToDate(startDate, {weeks: -1}),
+    endDate: addToDate(endDate, {weeks: 3}),
+  };
+};
+
 /** Without `userId`, an admin receives every member's entries. */
 export const buildAttendanceQuery = (period, userId) => ({
   type: 'attendance',

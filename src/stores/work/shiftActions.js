@@ -11,6 +11,7 @@ import {
   hasSameTimes,
   planWeekCopy,
 } from '../../domain/work/shifts';
+import {assertRecordExists} from '../records/assertRecordExists';
 import {buildPeriodLeaveQuery, buildShiftQuery} from './queries';
 import {selectLeave, selectShifts} from './selectors';
 
@@ -20,8 +21,9 @@ const MAX_MEMBER_QUERY_COUNT = 12;
 /** A draft is a shift before it is saved: `{teamId, userId, start, end, zone}`, with `id` when it replaces one. */
 export const createShiftActions = ({records}) => {
   /** Resolves to the new ids once every write is in the outbox. */
-  const addShifts = drafts =>
-    Promise.all(
+  const addShifts = async drafts => {
+    drafts.forEach(draft => assertRecordExists(records, draft.teamId));
+    return Promise.all(
       [...groupByUserId(drafts).values()].flatMap(memberDrafts =>
         memberDrafts.map(({teamId, userId, start, end, zone}, index) =>
           records.saveRecord({
@@ -34,6 +36,7 @@ export const createShiftActions = ({records}) => {
         ),
       ),
     );
+  };
 
   const moveShift = (shift, {start, end}) =>
     records.saveRecord({
@@ -51,6 +54,7 @@ export const createShiftActions = ({records}) => {
 
   /** A shift's member never changes: when no draft has its id, it is deleted in favour of the others. */
   const replaceShift = async (shift, drafts) => {
+    assertRecordExists(records, shift.id);
     const editedDraft = drafts.find(draft => draft.id === shift.id);
     await addShifts(drafts.filter(draft => draft !== editedDraft));
     if (!editedDraft) {

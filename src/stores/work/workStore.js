@@ -1,6 +1,7 @@
 import {runInBackground} from '../../services/concurrency';
 import {createAttendanceActions} from './attendanceActions';
 import {createLeaveActions} from './leaveActions';
+import {selectSettings} from './selectors';
 import {createShiftActions} from './shiftActions';
 
 const CLOCK_OFFSET_NAME = 'clockOffsetMs';
@@ -23,6 +24,9 @@ export const createWorkStore = org => ({
   ...createLeaveActions(org),
   ...createShiftActions(org),
   saveSettings: settings =>
-    org.records.saveRecord({type: 'org_settings', data: settings}),
+    org.records.saveRecord({
+      type: 'org_settings',
+      data: {...settings, previous: selectSettings(org.records)},
+    }),
   load: () => persistClockOffset(org),
 });

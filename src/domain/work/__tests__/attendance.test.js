@@ -200,6 +200,34 @@ describe('listPresence', () => {
     ).toBe('absent');
   });
 
+  it('lists a member first when their shift has started without a check-in', () => {
+    const buildShift = (userId, start) => ({
+      userId,
+      date: '2027-07-13',
+      start: parseInstant(start),
+      end: parseInstant('2027-07-13 18:00'),
+    });
+
+    const presences = listPresence({
+      members: ['ada', 'ben', 'cleo'].map(userId => ({userId})),
+      entries: [buildEntry({checkIn: '2027-07-13 09:00'})],
+      leaveRequests: [],
+      shifts: [
+        buildShift('ada', '2027-07-13 09:00'),
+        buildShift('cleo', '2027-07-13 09:00'),
+        buildShift('ben', '2027-07-13 14:00'),
+      ],
+      nowMs: parseMs('2027-07-13 10:00'),
+      today: '2027-07-13',
+    });
+
+    expect(presences).toMatchObject([
+      {member: {userId: 'cleo'}, isOverdue: true},
+      {member: {userId: 'ada'}, isOverdue: false},
+      {member: {userId: 'ben'}, isOverdue: false},
+    ]);
+  });
+
   it('shows approved leave', () => {
     const request = {
       userId: 'ada',

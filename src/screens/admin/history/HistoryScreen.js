@@ -63,7 +63,7 @@ const HistoryScreen = ({navigation, route}) => {
     }
     return Object.values(filters).some(Boolean) ? (
       <StateView
-        illustration="empty-events"
+        illustration="empty-history"
         title={t('admin.history.noMatchTitle')}
         body={t('admin.history.noMatchBody')}>
         <Button
@@ -73,7 +73,7 @@ const HistoryScreen = ({navigation, route}) => {
       </StateView>
     ) : (
       <StateView
-        illustration="empty-events"
+        illustration="empty-history"
         title={t('admin.history.emptyTitle')}
         body={t('admin.history.emptyBody')}
       />

@@ -10,9 +10,9 @@ import {WORK_HISTORY_ACTIONS} from './work';
  * `events`, `work`, `reports` or `settings`. With `recordType`, the record that `entry.targetRef` names is loaded
  * with its descendants, unless the action sets `includeChildren` to false.
  *
- * `describeEntry({entry, record, org, t, getMemberName})` returns `{text, detail?, change?, route?}`. `text` follows
- * the actor's name ("created an event"), or stands alone when the entry has no actor. `change` is
- * `{previousValue, value}`, and `route` is `{name, params}`. `record` is undefined once deleted.
+ * `describeEntry({entry, record, org, t, getMemberName})` returns `{text, detail?, change?, link?, route?}`. `text`
+ * follows the actor's name ("created an event"), or stands alone when the entry has no actor. `change` is
+ * `{previousValue, value}`, `route` is `{name, params}` and `link` names it. `record` is undefined once deleted.
  */
 export const HISTORY_ACTIONS = {
   ...REPORT_HISTORY_ACTIONS,

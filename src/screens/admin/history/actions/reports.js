@@ -6,6 +6,7 @@ const defineReportAction = (name, icon, tone) => ({
     text: t(`reports.history.${name}`, {
       subject: t(`reports.subjectsWithArticle.${entry.details.subjectType}`),
     }),
+    link: t('admin.history.openReport'),
     route: {name: 'ReportDetail', params: {reportId: entry.targetRef}},
   }),
 });

@@ -1,19 +1,24 @@
 import {getDateInZone} from '../../../../domain/calendarDates';
-import {
-  formatAttendanceTimes,
-  formatCalendarDate,
-  formatInstantDate,
-  formatLeave,
-  formatShift,
-  formatTimeRange,
-} from '../../../../i18n/workFormatters';
+import {formatLeave} from '../../../../i18n/workFormatters';
 import {selectAttendance, selectLeave} from '../../../../stores/work/selectors';
+import {
+  describeCorrectionChange,
+  describeSettingsChange,
+  describeShiftChange,
+} from './workChanges';
 
-/** "approved Jonas Berg’s leave", or "approved your leave" when the entry concerns the viewer. */
+const getSubjectContext = ({actorId, details: {authorId}}, viewerId) => {
+  if (authorId === viewerId) {
+    return 'own';
+  }
+  return authorId === actorId ? 'self' : undefined;
+};
+
+/** "approved Jonas Berg’s leave", "approved your leave" or "approved their own leave". */
 const formatAction = ({entry, org, t, getMemberName}) =>
   t(`work.history.${entry.action}`, {
     name: getMemberName(entry.details.authorId),
-    context: entry.details.authorId === org.userId ? 'own' : undefined,
+    context: getSubjectContext(entry, org.userId),
   });
 
 const describeDeletion = input => ({text: formatAction(input)});
@@ -27,58 +32,19 @@ const describeLeave = input => {
   };
 };
 
-/** Only the latest correction's times are kept. */
-const describeCorrectedTimes = ({record, correction, zone, date}, version) => {
-  const detail = formatCalendarDate(date);
-  if (correction?.version !== version) {
-    return {detail};
-  }
-  const value = formatAttendanceTimes(correction.data, zone);
-  return record.data.checkInSource === 'manual'
-    ? {detail: `${detail}, ${value}`}
-    : {
-        detail,
-        change: {
-          previousValue: formatAttendanceTimes(record.data, zone),
-          value,
-        },
-      };
-};
-
 const describeCorrection = input => {
   const {entry, org} = input;
   const [attendance] = selectAttendance(org.records, {id: entry.targetRef});
   return {
     text: formatAction(input),
     ...(attendance && {
-      ...describeCorrectedTimes(attendance, entry.details.version),
+      ...describeCorrectionChange(attendance, entry.details.version),
       route: {
         name: 'Attendance',
         params: {userId: attendance.userId, date: attendance.date},
       },
     }),
   };
-};
-
-const describeShiftTimes = ({previous, ...shift}) => {
-  if (!previous) {
-    return {detail: formatShift(shift)};
-  }
-  const detail = formatInstantDate(shift.start);
-  return formatInstantDate(previous.start) === detail
-    ? {
-        detail,
-        change: {
-          previousValue: formatTimeRange(previous),
-          value: formatTimeRange(shift),
-        },
-      }
-    : {
-        change: {
-          previousValue: formatShift(previous),
-          value: formatShift(shift),
-        },
-      };
 };
 
 const describeShift = input => {
@@ -98,9 +64,8 @@ const describeShift = input => {
   }
   return {
     text: formatAction(input),
-    ...(record?.version === version
-      ? describeShiftTimes(record.data)
-      : {detail: teamName}),
+    detail: teamName,
+    ...describeShiftChange(record, version),
     route,
   };
 };
@@ -125,8 +90,10 @@ const SETTINGS_ACTION = {
   category: 'settings',
   icon: 'cog-outline',
   tone: 'yellow',
-  describeEntry: ({t}) => ({
+  recordType: 'org_settings',
+  describeEntry: ({entry, record, t}) => ({
     text: t('work.history.settingsChanged'),
+    ...describeSettingsChange(record, entry.details.version, t),
     route: {name: 'LeaveSettings'},
   }),
 };

@@ -1,14 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
-import {DateTime} from 'luxon';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Chip from '../../../../components/Chip';
 import {GUTTER, SPACING} from '../../../../constants/theme';
 import {buildRecentPeriod} from '../../../../domain/admin/history';
 import {useClient} from '../../../../hooks/useClient';
 import {useMemberNames} from '../../../../hooks/useMembers';
 import {useOverlays} from '../../../../hooks/useOverlays';
+import {formatPeriod} from '../../../../i18n/workFormatters';
 import DateRangeSheet from './DateRangeSheet';
 
 const PRESET_DAY_COUNTS = [1, 7, 30];
@@ -21,11 +21,6 @@ const ICON_BY_CATEGORY = {
   reports: 'flag-outline',
   settings: 'cog-outline',
 };
-
-const formatDateRange = ({startDate, endDate}) =>
-  [...new Set([startDate, endDate])]
-    .map(date => DateTime.fromISO(date).toFormat('d LLL'))
-    .join(' – ');
 
 /** With a `value`, the chip shows it and a press clears it. */
 const FilterChip = ({placeholder, value, onOpen, onClear}) => {
@@ -93,11 +88,7 @@ const HistoryFilters = ({filters: {dateRange, userId, category}, onChange}) => {
 
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.scroller}
-        contentContainerStyle={styles.chips}>
+      <View style={styles.chips}>
         <FilterChip
           placeholder={t('admin.history.anyTime')}
           value={dateRange?.label}
@@ -116,10 +107,10 @@ const HistoryFilters = ({filters: {dateRange, userId, category}, onChange}) => {
           onOpen={openCategoryMenu}
           onClear={() => onChange({category: undefined})}
         />
-      </ScrollView>
+      </View>
       <DateRangeSheet
         isVisible={isChoosingDates}
-        onSubmit={range => setDateRange(range, formatDateRange(range))}
+        onSubmit={range => setDateRange(range, formatPeriod(range))}
         onDismiss={() => setIsChoosingDates(false)}
       />
     </>
@@ -127,8 +118,9 @@ const HistoryFilters = ({filters: {dateRange, userId, category}, onChange}) => {
 };
 
 const styles = StyleSheet.create({
-  scroller: {flexGrow: 0, flexShrink: 0},
   chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: SPACING.sm,
     paddingHorizontal: GUTTER,
     paddingVertical: SPACING.sm,

@@ -5,21 +5,23 @@ import IconCircle from '../../../../components/IconCircle';
 import Text from '../../../../components/Text';
 import Touchable from '../../../../components/Touchable';
 import {RADII, SPACING} from '../../../../constants/theme';
+import {useIsLargeText} from '../../../../hooks/useIsLargeText';
 import {useMemberNames} from '../../../../hooks/useMembers';
 import {useOrg} from '../../../../hooks/useOrg';
 import {useThemedStyles} from '../../../../hooks/useThemedStyles';
 import {formatTime} from '../../../../i18n/formatters';
 
-// Keeps a sentence left-to-right when it starts with a right-to-left name.
+// Keeps a line, and the two sides of an arrow, in left-to-right order around right-to-left names.
 const LEFT_TO_RIGHT_MARK = '\u200E';
 
 const HistoryRow = ({entry, action, record, hasConnector}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const org = useOrg();
   const getMemberName = useMemberNames();
-  const {text, detail, change, route} = action.describeEntry({
+  const {text, detail, change, link, route} = action.describeEntry({
     entry,
     record,
     org,
@@ -30,7 +32,13 @@ const HistoryRow = ({entry, action, record, hasConnector}) => {
     entry.actorId === org.userId
       ? t('common.you')
       : getMemberName(entry.actorId);
-  const textOffset = !detail && !change && styles.centeredOnIcon;
+  const textOffset =
+    !detail && !change && !link && !isLargeText && styles.centeredOnIcon;
+  const timeText = (
+    <Text variant="bodySmall" color="onSurfaceVariant" style={textOffset}>
+      {formatTime(entry.at)}
+    </Text>
+  );
 
   const content = (
     <>
@@ -45,7 +53,11 @@ const HistoryRow = ({entry, action, record, hasConnector}) => {
           {text}
         </Text>
         {Boolean(detail) && (
-          <Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={3}>
+          <Text
+            variant="bodySmall"
+            color="onSurfaceVariant"
+            numberOfLines={3}
+            style={styles.detail}>
             {detail}
           </Text>
         )}
@@ -54,20 +66,25 @@ const HistoryRow = ({entry, action, record, hasConnector}) => {
             variant="bodySmall"
             color="onSurfaceVariant"
             aria-label={t('admin.history.change', change)}>
+            {LEFT_TO_RIGHT_MARK}
             <Text
               variant="bodySmall"
               color="onSurfaceVariant"
               style={styles.previousValue}>
               {change.previousValue}
             </Text>
-            {' → '}
+            {`${isLargeText ? '\n' : ' '}${LEFT_TO_RIGHT_MARK}→ `}
             <Text variant="labelMedium">{change.value}</Text>
           </Text>
         )}
+        {link && (
+          <Text variant="labelMedium" color="primary">
+            {link}
+          </Text>
+        )}
+        {isLargeText && timeText}
       </View>
-      <Text variant="bodySmall" color="onSurfaceVariant" style={textOffset}>
-        {formatTime(entry.at)}
-      </Text>
+      {!isLargeText && timeText}
     </>
   );
 
@@ -98,6 +115,7 @@ const createStyles = ({colors}) =>
     },
     description: {flex: 1, marginTop: -2, paddingBottom: SPACING.lg},
     centeredOnIcon: {paddingTop: SPACING.sm},
+    detail: {textAlign: 'left'},
     previousValue: {textDecorationLine: 'line-through'},
   });
 

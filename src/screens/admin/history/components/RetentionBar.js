@@ -17,7 +17,11 @@ const RetentionBar = () => {
 
   return (
     <View style={[styles.bar, {paddingBottom: insets.bottom + SPACING.xs}]}>
-      <Text variant="bodySmall" color="onSurfaceVariant" style={styles.label}>
+      <Text
+        variant="bodySmall"
+        color="onSurfaceVariant"
+        maxFontSizeMultiplier={1.4}
+        style={styles.label}>
         {t('admin.retention.summary', {count})}
       </Text>
       <Button

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useMemo} from 'react';
 import {getTimeBounds} from '../../../../domain/calendarDates';
 import {useIsOffline} from '../../../../hooks/useClient';
@@ -13,6 +14,7 @@ const listActionNames = category =>
 /** Returns the result of `usePagedItems` for the entries that match the filters, with `reloadPages`. */
 export const useHistoryEntries = ({dateRange, userId, category}) => {
   const {admin} = useOrg();
+  const isFocused = useIsFocused();
   const isOffline = useIsOffline();
   const retentionDays = useSnapshot(snapshot => snapshot.historyRetentionDays);
   const list = useMemo(
@@ -25,10 +27,12 @@ export const useHistoryEntries = ({dateRange, userId, category}) => {
     [admin, category, dateRange, userId],
   );
 
-  // A reconnect retries a failed load, and a change of retention adds an entry.
+  // An entry's own screen or a change of retention can add an entry, and a reconnect retries a failed load.
   useEffect(() => {
-    list.reloadPages();
-  }, [list, isOffline, retentionDays]);
+    if (isFocused) {
+      list.reloadPages();
+    }
+  }, [list, isFocused, isOffline, retentionDays]);
 
   return {...usePagedItems(list), reloadPages: list.reloadPages};
 };
