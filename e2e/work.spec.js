@@ -68,7 +68,7 @@ test.describe('leave', () => {
     const page = await openAs(admin.account);
     await openWorkScreen(page, /^Leave/);
     await expect(page.getByRole('article')).toContainText(
-      /Has a shift on .*09:00–17:00.*Also off: Cleo/,
+      /Shift on .*09:00–17:00.*Also off: Cleo/,
     );
 
     await getButton(page, 'Add a note').click();

@@ -6,7 +6,10 @@ import IconCircle from './IconCircle';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** `leading` replaces the icon circle, which large text omits. `value` and `trailing` precede the chevron. */
+/**
+ * `leading` replaces the icon circle. `value`, `tag` and `trailing` precede the chevron. Large text omits the
+ * icon circle, and moves `value` and `tag` under the title.
+ */
 const ListRow = ({
   icon,
   tone,
@@ -15,6 +18,7 @@ const ListRow = ({
   subtitle,
   subtitleLineCount,
   value,
+  tag,
   trailing,
   isDestructive = false,
   onPress,
@@ -54,8 +58,10 @@ const ListRow = ({
           </Text>
         )}
         {isLargeText && valueText}
+        {isLargeText && tag && <View style={styles.stackedTag}>{tag}</View>}
       </View>
       {!isLargeText && valueText}
+      {!isLargeText && tag}
       {trailing}
       {hasChevron && (
         <Icon
@@ -96,6 +102,7 @@ const styles = StyleSheet.create({
   // A right-to-left name stays beside its avatar.
   text: {textAlign: 'left'},
   value: {maxWidth: '45%', textAlign: 'right'},
+  stackedTag: {alignItems: 'flex-start'},
   chevron: {marginLeft: -6, marginRight: -2},
 });
 

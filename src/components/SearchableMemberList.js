@@ -7,8 +7,11 @@ import GroupedList from './GroupedList';
 import SearchField from './SearchField';
 import StateView from './StateView';
 
-/** Searches `members` by name, email address, role and team. `header` is hidden during a search. */
-const SearchableMemberList = ({members, header, renderRow}) => {
+/**
+ * Searches `members` by name, email address, role and team. `header` is hidden during a search, whereas
+ * `renderHeader(matchingMembers)` shows while anyone matches.
+ */
+const SearchableMemberList = ({members, header, renderHeader, renderRow}) => {
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
   const matchingMembers = useMemo(() => {
@@ -30,11 +33,16 @@ const SearchableMemberList = ({members, header, renderRow}) => {
         data={matchingMembers}
         keyExtractor={member => member.userId}
         renderRow={renderRow}
-        ListHeaderComponent={query.trim() === '' ? header : null}
+        ListHeaderComponent={
+          <>
+            {query.trim() === '' && header}
+            {matchingMembers.length > 0 && renderHeader?.(matchingMembers)}
+          </>
+        }
         ListEmptyComponent={
           <StateView
             isInline
-            illustration="empty-chats"
+            illustration="empty-people"
             title={t('admin.members.noMatchTitle')}
             body={t('admin.members.noMatchBody')}
           />

@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
-import {SPACING} from '../constants/theme';
+import {MIN_TOUCH_SIZE, SPACING} from '../constants/theme';
 import Button from './Button';
 import Text from './Text';
 
-/** `children` follow the title. `detail` is text at the far end, and `action` is `{label, icon?, onPress}`. */
+/** `children` follow the title. `detail` is text at the far end, and `action` holds a `Button`'s props. */
 const SectionHeader = ({title, detail, action, style, children}) => (
   <View style={[styles.header, style]}>
     <View style={styles.titles}>
@@ -18,7 +18,12 @@ const SectionHeader = ({title, detail, action, style, children}) => (
       </Text>
     )}
     {action && (
-      <Button isCompact variant="text" {...action} style={styles.action} />
+      <Button
+        isCompact
+        variant="text"
+        {...action}
+        style={[styles.action, action.style]}
+      />
     )}
   </View>
 );
@@ -39,7 +44,11 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   title: {flexShrink: 1},
-  action: {marginVertical: -SPACING.sm, paddingRight: 0},
+  action: {
+    minWidth: MIN_TOUCH_SIZE,
+    marginVertical: -SPACING.sm,
+    paddingHorizontal: 0,
+  },
 });
 
 export default SectionHeader;

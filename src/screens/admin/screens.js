@@ -1,6 +1,6 @@
 import AdminConsoleScreen from './console/AdminConsoleScreen';
 import RenameOrgScreen from './console/RenameOrgScreen';
-import AdminGuard from './components/AdminGuard';
+import {defineAdminScreen} from './defineAdminScreen';
 import DriveScreen from './drive/DriveScreen';
 import HistoryPersonScreen from './history/HistoryPersonScreen';
 import HistoryScreen from './history/HistoryScreen';
@@ -10,10 +10,6 @@ import TeamDetailScreen from './teams/TeamDetailScreen';
 import TeamFormScreen from './teams/TeamFormScreen';
 import TeamMembersScreen from './teams/TeamMembersScreen';
 import TeamsScreen from './teams/TeamsScreen';
-
-const renderGuard = ({children}) => <AdminGuard>{children}</AdminGuard>;
-
-const defineAdminScreen = component => ({component, layout: renderGuard});
 
 export const ADMIN_SCREENS = {
   AdminConsole: defineAdminScreen(AdminConsoleScreen),

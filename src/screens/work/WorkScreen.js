@@ -1,38 +1,45 @@
 import {useTranslation} from 'react-i18next';
 import {RefreshControl, StyleSheet} from 'react-native';
+import ErrorNotice from '../../components/ErrorNotice';
 import FailedWriteNotice from '../../components/FailedWriteNotice';
 import Screen from '../../components/Screen';
 import TabHeader from '../../components/TabHeader';
 import Text from '../../components/Text';
 import {SPACING} from '../../constants/theme';
-import {addToDate, getPeriod} from '../../domain/calendarDates';
+import {getPeriod} from '../../domain/calendarDates';
+import {findLeaveOnDate} from '../../domain/leave';
 import {findFailedRecord} from '../../domain/syncState';
 import {findCurrentEntry, getEntryState} from '../../domain/work/attendance';
-import {findLeaveOnDate} from '../../domain/leave';
 import {findNextShift} from '../../domain/work/shifts';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useOrg} from '../../hooks/useOrg';
 import {formatLongDate} from '../../i18n/workFormatters';
+import {getNearbyWeeks} from '../../stores/work/queries';
 import CheckInCard from './components/CheckInCard';
 import MissingCheckOutNotice from './components/MissingCheckOutNotice';
 import WeekSummary from './components/WeekSummary';
 import WorkLinks from './components/WorkLinks';
 import {useToday} from './hooks/useToday';
-import {useAttendance, useMemberLeave, useShifts} from './hooks/useWorkQueries';
+import {
+  combineQueries,
+  useAttendance,
+  useMemberLeave,
+  useShifts,
+} from './hooks/useWorkQueries';
 
 const WorkScreen = () => {
   const {t} = useTranslation();
   const {userId, synchronize} = useOrg();
   const {nowMs, today} = useToday();
   const week = getPeriod(today, 'week');
-  const nearbyWeeks = {
-    startDate: addToDate(week.startDate, {weeks: -1}),
-    endDate: addToDate(week.endDate, {weeks: 3}),
-  };
+  const nearbyWeeks = getNearbyWeeks(today);
   const attendance = useAttendance(nearbyWeeks, userId);
   const schedule = useShifts(nearbyWeeks, {userId});
   const leave = useMemberLeave(userId);
-  const [refreshWork, isRefreshing] = useAsyncAction(synchronize);
+  const query = combineQueries(attendance, schedule, leave);
+  const [refreshWork, isRefreshing] = useAsyncAction(() =>
+    Promise.all([synchronize(), query.loadMore()]),
+  );
 
   const {entries} = attendance;
   const nextShift = findNextShift(schedule.shifts, nowMs);
@@ -69,6 +76,13 @@ const WorkScreen = () => {
       {failedRecord && <FailedWriteNotice record={failedRecord} />}
       {incompleteEntry && <MissingCheckOutNotice entry={incompleteEntry} />}
       <WeekSummary attendance={attendance} week={week} today={today} />
+      {query.errorCode && (
+        <ErrorNotice
+          title={t('work.overview.loadFailed')}
+          errorCode={query.errorCode}
+          onRetry={query.loadMore}
+        />
+      )}
       <WorkLinks
         todaysShift={todaysShift}
         schedule={schedule}

@@ -1,3 +1,4 @@
+import {defineAdminScreen} from '../admin/defineAdminScreen';
 import AttendanceCorrectionScreen from './attendance/AttendanceCorrectionScreen';
 import AttendanceScreen from './attendance/AttendanceScreen';
 import MissingCheckOutScreen from './attendance/MissingCheckOutScreen';
@@ -14,13 +15,13 @@ const getId = ({params}) => JSON.stringify(params ?? {});
 
 export const WORK_SCREENS = {
   Attendance: {component: AttendanceScreen, getId},
-  AttendanceCorrection: {component: AttendanceCorrectionScreen},
+  AttendanceCorrection: defineAdminScreen(AttendanceCorrectionScreen),
   MissingCheckOut: {component: MissingCheckOutScreen},
-  TeamAttendance: {component: TeamAttendanceScreen},
+  TeamAttendance: defineAdminScreen(TeamAttendanceScreen),
   Leave: {component: LeaveScreen},
   LeaveDetail: {component: LeaveDetailScreen, getId},
   LeaveRequest: {component: LeaveRequestScreen},
-  LeaveSettings: {component: LeaveSettingsScreen},
+  LeaveSettings: defineAdminScreen(LeaveSettingsScreen),
   Schedule: {component: ScheduleScreen, getId},
-  ShiftEditor: {component: ShiftEditorScreen},
+  ShiftEditor: defineAdminScreen(ShiftEditorScreen),
 };

@@ -26,7 +26,6 @@ const createStyles = ({colors}) =>
   StyleSheet.create({
     card: {
       gap: SPACING.lg,
-      marginTop: SPACING.sm,
       padding: SPACING.lg,
       borderRadius: RADII.hero,
       backgroundColor: colors.secondaryContainer,

@@ -7,6 +7,7 @@ import OrgAppBar from '../../../components/OrgAppBar';
 import OrgAvatar from '../../../components/OrgAvatar';
 import Screen from '../../../components/Screen';
 import Tag from '../../../components/Tag';
+import {SPACING} from '../../../constants/theme';
 import {useTeams} from '../../../hooks/useMembers';
 import {useSnapshot} from '../../../hooks/useOrg';
 import {useOpenReportCount} from '../../reports/hooks/useOpenReportCount';
@@ -24,6 +25,7 @@ const AdminConsoleScreen = ({navigation}) => {
   return (
     <Screen
       isScrollable
+      contentStyle={styles.content}
       header={<OrgAppBar title={t('admin.console.title')} />}>
       <HeroCard leading={<OrgAvatar name={name} size={48} />} title={name}>
         <PlanSummary />
@@ -55,7 +57,7 @@ const AdminConsoleScreen = ({navigation}) => {
           tone="purple"
           icon="flag-outline"
           title={t('admin.console.reports')}
-          trailing={
+          tag={
             openReportCount > 0 && (
               <Tag
                 tone="brand"
@@ -84,6 +86,9 @@ const AdminConsoleScreen = ({navigation}) => {
   );
 };
 
-const styles = StyleSheet.create({privacy: {justifyContent: 'center'}});
+const styles = StyleSheet.create({
+  content: {paddingTop: SPACING.sm},
+  privacy: {justifyContent: 'center'},
+});
 
 export default AdminConsoleScreen;

@@ -10,18 +10,17 @@ import {MAX_NAME_LENGTH} from '../../../constants/limits';
 import {SPACING} from '../../../constants/theme';
 import {normalizeName} from '../../../domain/names';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
-import {useDiscardGuard} from '../../../hooks/useDiscardGuard';
+import {useGuardedForm} from '../../../hooks/useGuardedForm';
 import {useOrg, useSnapshot} from '../../../hooks/useOrg';
 import {formatError} from '../../../i18n/formatters';
 
-const RenameOrgScreen = ({navigation}) => {
+const RenameOrgScreen = () => {
   const {t} = useTranslation();
   const {admin} = useOrg();
   const savedName = useSnapshot(snapshot => snapshot.name);
-  const [nameText, setNameText] = useState(savedName);
+  const {values, updateValues, closeForm} = useGuardedForm({name: savedName});
   const [errorText, setErrorText] = useState(null);
-  const name = normalizeName(nameText);
-  const markSaved = useDiscardGuard(name !== savedName);
+  const name = normalizeName(values.name);
 
   const [saveName, isSaving] = useAsyncAction(
     async () => {
@@ -30,21 +29,20 @@ const RenameOrgScreen = ({navigation}) => {
         return;
       }
       await admin.updateSettings({name});
-      markSaved();
-      navigation.goBack();
+      closeForm();
     },
     {onError: error => setErrorText(formatError(error.code))},
   );
 
   const changeName = text => {
-    setNameText(text);
+    updateValues({name: text});
     setErrorText(null);
   };
 
   return (
     <Screen
       isScrollable
-      header={<OrgAppBar title={t('admin.rename.title')} />}
+      header={<OrgAppBar isModal title={t('admin.rename.title')} />}
       footer={
         <Button
           label={t('common.save')}
@@ -53,6 +51,7 @@ const RenameOrgScreen = ({navigation}) => {
         />
       }>
       <TextField
+        autoFocus
         label={t('onboarding.create.name')}
         hint={t('admin.rename.hint')}
         error={errorText}
@@ -60,7 +59,7 @@ const RenameOrgScreen = ({navigation}) => {
         autoCapitalize="words"
         maxLength={MAX_NAME_LENGTH}
         returnKeyType="done"
-        value={nameText}
+        value={values.name}
         onChangeText={changeName}
         onSubmitEditing={saveName}
         style={styles.field}

@@ -25,7 +25,10 @@ const DriveScreen = ({navigation}) => {
   const isOwner = useIsOwner();
 
   return (
-    <Screen isScrollable header={<OrgAppBar title={t('admin.drive.title')} />}>
+    <Screen
+      isScrollable
+      contentStyle={styles.content}
+      header={<OrgAppBar title={t('admin.drive.title')} />}>
       <StorageUsageCard />
       {disconnectReason && (
         <Notice tone="error" title={t('admin.drive.unreachable')}>
@@ -42,6 +45,7 @@ const DriveScreen = ({navigation}) => {
           member={owner}
           avatarSize={36}
           subtitle={t('onboarding.storage.owner')}
+          subtitleLineCount={2}
         />
         {isOwner && (
           <ListRow
@@ -49,6 +53,7 @@ const DriveScreen = ({navigation}) => {
             icon="open-in-new"
             title={t('admin.drive.openFolder')}
             subtitle={owner.email}
+            subtitleLineCount={1}
             onPress={() => openUrl(buildDriveFolderUrl(driveFolderId))}
           />
         )}
@@ -83,6 +88,7 @@ const DriveScreen = ({navigation}) => {
 };
 
 const styles = StyleSheet.create({
+  content: {paddingTop: SPACING.sm},
   facts: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,

@@ -5,13 +5,15 @@ import OrgAppBar from '../../../components/OrgAppBar';
 import Screen from '../../../components/Screen';
 import SearchableMemberList from '../../../components/SearchableMemberList';
 import {useConfirmedAction} from '../../../hooks/useConfirmedAction';
+import {useGoBack} from '../../../hooks/useGoBack';
 import {useMembers} from '../../../hooks/useMembers';
 import {useOrg} from '../../../hooks/useOrg';
 
 /** An admin who holds no key promotes a member who does, and who can then create an invite. */
-const ChooseAdminScreen = ({navigation}) => {
+const ChooseAdminScreen = () => {
   const {t} = useTranslation();
   const {admin} = useOrg();
+  const goBack = useGoBack();
   const members = useMembers();
   const candidates = useMemo(
     () => members.filter(member => member.role === 'member' && member.hasKeys),
@@ -25,7 +27,7 @@ const ChooseAdminScreen = ({navigation}) => {
     isDestructive: false,
     onConfirm: async () => {
       await admin.setRole(userId, 'admin');
-      navigation.goBack();
+      goBack();
     },
   }));
 

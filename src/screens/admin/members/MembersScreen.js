@@ -33,20 +33,20 @@ const MembersScreen = ({navigation}) => {
     <MemberRow
       member={member}
       {...(!member.hasKeys && {subtitle: t('admin.members.needsInvite')})}
+      tag={
+        member.role === 'admin' && (
+          <Tag
+            tone="primary"
+            label={t(
+              member.userId === ownerId
+                ? 'admin.members.owner'
+                : 'common.roles.admin',
+            )}
+          />
+        )
+      }
       trailing={
-        <>
-          {member.role === 'admin' && (
-            <Tag
-              tone="primary"
-              label={t(
-                member.userId === ownerId
-                  ? 'admin.members.owner'
-                  : 'common.roles.admin',
-              )}
-            />
-          )}
-          <Icon name="dots-vertical" size={20} color="onSurfaceVariant" />
-        </>
+        <Icon name="dots-vertical" size={20} color="onSurfaceVariant" />
       }
       onPress={() => openMemberMenu(member)}
     />

@@ -56,6 +56,16 @@ const TeamDetailScreen = ({navigation, route}) => {
           {t('common.memberCount', {count: members.length})}
         </Text>
         {record.syncState === 'pending' && <SyncTag syncState="pending" />}
+        {members.length > 0 && (
+          <Button
+            isCompact
+            variant="secondary"
+            icon="calendar-range-outline"
+            label={t('work.schedule.title')}
+            onPress={() => navigation.navigate('Schedule', {teamId})}
+            style={styles.scheduleButton}
+          />
+        )}
       </View>
       {record.syncState === 'failed' && <FailedWriteNotice record={record} />}
     </View>
@@ -115,6 +125,7 @@ const styles = StyleSheet.create({
   header: {gap: SPACING.lg, marginBottom: SPACING.xl},
   summary: {alignItems: 'center', gap: SPACING.xs},
   name: {marginTop: SPACING.sm},
+  scheduleButton: {marginTop: SPACING.sm},
 });
 
 export default TeamDetailScreen;

@@ -13,9 +13,10 @@ import {normalizeName} from '../../../domain/names';
 import {TEAM_ICONS} from '../../../domain/records/org';
 import {getCommittedVersion} from '../../../domain/syncState';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
-import {useDiscardGuard} from '../../../hooks/useDiscardGuard';
+import {useGuardedForm} from '../../../hooks/useGuardedForm';
 import {useTeams} from '../../../hooks/useMembers';
 import {useOrg} from '../../../hooks/useOrg';
+import {assertRecordExists} from '../../../stores/records/assertRecordExists';
 import {HuePicker, IconPicker} from './components/AppearancePickers';
 
 /** Creates a team, or edits `params.teamId`. */
@@ -31,14 +32,11 @@ const TeamFormScreen = ({navigation, route}) => {
     icon: TEAM_ICONS[0],
     ...openedRecord?.data,
   });
-  const [form, setForm] = useState(initialForm);
+  const {values: form, updateValues, markSaved} = useGuardedForm(initialForm);
   const [nameError, setNameError] = useState(null);
-  const markSaved = useDiscardGuard(
-    Object.keys(form).some(field => form[field] !== initialForm[field]),
-  );
 
   const updateForm = changes => {
-    setForm({...form, ...changes});
+    updateValues(changes);
     setNameError(null);
   };
 
@@ -47,6 +45,9 @@ const TeamFormScreen = ({navigation, route}) => {
     if (error) {
       setNameError(error);
       return;
+    }
+    if (teamId) {
+      assertRecordExists(records, teamId);
     }
     const savedId = await records.saveRecord({
       type: 'team',

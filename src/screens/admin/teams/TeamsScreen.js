@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import Button from '../../../components/Button';
 import ErrorState from '../../../components/ErrorState';
 import GroupedList from '../../../components/GroupedList';
@@ -6,7 +7,7 @@ import OrgAppBar from '../../../components/OrgAppBar';
 import Screen from '../../../components/Screen';
 import Skeleton, {SkeletonBlock} from '../../../components/Skeleton';
 import StateView from '../../../components/StateView';
-import {RADII} from '../../../constants/theme';
+import {GUTTER, RADII, SPACING} from '../../../constants/theme';
 import {useTeams} from '../../../hooks/useMembers';
 import {useRecordQuery} from '../../../hooks/useRecordQuery';
 import TeamRow from './components/TeamRow';
@@ -22,21 +23,16 @@ const TeamsScreen = ({navigation}) => {
   const renderEmptyList = () => {
     if (query.errorCode) {
       return (
-        <ErrorState
-          isInline
-          errorCode={query.errorCode}
-          onRetry={query.loadMore}
-        />
+        <ErrorState errorCode={query.errorCode} onRetry={query.loadMore} />
       );
     }
     return query.isLoading ? (
-      <Skeleton>
+      <Skeleton style={styles.skeleton}>
         <SkeletonBlock height={250} radius={RADII.card} />
       </Skeleton>
     ) : (
       <StateView
-        isInline
-        illustration="empty-chats"
+        illustration="empty-people"
         title={t('admin.teams.emptyTitle')}
         body={t('admin.teams.emptyBody')}
       />
@@ -53,19 +49,28 @@ const TeamsScreen = ({navigation}) => {
           onPress={() => navigation.navigate('TeamForm')}
         />
       }>
-      <GroupedList
-        data={teams}
-        keyExtractor={team => team.id}
-        renderRow={team => (
-          <TeamRow
-            team={team}
-            onPress={() => navigation.navigate('TeamDetail', {teamId: team.id})}
-          />
-        )}
-        ListEmptyComponent={renderEmptyList()}
-      />
+      {teams.length > 0 ? (
+        <GroupedList
+          data={teams}
+          keyExtractor={team => team.id}
+          renderRow={team => (
+            <TeamRow
+              team={team}
+              onPress={() =>
+                navigation.navigate('TeamDetail', {teamId: team.id})
+              }
+            />
+          )}
+        />
+      ) : (
+        renderEmptyList()
+      )}
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  skeleton: {paddingHorizontal: GUTTER, paddingTop: SPACING.sm},
+});
 
 export default TeamsScreen;

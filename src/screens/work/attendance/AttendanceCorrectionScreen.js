@@ -1,35 +1,47 @@
 import {useTranslation} from 'react-i18next';
-import AppBar from '../../../components/AppBar';
+import {StyleSheet} from 'react-native';
 import Button from '../../../components/Button';
 import Checkbox from '../../../components/Checkbox';
 import IconButton from '../../../components/IconButton';
+import ListGroup from '../../../components/ListGroup';
+import MemberRow from '../../../components/MemberRow';
 import Notice from '../../../components/Notice';
-import PageTitle from '../../../components/PageTitle';
+import OrgAppBar from '../../../components/OrgAppBar';
 import Screen from '../../../components/Screen';
 import TextField from '../../../components/TextField';
-import {getClockTime, resolveTimeRange} from '../../../domain/calendarDates';
+import {SPACING} from '../../../constants/theme';
+import {getClockTime} from '../../../domain/calendarDates';
 import {MAX_WORK_NOTE_LENGTH} from '../../../domain/records/work';
 import {getEntryState} from '../../../domain/work/attendance';
+import {
+  resolveCorrectedTimes,
+  suggestCheckOutTime,
+} from '../../../domain/work/corrections';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useConfirmedAction} from '../../../hooks/useConfirmedAction';
+import {useGuardedForm} from '../../../hooks/useGuardedForm';
 import {useMember} from '../../../hooks/useMembers';
 import {useOrg} from '../../../hooks/useOrg';
 import {formatCalendarDate, formatZoneName} from '../../../i18n/workFormatters';
 import ClockTimeField from '../components/ClockTimeField';
 import DurationHint from '../components/DurationHint';
 import FieldRow from '../components/FieldRow';
-import {useGuardedForm} from '../hooks/useGuardedForm';
 import {useToday} from '../hooks/useToday';
 
-const buildInitialValues = (
-  {checkInAt, checkOutAt, zone, correction},
-  isStillIn,
-) => ({
-  startTime: checkInAt ? getClockTime(checkInAt, zone) : '09:00',
-  endTime: checkOutAt ? getClockTime(checkOutAt, zone) : '17:00',
-  isStillIn,
-  note: correction?.data.note ?? '',
-});
+const buildInitialValues = (entry, {nowMs, today}) =>
+  entry.id
+    ? {
+        startTime: getClockTime(entry.checkInAt, entry.zone),
+        endTime: suggestCheckOutTime(entry, nowMs),
+        isStillIn: getEntryState(entry, nowMs) === 'open',
+        note: entry.correction?.data.note ?? '',
+      }
+    : {
+        startTime: '09:00',
+        endTime: '17:00',
+        isStillIn: entry.date === today,
+        note: '',
+      };
 
 /** Params: `entry`, an attendance entry to correct, or `{userId, date, zone}` for a day without one. */
 const AttendanceCorrectionScreen = ({route}) => {
@@ -39,13 +51,13 @@ const AttendanceCorrectionScreen = ({route}) => {
   const {work, records} = useOrg();
   const member = useMember(entry.userId);
   const {nowMs, today} = useToday();
-  const isOpen = entry.id
-    ? getEntryState(entry, nowMs) === 'open'
-    : date === today;
-  const {values, updateValues, closeForm} = useGuardedForm(
-    buildInitialValues(entry, isOpen),
+  const {values, isChanged, updateValues, closeForm} = useGuardedForm(
+    buildInitialValues(entry, {nowMs, today}),
   );
-  const {start, end} = resolveTimeRange({...values, date, zone});
+  const {start, end} = resolveCorrectedTimes(entry, values);
+  // A new day or a suggested check-out is a change even when nothing was edited.
+  const hasChanges =
+    isChanged || !entry.id || (!entry.checkOutAt && !values.isStillIn);
   const startError = Date.parse(start) > nowMs && t('work.correction.inFuture');
   const endError =
     !values.isStillIn &&
@@ -75,8 +87,9 @@ const AttendanceCorrectionScreen = ({route}) => {
   return (
     <Screen
       isScrollable
+      contentStyle={styles.content}
       header={
-        <AppBar
+        <OrgAppBar
           isModal
           title={t(
             entry.id ? 'work.correction.title' : 'work.correction.addTitle',
@@ -89,17 +102,23 @@ const AttendanceCorrectionScreen = ({route}) => {
               onPress={deleteEntry}
             />
           )}
-        </AppBar>
+        </OrgAppBar>
       }
       footer={
         <Button
           label={t('common.save')}
-          isDisabled={Boolean(startError || endError)}
+          isDisabled={!hasChanges || Boolean(startError || endError)}
           isLoading={isSaving}
           onPress={saveCorrection}
         />
       }>
-      <PageTitle title={formatCalendarDate(date)} subtitle={member.name} />
+      <ListGroup>
+        <MemberRow
+          member={member}
+          subtitle={formatCalendarDate(date)}
+          subtitleLineCount={2}
+        />
+      </ListGroup>
       <FieldRow>
         <ClockTimeField
           label={t('work.correction.checkIn')}
@@ -129,6 +148,7 @@ const AttendanceCorrectionScreen = ({route}) => {
       <TextField
         multiline
         label={t('work.correction.note')}
+        placeholder={t('work.correction.notePlaceholder')}
         maxLength={MAX_WORK_NOTE_LENGTH}
         value={values.note}
         onChangeText={note => updateValues({note})}
@@ -140,5 +160,7 @@ const AttendanceCorrectionScreen = ({route}) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({content: {paddingTop: SPACING.sm}});
 
 export default AttendanceCorrectionScreen;

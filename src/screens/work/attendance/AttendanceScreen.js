@@ -2,19 +2,22 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import DamagedRecordsNotice from '../../../components/DamagedRecordsNotice';
+import ErrorNotice from '../../../components/ErrorNotice';
 import OrgAppBar from '../../../components/OrgAppBar';
 import Screen from '../../../components/Screen';
-import Skeleton, {SkeletonBlock} from '../../../components/Skeleton';
-import {RADII, SPACING} from '../../../constants/theme';
+import Skeleton from '../../../components/Skeleton';
+import {SPACING} from '../../../constants/theme';
 import {getLocalZone, getPeriod} from '../../../domain/calendarDates';
-import {sumMinutes} from '../../../domain/work/attendance';
 import {listLeaveDays} from '../../../domain/leave';
+import {sumMinutes} from '../../../domain/work/attendance';
 import {useMember} from '../../../hooks/useMembers';
 import {useIsAdmin, useOrg} from '../../../hooks/useOrg';
 import {formatDuration} from '../../../i18n/workFormatters';
 import {buildAttendanceQuery} from '../../../stores/work/queries';
+import AdminGuard from '../../admin/components/AdminGuard';
 import QueryFallback from '../components/QueryFallback';
 import StatRow from '../components/StatRow';
+import StatRowSkeleton from '../components/StatRowSkeleton';
 import {useToday} from '../hooks/useToday';
 import {
   combineQueries,
@@ -41,6 +44,7 @@ const AttendanceScreen = ({navigation, route}) => {
   const workSettings = useWorkSettings();
 
   const query = combineQueries(attendance, leave, workSettings);
+  const isLoading = !query.isLoaded && !query.errorCode;
   const {entries} = attendance;
   const leaveDays = listLeaveDays(
     leave.requests,
@@ -62,6 +66,9 @@ const AttendanceScreen = ({navigation, route}) => {
       },
     });
 
+  if (userId !== org.userId && !isAdmin) {
+    return <AdminGuard />;
+  }
   return (
     <Screen
       isScrollable
@@ -93,10 +100,17 @@ const AttendanceScreen = ({navigation, route}) => {
           ]}
         />
       )}
-      {!query.isLoaded && !query.errorCode && (
+      {isLoading && (
         <Skeleton>
-          <SkeletonBlock height={51} radius={RADII.control} />
+          <StatRowSkeleton statCount={3} />
         </Skeleton>
+      )}
+      {query.errorCode && (
+        <ErrorNotice
+          title={t('work.attendance.loadFailed')}
+          errorCode={query.errorCode}
+          onRetry={query.loadMore}
+        />
       )}
       <DamagedRecordsNotice query={buildAttendanceQuery(month, userId)} />
       <MonthCalendar
@@ -109,7 +123,7 @@ const AttendanceScreen = ({navigation, route}) => {
         onSelectEntry={selectEntry}
         onAddEntry={canAddEntries ? addEntry : undefined}
       />
-      {query.isLoaded ? (
+      {query.isLoaded && (
         <EntryList
           month={month}
           entries={entries}
@@ -118,9 +132,8 @@ const AttendanceScreen = ({navigation, route}) => {
           canAddEntries={canAddEntries}
           onSelectEntry={selectEntry}
         />
-      ) : (
-        <QueryFallback query={query} />
       )}
+      {isLoading && <QueryFallback isInline query={query} rowCount={4} />}
       {selectedEntry && (
         <EntrySheet
           entry={selectedEntry}

@@ -1,52 +1,48 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import AppBar from '../../../components/AppBar';
 import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
+import OrgAppBar from '../../../components/OrgAppBar';
 import PageTitle from '../../../components/PageTitle';
 import Screen from '../../../components/Screen';
-import {getClockTime, resolveTimeRange} from '../../../domain/calendarDates';
+import {getClockTime} from '../../../domain/calendarDates';
+import {
+  resolveCorrectedTimes,
+  suggestCheckOutTime,
+} from '../../../domain/work/corrections';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
-import {useOrg} from '../../../hooks/useOrg';
+import {useGuardedForm} from '../../../hooks/useGuardedForm';
+import {useCanWrite, useOrg} from '../../../hooks/useOrg';
 import {formatLongDate, formatZonedTime} from '../../../i18n/workFormatters';
 import ClockTimeField from '../components/ClockTimeField';
 import DurationHint from '../components/DurationHint';
 import {useToday} from '../hooks/useToday';
 
-const SUGGESTED_DURATION_MS = 8 * 60 * 60_000;
-
-const MissingCheckOutScreen = ({navigation, route}) => {
+const MissingCheckOutScreen = ({route}) => {
   const {entry} = route.params;
   const {date, checkInAt, zone} = entry;
   const {t} = useTranslation();
   const {work} = useOrg();
+  const canWrite = useCanWrite();
   const {nowMs} = useToday();
-  const [endTime, setEndTime] = useState(() =>
-    getClockTime(
-      Math.min(nowMs, Date.parse(checkInAt) + SUGGESTED_DURATION_MS),
-      zone,
-    ),
-  );
-  const {end} = resolveTimeRange({
-    date,
+  const {values, updateValues, closeForm} = useGuardedForm({
     startTime: getClockTime(checkInAt, zone),
-    endTime,
-    zone,
+    endTime: suggestCheckOutTime(entry, nowMs),
   });
+  const {end} = resolveCorrectedTimes(entry, values);
   const isInFuture = Date.parse(end) > nowMs;
   const [saveCheckOut, isSaving] = useAsyncAction(async () => {
     await work.addMissingCheckOut(entry, end);
-    navigation.goBack();
+    closeForm();
   });
 
   return (
     <Screen
       isScrollable
-      header={<AppBar isModal />}
+      header={<OrgAppBar isModal />}
       footer={
         <Button
           label={t('common.save')}
-          isDisabled={isInFuture}
+          isDisabled={isInFuture || !canWrite}
           isLoading={isSaving}
           onPress={saveCheckOut}
         />
@@ -60,9 +56,9 @@ const MissingCheckOutScreen = ({navigation, route}) => {
       />
       <ClockTimeField
         label={t('work.correction.checkOut')}
-        value={endTime}
+        value={values.endTime}
         error={isInFuture && t('work.correction.inFuture')}
-        onChange={setEndTime}
+        onChange={endTime => updateValues({endTime})}
       />
       <DurationHint start={checkInAt} end={end} zone={zone} />
       <Notice body={t('work.missingCheckOut.hint')} />

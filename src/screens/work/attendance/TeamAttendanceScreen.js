@@ -6,9 +6,10 @@ import DamagedRecordsNotice from '../../../components/DamagedRecordsNotice';
 import OrgAppBar from '../../../components/OrgAppBar';
 import Screen from '../../../components/Screen';
 import SearchField from '../../../components/SearchField';
+import {SkeletonBlock} from '../../../components/Skeleton';
 import Text from '../../../components/Text';
-import {GUTTER, SPACING} from '../../../constants/theme';
-import {padPeriod} from '../../../domain/calendarDates';
+import {GUTTER, MIN_TOUCH_SIZE, SPACING} from '../../../constants/theme';
+import {addToDate, padPeriod} from '../../../domain/calendarDates';
 import {createSearchMatcher} from '../../../domain/search';
 import {PRESENCE_STATUSES, listPresence} from '../../../domain/work/presence';
 import {useMembers} from '../../../hooks/useMembers';
@@ -16,11 +17,13 @@ import {formatLongDate} from '../../../i18n/workFormatters';
 import {buildAttendanceQuery} from '../../../stores/work/queries';
 import QueryFallback from '../components/QueryFallback';
 import StatRow from '../components/StatRow';
+import StatRowSkeleton from '../components/StatRowSkeleton';
 import {useToday} from '../hooks/useToday';
 import {
   combineQueries,
   useAttendance,
   usePeriodLeave,
+  useShifts,
 } from '../hooks/useWorkQueries';
 import ExportButton from './components/ExportButton';
 import PresenceRow from './components/PresenceRow';
@@ -37,6 +40,10 @@ const TeamAttendanceScreen = () => {
   const period = {startDate: today, endDate: today};
   const attendance = useAttendance(padPeriod(period));
   const leave = usePeriodLeave(period);
+  const {shifts} = useShifts({
+    ...period,
+    startDate: addToDate(today, {days: -1}),
+  });
   const query = combineQueries(attendance, leave);
   const presences = useMemo(
     () =>
@@ -44,10 +51,11 @@ const TeamAttendanceScreen = () => {
         members,
         entries: attendance.entries,
         leaveRequests: leave.requests,
+        shifts,
         nowMs,
         today,
       }),
-    [members, attendance.entries, leave.requests, nowMs, today],
+    [members, attendance.entries, leave.requests, shifts, nowMs, today],
   );
   const matchesSearch = createSearchMatcher(searchText);
 
@@ -78,28 +86,29 @@ const TeamAttendanceScreen = () => {
           <ExportButton today={today} />
         </OrgAppBar>
       }>
-      <FlashList
-        data={
-          query.isLoaded
-            ? presences.filter(({member}) => matchesSearch(member.name))
-            : []
-        }
-        keyExtractor={({member}) => member.userId}
-        renderItem={renderPresence}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{disabled: true}}
-        ListHeaderComponent={query.isLoaded ? header : null}
-        ListEmptyComponent={
-          query.isLoaded ? (
+      {query.isLoaded ? (
+        <FlashList
+          data={presences.filter(({member}) =>
+            matchesSearch([member.name, ...member.teamNames].join(' ')),
+          )}
+          keyExtractor={({member}) => member.userId}
+          renderItem={renderPresence}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{disabled: true}}
+          ListHeaderComponent={header}
+          ListEmptyComponent={
             <Text isCentered color="onSurfaceVariant" style={styles.emptyText}>
               {t('work.noPeopleFound')}
             </Text>
-          ) : (
-            <QueryFallback query={query} />
-          )
-        }
-        contentContainerStyle={styles.content}
-      />
+          }
+          contentContainerStyle={styles.content}
+        />
+      ) : (
+        <QueryFallback query={query}>
+          <StatRowSkeleton statCount={PRESENCE_STATUSES.length} />
+          <SkeletonBlock height={MIN_TOUCH_SIZE} />
+        </QueryFallback>
+      )}
     </Screen>
   );
 };

@@ -18,7 +18,7 @@ const AppBarAction = ({icon, label, variant, isLoading = false, onPress}) => {
     />
   ) : (
     <IconButton
-      tone="brand"
+      tone={variant === 'secondary' ? 'neutral' : 'brand'}
       icon={icon}
       label={label}
       isDisabled={isLoading}

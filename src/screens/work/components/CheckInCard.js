@@ -1,14 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useTheme} from 'react-native-paper';
 import Animated, {FadeIn} from 'react-native-reanimated';
 import Button from '../../../components/Button';
+import GradientFill from '../../../components/GradientFill';
 import Illustration from '../../../components/Illustration';
 import Skeleton, {SkeletonBlock} from '../../../components/Skeleton';
 import Text from '../../../components/Text';
 import {BRAND_COLORS, RADII, SPACING} from '../../../constants/theme';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useAdapters} from '../../../hooks/useClient';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import {useCanWrite, useOrg} from '../../../hooks/useOrg';
 import {
   formatAttendanceTimes,
@@ -54,6 +57,8 @@ const CheckInCard = ({entry, today, shift, isOnLeave, isLoading}) => {
   const navigation = useNavigation();
   const {work} = useOrg();
   const {haptics} = useAdapters();
+  const {colors} = useTheme();
+  const isLargeText = useIsLargeText();
   const canWrite = useCanWrite();
   const [checkOut, isCheckingOut] = useCheckOut(entry);
   const [checkIn, isCheckingIn] = useAsyncAction(async () => {
@@ -75,12 +80,17 @@ const CheckInCard = ({entry, today, shift, isOnLeave, isLoading}) => {
 
   return (
     <View style={styles.card}>
-      <View style={StyleSheet.absoluteFill}>
-        <Illustration
-          name="check-in-background"
-          preserveAspectRatio="xMinYMax slice"
-        />
-      </View>
+      {/* Large text would cross the illustration's sun and hills. */}
+      {isLargeText ? (
+        <GradientFill colors={[colors.gameBackground, colors.gameSurface]} />
+      ) : (
+        <View style={StyleSheet.absoluteFill}>
+          <Illustration
+            name="check-in-background"
+            preserveAspectRatio="xMinYMax slice"
+          />
+        </View>
+      )}
       <Animated.View key={status} entering={FADE_IN} style={styles.summary}>
         <Text
           aria-live="polite"
@@ -89,15 +99,14 @@ const CheckInCard = ({entry, today, shift, isOnLeave, isLoading}) => {
           {status}
         </Text>
         <CheckInClock entry={entry} />
-        {detail && (
-          <Text
-            variant="bodySmall"
-            color={BRAND_COLORS.white}
-            style={styles.detail}>
-            {detail}
-          </Text>
-        )}
-        {entry && <EntryTags entry={entry} style={styles.tags} />}
+        <View style={!isLargeText && styles.details}>
+          {detail && (
+            <Text variant="bodySmall" color={BRAND_COLORS.white}>
+              {detail}
+            </Text>
+          )}
+          {entry && <EntryTags entry={entry} style={styles.tags} />}
+        </View>
       </Animated.View>
       {!entry && (
         <Button
@@ -149,7 +158,7 @@ const styles = StyleSheet.create({
   },
   summary: {flexGrow: 1, padding: SPACING.xs},
   // Keeps small text off the illustration's sun.
-  detail: {maxWidth: 200},
+  details: {maxWidth: 200},
   tags: {marginTop: SPACING.sm},
   signOff: {paddingVertical: SPACING.md},
 });

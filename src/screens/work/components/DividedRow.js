@@ -2,34 +2,48 @@ import {StyleSheet, View} from 'react-native';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import {SPACING} from '../../../constants/theme';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
 
-/** A row on the screen's background, with a divider that starts after `leading`. `children` follow the subtitle. */
+/**
+ * A row on the screen's background, with a divider that starts after `leading`. `children` follow the subtitle,
+ * and so does `tag` with large text.
+ */
 const DividedRow = ({
   leading,
   title,
   subtitle,
+  subtitleLineCount,
+  tag,
   trailing,
   onPress,
   children,
   ...props
 }) => {
   const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const content = (
     <>
       {leading}
       <View style={styles.body}>
         <View style={styles.titles}>
-          <Text variant="titleSmall" numberOfLines={2}>
-            {title}
-          </Text>
+          {Boolean(title) && (
+            <Text variant="titleSmall" numberOfLines={2}>
+              {title}
+            </Text>
+          )}
           {Boolean(subtitle) && (
-            <Text variant="bodySmall" color="onSurfaceVariant">
+            <Text
+              variant="bodySmall"
+              color="onSurfaceVariant"
+              numberOfLines={subtitleLineCount}>
               {subtitle}
             </Text>
           )}
           {children}
+          {isLargeText && tag}
         </View>
+        {!isLargeText && tag}
         {trailing}
       </View>
     </>

@@ -11,7 +11,11 @@ const DurationHint = ({start, end, zone}) => {
   return (
     <IconLabel
       icon={isOvernight ? 'weather-night' : 'timer-outline'}
-      label={isOvernight ? t('work.endsNextDay', {duration}) : duration}
+      label={t(isOvernight ? 'work.endsNextDay' : 'work.totalDuration', {
+        duration,
+      })}
+      variant="labelMedium"
+      color="onSurface"
       numberOfLines={2}
     />
   );

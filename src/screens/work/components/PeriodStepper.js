@@ -22,6 +22,7 @@ const PeriodStepper = ({period, unit, today, onChange, style}) => {
         role="heading"
         aria-live="polite"
         variant="titleMedium"
+        maxFontSizeMultiplier={1.4}
         style={styles.title}>
         {unit === 'month'
           ? formatMonth(period.startDate)

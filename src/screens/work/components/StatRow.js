@@ -9,7 +9,7 @@ const StatRow = ({stats}) => {
   const styles = useThemedStyles(createStyles);
   const isLargeText = useIsLargeText();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLargeText && styles.column]}>
       {stats.map(({value, suffix = '', label}, index) => (
         <View
           accessible
@@ -18,9 +18,7 @@ const StatRow = ({stats}) => {
           aria-label={`${value}${suffix} ${label}`}
           style={[
             styles.stat,
-            isLargeText
-              ? styles.halfWidthStat
-              : index > 0 && styles.dividedStat,
+            isLargeText ? styles.inlineStat : index > 0 && styles.dividedStat,
           ]}>
           <Text variant="headlineMedium" numberOfLines={1} adjustsFontSizeToFit>
             {value}
@@ -40,8 +38,14 @@ const StatRow = ({stats}) => {
 const createStyles = ({colors}) =>
   StyleSheet.create({
     row: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+    column: {flexDirection: 'column', flexWrap: 'nowrap', gap: 0},
     stat: {flexGrow: 1},
-    halfWidthStat: {flexBasis: '45%'},
+    inlineStat: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'baseline',
+      columnGap: SPACING.sm,
+    },
     suffix: {lineHeight: undefined},
     dividedStat: {
       paddingLeft: SPACING.md,

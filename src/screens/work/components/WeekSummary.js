@@ -1,8 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import Button from '../../../components/Button';
-import PagingFooter from '../../../components/PagingFooter';
 import SectionHeader from '../../../components/SectionHeader';
 import Skeleton, {SkeletonBlock} from '../../../components/Skeleton';
 import Text from '../../../components/Text';
@@ -82,18 +80,17 @@ const WeekSummary = ({attendance, week, today}) => {
 
   return (
     <View style={styles.section}>
-      <SectionHeader title={t('work.attendance.title')}>
-        <Button
-          isCompact
-          variant="text"
-          icon="chevron-right"
-          label={t('work.overview.seeMonth', {
+      <SectionHeader
+        title={t('work.attendance.title')}
+        action={{
+          icon: 'chevron-right',
+          label: t('work.overview.seeMonth', {
             month: parseDate(today).toFormat('LLLL'),
-          })}
-          onPress={() => navigation.navigate('Attendance')}
-          style={styles.monthLink}
-        />
-      </SectionHeader>
+          }),
+          onPress: () => navigation.navigate('Attendance'),
+          style: styles.monthLink,
+        }}
+      />
       {attendance.isLoaded && (
         <WeekChart
           entries={attendance.entries.filter(entry =>
@@ -108,7 +105,6 @@ const WeekSummary = ({attendance, week, today}) => {
           <SkeletonBlock height={BAR_HEIGHT + 18} radius={RADII.control} />
         </Skeleton>
       )}
-      {attendance.errorCode && <PagingFooter query={attendance} />}
     </View>
   );
 };
@@ -116,13 +112,7 @@ const WeekSummary = ({attendance, week, today}) => {
 const createStyles = ({colors, dark, teamColors}) =>
   StyleSheet.create({
     section: {gap: SPACING.sm},
-    monthLink: {
-      flexDirection: 'row-reverse',
-      gap: 2,
-      marginVertical: -SPACING.sm,
-      marginLeft: 'auto',
-      paddingRight: 0,
-    },
+    monthLink: {flexDirection: 'row-reverse', gap: 2},
     chart: {flexDirection: 'row', alignItems: 'center', gap: SPACING.lg},
     total: {maxWidth: '50%', paddingBottom: SPACING.sm},
     days: {flex: 1, flexDirection: 'row', justifyContent: 'flex-end', gap: 7},

@@ -51,7 +51,7 @@ const WorkLinks = ({schedule, todaysShift, leave, today}) => {
         title={t('work.schedule.title')}
         subtitle={
           nextShift
-            ? `${formatUpcomingDate(nextShift.date, today)} ${formatTimeRange(nextShift)}`
+            ? `${formatUpcomingDate(nextShift.date, today)}, ${formatTimeRange(nextShift)}`
             : schedule.isLoaded && t('work.overview.noShifts')
         }
         onPress={() => navigation.navigate('Schedule')}

@@ -1,7 +1,8 @@
 import {useMemo} from 'react';
-import {joinAttendanceRecords} from '../../../domain/work/attendance';
 import {joinLeaveRecords} from '../../../domain/leave';
+import {joinAttendanceRecords} from '../../../domain/work/attendance';
 import {toShifts} from '../../../domain/work/shifts';
+import {useMembers} from '../../../hooks/useMembers';
 import {useOrg} from '../../../hooks/useOrg';
 import {useRecordQuery} from '../../../hooks/useRecordQuery';
 import {useRecordSelector, useRecords} from '../../../hooks/useRecords';
@@ -46,22 +47,35 @@ export const useLeave = queryFields => {
 
 export const useMemberLeave = userId => useLeave(buildMemberLeaveQuery(userId));
 
-/** An admin receives everyone's requests; a member, only their own. */
-export const usePeriodLeave = period => useLeave(buildPeriodLeaveQuery(period));
+const useActiveMemberLeave = queryFields => {
+  const query = useLeave(queryFields);
+  const members = useMembers();
+  const requests = useMemo(() => {
+    const activeIds = new Set(members.map(member => member.userId));
+    return query.requests.filter(request => activeIds.has(request.userId));
+  }, [members, query.requests]);
+  return {...query, requests};
+};
 
-/** Other members' pending requests, of any age. Empty for a member. */
-export const useApprovalQueue = () => {
+/** An admin receives every active member's requests; a member, only their own. */
+export const usePeriodLeave = period =>
+  useActiveMemberLeave(buildPeriodLeaveQuery(period));
+
+/** Other active members' pending requests, of any age, and those with `retainedIds`. Empty for a member. */
+export const useApprovalQueue = (retainedIds = []) => {
   const {userId} = useOrg();
-  const query = useLeave(PENDING_LEAVE_QUERY);
+  const query = useActiveMemberLeave(PENDING_LEAVE_QUERY);
   return {
     ...query,
     requests: query.requests.filter(
-      request => request.status === 'pending' && request.userId !== userId,
+      request =>
+        request.userId !== userId &&
+        (request.status === 'pending' || retainedIds.includes(request.id)),
     ),
   };
 };
 
-/** `filter` is `{teamId}` or `{userId}`. */
+/** `filter` is `{teamId}`, `{userId}` or undefined. */
 export const useShifts = (period, filter) => {
   const query = useCompleteQuery(buildShiftQuery(period, filter));
   const shifts = useMemo(() => toShifts(query.records), [query.records]);
@@ -76,5 +90,5 @@ export const useWorkSettings = () => ({
 export const combineQueries = (...queries) => ({
   isLoaded: queries.every(query => query.isLoaded),
   errorCode: queries.find(query => query.errorCode)?.errorCode,
-  loadMore: () => queries.forEach(query => query.loadMore()),
+  loadMore: () => Promise.all(queries.map(query => query.loadMore())),
 });

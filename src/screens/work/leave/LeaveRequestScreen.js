@@ -1,30 +1,28 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import Button from '../../../components/Button';
 import CalendarDateField from '../../../components/CalendarDateField';
-import IconLabel from '../../../components/IconLabel';
+import ListGroup from '../../../components/ListGroup';
 import Notice from '../../../components/Notice';
 import OrgAppBar from '../../../components/OrgAppBar';
 import Screen from '../../../components/Screen';
 import TextField from '../../../components/TextField';
-import {SPACING} from '../../../constants/theme';
 import {addToDate} from '../../../domain/calendarDates';
-import {MAX_WORK_NOTE_LENGTH} from '../../../domain/records/work';
 import {
   findLeaveDatesError,
   findOverlappingLeave,
   listWorkingDates,
 } from '../../../domain/leave';
+import {MAX_WORK_NOTE_LENGTH} from '../../../domain/records/work';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useGuardedForm} from '../../../hooks/useGuardedForm';
 import {useCanWrite, useOrg} from '../../../hooks/useOrg';
 import {formatError} from '../../../i18n/formatters';
 import {formatPeriod} from '../../../i18n/workFormatters';
 import FieldRow from '../components/FieldRow';
-import {useGuardedForm} from '../hooks/useGuardedForm';
 import {useToday} from '../hooks/useToday';
 import {useMemberLeave, useWorkSettings} from '../hooks/useWorkQueries';
-import BalanceForecast from './components/BalanceForecast';
 import LeaveTypePicker from './components/LeaveTypePicker';
+import WorkingDaysRow from './components/WorkingDaysRow';
 
 /** Params: the pending `request` to edit, if any. */
 const LeaveRequestScreen = ({route}) => {
@@ -109,15 +107,9 @@ const LeaveRequestScreen = ({route}) => {
         />
       )}
       {isValid && (
-        <View style={styles.summary}>
-          <IconLabel
-            icon="calendar-check-outline"
-            label={t('work.leaveForm.workingDayCount', {
-              count: listWorkingDates(values, workingWeekdays).length,
-            })}
-          />
-          <BalanceForecast request={values} requests={requests} />
-        </View>
+        <ListGroup>
+          <WorkingDaysRow request={values} requests={requests} />
+        </ListGroup>
       )}
       <TextField
         multiline
@@ -130,7 +122,5 @@ const LeaveRequestScreen = ({route}) => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({summary: {gap: SPACING.xs}});
 
 export default LeaveRequestScreen;

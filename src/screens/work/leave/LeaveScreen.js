@@ -1,4 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Button from '../../../components/Button';
@@ -8,11 +9,13 @@ import OrgAppBar from '../../../components/OrgAppBar';
 import PagingFooter from '../../../components/PagingFooter';
 import Screen from '../../../components/Screen';
 import SectionHeader from '../../../components/SectionHeader';
+import {SkeletonBlock} from '../../../components/Skeleton';
 import StateView from '../../../components/StateView';
 import {GUTTER, SPACING} from '../../../constants/theme';
 import {useCanWrite, useOrg} from '../../../hooks/useOrg';
 import AppBarAction from '../components/AppBarAction';
 import QueryFallback from '../components/QueryFallback';
+import StatRowSkeleton from '../components/StatRowSkeleton';
 import {useToday} from '../hooks/useToday';
 import {
   combineQueries,
@@ -29,7 +32,11 @@ const buildSection = ({title, count, kind, requests}) =>
   requests.length > 0
     ? [
         {key: title, kind: 'header', title, count},
-        ...requests.map(request => ({key: request.id, kind, request})),
+        ...requests.map(request => ({
+          key: `${kind}:${request.id}`,
+          kind,
+          request,
+        })),
       ]
     : [];
 
@@ -38,7 +45,9 @@ const LeaveScreen = ({navigation}) => {
   const {userId} = useOrg();
   const canWrite = useCanWrite();
   const {today} = useToday();
-  const queue = useApprovalQueue();
+  // A decided card stays, or a second tap would decide the request that took its position.
+  const [decidedIds, setDecidedIds] = useState([]);
+  const queue = useApprovalQueue(decidedIds);
   const ownLeave = useMemberLeave(userId);
   const upcomingLeave = usePeriodLeave({startDate: today, endDate: today});
   const query = combineQueries(queue, ownLeave, useWorkSettings());
@@ -47,7 +56,7 @@ const LeaveScreen = ({navigation}) => {
   const items = [
     ...buildSection({
       title: t('work.leave.waiting'),
-      count: queue.requests.length,
+      count: queue.requests.filter(({status}) => status === 'pending').length,
       kind: 'approval',
       requests: queue.requests,
     }),
@@ -79,7 +88,13 @@ const LeaveScreen = ({navigation}) => {
         );
       case 'approval':
         // The key stops a recycled card from keeping another request's state.
-        return <ApprovalCard key={item.key} request={item.request} />;
+        return (
+          <ApprovalCard
+            key={item.key}
+            request={item.request}
+            onDecide={() => setDecidedIds(ids => [...ids, item.request.id])}
+          />
+        );
       case 'balance':
         return <LeaveBalance requests={ownLeave.requests} today={today} />;
       default:
@@ -90,7 +105,7 @@ const LeaveScreen = ({navigation}) => {
   const emptyState = (
     <StateView
       isInline
-      illustration="empty-events"
+      illustration="empty-leave"
       title={t('work.leave.emptyTitle')}
       body={t('work.leave.emptyBody')}>
       {canWrite && (
@@ -121,21 +136,23 @@ const LeaveScreen = ({navigation}) => {
         </OrgAppBar>
       }>
       <DamagedRecordsNotice isInset query={{type: 'leave_request'}} />
-      <FlashList
-        data={query.isLoaded ? items : []}
-        keyExtractor={item => item.key}
-        getItemType={item => item.kind}
-        renderItem={renderItem}
-        maintainVisibleContentPosition={{disabled: true}}
-        ListEmptyComponent={
-          <QueryFallback
-            query={combineQueries(query, upcomingLeave)}
-            blockHeights={[140, 56, 56, 56]}
-          />
-        }
-        ListFooterComponent={query.isLoaded ? footer : null}
-        contentContainerStyle={styles.content}
-      />
+      {query.isLoaded ? (
+        <FlashList
+          data={items}
+          keyExtractor={item => item.key}
+          getItemType={item => item.kind}
+          renderItem={renderItem}
+          maintainVisibleContentPosition={{disabled: true}}
+          ListFooterComponent={footer}
+          contentContainerStyle={styles.content}
+        />
+      ) : (
+        <QueryFallback query={combineQueries(query, upcomingLeave)}>
+          <SkeletonBlock width="45%" height={18} />
+          <StatRowSkeleton statCount={3} />
+          <SkeletonBlock width="32%" height={18} />
+        </QueryFallback>
+      )}
     </Screen>
   );
 };

@@ -4,21 +4,22 @@ import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
 import OrgAppBar from '../../../components/OrgAppBar';
 import Screen from '../../../components/Screen';
+import {SkeletonBlock} from '../../../components/Skeleton';
 import TextField from '../../../components/TextField';
-import {SPACING} from '../../../constants/theme';
+import {RADII, SPACING} from '../../../constants/theme';
 import {parseAllowanceText} from '../../../domain/records/work';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useGuardedForm} from '../../../hooks/useGuardedForm';
 import {useOrg} from '../../../hooks/useOrg';
 import QueryFallback from '../components/QueryFallback';
 import WeekdayPicker from '../components/WeekdayPicker';
-import {useGuardedForm} from '../hooks/useGuardedForm';
 import {useWorkSettings} from '../hooks/useWorkQueries';
 
 const LeaveSettingsScreen = () => {
   const {t} = useTranslation();
   const {work} = useOrg();
   const query = useWorkSettings();
-  const {values, updateValues, closeForm} = useGuardedForm({
+  const {values, isChanged, updateValues, closeForm} = useGuardedForm({
     allowanceText: String(query.settings.annualLeaveDayCount ?? ''),
     workingWeekdays: query.settings.workingWeekdays,
   });
@@ -41,7 +42,7 @@ const LeaveSettingsScreen = () => {
       footer={
         <Button
           label={t('common.save')}
-          isDisabled={!query.isLoaded || !allowance.success || !hasWorkingDay}
+          isDisabled={!isChanged || !allowance.success || !hasWorkingDay}
           isLoading={isSaving}
           onPress={saveSettings}
         />
@@ -66,7 +67,10 @@ const LeaveSettingsScreen = () => {
           <Notice body={t('work.settings.hint')} />
         </>
       ) : (
-        <QueryFallback query={query} blockHeights={[82, 70]} />
+        <QueryFallback isInline query={query} rowCount={0}>
+          <SkeletonBlock height={82} radius={RADII.card} />
+          <SkeletonBlock height={70} radius={RADII.card} />
+        </QueryFallback>
       )}
     </Screen>
   );

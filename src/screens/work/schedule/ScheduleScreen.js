@@ -1,6 +1,7 @@
+import sortBy from 'lodash/sortBy';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 import ChipSelector from '../../../components/ChipSelector';
 import DamagedRecordsNotice from '../../../components/DamagedRecordsNotice';
 import OrgAppBar from '../../../components/OrgAppBar';
@@ -8,6 +9,7 @@ import Screen from '../../../components/Screen';
 import {GUTTER, SPACING} from '../../../constants/theme';
 import {containsDate, getPeriod} from '../../../domain/calendarDates';
 import {findNextShift} from '../../../domain/work/shifts';
+import {useIsNarrowScreen} from '../../../hooks/useIsNarrowScreen';
 import {useTeams} from '../../../hooks/useMembers';
 import {useIsAdmin, useOrg} from '../../../hooks/useOrg';
 import {buildShiftQuery} from '../../../stores/work/queries';
@@ -20,12 +22,11 @@ import FailedShiftsNotice from './components/FailedShiftsNotice';
 import NextShiftCard from './components/NextShiftCard';
 import OwnShiftList from './components/OwnShiftList';
 import ShiftGrid from './components/ShiftGrid';
+import ShiftGridSkeleton from './components/ShiftGridSkeleton';
 import ShiftList from './components/ShiftList';
 import {useWeekSchedule} from './hooks/useWeekSchedule';
 
 const OWN_SHIFTS = 'own';
-// The grid's narrowest width at the default text size.
-const MIN_GRID_WIDTH = 370;
 
 /** Params: a `date` in the week, and `teamId` or `showsOwnShifts`. */
 const ScheduleScreen = ({navigation, route}) => {
@@ -33,15 +34,14 @@ const ScheduleScreen = ({navigation, route}) => {
   const {userId} = useOrg();
   const isAdmin = useIsAdmin();
   const teams = useTeams();
-  const {width, fontScale} = useWindowDimensions();
+  const isNarrowScreen = useIsNarrowScreen();
   const {nowMs, today} = useToday();
   const {date = today, teamId, showsOwnShifts} = route.params ?? {};
-  // The viewer's own teams come first, the largest of them leading.
-  const getTeamRank = ({memberIds}) =>
-    memberIds.includes(userId) ? memberIds.length : 0;
-  const sortedTeams = [...teams].sort(
-    (first, second) => getTeamRank(second) - getTeamRank(first),
-  );
+  // The route's team comes first, so that its chip is in view. The viewer's own follow, largest first.
+  const sortedTeams = sortBy(teams, [
+    ({id}) => id !== teamId,
+    ({memberIds}) => (memberIds.includes(userId) ? -memberIds.length : 0),
+  ]);
   const [week, setWeek] = useState(() => getPeriod(date, 'week'));
   const [selection, setSelection] = useState(
     showsOwnShifts ? OWN_SHIFTS : teamId,
@@ -51,7 +51,7 @@ const ScheduleScreen = ({navigation, route}) => {
     : sortedTeams[0];
   const schedule = useWeekSchedule({week, team, today});
 
-  const isGrid = team && width / Math.max(1, fontScale) >= MIN_GRID_WIDTH;
+  const isGrid = team && !isNarrowScreen;
   const canAddShifts = isAdmin && teams.length > 0;
   const nextShift = findNextShift(
     schedule.shifts.filter(shift => shift.userId === userId),
@@ -60,6 +60,8 @@ const ScheduleScreen = ({navigation, route}) => {
   const addShift = fields =>
     navigation.navigate('ShiftEditor', {
       teamId: (team ?? sortedTeams[0]).id,
+      userId:
+        !team && sortedTeams[0].memberIds.includes(userId) ? userId : undefined,
       date: containsDate(week, today) ? today : week.startDate,
       ...fields,
     });
@@ -69,10 +71,12 @@ const ScheduleScreen = ({navigation, route}) => {
 
   const renderSchedule = () => {
     if (!schedule.isLoaded) {
-      return (
-        <ScrollView contentContainerStyle={styles.fallback}>
-          <QueryFallback query={schedule} />
-        </ScrollView>
+      return isGrid ? (
+        <QueryFallback query={schedule} rowCount={0}>
+          <ShiftGridSkeleton />
+        </QueryFallback>
+      ) : (
+        <QueryFallback query={schedule} />
       );
     }
     if (schedule.shifts.length === 0) {
@@ -105,6 +109,7 @@ const ScheduleScreen = ({navigation, route}) => {
       }
       footer={
         isGrid &&
+        schedule.isLoaded &&
         nextShift && (
           <NextShiftCard
             shift={nextShift}
@@ -147,7 +152,6 @@ const ScheduleScreen = ({navigation, route}) => {
 const styles = StyleSheet.create({
   teams: {marginVertical: SPACING.xs},
   stepper: {paddingLeft: GUTTER, paddingRight: 6},
-  fallback: {flexGrow: 1, paddingHorizontal: GUTTER},
 });
 
 export default ScheduleScreen;

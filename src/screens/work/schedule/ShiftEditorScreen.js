@@ -7,11 +7,11 @@ import {getClockTime} from '../../../domain/calendarDates';
 import {buildShiftDrafts} from '../../../domain/work/shifts';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useConfirmedAction} from '../../../hooks/useConfirmedAction';
+import {useGuardedForm} from '../../../hooks/useGuardedForm';
 import {useTeams} from '../../../hooks/useMembers';
 import {useOrg} from '../../../hooks/useOrg';
 import {useOverlays} from '../../../hooks/useOverlays';
 import {joinParagraphs} from '../../../i18n/formatters';
-import {useGuardedForm} from '../hooks/useGuardedForm';
 import AssigneeList from './components/AssigneeList';
 import ShiftFields from './components/ShiftFields';
 import {useConflictWarnings} from './hooks/useConflictWarnings';
@@ -26,7 +26,7 @@ const buildInitialValues = ({teamId, userId, date, start, end}) => ({
 });
 
 /** Params: the `shift` to edit, or `{teamId, date, userId?}` for new shifts. */
-const ShiftEditorScreen = ({route}) => {
+const ShiftEditorScreen = ({navigation, route}) => {
   const {shift} = route.params;
   const {t} = useTranslation();
   const {work, records} = useOrg();
@@ -40,6 +40,10 @@ const ShiftEditorScreen = ({route}) => {
 
   const [saveShifts, isSaving] = useAsyncAction(async () => {
     const warnings = await listWarnings(drafts);
+    // The form can be discarded while the conflicts load.
+    if (!navigation.isFocused()) {
+      return;
+    }
     const isConfirmed =
       warnings.length === 0 ||
       (await confirmAction({

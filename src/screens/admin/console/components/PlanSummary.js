@@ -5,6 +5,7 @@ import Button from '../../../../components/Button';
 import Text from '../../../../components/Text';
 import {FREE_UPCOMING_EVENT_LIMIT} from '../../../../constants/limits';
 import {RADII, SPACING} from '../../../../constants/theme';
+import {useIsLargeText} from '../../../../hooks/useIsLargeText';
 import {useSnapshot} from '../../../../hooks/useOrg';
 import {useServerTime} from '../../../../hooks/useServerTime';
 import {useThemedStyles} from '../../../../hooks/useThemedStyles';
@@ -14,13 +15,14 @@ const PlanSummary = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const plan = useSnapshot(snapshot => snapshot.plan);
   const {usedCount: eventCount} = useEventQuota(useServerTime());
   const isFree = plan === 'free';
 
   return (
-    <View style={styles.summary}>
-      <View style={styles.usage}>
+    <View style={[styles.summary, !isLargeText && styles.row]}>
+      <View style={[styles.usage, !isLargeText && styles.rowUsage]}>
         <Text variant="bodySmall" color="onSecondaryContainer">
           <Text variant="labelMedium">{t(`admin.plan.${plan}.name`)}</Text>
           {' · '}
@@ -55,8 +57,10 @@ const PlanSummary = () => {
 
 const createStyles = ({colors}) =>
   StyleSheet.create({
-    summary: {flexDirection: 'row', alignItems: 'center', gap: SPACING.lg},
-    usage: {flex: 1, gap: 6},
+    summary: {gap: SPACING.lg},
+    row: {flexDirection: 'row', alignItems: 'center'},
+    usage: {gap: 6},
+    rowUsage: {flex: 1},
     meter: {flexDirection: 'row', gap: SPACING.xs},
     segment: {
       flex: 1,

@@ -31,7 +31,7 @@ const StorageUsageCard = () => {
         onRetry={repeatRequest}
       />
     ) : (
-      <Skeleton style={styles.placeholder}>
+      <Skeleton>
         <SkeletonBlock height={162} radius={RADII.hero} />
       </Skeleton>
     );
@@ -75,7 +75,6 @@ const StorageUsageCard = () => {
 
 const createStyles = ({colors}) =>
   StyleSheet.create({
-    placeholder: {marginTop: SPACING.sm},
     breakdown: {gap: SPACING.sm},
     bar: {flexDirection: 'row', gap: SPACING.xs, marginBottom: SPACING.xs},
     mark: {width: 10, height: 10, borderRadius: RADII.pill},

@@ -31,7 +31,7 @@ const EntryRow = ({entry, nowMs, onPress}) => {
   const {checkInAt, checkOutAt, zone} = entry;
   const state = getEntryState(entry, nowMs);
   const canCheckOut = state === 'open' && entry.userId === userId && canWrite;
-  const trailingByState = {
+  const tagByState = {
     complete: (
       <Text variant="titleSmall">{formatDuration(entry.minuteCount)}</Text>
     ),
@@ -63,7 +63,7 @@ const EntryRow = ({entry, nowMs, onPress}) => {
         endsOnLaterDate(checkInAt, checkOutAt, zone) &&
         t('work.overnight')
       }
-      trailing={trailingByState[state]}
+      tag={tagByState[state]}
       onPress={canCheckOut ? undefined : onPress}>
       <EntryTags entry={entry} />
     </DividedRow>

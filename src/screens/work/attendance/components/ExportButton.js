@@ -1,28 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {
-  addToDate,
-  getPeriod,
-  parseDate,
-} from '../../../../domain/calendarDates';
+import {parseDate} from '../../../../domain/calendarDates';
+import {listExportMonths} from '../../../../domain/work/exportMonths';
 import {useAsyncAction} from '../../../../hooks/useAsyncAction';
 import {useOrg, useSnapshot} from '../../../../hooks/useOrg';
 import {useOverlays} from '../../../../hooks/useOverlays';
 import {formatMonth} from '../../../../i18n/workFormatters';
 import AppBarAction from '../../components/AppBarAction';
-
-// Admins can add entries for days before the organisation was created.
-const MIN_MONTH_COUNT = 3;
-
-const listExportMonths = (today, createdAt) => {
-  const ageInMonths = parseDate(today).diff(
-    parseDate(createdAt),
-    'months',
-  ).months;
-  return Array.from(
-    {length: Math.max(MIN_MONTH_COUNT, Math.ceil(ageInMonths) + 1)},
-    (_, index) => getPeriod(addToDate(today, {months: -index}), 'month'),
-  );
-};
 
 const ExportButton = ({today}) => {
   const {t} = useTranslation();

@@ -66,6 +66,7 @@ const MonthCalendar = ({
             isCentered
             variant="labelSmall"
             color="onSurfaceVariant"
+            maxFontSizeMultiplier={1.4}
             style={styles.column}>
             {initial}
           </Text>
@@ -79,12 +80,24 @@ const MonthCalendar = ({
         {LEGEND_KINDS.map(kind => (
           <View key={kind} style={styles.legendItem}>
             <DayMarker kind={kind} size={12} />
-            <Text variant="labelSmall" color="onSurfaceVariant">
+            <Text
+              variant="labelSmall"
+              color="onSurfaceVariant"
+              maxFontSizeMultiplier={1.4}>
               {t(`work.attendance.legend.${kind}`)}
             </Text>
           </View>
         ))}
       </View>
+      {onAddEntry && (
+        <Text
+          isCentered
+          variant="bodySmall"
+          color="onSurfaceVariant"
+          style={styles.hint}>
+          {t('work.attendance.addHint')}
+        </Text>
+      )}
     </View>
   );
 };
@@ -116,6 +129,7 @@ const createStyles = ({colors}) =>
       columnGap: SPACING.md,
       rowGap: SPACING.xs,
     },
+    hint: {marginTop: SPACING.xs},
     legendItem: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
   });
 

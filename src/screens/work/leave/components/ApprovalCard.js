@@ -1,37 +1,40 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import Animated, {FadeIn} from 'react-native-reanimated';
 import FailedWriteNotice from '../../../../components/FailedWriteNotice';
 import IconButton from '../../../../components/IconButton';
 import MemberAvatar from '../../../../components/MemberAvatar';
 import Text from '../../../../components/Text';
 import Touchable from '../../../../components/Touchable';
 import {RADII, SPACING} from '../../../../constants/theme';
+import {useIsNarrowScreen} from '../../../../hooks/useIsNarrowScreen';
 import {useMember} from '../../../../hooks/useMembers';
 import {useThemedStyles} from '../../../../hooks/useThemedStyles';
 import {formatPeriod} from '../../../../i18n/workFormatters';
 import {useDayCountLabel} from '../hooks/useDayCountLabel';
 import DecisionButtons from './DecisionButtons';
 import LeaveImpact from './LeaveImpact';
+import LeaveStatusTag from './LeaveStatusTag';
 
-const MIN_WIDTH_FOR_TWO_COLUMNS = 360;
+const FADE_IN = FadeIn.duration(200);
 
-const ApprovalCard = ({request}) => {
+const ApprovalCard = ({request, onDecide}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const styles = useThemedStyles(createStyles);
   const member = useMember(request.userId);
   const dayCountLabel = useDayCountLabel(request);
-  const {width, fontScale} = useWindowDimensions();
-  const hasTwoColumns = width / fontScale >= MIN_WIDTH_FOR_TWO_COLUMNS;
-  const openRequest = () =>
-    navigation.navigate('LeaveDetail', {requestId: request.id});
+  const isNarrowScreen = useIsNarrowScreen();
+  const isSettled = request.status !== 'pending' && !request.unsyncedRecord;
+  const openRequest = params =>
+    navigation.navigate('LeaveDetail', {requestId: request.id, ...params});
 
   return (
     <View role="article" style={styles.card}>
       <Touchable
         feedback="opacity"
-        onPress={openRequest}
+        onPress={() => openRequest()}
         style={styles.summary}>
         <View style={styles.header}>
           <MemberAvatar userId={request.userId} />
@@ -43,7 +46,7 @@ const ApprovalCard = ({request}) => {
               {t(`work.leave.types.${request.type}`)}
             </Text>
           </View>
-          <View style={hasTwoColumns ? styles.dateColumn : styles.dateRow}>
+          <View style={isNarrowScreen ? styles.dateRow : styles.dateColumn}>
             <Text variant="titleSmall" style={styles.dateText}>
               {formatPeriod(request)}
             </Text>
@@ -65,16 +68,26 @@ const ApprovalCard = ({request}) => {
       {request.unsyncedRecord?.syncState === 'failed' && (
         <FailedWriteNotice record={request.unsyncedRecord} />
       )}
-      <DecisionButtons isCompact request={request}>
-        <IconButton
-          tone="neutral"
-          size={40}
-          icon="comment-edit-outline"
-          label={t('work.decision.addNote')}
-          onPress={openRequest}
-          style={styles.noteButton}
-        />
-      </DecisionButtons>
+      {isSettled ? (
+        <Animated.View entering={FADE_IN}>
+          <LeaveStatusTag
+            request={request}
+            variant="labelMedium"
+            style={styles.outcome}
+          />
+        </Animated.View>
+      ) : (
+        <DecisionButtons isCompact request={request} onDecide={onDecide}>
+          <IconButton
+            tone="neutral"
+            size={40}
+            icon="comment-edit-outline"
+            label={t('work.decision.addNote')}
+            onPress={() => openRequest({focusesNote: true})}
+            style={styles.noteButton}
+          />
+        </DecisionButtons>
+      )}
     </View>
   );
 };
@@ -102,6 +115,11 @@ const createStyles = ({colors}) =>
       columnGap: SPACING.sm,
     },
     dateText: {textAlign: 'right'},
+    outcome: {
+      minHeight: 40,
+      justifyContent: 'center',
+      borderRadius: RADII.control,
+    },
     noteButton: {borderRadius: RADII.control},
   });
 

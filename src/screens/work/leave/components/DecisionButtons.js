@@ -9,8 +9,14 @@ import {useMember} from '../../../../hooks/useMembers';
 import {useOrg} from '../../../../hooks/useOrg';
 import {useOverlays} from '../../../../hooks/useOverlays';
 
-/** Decline and Approve, after `children`. */
-const DecisionButtons = ({request, note, isCompact = false, children}) => {
+/** Decline and Approve, after `children`. `onDecide` runs before the decision is sent. */
+const DecisionButtons = ({
+  request,
+  note,
+  isCompact = false,
+  onDecide,
+  children,
+}) => {
   const {t} = useTranslation();
   const {work} = useOrg();
   const {haptics} = useAdapters();
@@ -29,6 +35,7 @@ const DecisionButtons = ({request, note, isCompact = false, children}) => {
   const [decideLeave, isDeciding] = useAsyncAction(async status => {
     setChosenStatus(status);
     if (status === 'approved' || (await confirmRejection())) {
+      onDecide?.();
       await work.decideLeave(request, {status, note});
       haptics.playFeedback('success');
       showSnackbar(t(`work.decision.done.${status}`, {name}));
@@ -59,7 +66,12 @@ const DecisionButtons = ({request, note, isCompact = false, children}) => {
 };
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
   button: {flexGrow: 1},
 });
 

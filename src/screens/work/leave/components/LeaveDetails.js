@@ -9,10 +9,12 @@ import Screen from '../../../../components/Screen';
 import Text from '../../../../components/Text';
 import TextField from '../../../../components/TextField';
 import {SPACING} from '../../../../constants/theme';
-import {MAX_WORK_NOTE_LENGTH} from '../../../../domain/records/work';
 import {canCancelLeave} from '../../../../domain/leave';
+import {MAX_WORK_NOTE_LENGTH} from '../../../../domain/records/work';
 import {useConfirmedAction} from '../../../../hooks/useConfirmedAction';
 import {useDiscardGuard} from '../../../../hooks/useDiscardGuard';
+import {useIsShortScreen} from '../../../../hooks/useIsShortScreen';
+import {useMember} from '../../../../hooks/useMembers';
 import {useCanWrite, useIsAdmin, useOrg} from '../../../../hooks/useOrg';
 import {joinDetails} from '../../../../i18n/formatters';
 import {formatPeriod} from '../../../../i18n/workFormatters';
@@ -20,18 +22,20 @@ import AppBarAction from '../../components/AppBarAction';
 import {useToday} from '../../hooks/useToday';
 import {useDayCountLabel} from '../hooks/useDayCountLabel';
 import DecisionButtons from './DecisionButtons';
-import LeaveImpact from './LeaveImpact';
+import LeaveImpactGroup from './LeaveImpactGroup';
 import LeaveStatusTag from './LeaveStatusTag';
 import LeaveTimeline from './LeaveTimeline';
 import LeaveTypeIcon from './LeaveTypeIcon';
 
-const LeaveDetails = ({request}) => {
+const LeaveDetails = ({request, focusesNote = false}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {userId, work} = useOrg();
   const isAdmin = useIsAdmin();
   const canWrite = useCanWrite();
   const {today} = useToday();
+  const member = useMember(request.userId);
+  const isShortScreen = useIsShortScreen();
   const dayCountLabel = useDayCountLabel(request);
   const [note, setNote] = useState('');
   const isPending = request.status === 'pending';
@@ -56,7 +60,9 @@ const LeaveDetails = ({request}) => {
     <Screen
       isScrollable
       header={
-        <OrgAppBar title={t('work.leave.detailTitle')}>
+        <OrgAppBar
+          title={t('work.leave.detailTitle')}
+          subtitle={request.userId !== userId && member.name}>
           {canEdit && (
             <AppBarAction
               variant="secondary"
@@ -69,7 +75,7 @@ const LeaveDetails = ({request}) => {
       }
       footer={canDecide && <DecisionButtons request={request} note={note} />}>
       <View style={styles.summary}>
-        <LeaveTypeIcon type={request.type} size={64} />
+        {!isShortScreen && <LeaveTypeIcon type={request.type} size={64} />}
         <View>
           <Text isCentered role="heading" variant="headlineSmall">
             {formatPeriod(request)}
@@ -84,9 +90,10 @@ const LeaveDetails = ({request}) => {
       <LeaveTimeline request={request} />
       {canDecide && (
         <>
-          <LeaveImpact isDetailed request={request} />
+          <LeaveImpactGroup request={request} />
           <TextField
             multiline
+            autoFocus={focusesNote}
             label={t('work.decision.note')}
             maxLength={MAX_WORK_NOTE_LENGTH}
             value={note}

@@ -3,52 +3,24 @@ import {StyleSheet, View} from 'react-native';
 import IconLabel from '../../../../components/IconLabel';
 import Skeleton, {SkeletonBlock} from '../../../../components/Skeleton';
 import {SPACING} from '../../../../constants/theme';
-import {
-  arePeriodsOverlapping,
-  padPeriod,
-} from '../../../../domain/calendarDates';
-import {
-  findOverlappingLeave,
-  listApprovedLeave,
-} from '../../../../domain/leave';
-import {getShiftPeriod} from '../../../../domain/work/shifts';
-import {useMemberNames} from '../../../../hooks/useMembers';
 import {formatPeriod, formatShift} from '../../../../i18n/workFormatters';
 import {useNameList} from '../../hooks/useNameList';
-import {
-  combineQueries,
-  useMemberLeave,
-  usePeriodLeave,
-  useShifts,
-} from '../../hooks/useWorkQueries';
-import BalanceForecast from './BalanceForecast';
+import {useBalanceForecast} from '../hooks/useBalanceForecast';
+import {useLeaveImpact} from '../hooks/useLeaveImpact';
 
-const MAX_SUMMARY_SHIFT_COUNT = 2;
+const MAX_LISTED_SHIFT_COUNT = 2;
 
-const ImpactLine = props => <IconLabel numberOfLines={3} {...props} />;
+const ImpactLine = props => <IconLabel numberOfLines={4} {...props} />;
 
-/** The conflicts and the balance that a decision affects. With `isDetailed`, every colleague and shift has its own line. */
-const LeaveImpact = ({request, isDetailed = false}) => {
+/** The conflicts and the balance that a decision affects, in a few lines. */
+const LeaveImpact = ({request}) => {
   const {t} = useTranslation();
-  const getMemberName = useMemberNames();
-  const memberLeave = useMemberLeave(request.userId);
-  const periodLeave = usePeriodLeave(request);
-  const schedule = useShifts(padPeriod(request), {userId: request.userId});
-  const query = combineQueries(memberLeave, periodLeave, schedule);
-  const overlappingLeave = findOverlappingLeave(request, memberLeave.requests);
-  const colleagueLeave = listApprovedLeave(
-    periodLeave.requests,
-    request,
-  ).filter(other => other.userId !== request.userId);
+  const impact = useLeaveImpact(request);
+  const {overlappingLeave, colleagueLeave, shifts} = impact;
   const names = useNameList(colleagueLeave);
-  const shifts = schedule.shifts.filter(shift =>
-    arePeriodsOverlapping(getShiftPeriod(shift), request),
-  );
-  const listedShifts = isDetailed
-    ? shifts
-    : shifts.slice(0, MAX_SUMMARY_SHIFT_COUNT);
+  const forecast = useBalanceForecast(request, impact.memberRequests);
 
-  if (query.errorCode) {
+  if (impact.errorCode) {
     return (
       <ImpactLine
         icon="cloud-off-outline"
@@ -56,7 +28,7 @@ const LeaveImpact = ({request, isDetailed = false}) => {
       />
     );
   }
-  if (!query.isLoaded) {
+  if (!impact.isLoaded) {
     return (
       <Skeleton>
         <SkeletonBlock width="60%" height={18} />
@@ -74,7 +46,7 @@ const LeaveImpact = ({request, isDetailed = false}) => {
           })}
         />
       )}
-      {listedShifts.map(shift => (
+      {shifts.slice(0, MAX_LISTED_SHIFT_COUNT).map(shift => (
         <ImpactLine
           key={shift.id}
           icon="calendar-alert"
@@ -82,38 +54,29 @@ const LeaveImpact = ({request, isDetailed = false}) => {
           label={t('work.impact.shift', {shift: formatShift(shift)})}
         />
       ))}
-      {shifts.length > listedShifts.length && (
+      {shifts.length > MAX_LISTED_SHIFT_COUNT && (
         <ImpactLine
           icon="plus"
           color="warning"
           label={t('work.impact.moreShifts', {
-            count: shifts.length - listedShifts.length,
+            count: shifts.length - MAX_LISTED_SHIFT_COUNT,
           })}
         />
       )}
-      {isDetailed && colleagueLeave.length > 0 ? (
-        colleagueLeave.map(other => (
-          <ImpactLine
-            key={other.id}
-            icon="account-outline"
-            label={t('work.impact.memberOff', {
-              name: getMemberName(other.userId),
-              dates: formatPeriod(other),
-            })}
-          />
-        ))
-      ) : (
+      <ImpactLine
+        icon="account-multiple-outline"
+        label={
+          colleagueLeave.length > 0
+            ? t('work.impact.alsoOff', {names})
+            : t('work.impact.nobodyOff')
+        }
+      />
+      {forecast.text !== '' && !overlappingLeave && (
         <ImpactLine
-          icon="account-multiple-outline"
-          label={
-            colleagueLeave.length > 0
-              ? t('work.impact.alsoOff', {names})
-              : t('work.impact.nobodyOff')
-          }
+          icon={forecast.isExceeded ? 'alert-outline' : 'chart-donut'}
+          color={forecast.isExceeded ? 'warning' : undefined}
+          label={forecast.text}
         />
-      )}
-      {!overlappingLeave && (
-        <BalanceForecast request={request} requests={memberLeave.requests} />
       )}
     </View>
   );

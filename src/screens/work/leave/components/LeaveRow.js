@@ -35,7 +35,11 @@ const LeaveRow = ({request}) => {
             )
           : formatLeave(request)
       }
-      trailing={<LeaveStatusTag request={request} />}
+      tag={
+        (isOwn || request.unsyncedRecord) && (
+          <LeaveStatusTag request={request} />
+        )
+      }
       onPress={() =>
         navigation.navigate('LeaveDetail', {requestId: request.id})
       }

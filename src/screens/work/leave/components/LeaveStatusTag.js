@@ -9,7 +9,7 @@ export const STATUS_APPEARANCE = {
   cancelled: {tone: 'neutral', icon: 'cancel'},
 };
 
-const LeaveStatusTag = ({request: {status, unsyncedRecord}}) => {
+const LeaveStatusTag = ({request: {status, unsyncedRecord}, ...tagProps}) => {
   const {t} = useTranslation();
   return unsyncedRecord ? (
     <WorkSyncTag syncState={unsyncedRecord.syncState} />
@@ -17,6 +17,7 @@ const LeaveStatusTag = ({request: {status, unsyncedRecord}}) => {
     <Tag
       {...STATUS_APPEARANCE[status]}
       label={t(`work.leave.statuses.${status}`)}
+      {...tagProps}
     />
   );
 };

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import ListGroup from '../../../../components/ListGroup';
 import ListRow from '../../../../components/ListRow';
 import MemberAvatar from '../../../../components/MemberAvatar';
+import {useIsLargeText} from '../../../../hooks/useIsLargeText';
 import {useMemberNames} from '../../../../hooks/useMembers';
 import {useOrg} from '../../../../hooks/useOrg';
 import {joinLines} from '../../../../i18n/formatters';
@@ -13,6 +14,7 @@ const LeaveTimeline = ({request}) => {
   const {t} = useTranslation();
   const {userId} = useOrg();
   const getMemberName = useMemberNames();
+  const isLargeText = useIsLargeText();
   const {decision, cancellation} = request;
 
   // A write that is still in the outbox has no `updatedBy`, and is the viewer's.
@@ -32,7 +34,9 @@ const LeaveTimeline = ({request}) => {
   return (
     <ListGroup>
       <ListRow
-        leading={<MemberAvatar userId={request.userId} size={36} />}
+        leading={
+          !isLargeText && <MemberAvatar userId={request.userId} size={36} />
+        }
         {...describeStep(
           'requested',
           {updatedBy: request.userId, createdAt: request.requestedAt},

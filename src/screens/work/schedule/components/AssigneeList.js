@@ -1,4 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
+import difference from 'lodash/difference';
+import union from 'lodash/union';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -28,11 +30,20 @@ const AssigneeList = ({values, shift, onChange, children}) => {
   const teamMemberIds = useMembers()
     .filter(member => member.teamIds.includes(values.teamId))
     .map(member => member.userId);
-  const candidateIds = shift
-    ? [...new Set([shift.userId, ...teamMemberIds])]
-    : teamMemberIds;
-  const isEveryoneSelected = values.userIds.length === candidateIds.length;
+  // The member whose shift or cell was pressed comes first, and is listed even after leaving the team.
+  const [initialIds] = useState(values.userIds);
+  const candidateIds = union(initialIds, teamMemberIds);
   const matchesSearch = createSearchMatcher(searchText);
+  const listedIds = candidateIds.filter(userId =>
+    matchesSearch(getMemberName(userId)),
+  );
+  const isEveryoneSelected = listedIds.every(userId =>
+    values.userIds.includes(userId),
+  );
+  const toggleEveryone = () =>
+    onChange(
+      (isEveryoneSelected ? difference : union)(values.userIds, listedIds),
+    );
 
   const renderMember = ({item: userId}) => {
     const isChecked = values.userIds.includes(userId);
@@ -50,6 +61,7 @@ const AssigneeList = ({values, shift, onChange, children}) => {
         {conflict && (
           <IconLabel
             icon={conflict.kind === 'leave' ? 'island' : 'alert-outline'}
+            numberOfLines={2}
             color={isChecked ? 'error' : 'onSurfaceVariant'}
             label={
               conflict.kind === 'leave'
@@ -70,13 +82,13 @@ const AssigneeList = ({values, shift, onChange, children}) => {
       <SectionHeader
         title={t('work.shiftForm.people')}
         action={
-          candidateIds.length > 1 && {
+          listedIds.length > 1 && {
             label: t(
               isEveryoneSelected
                 ? 'work.shiftForm.clear'
                 : 'work.shiftForm.selectAll',
             ),
-            onPress: () => onChange(isEveryoneSelected ? [] : candidateIds),
+            onPress: toggleEveryone,
           }
         }
       />
@@ -92,7 +104,7 @@ const AssigneeList = ({values, shift, onChange, children}) => {
 
   return (
     <FlashList
-      data={candidateIds.filter(userId => matchesSearch(getMemberName(userId)))}
+      data={listedIds}
       keyExtractor={userId => userId}
       renderItem={renderMember}
       keyboardShouldPersistTaps="handled"

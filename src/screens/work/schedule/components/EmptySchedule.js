@@ -13,7 +13,7 @@ const EmptySchedule = ({schedule: {team, week}, hasTeams}) => {
   if (!hasTeams && isAdmin) {
     return (
       <StateView
-        illustration="empty-events"
+        illustration="empty-people"
         title={t('work.schedule.noTeamsTitle')}
         body={t('work.schedule.noTeamsBody')}>
         <Button

@@ -123,7 +123,7 @@ const ShiftGridRow = ({
 
 const createStyles = ({colors}) =>
   StyleSheet.create({
-    row: {minHeight: 60, flexDirection: 'row', paddingVertical: 2.5},
+    row: {minHeight: 56, flexDirection: 'row', paddingVertical: 2.5},
     member: {
       width: MEMBER_COLUMN_WIDTH,
       alignItems: 'center',

@@ -1,20 +1,28 @@
 import {useMemo} from 'react';
-import {padPeriod} from '../../../../domain/calendarDates';
+import {containsDate, padPeriod} from '../../../../domain/calendarDates';
 import {listApprovedLeave} from '../../../../domain/leave';
 import {useOrg} from '../../../../hooks/useOrg';
 import {
-  combineQueries,
-  usePeriodLeave,
-  useShifts,
-} from '../../hooks/useWorkQueries';
+  buildMemberLeaveQuery,
+  buildPeriodLeaveQuery,
+  getNearbyWeeks,
+} from '../../../../stores/work/queries';
+import {combineQueries, useLeave, useShifts} from '../../hooks/useWorkQueries';
 import {useConflictFinder} from './useConflictFinder';
 
 /** The week of `team`, or without one, the viewer's own. */
 export const useWeekSchedule = ({week, team, today}) => {
   const {userId} = useOrg();
   const shiftFilter = team ? {teamId: team.id} : {userId};
-  const shiftQuery = useShifts(week, shiftFilter);
-  const leaveQuery = usePeriodLeave(padPeriod(week));
+  // The viewer's own weeks share the Work tab's queries, so that they open offline.
+  const nearbyWeeks = getNearbyWeeks(today);
+  const isPreloaded = !team && containsDate(nearbyWeeks, week.startDate);
+  const shiftQuery = useShifts(isPreloaded ? nearbyWeeks : week, shiftFilter);
+  const leaveQuery = useLeave(
+    team
+      ? buildPeriodLeaveQuery(padPeriod(week))
+      : buildMemberLeaveQuery(userId),
+  );
   const approvedLeave = useMemo(
     () => listApprovedLeave(leaveQuery.requests, week),
     [leaveQuery.requests, week],
@@ -27,7 +35,7 @@ export const useWeekSchedule = ({week, team, today}) => {
     today,
     approvedLeave,
     shiftFilter,
-    shifts: shiftQuery.shifts,
+    shifts: shiftQuery.shifts.filter(shift => containsDate(week, shift.date)),
     findConflict: useConflictFinder(week.startDate),
   };
 };
