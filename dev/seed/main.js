@@ -6,6 +6,7 @@ import {seedChat} from './chat';
 import {seedEvents} from './events';
 import {seedFeed} from './feed';
 import {seedGames} from './games';
+import {seedHistory} from './history';
 import {seedWork} from './work';
 
 /** Each step receives every member's organisation client, keyed by the local part of their email address. */
@@ -17,6 +18,7 @@ const SEED_STEPS = [
   seedWork,
   seedFeed,
   seedChat,
+  seedHistory,
 ];
 
 const getLoginName = account => account.email.split('@')[0];

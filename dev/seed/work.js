@@ -9,6 +9,7 @@ import {
   resolveTimeRange,
   toEffectiveAt,
 } from '../../src/domain/calendarDates';
+import {selectAttendance, selectShifts} from '../../src/stores/work/selectors';
 import {GOOGLE_URL} from '../urls';
 import {seedRecord} from './seedRecord';
 
@@ -35,7 +36,7 @@ const LEAVE_REQUESTS = [
   {
     login: 'maya',
     type: 'other',
-    days: [-31, -31],
+    days: [9, 9],
     status: 'rejected',
     note: 'Launch day, sadly.',
   },
@@ -127,11 +128,12 @@ const seedLeave = async orgsByLogin => {
   }
 };
 
+const addMinutes = (instant, minuteCount) =>
+  new Date(Date.parse(instant) + minuteCount * 60_000).toISOString();
+
 /** Moves `instant` by up to 12 minutes either way, the same for the same `seed`. */
 const addJitter = (instant, seed) =>
-  new Date(
-    Date.parse(instant) + (((seed * 7) % 25) - 12) * 60_000,
-  ).toISOString();
+  addMinutes(instant, ((seed * 7) % 25) - 12);
 
 const seedEntry = async (org, {date, checkInAt, checkOutAt}) => {
   const id = await seedRecord(org, {
@@ -178,15 +180,45 @@ const seedAttendance = async (org, login) => {
   }
 };
 
-export const seedWork = orgsByLogin =>
-  Promise.all([
-    seedRecord(orgsByLogin.maya, {
-      type: 'org_settings',
-      data: {annualLeaveDayCount: 25},
+/** Maya corrects Tom's latest check-in and moves Aisha's last shift. */
+const seedChanges = async ({maya, tom, aisha}) => {
+  const {records, work} = maya;
+  await records.loadAllPages({type: 'attendance', authorId: tom.userId});
+  const entry = selectAttendance(records, {authorId: tom.userId}).at(-1);
+  await records.waitUntilSynced(
+    await work.correctAttendance(entry, {
+      checkInAt: addMinutes(entry.checkInAt, -45),
+      checkOutAt: entry.checkOutAt,
+      note: 'Opened up early for the delivery.',
     }),
-    seedShifts(orgsByLogin),
-    seedLeave(orgsByLogin),
+  );
+  const shift = selectShifts(records, {authorId: aisha.userId}).at(-1);
+  await work.replaceShift(shift, [
+    {
+      ...shift,
+      start: addMinutes(shift.start, -60),
+      end: addMinutes(shift.end, -60),
+    },
+  ]);
+  await records.waitUntilSynced(shift.id);
+};
+
+// The steps that enter History run in turn, so that the shifts share one entry.
+const seedPlans = async orgsByLogin => {
+  await seedRecord(orgsByLogin.maya, {
+    type: 'org_settings',
+    data: {annualLeaveDayCount: 25},
+  });
+  await seedShifts(orgsByLogin);
+  await seedLeave(orgsByLogin);
+};
+
+export const seedWork = async orgsByLogin => {
+  await Promise.all([
+    seedPlans(orgsByLogin),
     ...Object.keys(WEEK_PATTERNS).map(login =>
       seedAttendance(orgsByLogin[login], login),
     ),
   ]);
+  await seedChanges(orgsByLogin);
+};

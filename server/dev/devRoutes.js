@@ -2,6 +2,7 @@ import path from 'node:path';
 import {eq} from 'drizzle-orm';
 import {Hono} from 'hono';
 import {cors} from 'hono/cors';
+import {historyEntries} from '../src/db/schema/orgs.js';
 import {records} from '../src/db/schema/records.js';
 import {openJsonFile} from './fakeGoogle/jsonFile.js';
 
@@ -29,6 +30,16 @@ export const createDevRoutes = ({context, dataDirectory}) => {
       .update(records)
       .set({createdAt: new Date(createdAt), updatedAt: new Date(updatedAt)})
       .where(eq(records.id, c.req.param('id')));
+    return c.body(null, 204);
+  });
+
+  // Gives a seeded history entry an earlier timestamp.
+  app.put('/history-entries/:id/at', async c => {
+    const {at} = await c.req.json();
+    await context.db
+      .update(historyEntries)
+      .set({at: new Date(at)})
+      .where(eq(historyEntries.id, Number(c.req.param('id'))));
     return c.body(null, 204);
   });
 
