@@ -1,3 +1,4 @@
+import {commitTeam} from '../../test/support/work';
 import {
   confirmRecoveryKey,
   getDriveFolderId,
@@ -35,7 +36,7 @@ const captureDialog = async (page, name, buttonLabel = 'Cancel') => {
 const captureRowTarget = async (page, rowTitle, name) => {
   await pressRow(page, rowTitle);
   await captureAdminScreen(page, name);
-  await getButton(page, 'Back').click();
+  await getButton(page, /^(Back|Close)$/).click();
 };
 
 const openDemoConsole = async openAs => {
@@ -77,7 +78,7 @@ test('teams and history', async ({openAs}) => {
   await getButton(page, /^(Back|Close)$/).click();
   await getButton(page, 'All types').click();
   await captureAdminScreen(page, 'history-types');
-  await getButton(page, 'People').click();
+  await getButton(page, 'Work').click();
   await getButton(page, 'Any time').click();
   await getButton(page, 'Choose dates').click();
   await waitForSheetToClose(page, 'When');
@@ -113,6 +114,8 @@ test('loading, offline, paused and full', async ({openAs, createOrgPhones}) => {
   await captureAdminScreen(page, 'console-paused');
   await page.route(ADMIN_REQUESTS, () => {});
   await captureRowTarget(page, 'History', 'history-loading');
+  await captureRowTarget(page, 'Drive', 'drive-loading');
+  await captureRowTarget(page, 'Members', 'members-loading');
   await page.route(ADMIN_REQUESTS, route => route.abort());
   await captureRowTarget(page, 'History', 'history-error');
   await captureRowTarget(page, 'Drive', 'drive-error');
@@ -137,6 +140,35 @@ test('loading, offline, paused and full', async ({openAs, createOrgPhones}) => {
   await captureAdminScreen(page, 'teams-failed');
   await getButton(page, 'Back').click();
   await captureRowTarget(page, 'Drive', 'drive-full');
+});
+
+test('no matches, a deleted team and a lost role', async ({
+  openAs,
+  createOrgPhones,
+}) => {
+  const [owner, admin] = await createOrgPhones('Maya Okafor', 'Tom Whitlock');
+  await owner.org.admin.setRole(admin.userId, 'admin');
+  const team = await commitTeam(owner, [], 'فريق الفجر');
+  const page = await openAs(admin.account);
+  await openAdminConsole(page);
+  await pressRow(page, 'History');
+  await getButton(page, 'All types').click();
+  await getButton(page.getByRole('dialog'), 'Events').click();
+  await waitForSheetToClose(page);
+  await captureAdminScreen(page, 'history-no-match');
+  await getButton(page, 'Back').click();
+  await pressRow(page, 'Teams');
+  await getButton(page, 'New team').click();
+  await getButton(page, 'Create team').click();
+  await captureAdminScreen(page, 'team-form-invalid');
+  await getButton(page, 'Close').click();
+  await pressRow(page, 'فريق الفجر');
+  await owner.org.records.deleteRecord(team.id);
+  await getButton(page, 'See all teams').waitFor();
+  await captureAdminScreen(page, 'team-deleted');
+  await owner.org.admin.setRole(admin.userId, 'member');
+  await getButton(page, 'Continue').waitFor();
+  await captureAdminScreen(page, 'role-lost');
 });
 
 test('account and drive loss', async ({openAs, createOrgPhones}) => {
