@@ -19,6 +19,7 @@ export const createRecordSync = ({
   cache,
   keyring,
   getSnapshot,
+  ensureSnapshot,
   refreshSnapshot,
   onApply,
   onReset,
@@ -76,7 +77,7 @@ export const createRecordSync = ({
   /** The cursor must predate every cached page, or changes between the two would be missed. */
   const initializeCursor = async () => {
     if (!getSnapshot()) {
-      await refreshSnapshot();
+      await ensureSnapshot();
     }
     if (cache.getProgress().cursor === null) {
       startCursorAtSnapshot();

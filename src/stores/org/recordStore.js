@@ -19,7 +19,7 @@ import {createRecordWriter} from './recordWriter';
 export const createRecordStore = org => {
   const {client, orgId, keyring, uploadQueue} = org;
   const {api, realtime, connection} = client;
-  const {getSnapshot, refreshSnapshot} = org.snapshot;
+  const {getSnapshot, ensureSnapshot, refreshSnapshot} = org.snapshot;
   const store = createStore(() => ({revision: 0, uploadProgressById: {}}));
   const emitter = new EventEmitter();
   const index = createRecordIndex();
@@ -54,6 +54,7 @@ export const createRecordStore = org => {
     cache,
     keyring,
     getSnapshot,
+    ensureSnapshot,
     refreshSnapshot,
     onReset: () => {
       rebuildViews();
