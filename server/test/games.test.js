@@ -6,6 +6,7 @@ import {endMembership} from '../src/modules/members/removal.js';
 import {runOrgTransaction} from '../src/modules/orgs/transaction.js';
 import {countLockWaiters, holdLock} from './support/database.js';
 import {createActivity, createGameFixture, postGame} from './support/games.js';
+import {deleteRecord} from './support/requests.js';
 import {setUpServer} from './support/testServer.js';
 
 const server = setUpServer();
@@ -222,7 +223,7 @@ describe('a paused organisation', () => {
   });
 });
 
-describe('a game whose host never returns', () => {
+describe('a running game', () => {
   it('can be ended by an admin', async () => {
     const {org, owner, game, player} = await createGameFixture(
       server,
@@ -254,7 +255,7 @@ describe('a game whose host never returns', () => {
     await expireGames(context);
   };
 
-  it('expires, unlike a game with an active host', async () => {
+  it('expires only when its host has timed out', async () => {
     const {org, owner, game} = await createGameFixture(server, 'reveal');
     const active = await createGameFixture(server);
 
@@ -281,5 +282,26 @@ describe('a game whose host never returns', () => {
     await removeMember(org, member);
 
     expect(await listGames(owner, org)).toEqual([]);
+  });
+
+  it.each([
+    ['activity', 'activityId'],
+    ['event', 'eventId'],
+  ])('is cancelled when its %s is deleted', async (type, idName) => {
+    const {org, owner, game, player} = await createGameFixture(server);
+
+    await deleteRecord(owner, {orgId: org.id, id: game[idName]});
+
+    expect((await player.listPushes('game.changed')).at(-1)).toMatchObject({
+      game: {id: game.id, phase: 'cancelled'},
+    });
+  });
+
+  it('continues when another activity is deleted', async () => {
+    const {org, owner} = await createGameFixture(server);
+
+    await deleteRecord(owner, await createActivity(org, owner));
+
+    expect(await listGames(owner, org)).toHaveLength(1);
   });
 });

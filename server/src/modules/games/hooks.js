@@ -1,16 +1,7 @@
 import {and, eq, isNull} from 'drizzle-orm';
 import {games} from '../../db/schema/games.js';
-import {
-  announceGame,
-  markGamesCancelled,
-  matchHostedGames,
-} from './lifecycle.js';
+import {cancelGamesInTransaction, matchHostedGames} from './lifecycle.js';
 import {reportPlayer, setHasLeft} from './players.js';
-
-const cancelHostedGames = async ({db, org, afterCommit}, userId) => {
-  const rows = await markGamesCancelled(db, matchHostedGames(org.id, userId));
-  rows.forEach(game => afterCommit(context => announceGame(context, game)));
-};
 
 const leaveRunningGames = async ({db, org, afterCommit}, userId) => {
   const runningGames = await db
@@ -27,7 +18,10 @@ const leaveRunningGames = async ({db, org, afterCommit}, userId) => {
 
 export const gamesHooks = {
   onMemberRemoved: async (transaction, {userId}) => {
-    await cancelHostedGames(transaction, userId);
+    await cancelGamesInTransaction(
+      transaction,
+      matchHostedGames(transaction.org.id, userId),
+    );
     await leaveRunningGames(transaction, userId);
   },
 };

@@ -99,7 +99,7 @@ export const createGame = async ({db}, {orgId, userId, activityId}) => {
 };
 
 /** Cancels the running games that match `condition`, and returns their rows. */
-export const markGamesCancelled = (db, condition) =>
+const markGamesCancelled = (db, condition) =>
   db
     .update(games)
     .set({
@@ -115,6 +115,25 @@ const cancelGames = async (context, condition) => {
     await announceGame(context, game);
   }
 };
+
+/** Cancels the organisation's running games that match `condition`, and announces each after the commit. */
+export const cancelGamesInTransaction = async (
+  {db, org, afterCommit},
+  condition,
+) => {
+  const rows = await markGamesCancelled(
+    db,
+    and(eq(games.orgId, org.id), condition),
+  );
+  rows.forEach(game => afterCommit(context => announceGame(context, game)));
+};
+
+/** The `onDelete` of an event or an activity, whose deletion takes the game's media with it. */
+export const cancelGamesOfRecord = (transaction, {record}) =>
+  cancelGamesInTransaction(
+    transaction,
+    or(eq(games.eventId, record.id), eq(games.activityId, record.id)),
+  );
 
 export const cancelGame = async (context, gameId, userId) => {
   const {game, member} = await requireGameAccess(context.db, gameId, userId);

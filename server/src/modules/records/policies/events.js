@@ -3,6 +3,7 @@ import {
   setEventCancelled,
 } from '../../events/cancellation.js';
 import {assertActivityQuota, assertEventQuota} from '../../events/quotas.js';
+import {cancelGamesOfRecord} from '../../games/lifecycle.js';
 import {addHistoryEntry} from '../../history/entries.js';
 import {
   ONE_PER_MEMBER_AND_PARENT,
@@ -41,6 +42,7 @@ export const EVENTS_POLICIES = {
     requiresEffectiveAt: true,
     validateWrite: assertEventQuota,
     onWrite: commitEventWrite,
+    onDelete: cancelGamesOfRecord,
     isDeletionLogged: true,
   },
   rsvp: {
@@ -55,6 +57,7 @@ export const EVENTS_POLICIES = {
     canDelete: canManageActivity,
     parentTypes: ['event'],
     validateWrite: assertActivityQuota,
+    onDelete: cancelGamesOfRecord,
   },
   gallery_item: {
     readers: matchAllMembers,
