@@ -1,11 +1,9 @@
 import AdminGuard from './components/AdminGuard';
 
-/** Returns the `Stack.Screen` props of a screen for admins. A `layout` prop would replace the navigator's own. */
-export const defineAdminScreen = Component => {
-  const AdminScreen = props => (
-    <AdminGuard>
-      <Component {...props} />
-    </AdminGuard>
-  );
-  return {component: AdminScreen};
-};
+const renderGuard = ({children}) => <AdminGuard>{children}</AdminGuard>;
+
+/** Returns the `Stack.Screen` props of a screen for admins. */
+export const defineAdminScreen = component => ({
+  component,
+  layout: renderGuard,
+});
