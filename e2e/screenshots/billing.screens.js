@@ -1,4 +1,7 @@
+import {PRO_OWNED_ORG_LIMIT} from '../../src/constants/limits';
+import {createOrg} from '../../test/support/orgActions';
 import {commitPost} from '../../test/support/posts';
+import {openAdminConsole} from '../support/adminFlows';
 import {ORG_NAME, fakeGoogle, test} from '../support/fixtures';
 import {getButton} from '../support/flows';
 import {
@@ -6,6 +9,7 @@ import {
   openProfileRow,
   setBillingOutcome,
 } from '../support/profileFlows';
+import {captureLoadStates} from './captureLoadStates';
 import {captureScreen} from './captureScreen';
 
 test('upgrading', async ({openAs, createOrgPhones}) => {
@@ -50,6 +54,24 @@ test('the house ad', async ({openAs, createOrgPhones}) => {
   await captureScreen(page, 'billing/house-ad');
   await getButton(page, /^Ourfold Pro/).click();
   await captureScreen(page, 'billing/member');
+});
+
+test('a Pro owner', async ({openAs, createOrgPhones}) => {
+  const [owner] = await createOrgPhones('Maya Okafor');
+  await owner.client.billing.purchasePro(owner.org.orgId, 'pro_yearly');
+  for (let index = 1; index < PRO_OWNED_ORG_LIMIT; index++) {
+    await createOrg(owner, `Branch ${index}`);
+  }
+  const page = await openAs(owner.account);
+  await openAdminConsole(page);
+  await captureLoadStates(page, 'billing/subscription', /\/subscription$/, () =>
+    getButton(page, /^Manage/).click(),
+  );
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Back').click();
+  await openProfileRow(page, 'Switch organisation');
+  await getButton(page, 'Create an organisation').click();
+  await captureScreen(page, 'billing/pro-org-limit');
 });
 
 test('recreating a Pro organisation', async ({openAs, createOrgPhones}) => {

@@ -268,6 +268,31 @@ test('watching and joining late', async ({createOrgPhones, openAs}) => {
     getButton(latecomer, 'Play again'),
     'podium-two',
   );
+  await getButton(spectator, 'Close').click();
+  await openEvent(spectator, 'Quiz night');
+  await getButton(spectator, /won Trivia Quiz/).click();
+  await getButton(spectator, /^Delete/).click();
+  await captureScreen(spectator, 'games/result-delete-dialog');
+  await confirmDialog(spectator, 'Cancel');
+  const [result] = tom.org.records.listRecords('game_result');
+  await tom.org.records.deleteRecord(result.id);
+  await captureState(
+    spectator,
+    getHeading(spectator, /deleted/),
+    'result-deleted',
+  );
+});
+
+test('a host on a second phone', async ({createOrgPhones, openAs}) => {
+  const [maya] = await createOrgPhones('Maya Okafor');
+  await maya.org.games.hostGame((await commitActivity(maya)).id);
+  const page = await openAs(maya.account);
+  await getButton(page, 'Return').click();
+  await captureState(
+    page,
+    page.getByText('on another phone'),
+    'host-elsewhere',
+  );
 });
 
 test('results', async ({openAs}) => {

@@ -1,4 +1,4 @@
-import {test} from '../support/fixtures';
+import {ORG_NAME, test} from '../support/fixtures';
 import {
   DEMO_ORG_NAME,
   chooseFiles,
@@ -10,6 +10,7 @@ import {
   signIn,
 } from '../support/flows';
 import {openProfileRow} from '../support/profileFlows';
+import {captureLoadStates} from './captureLoadStates';
 import {captureScreen} from './captureScreen';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondeley ليلى 🌻';
@@ -57,6 +58,21 @@ test('editing a profile', async ({openAs, createOrgPhones}) => {
   await page.context().setOffline(false);
   await getButton(page, 'Retry').waitFor();
   await captureScreen(page, 'profile/profile-failed');
+});
+
+test('a profile that has not loaded', async ({launchApp, createOrgPhones}) => {
+  const [owner] = await createOrgPhones('Maya Okafor');
+  const page = await launchApp();
+  await signIn(page, owner.account);
+  await captureLoadStates(
+    page,
+    'profile/edit',
+    /type=member_profile/,
+    async () => {
+      await openOrg(page, ORG_NAME);
+      await openProfileRow(page, 'Edit profile');
+    },
+  );
 });
 
 test('account commands', async ({openAs, createOrgPhones}) => {
