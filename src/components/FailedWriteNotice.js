@@ -1,12 +1,11 @@
 import {useTranslation} from 'react-i18next';
+import {canRetryWrite} from '../domain/syncState';
 import {useAsyncAction} from '../hooks/useAsyncAction';
 import {useOrg} from '../hooks/useOrg';
 import {useOverlays} from '../hooks/useOverlays';
 import {formatError} from '../i18n/formatters';
 import Button from './Button';
 import Notice from './Notice';
-
-const PERMANENT_ERROR_CODES = ['record_deleted', 'parent_not_found'];
 
 /**
  * The reason for the failed write of `record`, with Retry and Discard. Both act on every id in `recordIds`.
@@ -22,7 +21,7 @@ const FailedWriteNotice = ({
   const {records} = useOrg();
   const {confirmAction} = useOverlays();
   const {isDeletionFailed} = record;
-  const canRetry = !PERMANENT_ERROR_CODES.includes(record.errorCode);
+  const canRetry = canRetryWrite(record.errorCode);
   const text = {
     title: t(
       isDeletionFailed ? 'common.sync.deletionFailed' : 'common.sync.failed',

@@ -1,3 +1,12 @@
+const PERMANENT_ERROR_CODES = [
+  'edit_window_closed',
+  'parent_not_found',
+  'record_deleted',
+];
+
+export const canRetryWrite = errorCode =>
+  !PERMANENT_ERROR_CODES.includes(errorCode);
+
 /** Whether the server has accepted the record's first write. */
 export const isCommitted = record => record.sequence !== undefined;
 

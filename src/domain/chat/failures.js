@@ -1,10 +1,4 @@
-import {isCommitted} from '../syncState';
-
-const PERMANENT_ERROR_CODES = [
-  'edit_window_closed',
-  'parent_not_found',
-  'record_deleted',
-];
+import {canRetryWrite, isCommitted} from '../syncState';
 
 const getWriteKind = record => {
   if (record.type === 'reaction') {
@@ -27,6 +21,6 @@ export const describeFailure = record => {
   return {
     kind,
     errorCode,
-    canRetry: !PERMANENT_ERROR_CODES.includes(errorCode),
+    canRetry: canRetryWrite(errorCode),
   };
 };
