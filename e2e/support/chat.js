@@ -13,6 +13,9 @@ const getMessageText = (page, text) =>
 export const getMessage = (page, text) =>
   page.getByTestId('message').filter({has: getMessageText(page, text)});
 
+export const getTicks = (page, text, status) =>
+  getMessage(page, text).getByRole('img', {name: status, exact: true});
+
 export const openChat = async (page, title) => {
   await openTab(page, 'Chats');
   await getChatRow(page, title).click();

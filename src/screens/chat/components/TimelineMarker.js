@@ -6,6 +6,7 @@ import {GUTTER, SPACING} from '../../../constants/theme';
 import {useMember} from '../../../hooks/useMembers';
 import {useServerTime} from '../../../hooks/useServerTime';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
+import {isolateName} from '../../../i18n/chatFormatters';
 import {formatDay} from '../../../i18n/formatters';
 
 const DayDivider = ({timeMs}) => (
@@ -34,7 +35,7 @@ const KeyChangeNotice = ({userId}) => {
   return (
     <Notice
       icon="key-change"
-      title={t('chat.keyChange.title', {name})}
+      title={t('chat.keyChange.title', {name: isolateName(name)})}
       body={t('chat.keyChange.body')}
     />
   );
