@@ -215,3 +215,17 @@ test('deleting a message that is being sent does not claim that it is unsent', a
     'removed for everyone',
   );
 });
+
+test('a message can be pressed while the snackbar for Copy shows', async ({
+  chat: {page},
+}) => {
+  await sendText(page, 'one\ntwo\nthree\nfour');
+  await chooseMessageAction(page, 'Lunch?', 'Copy text');
+  await page.getByText('Copied').last().waitFor();
+
+  // Without `force`, Playwright would wait for the snackbar to close.
+  await page.getByRole('article').getByText('Lunch?').hover({force: true});
+  await page.mouse.down();
+
+  await expect(getButton(page, 'Copy text')).toBeVisible();
+});

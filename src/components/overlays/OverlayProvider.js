@@ -66,7 +66,9 @@ const OverlayProvider = ({children}) => {
       {dialog && <ConfirmDialog {...dialog.options} onAnswer={answerDialog} />}
       {snackbar && (
         <Portal>
-          <KeyboardStickyView style={styles.snackbarLayer}>
+          <KeyboardStickyView
+            pointerEvents="box-none"
+            style={styles.snackbarLayer}>
             <Snackbar
               key={snackbar.id}
               visible
@@ -91,7 +93,6 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 68,
     left: 0,
-    pointerEvents: 'box-none',
   },
   snackbar: {marginHorizontal: GUTTER, borderRadius: RADII.control},
 });
