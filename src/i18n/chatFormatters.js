@@ -25,8 +25,7 @@ export const formatRowTime = (time, nowMs) => {
 };
 
 /** Keeps a right-to-left `name` from reordering the sentence that it starts. */
-export const isolateName = name =>
-  `${LEFT_TO_RIGHT_MARK}${name}${LEFT_TO_RIGHT_MARK}`;
+export const formatLeadingName = name => `${LEFT_TO_RIGHT_MARK}${name}`;
 
 /** One line that stands for a message. */
 export const formatMessageSummary = ({body, media}) =>

@@ -12,8 +12,8 @@ import {useMemberFirstNames} from '../../../hooks/useMembers';
 import {useOrg} from '../../../hooks/useOrg';
 import {
   describeContentlessMessage,
+  formatLeadingName,
   formatMessageSummary,
-  isolateName,
 } from '../../../i18n/chatFormatters';
 import {useIsBlocked, useTypingUserIds} from '../hooks/useChatState';
 import {getDraftName} from '../hooks/useMessageDraft';
@@ -40,7 +40,7 @@ const usePreview = (conversation, message) => {
     return {text: t('chat.preview.failed'), color: 'error', icon};
   }
   if (typingUserId) {
-    const name = isolateName(getMemberFirstName(typingUserId));
+    const name = formatLeadingName(getMemberFirstName(typingUserId));
     return {text: t('chat.typing', {name, count: 1}), color: 'primary'};
   }
   if (!hasUnread && hasDraftContent(draft)) {
@@ -55,7 +55,7 @@ const usePreview = (conversation, message) => {
     return {text: label, icon};
   }
   const text = formatMessageSummary(message.data);
-  const name = isolateName(getMemberFirstName(message.authorId));
+  const name = formatLeadingName(getMemberFirstName(message.authorId));
   return {
     status,
     text: teamId && !isOwn ? t('chat.preview.authored', {name, text}) : text,

@@ -7,7 +7,7 @@ import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useMemberFirstNames} from '../../../hooks/useMembers';
 import {useOrg} from '../../../hooks/useOrg';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
-import {isolateName} from '../../../i18n/chatFormatters';
+import {formatLeadingName} from '../../../i18n/chatFormatters';
 
 // The notice does not scroll, so it must leave room for the messages.
 const MAX_FONT_SCALE = 1.4;
@@ -31,7 +31,7 @@ const ReadOnlyNotice = ({reason, conversation}) => {
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.text}>
         {t(`chat.readOnly.${reason}`, {
-          name: isolateName(getMemberFirstName(conversation.peerId)),
+          name: formatLeadingName(getMemberFirstName(conversation.peerId)),
         })}
       </Text>
       {reason === 'blocked' && (

@@ -6,7 +6,7 @@ import {GUTTER, SPACING} from '../../../constants/theme';
 import {useMember} from '../../../hooks/useMembers';
 import {useServerTime} from '../../../hooks/useServerTime';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
-import {isolateName} from '../../../i18n/chatFormatters';
+import {formatLeadingName} from '../../../i18n/chatFormatters';
 import {formatDay} from '../../../i18n/formatters';
 
 const DayDivider = ({timeMs}) => (
@@ -35,7 +35,7 @@ const KeyChangeNotice = ({userId}) => {
   return (
     <Notice
       icon="key-change"
-      title={t('chat.keyChange.title', {name: isolateName(name)})}
+      title={t('chat.keyChange.title', {name: formatLeadingName(name)})}
       body={t('chat.keyChange.body')}
     />
   );

@@ -5,7 +5,7 @@ import RadioRow from '../../../components/RadioRow';
 import Text from '../../../components/Text';
 import {REPORT_REASONS} from '../../../domain/records/chat';
 import {useMemberFirstNames} from '../../../hooks/useMembers';
-import {isolateName} from '../../../i18n/chatFormatters';
+import {formatLeadingName} from '../../../i18n/chatFormatters';
 import DisclosureNotice from './DisclosureNotice';
 import NoteField from './NoteField';
 
@@ -13,7 +13,7 @@ import NoteField from './NoteField';
 const ReportForm = ({kind, form, InputComponent}) => {
   const {t} = useTranslation();
   const getMemberFirstName = useMemberFirstNames();
-  const name = isolateName(getMemberFirstName(form.reportedUserId));
+  const name = formatLeadingName(getMemberFirstName(form.reportedUserId));
 
   return (
     <>
