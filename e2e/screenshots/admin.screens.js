@@ -7,14 +7,18 @@ import {
   pressRow,
   signInAndResetIdentity,
 } from '../support/adminFlows';
+import {overrideResponse} from '../support/appStatusFlows';
 import {ORG_NAME, fakeGoogle, test} from '../support/fixtures';
 import {
   DEMO_ORG_NAME,
   confirmDialog,
   getButton,
   getDemoAccount,
+  openOrg,
   openTab,
+  signIn,
 } from '../support/flows';
+import {captureLoadStates} from './captureLoadStates';
 import {captureScreen} from './captureScreen';
 
 const LONG_NAME = 'Alexandria Featherstonehaugh-Cholmondeley 🏃‍♀️';
@@ -199,6 +203,23 @@ test('account and drive loss', async ({openAs, createOrgPhones}) => {
   await owner.client.orgList.deleteOrg(owner.org.orgId);
   await page.getByText('You’re no longer in').waitFor();
   await captureAdminScreen(page, 'picker-notices');
+});
+
+test('unloaded teams and a purged history', async ({
+  launchApp,
+  createOrgPhones,
+}) => {
+  const [owner] = await createOrgPhones('Maya Okafor');
+  const page = await launchApp();
+  await signIn(page, owner.account);
+  await captureLoadStates(page, 'admin/teams', /type=team/, async () => {
+    await openOrg(page, ORG_NAME);
+    await openAdminConsole(page);
+    await pressRow(page, 'Teams');
+  });
+  await getButton(page, 'Back').click();
+  await overrideResponse(page, /\/history/, {entries: []});
+  await captureRowTarget(page, 'History', 'history-empty');
 });
 
 test('an owner without a key', async ({launchApp, createOrgPhones}) => {

@@ -106,3 +106,17 @@ test("a member's leave states", async ({openAs, createOrgPhones}) => {
   await page.context().setOffline(false);
   await openAndCapture(page, /Not sent/, 'Retry', 'leave-paused-failed');
 });
+
+test('a request whose reader is demoted', async ({openAs, createOrgPhones}) => {
+  const [owner, admin] = await createOrgPhones('Maya Okafor', 'Tom Whitlock');
+  await owner.org.admin.setRole(admin.userId, 'admin');
+  await commitLeaveRequest(owner, NEXT_WEEK);
+  const page = await openAs(admin.account);
+  await openWorkScreen(page, /^Leave/);
+  await getButton(page, 'Add a note').click();
+  await page.getByText('Before you decide').waitFor();
+  await captureLoadStates(page, 'work/leave-detail', LEAVE_QUERY_URL, () =>
+    owner.org.admin.setRole(admin.userId, 'member'),
+  );
+  await captureWithText(page, 'We can’t find', 'leave-detail-missing');
+});
