@@ -13,6 +13,7 @@ import {
   loadMessageBodies,
   waitForOutbox,
 } from '../support/chat';
+import {commitPost} from '../support/posts';
 
 const HOUR_MS = 60 * 60_000;
 const {backend, createOrgPhones} = setUpBackend();
@@ -60,6 +61,32 @@ describe('order', () => {
     ]).toEqual([
       ['Lunch?', 'Yes'],
       ['Lunch?', 'Yes'],
+    ]);
+  });
+
+  it('puts an answer after the relayed message whose drive write is slow', async () => {
+    const {ada, ben, conversationId} = await createPair();
+    await commitDirectMessage(ada, ben, 'Hello');
+    let resolveBarrier;
+    const barrier = new Promise(resolve => (resolveBarrier = resolve));
+    backend.google.faults.setSwitches(ada.account.email, {
+      failures: [{barrier, operation: 'write'}],
+    });
+    await ada.org.chat.sendMessage(conversationId, {body: 'Lunch?'});
+    await expect
+      .poll(() => listMessageBodies(ben, conversationId))
+      .toContain('Lunch?');
+
+    await ben.org.chat.sendMessage(conversationId, {body: 'Yes'});
+    // A later write commits first, as the answer would if it did not wait.
+    await commitPost(ben, 'Later');
+    resolveBarrier();
+    await Promise.all([ada, ben].map(waitForOutbox));
+
+    expect(await loadMessageBodies(ada, conversationId)).toEqual([
+      'Hello',
+      'Lunch?',
+      'Yes',
     ]);
   });
 

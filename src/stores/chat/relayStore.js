@@ -38,6 +38,15 @@ export const createRelayStore = org => {
       .filter(({record}) => record.type === 'message')
       .forEach(({record}) => removeMessage(record.id)),
   );
+  // Commits set the order, so an answer waits for the commits of the messages that its author has seen.
+  org.records.setSendBarrier(({parentId}) =>
+    Promise.all(
+      relayed.store
+        .getState()
+        .items.filter(message => message.parentId === parentId)
+        .map(message => relayed.waitUntilRemoved(message.id)),
+    ),
+  );
 
   return {store: relayed.store, waitUntilSettled: relayed.waitUntilRemoved};
 };

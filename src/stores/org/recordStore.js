@@ -24,6 +24,7 @@ export const createRecordStore = org => {
   const emitter = new EventEmitter();
   const index = createRecordIndex();
   const cache = createRecordCache(org.cacheStorage.getNamespace('records'));
+  let sendBarrier = async () => {};
 
   const updateViews = recordIds => {
     for (const id of recordIds) {
@@ -104,6 +105,7 @@ export const createRecordStore = org => {
   const outbox = createOutbox({
     storage: org.durableStorage.getNamespace('outbox'),
     sendEntry: async entry => {
+      await sendBarrier(entry);
       const apiRecord = await sendEntry(entry).catch(async error => {
         // Retry and Discard both need the version that caused the conflict.
         if (error.code === 'version_conflict') {
@@ -163,6 +165,10 @@ export const createRecordStore = org => {
     isRecordUnsent: outbox.isRecordUnsent,
     listOutboxEntries: outbox.listEntries,
     flushOutbox: outbox.flush,
+    /** Each attempt to send an outbox entry first awaits `barrier(entry)`. */
+    setSendBarrier: barrier => {
+      sendBarrier = barrier;
+    },
     pullChanges: sync.pullChanges,
     applyRecords: sync.applyRecords,
     reloadUnreadableRecords: createUnreadableRecordReloader({
