@@ -1,4 +1,5 @@
 import {addToDate, getDateInZone} from '../src/domain/calendarDates';
+import {commitDirectMessage, commitReaction} from '../test/support/chat';
 import {
   answerQuestion,
   buildQuestion,
@@ -17,7 +18,7 @@ import {
   openUpdateScreen,
 } from './support/appStatusFlows';
 import {auditScreen} from './support/auditScreen';
-import {getChatRow, longPressMessage} from './support/chat';
+import {getChatRow, longPressMessage, openChat} from './support/chat';
 import {getEventButton, openEvent} from './support/eventFlows';
 import {choosePostAction} from './support/feedFlows';
 import {test as baseTest, expect} from './support/fixtures';
@@ -137,6 +138,23 @@ test('the chat screens are accessible', async ({demoPage: page}) => {
   await longPressMessage(page, 'sign for the samples');
   await auditScreen(page, 'message sheet');
   await openAndAudit(page, 'Report conversation', 'report sheet');
+});
+
+test("a message's reactions and a deleted message are accessible", async ({
+  createOrgPhones,
+  openAs,
+}) => {
+  const [owner, member] = await createOrgPhones('Maya Okafor', 'Tom Whitlock');
+  const message = await commitDirectMessage(member, owner, 'Six o’clock?');
+  await commitReaction(owner, message, '👍');
+  await member.org.chat.deleteMessage(
+    (await commitDirectMessage(member, owner, 'Oops')).id,
+  );
+  const page = await openAs(owner.account);
+  await openChat(page, 'Tom Whitlock');
+  await page.getByText('This message was deleted').last().waitFor();
+  await auditScreen(page, 'deleted message');
+  await openAndAudit(page, /^1 reaction/, 'reaction list sheet');
 });
 
 test('the event screens are accessible', async ({demoPage: page}) => {

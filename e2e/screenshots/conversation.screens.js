@@ -7,6 +7,7 @@ import {
 } from '../../test/support/chat';
 import {joinOrg} from '../../test/support/orgActions';
 import {startPhone} from '../../test/support/phone';
+import {overrideResponse} from '../support/appStatusFlows';
 import {
   chooseMenuAction,
   chooseMessageAction,
@@ -106,6 +107,32 @@ test('failed and offline writes', async ({chat}) => {
   await getComposer(page).fill('Coffee first, then the hill, then more coffee');
   await getButton(page, 'Remove photo 1').waitFor();
   await captureScreen(page, 'chat/offline-composer');
+});
+
+test('an unreadable message and a failed edit', async ({
+  openAs,
+  createOrgPhones,
+}) => {
+  const [owner, member] = await createOrgPhones('Maya Okafor', 'Tom Whitlock');
+  const damagedMessage = await commitDirectMessage(owner, member, 'When?');
+  await commitDirectMessage(member, owner, 'At eight');
+  const page = await openAs(member.account);
+  const {records} = await member.client.api.listRecords(owner.org.orgId, {
+    type: 'message',
+  });
+  await overrideResponse(page, /records\?type=message/, {
+    records: records.map(record =>
+      record.id === damagedMessage.id ? {...record, envelope: null} : record,
+    ),
+  });
+  await openChat(page, 'Maya Okafor');
+  await fakeGoogle.patch(`/accounts/${owner.account.email}`, {isFull: true});
+  await chooseMessageAction(page, 'At eight', 'Edit');
+  await getButton(page, 'Cancel edit').waitFor();
+  await getComposer(page).fill('At nine');
+  await getButton(page, 'Save').click();
+  await page.getByText('Edit not saved').waitFor();
+  await captureScreen(page, 'chat/unreadable-and-failed-edit');
 });
 
 test('paused and blocked', async ({chat}) => {

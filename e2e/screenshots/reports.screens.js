@@ -118,3 +118,24 @@ test('a report under review', async ({openAs, createOrgPhones}) => {
   await page.getByText('This conversation is private again').waitFor();
   await captureScreen(page, 'reports/transcript-closed');
 });
+
+test('a report whose reviewer is demoted', async ({
+  openAs,
+  createOrgPhones,
+}) => {
+  const [owner, admin, reported] = await createOrgPhones(
+    'Maya Okafor',
+    'Tom Whitlock',
+    'Dan Kerr',
+  );
+  await owner.org.admin.setRole(admin.userId, 'admin');
+  await commitDirectMessage(reported, owner, 'Make me');
+  await commitReport(owner, reported);
+  const page = await openAs(admin.account);
+  await openReportQueue(page);
+  await getButton(page, /Bullying/).click();
+  await getButton(page, 'Start review').waitFor();
+  await owner.org.admin.setRole(admin.userId, 'member');
+  await page.getByText('This report isn’t available').waitFor();
+  await captureScreen(page, 'reports/detail-missing');
+});
