@@ -1,12 +1,10 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppBar from '../../components/AppBar';
-import Button from '../../components/Button';
 import ErrorState from '../../components/ErrorState';
+import MissingState from '../../components/MissingState';
 import Screen from '../../components/Screen';
-import StateView from '../../components/StateView';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
-import {useGoBack} from '../../hooks/useGoBack';
 import {useOrg} from '../../hooks/useOrg';
 import {runInBackground} from '../../services/concurrency';
 import ConversationView from './components/ConversationView';
@@ -18,7 +16,6 @@ import {useConversation} from './hooks/useConversation';
 const MissingConversation = () => {
   const {t} = useTranslation();
   const {chat} = useOrg();
-  const goBack = useGoBack();
   const errorCode = useChatState(state => state.errorCode);
   const [retryLoad, isRetrying] = useAsyncAction(chat.refreshConversations);
   const [isChecked, setIsChecked] = useState(false);
@@ -39,12 +36,11 @@ const MissingConversation = () => {
       onRetry={retryLoad}
     />
   ) : (
-    <StateView
+    <MissingState
       illustration="empty-chats"
       title={t('chat.empty.missing.title')}
-      body={t('chat.empty.missing.body')}>
-      <Button label={t('chat.empty.missing.action')} onPress={goBack} />
-    </StateView>
+      body={t('chat.empty.missing.body')}
+    />
   );
 };
 

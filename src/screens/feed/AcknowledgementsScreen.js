@@ -3,12 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import ChipSelector from '../../components/ChipSelector';
 import MemberLinkRow from '../../components/MemberLinkRow';
+import MissingState from '../../components/MissingState';
 import OrgAppBar from '../../components/OrgAppBar';
 import Screen from '../../components/Screen';
 import SearchableMemberList from '../../components/SearchableMemberList';
 import StateView from '../../components/StateView';
 import {useRecord} from '../../hooks/useRecords';
-import MissingState from './components/MissingState';
 import {useAudience} from './hooks/useAudience';
 
 const STATUSES = ['pending', 'acknowledged'];
@@ -62,6 +62,7 @@ const AcknowledgementsScreen = ({route}) => {
         <AudienceList announcement={announcement} />
       ) : (
         <MissingState
+          illustration="empty-feed"
           title={t('feed.announcement.missingTitle')}
           body={t('feed.announcement.missingBody')}
         />

@@ -3,6 +3,7 @@ import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import ErrorState from '../../components/ErrorState';
+import MissingState from '../../components/MissingState';
 import OrgAppBar from '../../components/OrgAppBar';
 import PagingFooter from '../../components/PagingFooter';
 import Screen from '../../components/Screen';
@@ -13,7 +14,6 @@ import {useRecords} from '../../hooks/useRecords';
 import CommentBar from './components/CommentBar';
 import CommentRow from './components/CommentRow';
 import FeedSkeleton from './components/FeedSkeleton';
-import MissingState from './components/MissingState';
 import PostContent from './components/PostContent';
 import PostMenuButton from './components/PostMenuButton';
 import {useCommentScroll} from './hooks/useCommentScroll';
@@ -50,6 +50,7 @@ const PostDetailScreen = ({route}) => {
     if (query.isLoaded) {
       return (
         <MissingState
+          illustration="empty-feed"
           title={t('feed.missingTitle')}
           body={t('feed.missingBody')}
         />

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import ChipSelector from '../../components/ChipSelector';
+import MissingState from '../../components/MissingState';
 import OrgAppBar from '../../components/OrgAppBar';
 import Screen from '../../components/Screen';
-import MissingState from './components/MissingState';
 import ReactionList from './components/ReactionList';
 import {useReactions} from './hooks/useReactions';
 
@@ -24,6 +24,7 @@ const ReactionsScreen = ({route}) => {
     <Screen header={<OrgAppBar title={t('feed.reactions.title')} />}>
       {reactions.length === 0 ? (
         <MissingState
+          illustration="empty-feed"
           title={t('feed.reactions.missingTitle')}
           body={t('feed.reactions.missingBody')}
         />

@@ -5,10 +5,12 @@ import {SPACING} from '../../constants/theme';
 import {rankTeams} from '../../domain/scoring';
 import {useCanManage} from '../../hooks/useCanManage';
 import {useConfirmedAction} from '../../hooks/useConfirmedAction';
+import {useGoBack} from '../../hooks/useGoBack';
 import {useMemberNames} from '../../hooks/useMembers';
 import {useCanWrite, useOrg} from '../../hooks/useOrg';
 import {useRecord} from '../../hooks/useRecords';
 import {getTeamName} from '../../i18n/gameFormatters';
+import GameButton from './components/GameButton';
 import GameFrame from './components/GameFrame';
 import GameIconButton from './components/GameIconButton';
 import GameMessage from './components/GameMessage';
@@ -18,9 +20,10 @@ import StandingRow from './components/podium/StandingRow';
 import TeamMascot from './components/TeamMascot';
 
 /** The podium and line-ups of a past game. Route params: `{resultId}`. */
-const GameResultScreen = ({navigation, route}) => {
+const GameResultScreen = ({route}) => {
   const {t} = useTranslation();
   const {records} = useOrg();
+  const goBack = useGoBack();
   const getMemberName = useMemberNames();
   const canWrite = useCanWrite();
   const record = useRecord(route.params.resultId);
@@ -31,14 +34,15 @@ const GameResultScreen = ({navigation, route}) => {
     body: t('games.results.deleteBody'),
     confirmLabel: t('common.delete'),
     onConfirm: async () => {
-      navigation.goBack();
+      goBack();
       await records.deleteRecord(record.id);
     },
   }));
 
   if (!record) {
     return (
-      <GameFrame>
+      <GameFrame
+        footer={<GameButton label={t('common.goBack')} onPress={goBack} />}>
         <GameMessage emoji="🏁" title={t('games.results.deleted')} />
       </GameFrame>
     );

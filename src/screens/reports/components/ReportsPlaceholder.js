@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import ErrorState from '../../../components/ErrorState';
+import MissingState from '../../../components/MissingState';
 import Skeleton, {SkeletonBlock} from '../../../components/Skeleton';
 import StateView from '../../../components/StateView';
 import {GUTTER, RADII, SPACING} from '../../../constants/theme';
@@ -17,8 +18,9 @@ const ReportsPlaceholder = ({query, emptyKind}) => {
       </Skeleton>
     );
   }
+  const EmptyState = emptyKind === 'missing' ? MissingState : StateView;
   return query.isLoaded ? (
-    <StateView
+    <EmptyState
       illustration="empty-chats"
       title={t(`reports.empty.${emptyKind}.title`)}
       body={t(`reports.empty.${emptyKind}.body`)}
