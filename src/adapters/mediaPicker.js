@@ -34,7 +34,7 @@ const importAsset = async ({uri, type}) => {
   };
 };
 
-// On Android the picker copies each video twice and returns only the second copy.
+// On Android the picker copies each file more than once, location included, and returns one copy.
 const removeDuplicateCopies = async () => {
   const entries = await files.listFiles(files.cacheDirectory);
   await Promise.all(
@@ -44,37 +44,36 @@ const removeDuplicateCopies = async () => {
   );
 };
 
+const pickAssets = async ({source, limit, mediaType}) => {
+  if (source === 'camera') {
+    await assertCameraPermission();
+  }
+  const launchPicker = source === 'camera' ? launchCamera : launchImageLibrary;
+  const {
+    assets = [],
+    errorCode,
+    errorMessage,
+  } = await launchPicker({
+    mediaType,
+    selectionLimit: limit,
+    // iOS lays its camera out for the whole screen.
+    presentationStyle: source === 'camera' ? 'fullScreen' : 'pageSheet',
+  });
+  if (errorCode) {
+    const codeByPickerCode = {
+      permission: `${source}_permission_denied`,
+      camera_unavailable: 'camera_unavailable',
+    };
+    throw new AppError(
+      codeByPickerCode[errorCode] ?? 'media_unsupported',
+      `Picker failed with errorCode ${errorCode}: ${errorMessage}`,
+    );
+  }
+  return Promise.all(assets.map(importAsset));
+};
+
 export const mediaPicker = {
-  /** `mediaType` is `photo`, `video` or, for the library only, `mixed`. */
-  pickMedia: async ({source, limit, mediaType}) => {
-    if (source === 'camera') {
-      await assertCameraPermission();
-    }
-    const launchPicker =
-      source === 'camera' ? launchCamera : launchImageLibrary;
-    const {
-      assets = [],
-      errorCode,
-      errorMessage,
-    } = await launchPicker({
-      mediaType,
-      selectionLimit: limit,
-      // iOS lays its camera out for the whole screen.
-      presentationStyle: source === 'camera' ? 'fullScreen' : 'pageSheet',
-    });
-    if (errorCode) {
-      const codeByPickerCode = {
-        permission: `${source}_permission_denied`,
-        camera_unavailable: 'camera_unavailable',
-      };
-      throw new AppError(
-        codeByPickerCode[errorCode] ?? 'media_unsupported',
-        `Picker failed with errorCode ${errorCode}: ${errorMessage}`,
-      );
-    }
-    const importedAssets = await Promise.all(assets.map(importAsset));
-    await removeDuplicateCopies();
-    return importedAssets;
-  },
+  /** `request` is `{source, limit, mediaType}`. `mediaType` is `photo`, `video` or, for the library only, `mixed`. */
+  pickMedia: request => pickAssets(request).finally(removeDuplicateCopies),
   openSettings: () => Linking.openSettings(),
 };

@@ -96,3 +96,13 @@ it("removes only the picker's leftover copies", async () => {
 
   expect(files.remove.mock.calls).toEqual([[copyPath]]);
 });
+
+it("removes the picker's copies after a failure", async () => {
+  const copyPath = '/cache/rn_image_picker_lib_temp_1.jpg';
+  files.listFiles.mockResolvedValueOnce([{path: copyPath}]);
+  launchImageLibrary.mockResolvedValue({errorCode: 'others'});
+
+  await expect(pickMedia('library')).rejects.toThrow();
+
+  expect(files.remove).toHaveBeenCalledWith(copyPath);
+});
