@@ -1,16 +1,18 @@
 import {scryptAsync} from '@noble/hashes/scrypt.js';
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {appState} from '../../src/adapters/appState';
+import {createAudioPlayer} from '../../src/adapters/audioPlayer';
 import {clipboard} from '../../src/adapters/clipboard';
 import {imageProcessor} from '../../src/adapters/imageProcessor';
+import KeepAwake from '../../src/adapters/KeepAwake';
 import {links} from '../../src/adapters/links';
 import {locale} from '../../src/adapters/locale';
+import VideoPlayer from '../../src/adapters/VideoPlayer';
 import {authBrowser} from './authBrowser';
 import DateTimePicker from './DateTimePicker';
 import {createBrowserFiles} from './files';
-import {gameAdapters} from './gameAdapters';
-import {videoAdapters} from './videoAdapters';
 import {mediaPicker} from './mediaPicker';
+import {videoProcessor} from './videoProcessor';
 
 const CONNECTION_EVENTS = ['online', 'offline'];
 
@@ -43,10 +45,12 @@ export const createBrowserAdapters = deviceName => ({
   appState,
   authBrowser,
   clipboard,
+  createAudioPlayer,
   DateTimePicker,
   files: createBrowserFiles(`ourfold-${deviceName}`),
   haptics: {playFeedback: () => {}},
   imageProcessor,
+  KeepAwake,
   keychain: createAsyncStorage(`ourfold-${deviceName}-keychain`),
   links,
   locale,
@@ -57,7 +61,7 @@ export const createBrowserAdapters = deviceName => ({
   sharing,
   splashScreen: {hide: () => {}},
   storage: createAsyncStorage(`ourfold-${deviceName}`),
+  VideoPlayer,
+  videoProcessor,
   WebSocket,
-  ...videoAdapters,
-  ...gameAdapters,
 });

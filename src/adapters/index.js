@@ -1,14 +1,15 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {appearance} from './appearance';
 import {appState} from './appState';
+import {createAudioPlayer} from './audioPlayer';
 import {authBrowser} from './authBrowser';
 import {billing} from './billing';
 import {clipboard} from './clipboard';
 import DateTimePicker from './DateTimePicker';
 import {files} from './files';
-import {gameAdapters} from './gameAdapters';
 import {haptics} from './haptics';
 import {imageProcessor} from './imageProcessor';
+import KeepAwake from './KeepAwake';
 import {keychain, recoveryKeyBackup} from './keychain';
 import {links} from './links';
 import {locale} from './locale';
@@ -18,7 +19,8 @@ import {pushGateway} from './pushGateway';
 import {deriveScryptKey} from './scrypt';
 import {sharing} from './sharing';
 import {splashScreen} from './splashScreen';
-import {videoAdapters} from './videoAdapters';
+import VideoPlayer from './VideoPlayer';
+import {videoProcessor} from './videoProcessor';
 
 export const createNativeAdapters = () => ({
   appearance,
@@ -26,10 +28,12 @@ export const createNativeAdapters = () => ({
   authBrowser,
   billing,
   clipboard,
+  createAudioPlayer,
   DateTimePicker,
   files,
   haptics,
   imageProcessor,
+  KeepAwake,
   keychain,
   links,
   locale,
@@ -41,7 +45,7 @@ export const createNativeAdapters = () => ({
   sharing,
   splashScreen,
   storage: createAsyncStorage('ourfold'),
+  VideoPlayer,
+  videoProcessor,
   WebSocket,
-  ...videoAdapters,
-  ...gameAdapters,
 });

@@ -5,10 +5,9 @@ import {useVideoPlayer} from 'expo-video';
 import ModalDateTimePicker from 'react-native-modal-datetime-picker';
 import {initializeI18n} from '../../i18n';
 import DateTimePicker from '../DateTimePicker';
-import {gameAdapters} from '../gameAdapters';
+import KeepAwake from '../KeepAwake';
 import VideoPlayer from '../VideoPlayer';
 
-jest.mock('expo-audio', () => ({}));
 jest.mock('expo-keep-awake', () => ({useKeepAwake: jest.fn()}));
 jest.mock('expo-video', () => ({
   VideoView: () => null,
@@ -68,7 +67,7 @@ describe('DateTimePicker', () => {
 
 describe('KeepAwake', () => {
   it('keeps the screen on once it mounts', () => {
-    render(<gameAdapters.KeepAwake />);
+    render(<KeepAwake />);
 
     expect(useKeepAwake).toHaveBeenCalled();
   });

@@ -1,5 +1,3 @@
-import VideoPlayer from '../../src/adapters/VideoPlayer';
-
 // Seeking makes the browser decode a frame that a canvas can draw.
 const loadVideo = uri =>
   new Promise((resolve, reject) => {
@@ -13,7 +11,7 @@ const loadVideo = uri =>
   });
 
 /** A browser has no compressor, so `compressVideo` copies the file. */
-const videoProcessor = {
+export const videoProcessor = {
   getDurationSec: async uri => (await loadVideo(uri)).duration,
   compressVideo: async uri => ({
     uri: URL.createObjectURL(await (await fetch(uri)).blob()),
@@ -27,5 +25,3 @@ const videoProcessor = {
     return {uri: URL.createObjectURL(blob), width, height};
   },
 };
-
-export const videoAdapters = {VideoPlayer, videoProcessor};

@@ -1,5 +1,4 @@
 import {useKeepAwake} from 'expo-keep-awake';
-import {createAudioPlayer} from './audioPlayer';
 
 /** Keeps the screen on while it is mounted. */
 const KeepAwake = () => {
@@ -7,4 +6,4 @@ const KeepAwake = () => {
   return null;
 };
 
-export const gameAdapters = {createAudioPlayer, KeepAwake};
+export default KeepAwake;

@@ -1,4 +1,0 @@
-import VideoPlayer from './VideoPlayer';
-import {videoProcessor} from './videoProcessor';
-
-export const videoAdapters = {VideoPlayer, videoProcessor};
