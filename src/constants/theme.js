@@ -1,5 +1,6 @@
 import {DarkTheme, DefaultTheme} from '@react-navigation/native';
-import {MD3DarkTheme, MD3LightTheme} from 'react-native-paper';
+// Paper's Babel plugin has no mapping for MD3DarkTheme, so importing it would bundle every component.
+import {DefaultTheme as PaperTheme} from 'react-native-paper';
 import {buildColors, buildTeamColors} from './palette';
 
 export {BRAND_COLORS, TEAM_HUES} from './palette';
@@ -47,16 +48,18 @@ export const TYPOGRAPHY = {
   labelSmall: defineVariant(11, 14, 'bold', 0.2),
 };
 
-const buildTheme = (paperTheme, navigationTheme) => {
-  const colors = {...paperTheme.colors, ...buildColors(paperTheme.dark)};
-  const teamColors = buildTeamColors(paperTheme.dark);
+const buildTheme = navigationTheme => {
+  const {dark} = navigationTheme;
+  const colors = {...PaperTheme.colors, ...buildColors(dark)};
+  const teamColors = buildTeamColors(dark);
   const defineTone = (container, onContainer) => ({
     container: colors[container],
     onContainer: colors[onContainer],
   });
 
   return {
-    ...paperTheme,
+    ...PaperTheme,
+    dark,
     colors,
     teamColors,
     fonts: {...TYPOGRAPHY, default: defineFont('medium')},
@@ -94,5 +97,5 @@ const buildTheme = (paperTheme, navigationTheme) => {
   };
 };
 
-export const LIGHT_THEME = buildTheme(MD3LightTheme, DefaultTheme);
-export const DARK_THEME = buildTheme(MD3DarkTheme, DarkTheme);
+export const LIGHT_THEME = buildTheme(DefaultTheme);
+export const DARK_THEME = buildTheme(DarkTheme);
