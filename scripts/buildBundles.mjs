@@ -10,6 +10,7 @@ const HERMESC_BY_PLATFORM = {
   linux: 'linux64-bin/hermesc',
   win32: 'win64-bin/hermesc.exe',
 };
+const HERMESC_FLAGS = ['-O', '-w', '-emit-binary', '-output-source-map'];
 const NON_RELEASE_PATH = /^\/(bench|dev|e2e|server|test)\/|^\/src\/.*__tests__/;
 
 const hermesDirectory = path.dirname(
@@ -59,7 +60,7 @@ const buildBundle = async platform => {
   assertReleaseSourcesOnly(`${bundlePath}.map`);
   execFileSync(
     hermescPath,
-    ['-O', '-w', '-emit-binary', '-out', `${bundlePath}.hbc`, bundlePath],
+    [...HERMESC_FLAGS, '-out', `${bundlePath}.hbc`, bundlePath],
     {stdio: 'inherit'},
   );
   console.log(`Built build/${platform}/index.bundle.hbc`);

@@ -15,5 +15,8 @@ export PROJECT_ROOT
 export ENTRY_FILE="$PROJECT_ROOT/index.js"
 export CLI_PATH="$PROJECT_ROOT/scripts/expo/releaseCli.mjs"
 export BUNDLE_COMMAND=export:embed
+# With a source map, hermesc leaves debug information out of the bytecode, as it does for Gradle.
+export SOURCEMAP_FILE="$PROJECT_ROOT/build/main.jsbundle.map"
+mkdir -p "$PROJECT_ROOT/build"
 
 "$PROJECT_ROOT/node_modules/react-native/scripts/react-native-xcode.sh"
