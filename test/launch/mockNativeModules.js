@@ -37,5 +37,8 @@ jest.mock('react-native-keychain', () => ({
   setGenericPassword: jest.fn(),
 }));
 jest.mock('react-native-quick-base64', () => require('base64-js'));
-// Node's own `crypto` global implements the same interface.
-jest.mock('react-native-quick-crypto', () => ({install: () => {}}));
+// The library implements Node's interface, and Node already has the `crypto` global.
+jest.mock('react-native-quick-crypto', () => ({
+  install: () => {},
+  scrypt: require('node:crypto').scrypt,
+}));
