@@ -73,7 +73,7 @@ const pickAssets = async ({source, limit, mediaType}) => {
 };
 
 export const mediaPicker = {
-  /** `request` is `{source, limit, mediaType}`. `mediaType` is `photo`, `video` or, for the library only, `mixed`. */
-  pickMedia: request => pickAssets(request).finally(removeDuplicateCopies),
+  /** `options` is `{source, limit, mediaType}`. `mediaType` is `photo`, `video` or, for the library only, `mixed`. */
+  pickMedia: options => pickAssets(options).finally(removeDuplicateCopies),
   openSettings: () => Linking.openSettings(),
 };
