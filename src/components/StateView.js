@@ -2,10 +2,14 @@ import {ScrollView, StyleSheet, View, useWindowDimensions} from 'react-native';
 import {GUTTER, SPACING} from '../constants/theme';
 import {useIsShortScreen} from '../hooks/useIsShortScreen';
 import Illustration from './Illustration';
-import Text from './Text';
+import Text, {MAX_TITLE_FONT_SCALE} from './Text';
 
 const MIN_ILLUSTRATION_HEIGHT = 84;
 const MAX_ILLUSTRATION_HEIGHT = 240;
+const COMPACT_TITLE_PROPS = {
+  variant: 'titleLarge',
+  maxFontSizeMultiplier: MAX_TITLE_FONT_SCALE,
+};
 
 /** An empty or error state. `children` are its buttons. Inside a list or a scrolling screen, pass `isInline`. */
 const StateView = ({illustration, title, body, isInline = false, children}) => {
@@ -20,7 +24,8 @@ const StateView = ({illustration, title, body, isInline = false, children}) => {
       </View>
       <Text
         role="heading"
-        variant={isShortScreen ? 'titleLarge' : 'headlineSmall'}
+        variant="headlineSmall"
+        {...(isShortScreen && COMPACT_TITLE_PROPS)}
         isCentered
         style={styles.title}>
         {title}

@@ -4,6 +4,8 @@ import {TYPOGRAPHY} from '../constants/theme';
 
 const MAX_FONT_SCALE = 2;
 const MAX_HEADLINE_FONT_SCALE = 1.4;
+/** Keeps a `titleLarge` larger than the body text below it. */
+export const MAX_TITLE_FONT_SCALE = 1.7;
 
 /** `color` is a theme role, such as `onSurfaceVariant`, or a colour from the theme. */
 const Text = ({

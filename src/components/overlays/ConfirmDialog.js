@@ -5,7 +5,7 @@ import {Modal, Portal} from 'react-native-paper';
 import {RADII, SPACING} from '../../constants/theme';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import Button from '../Button';
-import Text from '../Text';
+import Text, {MAX_TITLE_FONT_SCALE} from '../Text';
 
 // The second tap of a double tap would otherwise answer the dialog that the first one opened.
 const INPUT_DELAY_MS = 350;
@@ -40,7 +40,10 @@ const ConfirmDialog = ({
             tabIndex={0}
             alwaysBounceVertical={false}
             contentContainerStyle={styles.text}>
-            <Text role="heading" variant="titleLarge">
+            <Text
+              role="heading"
+              variant="titleLarge"
+              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
               {title}
             </Text>
             {Boolean(body) && <Text color="onSurfaceVariant">{body}</Text>}
