@@ -2,7 +2,7 @@ import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import Text from '../../../components/Text';
 import {BRAND_COLORS, RADII, SPACING} from '../../../constants/theme';
 import {useIsShortScreen} from '../../../hooks/useIsShortScreen';
-import {MAX_FIXED_FONT_SCALE} from '../../games/fontScale';
+import {MAX_QUESTION_FONT_SCALE} from '../../games/fontScale';
 import QuestionPicture, {hasPicture} from './QuestionPicture';
 
 const PACK_ASPECT_RATIO = 4 / 3;
@@ -40,7 +40,7 @@ const ClueCard = ({clue}) => {
       <Text
         color="onPrimaryFixed"
         isCentered
-        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_QUESTION_FONT_SCALE}
         {...textProps}>
         {clue}
       </Text>

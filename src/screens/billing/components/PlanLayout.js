@@ -20,8 +20,9 @@ const PlanLayout = ({org, action, footer, children}) => {
   const topColor = dark
     ? colors.gameBackgroundEnd
     : teamColors.indigo.container;
+  const isLargeText = useIsLargeText();
   // With large text, `footer` can be taller than the screen, so it scrolls, above the table.
-  const isFooterInline = useIsLargeText() && Boolean(footer);
+  const isFooterInline = isLargeText && Boolean(footer);
   const textKey = org?.plan === 'pro' ? 'billing.active' : 'billing.offer';
 
   return (
@@ -38,9 +39,11 @@ const PlanLayout = ({org, action, footer, children}) => {
         (footer ?? <Button label={t('common.done')} onPress={goBack} />)
       }
       contentStyle={styles.content}>
-      <View style={styles.artwork}>
-        <Illustration name="upgrade" style={StyleSheet.absoluteFill} />
-      </View>
+      {!isLargeText && (
+        <View style={styles.artwork}>
+          <Illustration name="upgrade" style={StyleSheet.absoluteFill} />
+        </View>
+      )}
       <PageTitle
         isCentered
         title={t(`${textKey}.title`)}

@@ -7,7 +7,7 @@ import {useAdapters} from '../../../../hooks/useClient';
 import {useCanWrite} from '../../../../hooks/useOrg';
 import QuestionVisual from '../../../activities/components/QuestionVisual';
 import TemplateIcon from '../../../activities/components/TemplateIcon';
-import {MAX_FIXED_FONT_SCALE} from '../../fontScale';
+import {MAX_QUESTION_FONT_SCALE} from '../../fontScale';
 import {useLiveGame} from '../../hooks/useLiveGame';
 import {useQuestionLayout} from '../../hooks/useQuestionLayout';
 import {useSecondsLeft} from '../../hooks/useSecondsLeft';
@@ -45,7 +45,7 @@ const OpenQuestion = ({clip}) => {
           variant={layout.promptVariant}
           color="onGame"
           isCentered
-          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
+          maxFontSizeMultiplier={MAX_QUESTION_FONT_SCALE}>
           {question.prompt}
         </Text>
         <QuestionVisual question={question} maxHeight={layout.visualHeight} />
