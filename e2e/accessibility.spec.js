@@ -39,7 +39,11 @@ const test = baseTest.extend({
     provide(await openAs(getDemoAccount('maya'), DEMO_ORG_NAME)),
 });
 
-test.use({contextOptions: {reducedMotion: 'reduce'}});
+// Touch targets are smallest on the smallest phone.
+test.use({
+  viewport: {width: 320, height: 568},
+  contextOptions: {reducedMotion: 'reduce'},
+});
 
 const closeScreen = page =>
   getButton(page, /^(Back|Close)$/)

@@ -5,10 +5,12 @@ import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
 import {MIN_TOUCH_SIZE, RADII, SPACING} from '../../../constants/theme';
 import {toggleItem} from '../../../domain/work/collections';
+import {useIsNarrowScreen} from '../../../hooks/useIsNarrowScreen';
 
 /** `weekdays` are the selected ISO weekdays. */
 const WeekdayPicker = ({label, weekdays, error, onChange}) => {
   const {tones} = useTheme();
+  const widthStyle = useIsNarrowScreen() ? styles.wrappedDay : styles.inlineDay;
   return (
     <View role="group" aria-label={label} style={styles.field}>
       <Text variant="labelMedium" color="onSurfaceVariant">
@@ -27,11 +29,8 @@ const WeekdayPicker = ({label, weekdays, error, onChange}) => {
               aria-checked={isChecked}
               hitSlop={SPACING.xs / 2}
               onPress={() => onChange(toggleItem(weekdays, index + 1))}
-              style={[styles.day, {backgroundColor: container}]}>
-              <Text
-                variant="labelMedium"
-                color={onContainer}
-                maxFontSizeMultiplier={1.15}>
+              style={[styles.day, widthStyle, {backgroundColor: container}]}>
+              <Text variant="labelMedium" color={onContainer}>
                 {Info.weekdays('short')[index]}
               </Text>
             </Touchable>
@@ -49,9 +48,11 @@ const WeekdayPicker = ({label, weekdays, error, onChange}) => {
 
 const styles = StyleSheet.create({
   field: {gap: SPACING.sm},
-  days: {flexDirection: 'row', gap: SPACING.xs},
+  days: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs},
+  inlineDay: {flex: 1},
+  // Four to a row, because seven would be narrower than a touch target.
+  wrappedDay: {width: '23.8%'},
   day: {
-    flex: 1,
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',

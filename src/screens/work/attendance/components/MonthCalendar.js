@@ -3,9 +3,15 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Text from '../../../../components/Text';
 import Touchable from '../../../../components/Touchable';
-import {MIN_TOUCH_SIZE, RADII, SPACING} from '../../../../constants/theme';
+import {
+  GUTTER,
+  MIN_TOUCH_SIZE,
+  RADII,
+  SPACING,
+} from '../../../../constants/theme';
 import {getWeekday, listDates} from '../../../../domain/calendarDates';
 import {getEntryState} from '../../../../domain/work/attendance';
+import {useIsNarrowScreen} from '../../../../hooks/useIsNarrowScreen';
 import {useThemedStyles} from '../../../../hooks/useThemedStyles';
 import {formatLongDate} from '../../../../i18n/workFormatters';
 import PeriodStepper from '../../components/PeriodStepper';
@@ -26,6 +32,7 @@ const MonthCalendar = ({
 }) => {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
+  const isNarrowScreen = useIsNarrowScreen();
   const leadingWidth = `${(getWeekday(month.startDate) - 1) * COLUMN_PERCENT}%`;
 
   const renderDay = (date, index) => {
@@ -51,7 +58,7 @@ const MonthCalendar = ({
   };
 
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, isNarrowScreen && styles.fullWidthCard]}>
       <PeriodStepper
         unit="month"
         period={month}
@@ -113,6 +120,14 @@ const createStyles = ({colors}) =>
       borderColor: colors.outlineVariant,
       borderRadius: RADII.hero,
       backgroundColor: colors.surface,
+    },
+    // Seven touch targets need the screen's whole width.
+    fullWidthCard: {
+      marginHorizontal: -GUTTER,
+      paddingHorizontal: SPACING.xs,
+      borderLeftWidth: 0,
+      borderRightWidth: 0,
+      borderRadius: 0,
     },
     stepper: {paddingLeft: SPACING.lg},
     grid: {flexDirection: 'row', flexWrap: 'wrap'},
