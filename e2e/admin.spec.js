@@ -21,7 +21,7 @@ const STORAGE_NOTICE =
   "Your organisation's storage is unavailable; contact your admin.";
 const REMOVAL_NOTICE = `You’re no longer in ${ORG_NAME}`;
 
-test('pausing shows members a notice and stops them from posting', async ({
+test('acceptance 9: pausing shows members a notice and stops them from posting', async ({
   openAs,
   createOrgPhones,
 }) => {

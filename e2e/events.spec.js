@@ -31,7 +31,7 @@ const listActivityTitles = async page =>
     text => text.split('\n')[0],
   );
 
-test('a fourth upcoming event on the free plan meets the Upgrade prompt', async ({
+test('acceptance 7: a fourth upcoming event on the free plan meets the Upgrade prompt', async ({
   createOrgPhones,
   openAs,
 }) => {

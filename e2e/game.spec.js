@@ -57,7 +57,7 @@ const test = baseTest.extend({
   },
 });
 
-test('a correct answer with 15 of 20 seconds left adds 175 points, on a phone whose clock is 30 s fast', async ({
+test('acceptance 8: a correct answer with 15 of 20 seconds left adds 175 points, on a phone whose clock is 30 s fast', async ({
   fixedClockBackend,
   openAs,
 }) => {
