@@ -1,5 +1,5 @@
 import {ACTIVITIES_SCREENS} from '../screens/activities/screens';
-import AdminGuard from '../screens/admin/components/AdminGuard';
+import {defineAdminScreen} from '../screens/admin/defineAdminScreen';
 import {ADMIN_SCREENS} from '../screens/admin/screens';
 import {CHAT_SCREENS} from '../screens/chat/screens';
 import {EVENTS_SCREENS} from '../screens/events/screens';
@@ -45,10 +45,7 @@ export const SCREENS_BY_STAGE = {
   },
   inOrg: {
     Home: {component: OrgHome},
-    Invite: {
-      component: InviteScreen,
-      layout: ({children}) => <AdminGuard>{children}</AdminGuard>,
-    },
+    Invite: defineAdminScreen(InviteScreen),
     ...SIGNED_IN_SCREENS,
     ...ACTIVITIES_SCREENS,
     ...ADMIN_SCREENS,
