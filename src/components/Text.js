@@ -1,8 +1,8 @@
 import {Text as NativeText, StyleSheet} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {TYPOGRAPHY} from '../constants/theme';
+import {MAX_BODY_FONT_SCALE} from '../hooks/useBodyFontScale';
 
-const MAX_FONT_SCALE = 2;
 const MAX_HEADLINE_FONT_SCALE = 1.4;
 /** Keeps a `titleLarge` larger than the body text below it. */
 export const MAX_TITLE_FONT_SCALE = 1.7;
@@ -23,7 +23,7 @@ const Text = ({
       // Unlike View, React Native's Text does not map aria-live.
       accessibilityLiveRegion={props['aria-live']}
       maxFontSizeMultiplier={
-        isHeadline ? MAX_HEADLINE_FONT_SCALE : MAX_FONT_SCALE
+        isHeadline ? MAX_HEADLINE_FONT_SCALE : MAX_BODY_FONT_SCALE
       }
       style={[
         styles[variant],

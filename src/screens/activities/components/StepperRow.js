@@ -1,6 +1,6 @@
-import {useWindowDimensions} from 'react-native';
 import ListRow from '../../../components/ListRow';
 import Stepper from '../../../components/Stepper';
+import {useBodyFontScale} from '../../../hooks/useBodyFontScale';
 
 const BUTTON_PROPS = {tone: 'neutral', size: 36};
 /** Fits the longest value at font scale 1, so that the buttons of adjacent rows line up. */
@@ -8,7 +8,7 @@ const VALUE_TEXT_WIDTH = 50;
 const VALUE_PADDING = 16;
 
 const StepperRow = ({title, ...stepperProps}) => {
-  const fontScale = Math.min(2, useWindowDimensions().fontScale);
+  const fontScale = useBodyFontScale();
   return (
     <ListRow
       title={title}

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import FailedWriteNotice from '../../../components/FailedWriteNotice';
 import Icon from '../../../components/Icon';
 import LinkedText from '../../../components/LinkedText';
@@ -13,6 +13,7 @@ import {
   hasEventEnded,
   isEventInProgress,
 } from '../../../domain/events/schedule';
+import {useBodyFontScale} from '../../../hooks/useBodyFontScale';
 import {useIsShortScreen} from '../../../hooks/useIsShortScreen';
 import {useMember} from '../../../hooks/useMembers';
 import {useOrg} from '../../../hooks/useOrg';
@@ -25,7 +26,7 @@ const ICON_SIZE = 20;
 
 /** `leading` is centred on the first line of `text`. */
 const FactRow = ({leading, text}) => {
-  const fontScale = Math.min(2, useWindowDimensions().fontScale);
+  const fontScale = useBodyFontScale();
   return (
     <View style={styles.row}>
       <View
